@@ -1,0 +1,82 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import reactNative from 'eslint-plugin-react-native';
+import globals from 'globals';
+
+const forbidImports = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
+export default [
+  { ignores: ['app/dist', 'app/ios', 'app/android', '**/.expo', '.data', 'test-results'] },
+  js.configs.recommended,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    ignores: ['app/**', 'core/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['app/**/*.js'],
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals['shared-node-browser'],
+        ...globals.commonjs,
+        __DEV__: 'readonly',
+        process: 'readonly',
+      },
+    },
+    plugins: { react, 'react-hooks': reactHooks, 'react-native': reactNative },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      'no-console': 'error',
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-native/no-color-literals': 'error',
+      'react-native/no-inline-styles': 'error',
+      'react-native/no-unused-styles': 'error',
+    },
+  },
+  { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },
+  { files: ['app/tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+
+  // Imports point one way: app → core ← server, and demo → features → platform.
+  {
+    files: ['app/**/*.js'],
+    ignores: ['app/tests/**'],
+    rules: forbidImports(
+      '/server/|^(lucide-react-native|date-fns|@expo-google-fonts/montserrat)$',
+      'The app shares code with the server through core, and imports icons, date functions and fonts one by one.',
+    ),
+  },
+  {
+    files: ['core/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports('/(app|server)/|^#|^node:', 'core is pure, and runs on phones too.'),
+  },
+  {
+    files: ['server/features/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports('/(app|demo)/|^#testing', 'Features know neither the app nor the demo.'),
+  },
+  {
+    files: ['server/platform/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports('/(app|demo|features)/|^#testing', 'The platform knows no feature.'),
+  },
+];
