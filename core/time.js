@@ -1,0 +1,15 @@
+// An instant is a UTC ISO 8601 string with milliseconds, so two of them compare with < and >.
+
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
+
+const MINUTE_MS = 60_000;
+
+export const addMinutes = (instant, minutes) =>
+  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+
+export const minutesBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / MINUTE_MS;
+
+export const earliest = (...instants) => instants.reduce((a, b) => (b < a ? b : a));
+
+export const latest = (...instants) => instants.reduce((a, b) => (b > a ? b : a));

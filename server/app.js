@@ -1,0 +1,49 @@
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { PRODUCT_NAME } from '#core/product.js';
+import { createContext } from '#platform/context.js';
+import { applyConventions, sendError } from '#platform/http/conventions.js';
+import { webApp } from '#platform/http/webApp.js';
+import { outboxJob } from '#platform/mail/outbox.js';
+import { authenticateRequests } from './features/accounts/authenticate.js';
+import { FEATURES } from './features/index.js';
+import { serviceRoutes } from './serviceRoutes.js';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const MAX_FRAME_BYTES = 16 * 1024;
+
+/**
+ * The whole server, not yet listening. `mode(app, ctx)` adds what differs between demo and live:
+ * the mailer, the payment processor, limits and stand-ins. Closing the app closes the engine.
+ */
+export async function buildApp({ engine, config, mode, fastifyOptions }) {
+  const app = Fastify({ bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError, ...fastifyOptions });
+  const ctx = await createContext({ engine, config, log: app.log });
+  app.decorate('ctx', ctx);
+  app.addHook('onReady', async () => ctx.dueWork.start());
+  app.addHook('onClose', async () => {
+    await ctx.close();
+    ctx.mailer.close?.();
+    await engine.close();
+  });
+  ctx.dueWork.add(outboxJob);
+
+  applyConventions(app, ctx);
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: PRODUCT_NAME, version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  authenticateRequests(app, ctx);
+  await mode(app, ctx);
+
+  for (const plugin of [serviceRoutes, ...FEATURES, webApp]) {
+    app.register(async (scope) => plugin(scope, ctx));
+  }
+  return app;
+}

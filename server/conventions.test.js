@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createClient } from '#testing/client.js';
+import { openSocket } from '#testing/socket.js';
+import { startTestServer } from '#testing/server.js';
+
+const server = await startTestServer();
+const { visitor } = server;
+
+test('a route needs sign-in unless it says otherwise', async () => {
+  assert.equal((await visitor.try.get('/me')).status, 401);
+  assert.equal(
+    (await createClient(server.url, 'made-up').try.get('/me')).body.code,
+    'unauthorized',
+  );
+  assert.equal((await visitor.try.get('/health')).status, 200);
+});
+
+test('bad input names each field at fault and changes nothing', async () => {
+  const person = await server.person('Ada');
+  const { status, body } = await person.try.patch('/me', { displayName: 'Bo\0', radiusKm: 0 });
+  assert.equal(status, 400);
+  assert.deepEqual(Object.keys(body.fields), ['displayName', 'radiusKm']);
+  assert.equal((await person.get('/me')).displayName, 'Ada');
+});
+
+test('broken JSON, a huge body and an unknown address get the usual error shape', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const post = (body) => fetch(`${server.url}/auth/verify`, { method: 'POST', headers, body });
+  const answers = [
+    await post('{'),
+    await post(`"${'x'.repeat(70_000)}"`),
+    await fetch(`${server.url}/nothing`),
+    await fetch(`${server.url}/events/%E0`),
+  ];
+  assert.deepEqual(
+    answers.map(({ status }) => status),
+    [400, 413, 404, 400],
+  );
+  for (const answer of answers)
+    assert.deepEqual(Object.keys(await answer.json()), ['code', 'message']);
+});
+
+test('simultaneous requests with one Idempotency-Key make one record', async () => {
+  const owner = await server.person();
+  const fields = {
+    name: 'Once Only',
+    description: '',
+    activityTypes: ['yoga'],
+    lat: 1,
+    lng: 1,
+    city: 'Here',
+    visibility: 'public',
+  };
+  const create = (key) => owner.try.post('/groups', fields, { 'idempotency-key': key });
+  const answers = await Promise.all(['a', 'a', 'a', 'b'].map(create));
+  assert.deepEqual(
+    answers.map(({ status }) => status),
+    [201, 201, 201, 201],
+  );
+  assert.equal(new Set(answers.map(({ body }) => body.id)).size, 2);
+});
+
+test('the demo clock moves the time that replies carry', async () => {
+  const expected = await server.inMinutes(90);
+  assert.ok((await server.advance(90)) >= expected);
+  assert.ok((await server.now()) >= expected);
+});
+
+test('a sign-in code reaches the demo mailbox', async () => {
+  await visitor.post('/auth/email-code', { email: ' Box@Example.com' });
+  const [mail] = await server.mail('box@example.com');
+  assert.match(mail.text, /\d{6}/);
+});
+
+test('a socket needs a token, survives nonsense, and closes when its session ends', async () => {
+  assert.equal(await (await openSocket(server.url, 'made-up')).closed, 4401);
+
+  const person = await server.person();
+  const socket = await person.socket();
+  await socket.next('ready');
+  socket.send('not JSON');
+  assert.equal((await socket.next('error')).code, 'bad_input');
+  await person.post('/auth/sign-out');
+  assert.equal(await socket.closed, 4401);
+});
+
+test('the OpenAPI document is made from the routes', async () => {
+  const { paths } = await visitor.get('/openapi.json');
+  const { schema } = paths['/auth/verify'].post.requestBody.content['application/json'];
+  assert.deepEqual(schema.required, ['email', 'code']);
+});

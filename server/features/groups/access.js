@@ -1,0 +1,43 @@
+import { demand } from '#core/access.js';
+import { notFound } from '#core/refusal.js';
+import { sql } from '#platform/sql.js';
+
+/** The person's standing in a group (see core/access.js), with the group's name and currency. */
+export async function getStanding({ db }, groupId, userId) {
+  const standing = await db.one(sql`
+    select g.id as group_id, g.name as group_name, g.visibility, g.currency, g.payout_account_id,
+      m.role, m.status
+    from groups g left join memberships m on m.group_id = g.id and m.user_id = ${userId}
+    where g.id = ${groupId} and g.deleted_at is null`);
+  if (!standing) throw notFound('group');
+  return standing;
+}
+
+/** The standing, if it has the level: view, takePart, member, organizer or owner. */
+export async function authorize(ctx, level, groupId, userId) {
+  const standing = await getStanding(ctx, groupId, userId);
+  demand(level, standing);
+  return standing;
+}
+
+// Standing is guarded by advisory locks, since a non-member has no row to lock. Whatever gives a
+// person something (a spot, a membership, a new item) takes them shared and then checks standing.
+// Whatever lowers standing takes them exclusively. Always people first, then groups, then rows.
+const PERSON = sql`1`;
+const GROUP = sql`2`;
+
+/** `groupId` may be SQL that yields the id. Read standing in a later statement than this one. */
+export const shareStanding = ({ db }, groupId, userIds) =>
+  db.run(sql`
+    select pg_advisory_xact_lock_shared(space, hashtext(id::text)) from (
+      select ${PERSON} as space, unnest(${userIds}::uuid[]) as id
+      union all select ${GROUP}, (${groupId})::uuid
+      order by space, id) keys`);
+
+/** For leaving, removal, turning private and deleting. Nothing else in the group gives meanwhile. */
+export const lockGroup = ({ db }, groupId) =>
+  db.run(sql`select pg_advisory_xact_lock(${GROUP}, hashtext(${groupId}::uuid::text))`);
+
+/** For deleting an account, before the locks of its groups. */
+export const lockPerson = ({ db }, userId) =>
+  db.run(sql`select pg_advisory_xact_lock(${PERSON}, hashtext(${userId}::uuid::text))`);

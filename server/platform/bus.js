@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const CHANNEL = 'hints';
+const IDS_PER_MESSAGE = 180; // A NOTIFY payload holds 8,000 bytes.
+const GAP_MS = 5;
+const RESYNC_MS = 15_000;
+
+/**
+ * Tells every server process that stored rows have changed. A hint is a topic and ids, and may be
+ * lost, so subscribers are also called with `null`, "look at everything", after a reconnect and
+ * every few seconds.
+ */
+export async function createBus(engine, log) {
+  const sender = randomUUID();
+  const subscribers = new Map();
+  const deliveries = new Set();
+  let waiting = new Map();
+  let flushing = null;
+
+  function deliver(topic, ids) {
+    for (const subscriber of subscribers.get(topic) ?? []) {
+      const delivery = (async () => subscriber(ids))()
+        .catch((error) => log.error({ err: error, topic }, 'A hint could not be handled'))
+        .finally(() => deliveries.delete(delivery));
+      deliveries.add(delivery);
+    }
+  }
+
+  const resync = () => subscribers.forEach((_, topic) => deliver(topic, null));
+
+  async function tellOthers(hints) {
+    const payloads = [];
+    for (const [topic, ids] of hints) {
+      for (let from = 0; from < ids.length; from += IDS_PER_MESSAGE) {
+        payloads.push(JSON.stringify([sender, topic, ids.slice(from, from + IDS_PER_MESSAGE)]));
+      }
+    }
+    await engine
+      .query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads])
+      .catch((error) => log.warn({ err: error }, 'Hints could not be sent'));
+  }
+
+  async function flush() {
+    await Promise.resolve();
+    while (waiting.size > 0) {
+      const hints = [...waiting].map(([topic, ids]) => [topic, [...ids]]);
+      waiting = new Map();
+      for (const [topic, ids] of hints) deliver(topic, ids);
+      if (engine.listen) await tellOthers(hints);
+      await sleep(GAP_MS);
+    }
+    flushing = null;
+  }
+
+  await engine.listen?.(CHANNEL, {
+    onMessage(payload) {
+      const [from, topic, ids] = JSON.parse(payload);
+      if (from !== sender) deliver(topic, ids);
+    },
+    onResume: resync,
+  });
+  const timer = setInterval(resync, RESYNC_MS).unref();
+
+  return {
+    publish(topic, ids) {
+      if (!waiting.has(topic)) waiting.set(topic, new Set());
+      for (const id of [ids].flat()) waiting.get(topic).add(id);
+      flushing ??= flush();
+    },
+    subscribe(topic, subscriber) {
+      subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber]);
+    },
+    async close() {
+      clearInterval(timer);
+      subscribers.clear();
+      await Promise.all([flushing, ...deliveries]);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { fileURLToPath } from 'node:url';
+import Postgrator from 'postgrator';
+import { SetupError } from '../setupError.js';
+import { sql } from '../sql.js';
+
+export const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta.url));
+
+/** Brings the schema up to date, and marks a new database as `demo` or `live` for good. */
+export function migrate(db, mode) {
+  return db.transaction(async (tx) => {
+    // Processes that start together take turns.
+    await tx.run(sql`select pg_advisory_xact_lock(0)`);
+    const postgrator = new Postgrator({
+      driver: 'pg',
+      migrationPattern: `${MIGRATIONS.replaceAll('\\', '/').replace(/[[\]{}()*?]/g, '[$&]')}*.sql`,
+      newline: 'LF',
+      execQuery: tx.script,
+    });
+    if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
+      throw new SetupError('This database belongs to a newer release. Upgrade the program.');
+    }
+    await postgrator.migrate();
+
+    await tx.run(sql`insert into installation (mode) values (${mode}) on conflict do nothing`);
+    const installation = await tx.one(sql`select mode from installation`);
+    if (installation.mode !== mode) {
+      throw new SetupError(
+        `This is a ${installation.mode} database, so a ${mode} server will not open it.`,
+      );
+    }
+  });
+}

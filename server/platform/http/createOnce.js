@@ -1,0 +1,35 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+const UNIQUE_VIOLATION = '23505';
+
+function idFromKey({ userId, url }, key) {
+  const hex = createHash('sha256').update(`${userId} ${url} ${key}`).digest('hex');
+  return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+}
+
+/**
+ * Answers a creating POST with 201 and the record. An Idempotency-Key decides the record's id, so
+ * a repeat, even a simultaneous one, meets the first record's primary key and gets that record.
+ * `create(id)` stores it; `read(id)` returns it, or throws a 404 refusal.
+ */
+export async function createOnce(request, reply, { create, read }) {
+  const key = request.headers['idempotency-key'];
+  const id = key ? idFromKey(request, key) : randomUUID();
+  const readEarlier = () =>
+    key &&
+    read(id).catch((error) => {
+      if (error.status !== 404) throw error;
+    });
+
+  let record = await readEarlier();
+  if (!record) {
+    try {
+      await create(id);
+    } catch (error) {
+      const mayBeRepeat = error.code === UNIQUE_VIOLATION || error.status === 409;
+      if (!(mayBeRepeat && (await readEarlier()))) throw error;
+    }
+    record = await read(id);
+  }
+  return reply.code(201).send(record);
+}

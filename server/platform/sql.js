@@ -1,0 +1,40 @@
+import sql, { raw } from 'sql-template-tag';
+
+// Each distinct statement text stays prepared on every connection, so build texts from a small,
+// fixed set of fragments, and pass lists as one array or JSON value.
+export { sql };
+export { empty, raw } from 'sql-template-tag';
+
+const snake = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+const columnList = (fields) => raw(fields.map(snake).join(', '));
+
+const toJson = (records, fields) => {
+  const columns = fields.map(snake);
+  return records.map((record) =>
+    Object.fromEntries(fields.map((field, index) => [columns[index], record[field]])),
+  );
+};
+
+export const jsonb = (value) => sql`${JSON.stringify(value)}::jsonb`;
+
+/** Records as rows of the table's type, for a FROM clause. */
+export const asRows = (table, records, fields) =>
+  sql`jsonb_populate_recordset(null::${raw(table)}, ${jsonb(toJson(records, fields))})`;
+
+/** An INSERT of one record or many. A field that a record lacks is null, not the default. */
+export function insert(table, fields, records) {
+  const columns = columnList(fields);
+  return sql`insert into ${raw(table)} (${columns})
+    select ${columns} from ${asRows(table, [records].flat(), fields)}`;
+}
+
+/** An UPDATE, without its WHERE, that sets those of `fields` which `changes` defines. */
+export function update(table, fields, changes) {
+  const columns = columnList(fields);
+  return sql`update ${raw(table)} set (${columns}) = (
+    select ${columns} from jsonb_populate_record(${raw(table)}, ${jsonb(toJson([changes], fields)[0])}))`;
+}
+
+/** A LIKE pattern that finds the text anywhere, with `%` and `_` as plain characters. */
+export const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
