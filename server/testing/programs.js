@@ -1,0 +1,23 @@
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
+
+// Debian and Ubuntu keep the server's programs off the PATH, in a folder for each version.
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+
+/** The full path of the first of the programs that is on the PATH, or undefined. */
+export const findOnPath = (...names) =>
+  names
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find((path) => existsSync(path));
+
+/** The folder that holds initdb, postgres and pg_dump, or undefined. */
+export function findPostgres() {
+  const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
+  const initdb =
+    findOnPath('initdb') ??
+    versions
+      .sort((a, b) => b - a)
+      .map((version) => join(DEBIAN_POSTGRES, version, 'bin', 'initdb'))
+      .find((path) => existsSync(path));
+  return initdb && dirname(realpathSync(initdb));
+}
