@@ -1,0 +1,62 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { AppFrame } from './components/ui/AppFrame';
+import { useCommunitySync } from './hooks/community/useCommunitySync';
+import { useFollowingSync } from './hooks/following/useFollowingSync';
+import { useNotificationsSync } from './hooks/notifications/useNotificationsSync';
+import { RootNavigator } from './navigation/RootNavigator';
+import { persistOptions, queryClient } from './services/cache';
+import { watchConnectivity } from './services/connectivity';
+import { restoreSession } from './services/session';
+import { socket } from './services/socket';
+import { useSessionStore } from './stores/session';
+import { fontFiles } from './styles/fontFiles';
+import { layout } from './styles/theme';
+
+/** Work that goes on whichever screen is open. */
+function Background() {
+  const token = useSessionStore((session) => session.token);
+  useEffect(() => (token ? socket.connect(token) : undefined), [token]);
+  useNotificationsSync();
+  useFollowingSync();
+  useCommunitySync();
+  return null;
+}
+
+function WhenRestored({ children }) {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const hasSession = useSessionStore((session) => session.restored);
+  const hasCache = !useIsRestoring();
+  return (fontsLoaded || fontError) && hasSession && hasCache ? children : null;
+}
+
+export function App() {
+  useEffect(() => {
+    restoreSession();
+    return watchConnectivity();
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <StatusBar style="light" />
+          <WhenRestored>
+            <AppFrame>
+              <ErrorBoundary>
+                <Background />
+                <RootNavigator />
+              </ErrorBoundary>
+            </AppFrame>
+          </WhenRestored>
+        </PersistQueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

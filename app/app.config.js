@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Activity Group Events',
+  slug: 'activity-group-events',
+  scheme: 'activitygroupevents',
+  web: { output: 'single' },
+};

@@ -1,0 +1,54 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { createContext, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfig } from '../../hooks/useConfig';
+import { useOnline } from '../../hooks/useOnline';
+import { colors, layout } from '../../styles/theme';
+import { Band } from './Band';
+import { Overlays } from './Overlays';
+import { Text } from './Text';
+
+const FrameTop = createContext(0);
+
+/** How far below the window's top the screens begin, which keyboard avoidance has to know. */
+export const useFrameTop = () => useContext(FrameTop);
+
+/** The centred column that holds every screen, under the notices that concern them all. */
+export function AppFrame({ children }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { demo } = useConfig();
+  const online = useOnline();
+  const [screensTop, setScreensTop] = useState(top);
+
+  return (
+    <View style={styles.window}>
+      <View style={[styles.column, { paddingTop: top }]}>
+        {demo && online && (
+          <Text variant="caption" color="muted" center style={styles.demo}>
+            {t('demo')}
+          </Text>
+        )}
+        {!online && (
+          <Band icon={CloudOff} title={t('offline.title')} text={t('offline.band')} square />
+        )}
+        <View
+          style={styles.screens}
+          onLayout={(event) => setScreensTop(event.nativeEvent.layout.y)}
+        >
+          <FrameTop value={screensTop}>{children}</FrameTop>
+        </View>
+        <Overlays />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.surround },
+  column: { ...layout.column, backgroundColor: colors.page },
+  demo: { paddingVertical: 3, backgroundColor: colors.selected },
+  screens: { flex: 1, overflow: 'hidden' },
+});

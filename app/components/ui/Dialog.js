@@ -1,0 +1,77 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, glow, gradients, layout, radius, space } from '../../styles/theme';
+import { Button } from './Button';
+import { Gradient } from './Gradient';
+import { IconDisc } from './Tag';
+import { Text } from './Text';
+
+const DISC = 64;
+
+export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, answer }) {
+  const { t } = useTranslation();
+  const decline = () => answer(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={decline}
+    >
+      <View style={styles.scrim}>
+        <ScrollView style={styles.dialog}>
+          <Gradient diagonal colors={gradients.action} style={styles.band} />
+          <View style={styles.disc}>
+            <IconDisc
+              icon={icon ?? (danger ? TriangleAlert : CircleQuestionMark)}
+              tone={danger ? 'danger' : 'accent'}
+              size={DISC}
+            />
+          </View>
+          <View style={styles.content}>
+            <Text variant="heading" center>
+              {title}
+            </Text>
+            {body ? (
+              <Text variant="detail" color="muted" center>
+                {body}
+              </Text>
+            ) : null}
+            <Button
+              kind={danger ? 'danger' : 'main'}
+              label={confirmLabel ?? t('ok')}
+              onPress={() => answer(true)}
+              style={styles.first}
+            />
+            <Button kind="quiet" label={cancelLabel ?? t('cancel')} onPress={decline} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { ...layout.center, flex: 1, padding: space.lg, backgroundColor: colors.scrim },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    borderRadius: radius.xl,
+    backgroundColor: colors.page,
+    boxShadow: glow.raised,
+  },
+  band: { height: DISC },
+  disc: {
+    alignSelf: 'center',
+    marginTop: -DISC / 2 - space.xxs,
+    padding: space.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.page,
+  },
+  content: { gap: space.sm, padding: space.xl, paddingTop: space.sm },
+  first: { marginTop: space.xs },
+});

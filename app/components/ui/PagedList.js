@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Failed, hasData, Loaded, Loading } from './States';
+
+const NO_ITEMS = [];
+// Otherwise something new at the head of the list would arrive just out of sight.
+const STAY_AT_TOP = { disabled: true };
+
+const keyOf = (item, index) => String(item.key ?? item.id ?? item.itemId ?? item.userId ?? index);
+
+function ListEnd({ query }) {
+  if (query.isFetchingNextPage) return <Loading />;
+  return query.isFetchNextPageError && <Failed error={query.error} onRetry={query.fetchNextPage} />;
+}
+
+/** The rows of a `usePaged` query, fetching the next page as the end comes near. */
+export function PagedList({ query, items = query.items, header, empty, onRefresh, ...props }) {
+  const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
+
+  function loadMore() {
+    // A page asked for during a refetch waits for it, rather than cancelling it.
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    if (query.isFetching) query.refetch({ cancelRefetch: false }).then(() => query.fetchNextPage());
+    else query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={hasData(query) ? items : NO_ITEMS}
+      keyExtractor={keyOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={<ListEnd query={query} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { useAction, useApi } from '../../hooks/useApi';
+import { useDebounced } from '../../hooks/useDebounced';
+import { api } from '../../services/api';
+import { locate } from '../../services/location';
+import { colors, layout, size } from '../../styles/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Field, FormError } from './Field';
+import { LinkRow } from './SettingRows';
+import { Loaded } from './States';
+import { Text } from './Text';
+import { SearchField } from './TextField';
+
+function Matches({ search, onChoose }) {
+  const { t } = useTranslation();
+  const query = useApi('/places', {
+    params: { q: search, limit: 6 },
+    placeholderData: (previous) => previous,
+    meta: { persist: false },
+  });
+  return (
+    <Loaded query={query}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Text variant="detail" color="muted">
+            {t('place.none')}
+          </Text>
+        ) : (
+          <Card flush>
+            {items.map((place) => (
+              <LinkRow
+                key={`${place.lat},${place.lng}`}
+                icon={MapPin}
+                label={place.label}
+                right={null}
+                onPress={() => onChoose(place)}
+              />
+            ))}
+          </Card>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** Chooses a `{label, lat, lng}` from the device's position or the server's list of towns. */
+export function PlacePicker({ label, value, onChange, error }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
+
+  function choose(place) {
+    setTyped('');
+    gps.reset();
+    onChange(place);
+  }
+
+  const gps = useAction(async () => {
+    const { problem, ...position } = await locate();
+    if (problem) return problem;
+    const town = await api.get('/places/nearest', position).catch(() => null);
+    choose({ ...town, ...position, label: town?.label ?? t('place.here') });
+  });
+
+  return (
+    <Field label={label} error={error} style={layout.stack}>
+      <Button
+        kind="quiet"
+        icon={LocateFixed}
+        label={t('place.useGps')}
+        busy={gps.isPending}
+        onPress={gps.mutate}
+      />
+      <FormError message={gps.data && t(`place.problem.${gps.data}`)} />
+      {gps.data === 'blocked' && Linking.openSettings && (
+        <Button
+          small
+          kind="ghost"
+          label={t('place.settings')}
+          onPress={() => Linking.openSettings()}
+        />
+      )}
+      <SearchField label={t('place.search')} value={typed} onChange={setTyped} maxLength={100} />
+      {typed.trim() && search ? <Matches search={search} onChoose={choose} /> : null}
+      {value && !typed.trim() ? (
+        <Card>
+          <View role="status" style={layout.row}>
+            <CircleCheck size={size.icon} color={colors.success} />
+            <Text variant="strong" style={layout.fill}>
+              {value.label}
+            </Text>
+          </View>
+        </Card>
+      ) : null}
+    </Field>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles/theme';
+import { Chip } from './Chip';
+import { Slider } from './Slider';
+import { Text } from './Text';
+
+const PRESETS_KM = [5, 10, 25, 50, 100];
+
+export function RadiusPicker({ label, value, onChange }) {
+  const { t } = useTranslation();
+  const [dragged, setDragged] = useState(null);
+  const name = label ?? t('radius');
+
+  function settle(km) {
+    setDragged(null);
+    onChange(km);
+  }
+
+  return (
+    <View style={layout.stack}>
+      <View style={layout.between}>
+        <Text variant="label">{name}</Text>
+        <Text variant="strong" color="accent">
+          {t('within', { distance: dragged ?? value })}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={name} style={styles.presets}>
+        {PRESETS_KM.map((km) => (
+          <Chip
+            key={km}
+            role="radio"
+            label={String(km)}
+            aria-label={t('km', { distance: km })}
+            selected={km === value}
+            onPress={() => settle(km)}
+            style={styles.preset}
+          />
+        ))}
+      </View>
+      <Slider label={name} min={1} max={100} value={value} onDrag={setDragged} onChange={settle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { ...layout.row, gap: space.xs - 2 },
+  preset: { flex: 1, paddingHorizontal: 0 },
+});

@@ -1,0 +1,54 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { colors, layout, space } from '../../styles/theme';
+import { useFrameTop } from './AppFrame';
+
+/** A page: a header, a body that stays clear of the keyboard and the home bar, a pinned footer. */
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  padded = scroll,
+  tab,
+  onRefresh,
+  scrollRef,
+  children,
+}) {
+  const { bottom } = useSafeAreaInsets();
+  const frameTop = useFrameTop();
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frameTop} style={styles.page}>
+      {header}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, padded && styles.padded]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[layout.fill, padded && styles.padded]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {!tab && <View style={{ height: bottom }} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1 },
+  padded: { padding: space.lg, gap: space.md },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});

@@ -1,0 +1,108 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { haptics } from '../../services/haptics';
+import { colors, layout, radius, size, space } from '../../styles/theme';
+import { IconButton } from './Button';
+import { Field } from './Field';
+import { IconDisc } from './Tag';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+function Caption({ icon, label, hint, tone }) {
+  return (
+    <>
+      {icon && <IconDisc icon={icon} tone={tone} size={36} />}
+      <View style={layout.fill}>
+        <Text variant="strong" color={tone}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+export function LinkRow({ icon, label, hint, value, tone, right, onPress, style, ...props }) {
+  return (
+    <Tap onPress={() => onPress()} style={[styles.row, style]} {...props}>
+      <Caption icon={icon} label={label} hint={hint} tone={tone} />
+      {value != null && (
+        <Text variant="detail" color="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right === undefined ? <ChevronRight size={size.icon} color={colors.muted} /> : right}
+    </Tap>
+  );
+}
+
+/** The whole row is the switch, which makes it a far larger target than the system's own. */
+export function Toggle({ value, onChange, error: _error, ...row }) {
+  const knob = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={styles.knob} />
+    </View>
+  );
+  function flip() {
+    haptics.tap();
+    onChange(!value);
+  }
+  return (
+    <LinkRow role="switch" aria-checked={Boolean(value)} right={knob} onPress={flip} {...row} />
+  );
+}
+
+export function Stepper({
+  label,
+  hint,
+  value,
+  onChange,
+  error,
+  min = 0,
+  max = Infinity,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const step = (icon, name, next) => (
+    <IconButton
+      icon={icon}
+      label={t(name, { label })}
+      online={props.online}
+      disabled={props.disabled || (next < value ? next < min : next > max)}
+      onPress={() => onChange(next)}
+    />
+  );
+  return (
+    <Field error={error}>
+      <View style={layout.row}>
+        <Caption label={label} hint={hint} />
+        {step(Minus, 'fewer', value - 1)}
+        <Text variant="subheading" center aria-live="polite" style={styles.number}>
+          {value}
+        </Text>
+        {step(Plus, 'more', value + 1)}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.between,
+    minHeight: size.header,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  value: { maxWidth: '45%' },
+  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.border },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  knob: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.text },
+  number: { minWidth: 28 },
+});

@@ -1,0 +1,107 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, size, space } from '../../styles/theme';
+import { IconButton } from './Button';
+import { Overlays } from './Overlays';
+import { Text } from './Text';
+
+const HANDLE_HEIGHT = 24;
+const SLIDE = { duration: 250 };
+
+// The library's own handle and background each announce themselves as a slider.
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+const Handle = () => (
+  <View style={styles.handle}>
+    <View style={styles.grip} />
+  </View>
+);
+
+function Panel({ title, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [room, setRoom] = useState(0);
+  const [height, setHeight] = useState(1);
+  const maxHeight = room - top - size.target - HANDLE_HEIGHT;
+
+  return (
+    <View style={layout.column} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      {room > 0 && (
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={[height + HANDLE_HEIGHT]}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          // Dragging is left to the sliders, maps and lists inside.
+          enableContentPanningGesture={false}
+          animationConfigs={SLIDE}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}
+        >
+          <View
+            style={[styles.panel, { maxHeight, paddingBottom: bottom }]}
+            onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+          >
+            <View style={styles.head}>
+              <Text variant="heading" style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </BottomSheet>
+      )}
+      <Overlays />
+    </View>
+  );
+}
+
+/** A bottom sheet. The modal round it holds the focus, and closes on Escape and Android's Back. */
+export function Sheet({ open, ...props }) {
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+          <Panel {...props} />
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  handle: { ...layout.center, height: HANDLE_HEIGHT },
+  grip: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
+  // Out of the flow, so that it is measured at its own height and not the sheet's.
+  panel: { position: 'absolute', top: 0, left: 0, right: 0 },
+  head: { ...layout.between, paddingHorizontal: space.lg, paddingBottom: space.xxs },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

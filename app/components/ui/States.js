@@ -1,0 +1,75 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogIn from 'lucide-react-native/icons/log-in';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { isWithdrawn } from '../../services/cache';
+import { enterAndReturn } from '../../services/links';
+import { colors, layout, space } from '../../styles/theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+export function Empty({ icon: Icon, title, body, action, children }) {
+  return (
+    <View style={styles.state}>
+      {Icon && <Icon size={48} color={colors.muted} strokeWidth={1.5} />}
+      <Text variant="subheading" center>
+        {title}
+      </Text>
+      {body ? (
+        <Text variant="detail" color="muted" center>
+          {body}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>
+        {action && <Button {...action} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function Loading() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator size="large" color={colors.orchid} aria-label={t('loading')} />
+    </View>
+  );
+}
+
+export function Failed({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (isWithdrawn(error)) {
+    return <Empty icon={SearchX} title={t('errors.unavailable')} body={error.message} />;
+  }
+  const retry = { label: t('retry'), onPress: onRetry };
+  return (
+    <Empty icon={TriangleAlert} title={t('errors.title')} body={error.message} action={retry} />
+  );
+}
+
+export function SignInPrompt({ icon = LogIn, title, body }) {
+  const { t } = useTranslation();
+  const action = { label: t('signInToContinue'), onPress: enterAndReturn };
+  return <Empty icon={icon} title={title ?? t('signInFirst')} body={body} action={action} />;
+}
+
+export const hasData = (query) => query.data !== undefined && !isWithdrawn(query.error);
+
+/** Draws a query's data, or else why there is none yet. */
+export function Loaded({ query, children }) {
+  const { t } = useTranslation();
+  if (hasData(query)) return children(query.data);
+  if (query.isPaused) {
+    return <Empty icon={CloudOff} title={t('offline.unsaved')} body={t('offline.later')} />;
+  }
+  if (query.error) return <Failed error={query.error} onRetry={query.refetch} />;
+  return <Loading />;
+}
+
+const styles = StyleSheet.create({
+  state: { ...layout.center, flexGrow: 1, gap: space.sm, padding: space.xxl },
+  actions: { gap: space.xs, minWidth: 220, marginTop: space.xs },
+});

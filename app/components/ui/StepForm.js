@@ -1,0 +1,96 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles/theme';
+import { Button } from './Button';
+import { FormError } from './Field';
+import { Header } from './Header';
+import { Screen } from './Screen';
+import { IconDisc, ProgressBar } from './Tag';
+import { Text } from './Text';
+
+/** A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`. */
+export function StepForm({ title, form, steps, submitLabel, onClose }) {
+  const { t } = useTranslation();
+  const [wanted, setWanted] = useState(0);
+
+  // A fault found when submitting leads back to the step that can mend it.
+  const faulty = steps.findIndex(({ fields = [] }) => fields.some((name) => form.errors[name]));
+  if (faulty >= 0 && faulty < wanted) setWanted(faulty);
+
+  const index = Math.min(wanted, steps.length - 1);
+  const { title: question, hint, fields = [], content } = steps[index];
+  const isLast = index === steps.length - 1;
+  const next = () => (isLast ? form.submit() : form.check(fields) && setWanted(index + 1));
+
+  const header = (
+    <>
+      <Header close title={title} onBack={onClose} />
+      <View style={styles.progress}>
+        <ProgressBar
+          height={4}
+          value={(index + 1) / steps.length}
+          label={t('step', { step: index + 1, steps: steps.length })}
+        />
+      </View>
+    </>
+  );
+  const footer = (
+    <>
+      <FormError message={form.error} />
+      <View style={layout.row}>
+        {index > 0 && (
+          <Button kind="ghost" label={t('back')} onPress={() => setWanted(index - 1)} />
+        )}
+        <Button
+          kind="gradient"
+          label={isLast ? submitLabel : t('next')}
+          online={isLast}
+          busy={form.busy}
+          onPress={next}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen key={index} header={header} footer={footer}>
+      <View style={styles.question}>
+        <Text variant="title">{question}</Text>
+        {hint ? (
+          <Text variant="detail" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {typeof content === 'function' ? content(next) : content}
+    </Screen>
+  );
+}
+
+export function Success({ icon = Check, title, body, children }) {
+  return (
+    <View style={styles.success}>
+      <View style={layout.center}>
+        <IconDisc icon={icon} tone="success" size={96} />
+      </View>
+      <Text variant="title" center>
+        {title}
+      </Text>
+      {body ? (
+        <Text color="muted" center>
+          {body}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
+  question: { gap: space.xs, marginBottom: space.xxs },
+  success: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+});

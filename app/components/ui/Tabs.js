@@ -1,0 +1,55 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, layout, space } from '../../styles/theme';
+import { CountPill } from './Tag';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+/** Tabs share the width, and scroll sideways where their labels would not fit. */
+export function Tabs({ tabs, value, onChange }) {
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.grow}
+      >
+        <View role="tablist" style={styles.list}>
+          {tabs.map((tab) => {
+            const selected = tab.value === value;
+            return (
+              <Tap
+                key={tab.value}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => onChange(tab.value)}
+                style={[styles.tab, selected && styles.selected]}
+              >
+                <Text variant="label" color={selected ? 'text' : 'muted'}>
+                  {tab.label}
+                </Text>
+                {tab.count > 0 && <CountPill count={tab.count} quiet={!selected} />}
+              </Tap>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  grow: { flexGrow: 1 },
+  list: { flexGrow: 1, flexDirection: 'row' },
+  tab: {
+    ...layout.row,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 48,
+    paddingHorizontal: space.xs - 2,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.clear,
+  },
+  selected: { borderBottomColor: colors.magenta },
+});

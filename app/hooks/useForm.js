@@ -1,0 +1,103 @@
+import { fieldMessages } from '@activity-group-events/core/schemas/fields.js';
+import { useRef, useState } from 'react';
+import { useLeaveGuard } from './useLeaveGuard';
+
+const keepFields = (record, keep) =>
+  Object.fromEntries(Object.entries(record).filter(([name]) => keep(name)));
+
+/**
+ * A form checked by the same schema as the server's route. `toInput` turns what is on screen into
+ * the request's body; `guard` asks before unsaved input is left behind.
+ */
+export function useForm({
+  schema,
+  initial,
+  toInput = (values) => values,
+  onSubmit,
+  guard = false,
+}) {
+  const [saved, setSaved] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const [errors, setErrors] = useState({});
+  const [error, setError] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const submitting = useRef(false);
+  const dirty = JSON.stringify(values) !== JSON.stringify(saved);
+
+  useLeaveGuard(guard && dirty, () => submitting.current);
+
+  function setMany(changes) {
+    setValues((current) => ({ ...current, ...changes }));
+    setErrors((current) => keepFields(current, (name) => !(name in changes)));
+    setError(null);
+  }
+
+  const set = (name, value) => setMany({ [name]: value });
+
+  /** Faults that belong to no input on screen become the whole form's. */
+  function showFaults(faults, otherwise = null) {
+    const names = Object.keys(faults);
+    setErrors(faults);
+    setError(
+      names.length > 0 ? (faults[names.find((name) => !(name in values))] ?? null) : otherwise,
+    );
+  }
+
+  /** Shows the faults of the named fields alone, and says whether they have none. */
+  function check(names) {
+    const { error: failure } = schema.safeParse(toInput(values));
+    const faults = keepFields(fieldMessages(failure?.issues ?? []), (name) => names.includes(name));
+    setErrors(faults);
+    return Object.keys(faults).length === 0;
+  }
+
+  /** Resolves to whether the form was saved. */
+  async function submitWith(changes) {
+    if (submitting.current) return false;
+    const entered = { ...values, ...changes };
+    setMany(changes);
+    const parsed = schema.safeParse(toInput(entered));
+    showFaults(fieldMessages(parsed.error?.issues ?? []));
+    if (!parsed.success) return false;
+
+    submitting.current = true;
+    setBusy(true);
+    try {
+      setSaved(entered);
+      await onSubmit(parsed.data);
+      return true;
+    } catch (failure) {
+      setSaved(saved);
+      showFaults(failure.fields ?? {}, failure.message);
+      return false;
+    } finally {
+      submitting.current = false;
+      setBusy(false);
+    }
+  }
+
+  function reset(fresh = initial) {
+    setSaved(fresh);
+    setValues(fresh);
+    showFaults({});
+  }
+
+  return {
+    values,
+    errors,
+    error,
+    busy,
+    dirty,
+    set,
+    setMany,
+    check,
+    reset,
+    submitWith,
+    submit: () => submitWith({}),
+    field: (name) => ({
+      value: values[name],
+      error: errors[name],
+      onChange: (value) => set(name, value),
+    }),
+  };
+}

@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../components/ui';
+
+export function OnboardingScreen() {
+  return <Screen header={<Header />} />;
+}

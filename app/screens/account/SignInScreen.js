@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../components/ui';
+
+export function SignInScreen() {
+  return <Screen header={<Header />} />;
+}

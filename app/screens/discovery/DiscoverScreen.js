@@ -1,0 +1,5 @@
+import { Screen, TopHeader } from '../../components/ui';
+
+export function DiscoverScreen() {
+  return <Screen tab header={<TopHeader />} />;
+}

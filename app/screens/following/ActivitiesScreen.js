@@ -1,0 +1,5 @@
+import { Screen, TopHeader } from '../../components/ui';
+
+export function ActivitiesScreen() {
+  return <Screen tab header={<TopHeader />} />;
+}

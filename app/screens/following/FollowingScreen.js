@@ -1,0 +1,5 @@
+import { Screen, TopHeader } from '../../components/ui';
+
+export function FollowingScreen() {
+  return <Screen tab header={<TopHeader />} />;
+}

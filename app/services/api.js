@@ -1,0 +1,63 @@
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { API_URL } from '../config';
+import { noteServerTime } from '../stores/clock';
+import { markRefused, useSessionStore } from '../stores/session';
+import { i18n } from './i18n';
+
+const TIMEOUT_MS = 15_000;
+
+const http = axios.create({
+  baseURL: API_URL,
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** `status` is 0 when the server gave no answer. */
+const failure = (status, code, body) =>
+  Object.assign(new Error(i18n.t(`errors.${code}`)), { code }, body, { status });
+
+/** Whether the server may or may not have acted, so that trying again makes sense. */
+export const isUncertain = (error) => error.status === 0 || error.status >= 500;
+
+async function request(config, { token = useSessionStore.getState().token, ...options } = {}) {
+  const sentAt = Date.now();
+  const headers = { ...config.headers, Authorization: token && `Bearer ${token}` };
+  const reply = await http.request({ ...config, ...options, headers }).catch((error) => {
+    throw failure(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  });
+
+  const serverTime = Number(reply.headers['x-server-time']);
+  if (serverTime) noteServerTime(serverTime, sentAt);
+  if (reply.status < 400) return reply.data;
+  if (reply.status === 401) markRefused(token);
+  // A proxy's error page has no message of ours.
+  throw failure(reply.status, 'server', reply.data?.code ? reply.data : {});
+}
+
+/** The keys of submissions that have had no definite answer, so that a retry is known as one. */
+const openSubmissions = new Map();
+
+async function post(url, data = {}, params) {
+  const submission = JSON.stringify([url, data, params]);
+  if (!openSubmissions.has(submission)) openSubmissions.set(submission, randomUUID());
+  const headers = { 'Idempotency-Key': openSubmissions.get(submission) };
+  try {
+    const created = await request({ method: 'post', url, data, params, headers });
+    openSubmissions.delete(submission);
+    return created;
+  } catch (error) {
+    if (!isUncertain(error)) openSubmissions.delete(submission);
+    throw error;
+  }
+}
+
+export const api = {
+  get: (url, params, options) => request({ method: 'get', url, params }, options),
+  post,
+  put: (url, data = {}, params) => request({ method: 'put', url, data, params }),
+  patch: (url, data, params) => request({ method: 'patch', url, data, params }),
+  delete: (url, params, data) => request({ method: 'delete', url, params, data }),
+  upload: (data) => request({ method: 'post', url: '/uploads', data, timeout: 4 * TIMEOUT_MS }),
+};

@@ -1,0 +1,77 @@
+import 'partysocket/event-target-polyfill';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import ReconnectingSocket from 'partysocket/ws';
+import { create } from 'zustand';
+import { serverUrl } from '../config';
+import { markRefused } from '../stores/session';
+
+const TOKEN_REFUSED = 4401;
+
+export const useSocketStore = create(() => ({ ready: false }));
+
+const handlers = new Map();
+const watchers = new Map();
+let connection = null;
+
+function send(frame) {
+  const { ready } = useSocketStore.getState();
+  if (ready) connection.send(JSON.stringify(frame));
+  return ready;
+}
+
+function on(type, handler) {
+  if (!handlers.has(type)) handlers.set(type, new Set());
+  handlers.get(type).add(handler);
+  return () => void handlers.get(type).delete(handler);
+}
+
+/** Keeps a topic's frames coming, across reconnects, until everyone who asked has let go. */
+function watch(topic) {
+  watchers.set(topic, (watchers.get(topic) ?? 0) + 1);
+  if (watchers.get(topic) === 1) send({ type: 'watch', topic });
+  return () => {
+    watchers.set(topic, watchers.get(topic) - 1);
+    if (watchers.get(topic) > 0) return;
+    watchers.delete(topic);
+    send({ type: 'unwatch', topic });
+  };
+}
+
+function receive({ data }) {
+  const frame = JSON.parse(data);
+  if (frame.type === 'ready') {
+    useSocketStore.setState({ ready: true });
+    for (const topic of watchers.keys()) send({ type: 'watch', topic });
+  }
+  handlers.get(frame.type)?.forEach((handler) => handler(frame));
+}
+
+/** Stays connected as this person until the returned function is called. */
+function connect(token) {
+  const link = new ReconnectingSocket(serverUrl('/ws').replace(/^http/, 'ws'), [], {
+    // Spread out, so that a restarted server is not met by every phone at once.
+    minReconnectionDelay: 500 + Math.random() * 1500,
+    connectionTimeout: 15_000,
+    maxEnqueuedMessages: 0,
+  });
+  connection = link;
+  link.onopen = () => link.send(JSON.stringify({ type: 'auth', token }));
+  link.onmessage = receive;
+  link.onclose = ({ code }) => {
+    useSocketStore.setState({ ready: false });
+    if (code === TOKEN_REFUSED) markRefused(token);
+  };
+
+  // A socket that slept or changed networks can look open and be dead.
+  const renew = (isBack) => isBack && link.reconnect();
+  const stops = [focusManager.subscribe(renew), onlineManager.subscribe(renew)];
+
+  return () => {
+    stops.forEach((stop) => stop());
+    link.onmessage = link.onclose = null;
+    link.close();
+    useSocketStore.setState({ ready: false });
+  };
+}
+
+export const socket = { connect, on, send, watch };

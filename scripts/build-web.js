@@ -1,0 +1,77 @@
+import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const APP = path.join(ROOT, 'app');
+const DIST = path.join(APP, 'dist');
+const STAMP = path.join(DIST, '.built-from');
+const NOT_SOURCE = /^(node_modules|dist|ios|android|tests|\..*|.*\.test\.js)$/;
+const COMPRESSIBLE = /\.(js|css|ttf)$/;
+
+async function* filesUnder(folder) {
+  for (const entry of await readdir(folder, { withFileTypes: true })) {
+    if (!folder.startsWith(DIST) && NOT_SOURCE.test(entry.name)) continue;
+    const file = path.join(folder, entry.name);
+    if (entry.isDirectory()) yield* filesUnder(file);
+    else yield file;
+  }
+}
+
+async function fingerprint() {
+  const hash = createHash('sha256').update(await readFile(path.join(ROOT, 'package-lock.json')));
+  for (const folder of [APP, path.join(ROOT, 'core')]) {
+    for await (const file of filesUnder(folder)) {
+      hash.update(path.relative(ROOT, file)).update(await readFile(file));
+    }
+  }
+  return hash.digest('hex');
+}
+
+async function exportApp(quick) {
+  const expo = createRequire(path.join(APP, 'package.json')).resolve('expo/bin/cli');
+  const flags = ['--platform', 'web', '--output-dir', DIST, ...(quick ? ['--no-minify'] : [])];
+  const child = spawn(process.execPath, [expo, 'export', ...flags], {
+    cwd: APP,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const [code] = await once(child, 'exit');
+  if (code !== 0) throw new Error('The web app could not be built.');
+}
+
+async function precompress() {
+  const jobs = [];
+  for await (const file of filesUnder(DIST)) {
+    if (!COMPRESSIBLE.test(file)) continue;
+    const bytes = await readFile(file);
+    jobs.push(
+      promisify(brotliCompress)(bytes).then((packed) => writeFile(`${file}.br`, packed)),
+      promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
+    );
+  }
+  await Promise.all(jobs);
+}
+
+/** Builds app/dist unless it is up to date. `quick` skips minifying and compressing. */
+export async function buildWeb({ quick = false } = {}) {
+  const sources = await fingerprint();
+  const built = await readFile(STAMP, 'utf8').catch(() => null);
+  const wanted = quick ? `${sources} quick` : sources;
+  if (built === wanted || built === sources) return;
+
+  console.log('Building the web app. The first time takes a minute or two.');
+  await exportApp(quick);
+  if (!quick) await precompress();
+  await writeFile(STAMP, wanted);
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildWeb(parseArgs({ options: { quick: { type: 'boolean' } } }).values);
+}
