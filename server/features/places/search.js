@@ -1,0 +1,60 @@
+import { firstIndex, loadCities, textAt, toPlace } from './cities.js';
+import { OTHER_NAMES, placeKey, spellings } from './names.js';
+
+// A town ranks by its population times how well it matches, so that "Par" offers Paris first,
+// and "York" offers York before New York.
+const WEIGHTS = { wholeName: 100, firstWords: 20, firstLetters: 1, laterWord: 0.2 };
+const SMALLEST_TOWN = 1000;
+const GUESSED_REGION = 0.5;
+
+function weigh({ joined, starts, isWhole }, index, name) {
+  if (!isWhole[index]) return WEIGHTS.laterWord;
+  const end = starts[index] + name.length;
+  if (end === starts[index + 1]) return WEIGHTS.wholeName;
+  return joined[end] === ' ' ? WEIGHTS.firstWords : WEIGHTS.firstLetters;
+}
+
+/** Every way to read the words as a town's name followed by its region or country. */
+function* readings(words) {
+  for (let length = words.length; length > 0; length--) {
+    const typed = words.slice(0, length).join(' ');
+    const regionWords = words.slice(length).map((word) => ` ${word}`);
+    for (const name of spellings(typed)) yield { name, regionWords };
+    if (OTHER_NAMES.has(typed)) yield { name: OTHER_NAMES.get(typed), regionWords };
+  }
+}
+
+/** Keeps the `limit` best cities of those offered, each at its best rank. */
+function createShortlist(limit) {
+  let best = [];
+  return {
+    offer(city, rank) {
+      if (best.length === limit && rank <= best.at(-1).rank) return;
+      if (best.some((other) => other.city === city && other.rank >= rank)) return;
+      best = [...best.filter((other) => other.city !== city), { city, rank }]
+        .sort((a, b) => b.rank - a.rank)
+        .slice(0, limit);
+    },
+    cities: () => best.map(({ city }) => city),
+  };
+}
+
+/** Towns for text such as "lon", "Zurich" or "Portland, Maine", best match first. */
+export async function searchPlaces({ q, limit }) {
+  const cities = await loadCities();
+  const { endings } = cities;
+  const from = (text) => firstIndex(endings.city.length, (at) => textAt(endings, at) >= text);
+  const shortlist = createShortlist(limit);
+
+  for (const { name, regionWords } of readings(placeKey(q).match(/\S+/g) ?? [])) {
+    const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
+    for (let index = from(name), end = from(`${name}\uffff`); index < end; index++) {
+      const city = endings.city[index];
+      const { words } = cities.regions[cities.region[city]];
+      if (!regionWords.every((word) => words.includes(word))) continue;
+      const size = cities.population[city] + SMALLEST_TOWN;
+      shortlist.offer(city, size * weigh(endings, index, name) * confidence);
+    }
+  }
+  return shortlist.cities().map((city) => toPlace(cities, city));
+}
