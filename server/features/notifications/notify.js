@@ -1,32 +1,49 @@
-import { insert, sql } from '#platform/sql.js';
+import { isMailed } from '#core/notificationKinds.js';
+import { addMinutes } from '#core/time.js';
+import { asRows, sql } from '#platform/sql.js';
+import { announcementsJob } from './announcements.js';
+import { isWanted } from './prefs.js';
 
-const FIELDS = ['userId', 'kind', 'title', 'body', 'link', 'groupId', 'eventId', 'createdAt'];
+const FIELDS = ['userId', 'kind', 'title', 'body', 'link', 'groupId', 'eventId'];
+const MAIL_AFTER_MINUTES = 1;
 
-/** Stores `{ userId, kind, title, body, link, groupId?, eventId? }` notices in the transaction. */
+/**
+ * Stores `{ userId, kind, title, body, link, groupId?, eventId? }` notices in the caller's
+ * transaction, but for those that a toggle silences. `link` is a path in the app.
+ */
 export async function notify(ctx, notices) {
   if (notices.length === 0) return;
-  const createdAt = ctx.clock.now();
-  await ctx.db.run(
-    insert(
-      'notifications',
-      FIELDS,
-      notices.map((notice) => ({ ...notice, createdAt })),
-    ),
-  );
+  const now = ctx.clock.now();
+  const mailedKinds = [...new Set(notices.map(({ kind }) => kind))].filter(isMailed);
+  await ctx.db.run(sql`
+    with stored as (
+      insert into notifications (user_id, kind, title, body, link, group_id, event_id, created_at)
+      select n.user_id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, ${now}
+      from ${asRows('notifications', notices, FIELDS)} n
+      where ${isWanted(sql`n.user_id`, sql`n.kind`)}
+      returning id, user_id, kind)
+    insert into notification_mail (id, user_id, due_at)
+    select id, user_id, ${addMinutes(now, MAIL_AFTER_MINUTES)} from stored
+    where kind = any (${mailedKinds}::text[])`);
   ctx.publish(
     'inbox',
     notices.map(({ userId }) => userId),
   );
 }
 
-/** Tells every member of `groupId` but those in `except`. */
+/**
+ * Tells the members of a group, but for those in `except` and those who silenced it. Only the job
+ * is stored in the caller's transaction, so the size of the group costs the caller nothing.
+ */
 export async function announce(
   ctx,
   { groupId, except = [], kind, title, body, link, eventId = null },
 ) {
+  const now = ctx.clock.now();
   await ctx.db.run(sql`
-    insert into notifications (user_id, kind, title, body, link, group_id, event_id, created_at)
-    select user_id, ${kind}, ${title}, ${body}, ${link}, group_id, ${eventId}, ${ctx.clock.now()}
-    from memberships
-    where group_id = ${groupId} and status in ('active', 'expired') and user_id <> all (${except}::uuid[])`);
+    insert into announcements
+      (group_id, except_ids, kind, title, body, link, event_id, created_at, due_at)
+    values
+      (${groupId}, ${except}::uuid[], ${kind}, ${title}, ${body}, ${link}, ${eventId}, ${now}, ${now})`);
+  ctx.afterCommit(() => ctx.dueWork.wake(announcementsJob.name));
 }

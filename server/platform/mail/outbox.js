@@ -14,6 +14,19 @@ export async function queueMail(ctx, mail, { expiresInMinutes = 3 * DAY } = {}) 
   ctx.afterCommit(() => ctx.dueWork.wake(outboxJob.name));
 }
 
+/** Resolves to false when the message should be tried again. */
+export async function trySending({ mailer, log }, message) {
+  try {
+    await mailer.send(message);
+    return true;
+  } catch ({ code, command, responseCode }) {
+    // A refusal of the sender or the login is the operator's to mend; one of the address is final.
+    const noSuchAddress = command === 'RCPT TO' && responseCode >= 550 && responseCode <= 553;
+    log.warn({ code, responseCode, retry: !noSuchAddress }, 'A mail was not sent');
+    return noSuchAddress;
+  }
+}
+
 export const outboxJob = {
   name: 'outbox',
   due: sql`select min(due_at) from outbox`,
@@ -21,11 +34,7 @@ export const outboxJob = {
     const mails = await leaseDue(ctx, 'outbox', BATCH);
     await Promise.all(
       mails.map(async ({ id, message, expiresAt }) => {
-        try {
-          if (expiresAt > ctx.clock.now()) await ctx.mailer.send(message);
-        } catch (error) {
-          return ctx.log.warn({ code: error.code }, 'A mail was not sent and will be retried');
-        }
+        if (expiresAt > ctx.clock.now() && !(await trySending(ctx, message))) return;
         await ctx.db.run(sql`delete from outbox where id = ${id}`);
       }),
     );

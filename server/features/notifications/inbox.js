@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { id, line } from '#core/schemas/fields.js';
+import { addMinutes, DAY } from '#core/time.js';
+import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { instant } from '#platform/http/schemas.js';
+import { empty, sql } from '#platform/sql.js';
+
+const KEPT_FOR = 90 * DAY;
+
+export const NOTIFICATION_COLUMNS = sql`
+  n.id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, n.read_at, n.created_at`;
+
+export const unreadReply = z.object({ unreadCount: z.int() });
+
+export const inboxQuery = pageQuery(cursorInstant, z.int());
+
+export const inboxReply = pageOf(
+  z.object({
+    id: z.string(),
+    kind: z.string(),
+    title: z.string(),
+    body: z.string(),
+    link: z.string().describe('A path in the app'),
+    groupId: z.string().nullable(),
+    eventId: z.string().nullable(),
+    readAt: instant.nullable(),
+    createdAt: instant,
+  }),
+).extend(unreadReply.shape);
+
+export const readSelection = z
+  .object({
+    id,
+    link: line('a path', { min: 1, max: 200 }).describe('Those that open this screen'),
+    until: cursorInstant.describe('Those made by this time'),
+  })
+  .partial();
+
+export const countUnread = ({ db }, userId) =>
+  db.one(sql`
+    select count(*) as unread_count from notifications where user_id = ${userId} and read_at is null`);
+
+export async function listInbox(ctx, userId, { limit, cursor }) {
+  const [rows, unread] = await Promise.all([
+    ctx.db.all(sql`
+      select ${NOTIFICATION_COLUMNS}, n.seq from notifications n
+      where user_id = ${userId}
+        ${cursor ? sql`and (created_at, seq) < (${cursor[0]}, ${cursor[1]})` : empty}
+      order by created_at desc, seq desc limit ${limit + 1}`),
+    countUnread(ctx, userId),
+  ]);
+  return { ...toPage(rows, limit, ({ createdAt, seq }) => [createdAt, seq]), ...unread };
+}
+
+/** Marks the person's notifications that match the selection as read; all, for an empty one. */
+export const markRead = (ctx, userId, selection) =>
+  ctx.transaction(async (tx) => {
+    const count = await tx.db.run(sql`
+      update notifications set read_at = ${tx.clock.now()}, digest_at = null
+      where user_id = ${userId} and read_at is null
+        ${selection.id ? sql`and id = ${selection.id}` : empty}
+        ${selection.link ? sql`and split_part(link, '?', 1) = ${selection.link}` : empty}
+        ${selection.until ? sql`and created_at <= ${selection.until}` : empty}`);
+    if (count > 0) tx.publish('inbox', userId);
+  });
+
+export const clearOldNotifications = {
+  name: 'old notifications',
+  run: ({ db, clock }) =>
+    db.run(sql`delete from notifications where created_at < ${addMinutes(clock.now(), -KEPT_FOR)}`),
+};
+
+/** For deleting an account. */
+export const forgetNotifications = ({ db }, userId) =>
+  db.run(sql`
+    with prefs as (delete from notification_prefs where user_id = ${userId}),
+      opt_outs as (delete from group_mail_opt_outs where user_id = ${userId})
+    delete from notifications where user_id = ${userId}`);
