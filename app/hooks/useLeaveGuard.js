@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../services/i18n';
 import { confirm } from '../stores/overlays';
+
+export const confirmDiscard = () =>
+  confirm({ ...i18n.t('discard', { returnObjects: true }), danger: true });
 
 /** Asks before the screen is left while `unsaved`, unless `mayLeave()` says that all is well. */
 export function useLeaveGuard(unsaved, mayLeave = () => false) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = { ...t('discard', { returnObjects: true }), danger: true };
-    if (mayLeave() || (await confirm(question))) navigation.dispatch(data.action);
+    if (mayLeave() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useApi';
+import { deleteAccount } from '../../services/session';
+import { Button, Card, confirm, LinkRow, Sheet, Text, toast, toastError } from '../ui';
+
+export function DeleteAccount() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const deletion = useAction(deleteAccount, {
+    onSuccess: () => toast(t('delete.done')),
+    onError: (error) => void (error.groups || toastError(error)),
+  });
+  const owned = deletion.error?.groups;
+
+  async function ask() {
+    const question = { ...t('delete.question', { returnObjects: true }), danger: true };
+    if (await confirm(question)) deletion.mutate();
+  }
+
+  function manage(groupId) {
+    deletion.reset();
+    navigation.navigate('Dashboard', { groupId });
+  }
+
+  return (
+    <>
+      <Button
+        online
+        kind="danger"
+        icon={Trash}
+        label={t('delete.label')}
+        busy={deletion.isPending}
+        onPress={ask}
+      />
+      <Sheet open={Boolean(owned)} title={t('delete.ownerTitle')} onClose={deletion.reset}>
+        <Text color="muted">{t('delete.ownerBody')}</Text>
+        <Card flush>
+          {owned?.map(({ id, name }) => (
+            <LinkRow key={id} icon={Users} label={name} onPress={() => manage(id)} />
+          ))}
+        </Card>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { test as base, expect } from '@playwright/test';
+import { createPostgresDatabase } from '#testing/databases.js';
+import { startDemoProcess } from '#testing/process.js';
+
+const KM_PER_DEGREE = (6371 * Math.PI) / 180;
+const GRID = { columns: 36, rows: 5, lngStep: 5, latStep: 15 };
+let spotsTaken = 0;
+
+/** Places over 300 km apart, so that tests which share a server never see each other's groups. */
+function nextSpot() {
+  const taken = spotsTaken++;
+  const lat = 40 - (Math.floor(taken / GRID.columns) % GRID.rows) * GRID.latStep;
+  const lng = -4 + (taken % GRID.columns) * GRID.lngStep;
+  return { lat, lng, at: (kmNorth) => ({ lat: lat + kmNorth / KM_PER_DEGREE, lng }) };
+}
+
+/** Notes in `faults` every uncaught error, crashed screen and request to another host. */
+function watchForFaults(context, faults) {
+  context.on('weberror', (fault) => faults.push(fault.error().stack));
+  context.on('console', (message) => {
+    if (/^A screen crashed|Content Security Policy/.test(message.text())) {
+      faults.push(message.text());
+    }
+  });
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
+  });
+}
+
+export const test = base.extend({
+  /** A demo server for each worker, with the shortcuts of `createScene`. */
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
+    async ({}, use) => {
+      const database = process.env.TEST_DATABASE_URL && (await createPostgresDatabase());
+      const server = await startDemoProcess(
+        ...(database ? ['--database', database.url] : ['--memory']),
+      );
+      await use({
+        ...server,
+        api: server.visitor,
+        inHours: (hours) => server.inMinutes(hours * 60),
+      });
+      await server.stop();
+      if (database) await database.drop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+  spot: ({ server: _server }, use) => use(nextSpot()),
+  geolocation: ({ spot }, use) => use({ latitude: spot.lat, longitude: spot.lng }),
+  permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+
+  async faults({ server: _server }, use) {
+    const faults = [];
+    await use(faults);
+    expect(faults, 'page errors and requests to other hosts').toEqual([]);
+  },
+
+  async context({ context, faults }, use) {
+    watchForFaults(context, faults);
+    await use(context);
+  },
+
+  /** Makes an onboarded person who lives at the test's spot, and is driven through the API. */
+  account: ({ server, spot }, use) =>
+    use(async (name, profile) => {
+      const home = { homeLat: spot.lat, homeLng: spot.lng, homeLabel: 'Testville' };
+      const api = await server.person(name, { ...home, ...profile });
+      return { api, id: api.id, email: api.email, token: api.token, user: await api.get('/me') };
+    }),
+
+  /** Makes an account, and a browser of their own in which they are signed in. */
+  async person({ account, browser, server, faults }, use) {
+    const contexts = [];
+    await use(async (name, profile, contextOptions) => {
+      const someone = await account(name, profile);
+      const localStorage = [{ name: 'session-token', value: someone.token }];
+      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      contexts.push(context);
+      watchForFaults(context, faults);
+      return { ...someone, context, page: await context.newPage() };
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findOnPath } from './server/testing/programs.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/build.js',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 1,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath: findOnPath('chromium', 'chromium-browser', 'google-chrome') },
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    reducedMotion: 'reduce',
+    // Requests that pass through a service worker cannot be intercepted by a test.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});
