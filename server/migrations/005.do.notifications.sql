@@ -34,6 +34,8 @@ create table notifications (
   link text not null,
   group_id uuid,
   event_id uuid,
+  -- The message, post or comment that the text quotes.
+  source_id uuid,
   read_at timestamptz,
   -- When unread news is next considered for a digest.
   digest_at timestamptz,
@@ -42,6 +44,7 @@ create table notifications (
 create index on notifications (user_id, seq) where read_at is null;
 create unique index on notifications (user_id, group_id) where kind = 'chat' and read_at is null;
 create index on notifications (digest_at) where digest_at is not null;
+create index on notifications (source_id) where source_id is not null;
 create index on notifications using brin (created_at);
 
 -- Notifications that get a mail of their own if they are still unread at due_at.
@@ -63,6 +66,7 @@ create table announcements (
   body text not null,
   link text not null,
   event_id uuid,
+  source_id uuid,
   -- Members are told in the order of their ids, and this one was the last.
   last_user_id uuid not null default '00000000-0000-0000-0000-000000000000',
   created_at timestamptz not null,

@@ -8,7 +8,8 @@ const DIGEST_AFTER_MINUTES = 15;
 
 const REPLACE_UNREAD_CHAT = sql`
   on conflict (user_id, group_id) where kind = 'chat' and read_at is null do update
-  set (seq, title, body, created_at) = (excluded.seq, excluded.title, excluded.body, excluded.created_at)
+  set (seq, title, body, source_id, created_at) =
+    (excluded.seq, excluded.title, excluded.body, excluded.source_id, excluded.created_at)
   where notifications.created_at <= excluded.created_at`;
 
 /** SQL over `memberships m`: whether the group's news, chat and board reach this person. */
@@ -28,7 +29,8 @@ async function unlessOvertaken({ db }, { id, kind, groupId }) {
 }
 
 async function tellNextMembers(tx, announcement) {
-  const { groupId, exceptIds, kind, title, body, link, eventId, createdAt } = announcement;
+  const { groupId, exceptIds, kind, title, body, link, eventId, sourceId, createdAt } =
+    announcement;
   const digestAt = NEWS_KINDS.includes(kind) ? addMinutes(createdAt, DIGEST_AFTER_MINUTES) : null;
   return tx.db.one(sql`
     with batch as (
@@ -38,8 +40,9 @@ async function tellNextMembers(tx, announcement) {
       order by user_id limit ${MEMBERS_PER_BATCH}),
     told as (
       insert into notifications
-        (user_id, kind, title, body, link, group_id, event_id, created_at, digest_at)
-      select user_id, ${kind}, ${title}, ${body}, ${link}, ${groupId}, ${eventId}, ${createdAt}, ${digestAt}
+        (user_id, kind, title, body, link, group_id, event_id, source_id, created_at, digest_at)
+      select user_id, ${kind}, ${title}, ${body}, ${link}, ${groupId}, ${eventId}, ${sourceId},
+        ${createdAt}, ${digestAt}
       from batch m
       where ${LISTENS} and user_id <> all (${exceptIds}::uuid[])
         and ${isWanted(sql`m.user_id`, sql`${kind}::text`)}

@@ -1,14 +1,14 @@
 import { isMailed } from '#core/notificationKinds.js';
 import { addMinutes } from '#core/time.js';
-import { asRows, sql } from '#platform/sql.js';
+import { asRows, empty, sql } from '#platform/sql.js';
 import { announcementsJob } from './announcements.js';
 import { isWanted } from './prefs.js';
 
-const FIELDS = ['userId', 'kind', 'title', 'body', 'link', 'groupId', 'eventId'];
+const FIELDS = ['userId', 'kind', 'title', 'body', 'link', 'groupId', 'eventId', 'sourceId'];
 const MAIL_AFTER_MINUTES = 1;
 
 /**
- * Stores `{ userId, kind, title, body, link, groupId?, eventId? }` notices in the caller's
+ * Stores `{ userId, kind, title, body, link, groupId?, eventId?, sourceId? }` notices in the caller's
  * transaction, but for those that a toggle silences. `link` is a path in the app.
  */
 export async function notify(ctx, notices) {
@@ -17,8 +17,9 @@ export async function notify(ctx, notices) {
   const mailedKinds = [...new Set(notices.map(({ kind }) => kind))].filter(isMailed);
   await ctx.db.run(sql`
     with stored as (
-      insert into notifications (user_id, kind, title, body, link, group_id, event_id, created_at)
-      select n.user_id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, ${now}
+      insert into notifications
+        (user_id, kind, title, body, link, group_id, event_id, source_id, created_at)
+      select n.user_id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, n.source_id, ${now}
       from ${asRows('notifications', notices, FIELDS)} n
       where ${isWanted(sql`n.user_id`, sql`n.kind`)}
       returning id, user_id, kind)
@@ -37,13 +38,31 @@ export async function notify(ctx, notices) {
  */
 export async function announce(
   ctx,
-  { groupId, except = [], kind, title, body, link, eventId = null },
+  { groupId, except = [], kind, title, body, link, eventId = null, sourceId = null },
 ) {
   const now = ctx.clock.now();
   await ctx.db.run(sql`
     insert into announcements
-      (group_id, except_ids, kind, title, body, link, event_id, created_at, due_at)
-    values
-      (${groupId}, ${except}::uuid[], ${kind}, ${title}, ${body}, ${link}, ${eventId}, ${now}, ${now})`);
+      (group_id, except_ids, kind, title, body, link, event_id, source_id, created_at, due_at)
+    values (${groupId}, ${except}::uuid[], ${kind}, ${title}, ${body}, ${link}, ${eventId},
+      ${sourceId}, ${now}, ${now})`);
   ctx.afterCommit(() => ctx.dueWork.wake(announcementsJob.name));
+}
+
+/** Takes back what quotes these messages, posts or comments: from everyone, or from one person. */
+export async function retract(ctx, sourceIds, userId) {
+  const quotesThem = sql`source_id = any (${sourceIds}::uuid[])`;
+  // First, since it waits for a batch that is being stored just now.
+  await ctx.db.run(
+    userId
+      ? sql`update announcements set except_ids = except_ids || ${userId}::uuid where ${quotesThem}`
+      : sql`delete from announcements where ${quotesThem}`,
+  );
+  const removed = await ctx.db.all(sql`
+    delete from notifications where ${quotesThem} ${userId ? sql`and user_id = ${userId}` : empty}
+    returning user_id`);
+  ctx.publish(
+    'inbox',
+    removed.map((row) => row.userId),
+  );
 }
