@@ -25,12 +25,32 @@ create table memberships (
   id uuid not null default gen_random_uuid(),
   role text not null default 'member' check (role in ('owner', 'admin', 'member')),
   tier text not null default 'free' check (tier in ('free', 'paid')),
-  status text not null check (status in ('active', 'pending', 'expired', 'removed')),
+  -- 'none' is someone who left, was declined or was let back. The row keeps their paid time.
+  status text not null check (status in ('active', 'pending', 'expired', 'removed', 'none')),
   muted boolean not null default false,
   note text,
   expires_at timestamptz,
   joined_at timestamptz not null,
-  primary key (group_id, user_id)
+  -- Orders the people of a group so that each list of them is one range of one index.
+  section smallint not null generated always as (
+    case when role = 'owner' then 0 when role = 'admin' then 1
+      when status in ('active', 'expired') then 2
+      when status = 'pending' then 3 when status = 'removed' then 4 else 5 end) stored,
+  primary key (group_id, user_id),
+  check (role = 'member' or status in ('active', 'expired'))
 );
 create index on memberships (user_id);
+create index on memberships (group_id, section, joined_at, user_id);
+create index on memberships (expires_at) where tier = 'paid';
 create unique index on memberships (group_id) where role = 'owner';
+
+create table invites (
+  id uuid primary key,
+  group_id uuid not null references groups,
+  code text not null unique,
+  author_id uuid not null references users,
+  joined_count int not null default 0,
+  created_at timestamptz not null,
+  revoked_at timestamptz
+);
+create index on invites (group_id, created_at, id);

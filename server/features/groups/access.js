@@ -26,13 +26,18 @@ export async function authorize(ctx, level, groupId, userId) {
 const PERSON = sql`1`;
 const GROUP = sql`2`;
 
-/** `groupId` may be SQL that yields the id. Read standing in a later statement than this one. */
-export const shareStanding = ({ db }, groupId, userIds) =>
+const share = ({ db }, groups, userIds) =>
   db.run(sql`
     select pg_advisory_xact_lock_shared(space, hashtext(id::text)) from (
       select ${PERSON} as space, unnest(${userIds}::uuid[]) as id
-      union all select ${GROUP}, (${groupId})::uuid
+      union all select ${GROUP}, ${groups}
       order by space, id) keys`);
+
+/** `groupId` may be SQL that yields the id. Read standing in a later statement than this one. */
+export const shareStanding = (tx, groupId, userIds) => share(tx, sql`(${groupId})::uuid`, userIds);
+
+export const shareStandings = (tx, groupIds, userIds) =>
+  share(tx, sql`unnest(${groupIds}::uuid[])`, userIds);
 
 /** For leaving, removal, turning private and deleting. Nothing else in the group gives meanwhile. */
 export const lockGroup = ({ db }, groupId) =>
@@ -41,3 +46,13 @@ export const lockGroup = ({ db }, groupId) =>
 /** For deleting an account, before the locks of its groups. */
 export const lockPerson = ({ db }, userId) =>
   db.run(sql`select pg_advisory_xact_lock(${PERSON}, hashtext(${userId}::uuid::text))`);
+
+/** Runs `work(tx, standing)` with the group to itself, if the person has the level. */
+export async function withGroupLocked(ctx, level, { groupId, userId }, work) {
+  // Asked before the lock too, so that someone without the right cannot hold up the group.
+  await authorize(ctx, level, groupId, userId);
+  return ctx.transaction(async (tx) => {
+    await lockGroup(tx, groupId);
+    return work(tx, await authorize(tx, level, groupId, userId));
+  });
+}

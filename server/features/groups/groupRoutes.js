@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { id, text } from '#core/schemas/fields.js';
+import { groupChanges, newGroup } from '#core/schemas/groups.js';
+import { createOnce } from '#platform/http/createOnce.js';
+import { pageOf, pageQuery } from '#platform/http/paging.js';
+import { ids, noContent } from '#platform/http/schemas.js';
+import { groupCard } from './card.js';
+import { createGroup, deleteGroup, editGroup } from './lifecycle.js';
+import { getGroup, groupDetail, listMyGroups } from './read.js';
+
+const params = ids('id');
+
+export function groupRoutes(app, ctx) {
+  app.post('/groups', {
+    schema: { summary: 'Start a group', body: newGroup, response: { 201: groupDetail } },
+    handler: (request, reply) =>
+      createOnce(request, reply, {
+        create: (groupId) =>
+          createGroup(ctx, { ...request.body, id: groupId, ownerId: request.userId }),
+        read: (groupId) => getGroup(ctx, groupId, request.userId),
+      }),
+  });
+
+  app.get('/groups/:id', {
+    config: { auth: 'optional' },
+    schema: { summary: 'A group, with my membership', params, response: { 200: groupDetail } },
+    handler: ({ params, userId }) => getGroup(ctx, params.id, userId),
+  });
+
+  app.patch('/groups/:id', {
+    schema: { summary: 'Edit a group', params, body: groupChanges, response: { 200: groupDetail } },
+    async handler({ params, userId, body }) {
+      await editGroup(ctx, { groupId: params.id, userId }, body);
+      return getGroup(ctx, params.id, userId);
+    },
+  });
+
+  app.delete('/groups/:id', {
+    schema: {
+      summary: 'Delete a group, cancelling all that is upcoming',
+      params,
+      response: { 204: noContent },
+    },
+    async handler({ params, userId }, reply) {
+      await deleteGroup(ctx, { groupId: params.id, userId });
+      return reply.code(204).send();
+    },
+  });
+
+  app.get('/me/groups', {
+    schema: {
+      summary: 'The groups that I am a member of, or organize',
+      querystring: pageQuery(text('a name', { max: 1000 }), id).extend({
+        role: z.literal('organizer', 'Choose organizer, or leave this out.').optional(),
+      }),
+      response: { 200: pageOf(groupCard) },
+    },
+    handler: ({ userId, query }) => listMyGroups(ctx, userId, query),
+  });
+}

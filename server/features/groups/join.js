@@ -1,0 +1,99 @@
+import DataLoader from 'dataloader';
+import { demand, isMember } from '#core/access.js';
+import { unauthorized } from '#core/refusal.js';
+import { sql } from '#platform/sql.js';
+import { notify } from '../notifications/notify.js';
+import { getStanding, shareStanding, shareStandings } from './access.js';
+import { inviteEnded } from './invites.js';
+import { admit, getMembership } from './roll.js';
+
+const MAX_BATCH = 100;
+
+/** Holds the person's standing, and resolves to them unless their account has just been deleted. */
+export async function holdNewcomer(tx, groupId, userId) {
+  await shareStanding(tx, groupId, [userId]);
+  const user = await tx.db.one(sql`
+    select display_name from users where id = ${userId} and deleted_at is null`);
+  if (!user) throw unauthorized();
+  return user;
+}
+
+async function joinByInvite(tx, { groupId, userId, inviteCode }) {
+  const invite = await tx.db.one(sql`
+    select id from invites
+    where code = ${inviteCode} and group_id = ${groupId} and revoked_at is null
+    for no key update`);
+  if (!invite) return false;
+  const { length } = await admit(tx, [{ groupId, userId }], { invited: true });
+  await tx.db.run(sql`
+    update invites set joined_count = joined_count + ${length} where id = ${invite.id}`);
+  return true;
+}
+
+async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note }) {
+  const isNew = await tx.db.run(sql`
+    insert into memberships as m (group_id, user_id, status, note, joined_at)
+    values (${groupId}, ${userId}, 'pending', ${note || null}, ${tx.clock.now()})
+    on conflict (group_id, user_id) do update
+    set status = 'pending', note = excluded.note, joined_at = excluded.joined_at
+    where m.status = 'none'`);
+  if (!isNew) return;
+  const organizers = await tx.db.all(sql`
+    select user_id from memberships where group_id = ${groupId} and section <= 1`);
+  await notify(
+    tx,
+    organizers.map((organizer) => ({
+      userId: organizer.userId,
+      kind: 'join_request',
+      title: `${displayName || 'Someone'} asks to join ${groupName}`,
+      body: note || 'Approve or decline the request.',
+      link: `/group/${groupId}/members?status=pending`,
+      groupId,
+    })),
+  );
+  tx.publish('memberships', userId);
+}
+
+/** Joins a public group or follows an invite; otherwise asks the organizers. */
+export const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
+  ctx.transaction(async (tx) => {
+    const { displayName } = await holdNewcomer(tx, groupId, userId);
+    const standing = await getStanding(tx, groupId, userId);
+    // Whatever the group's visibility, only a ban keeps someone from asking.
+    demand('takePart', { ...standing, visibility: 'public' });
+    const isIn =
+      isMember(standing) ||
+      (inviteCode && (await joinByInvite(tx, { groupId, userId, inviteCode })));
+    if (!isIn) {
+      if (standing.visibility === 'public') await admit(tx, [{ groupId, userId }]);
+      else if (!inviteCode) await askToJoin(tx, standing, { userId, displayName, note });
+      else throw inviteEnded();
+    }
+    return getMembership(tx, groupId, userId);
+  });
+
+const keyOf = ({ groupId, userId }) => groupId + userId;
+
+async function admitTogether(ctx, pairs) {
+  const groupIds = pairs.map(({ groupId }) => groupId);
+  const userIds = pairs.map(({ userId }) => userId);
+  const [, admitted] = await ctx.transaction((tx) =>
+    Promise.all([shareStandings(tx, groupIds, userIds), admit(tx, pairs)]),
+  );
+  const byKey = new Map(admitted.map((membership) => [keyOf(membership), membership]));
+  return pairs.map((pair) => byKey.get(keyOf(pair)) ?? null);
+}
+
+/**
+ * `joinGroup` for requests. Nearly all are a newcomer to a public group, and those that arrive
+ * together share one transaction. Whoever it does not admit is then looked at alone.
+ */
+export function createJoiner(ctx) {
+  const newcomers = new DataLoader((pairs) => admitTogether(ctx, pairs), {
+    cache: false,
+    maxBatchSize: MAX_BATCH,
+    batchScheduleFn: setImmediate,
+  });
+  return async (request) =>
+    (!request.inviteCode && (await newcomers.load(request))) || joinGroup(ctx, request);
+}

@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { isMember, isOrganizer } from '#core/access.js';
+import { notFound } from '#core/refusal.js';
+import { toPage } from '#platform/http/paging.js';
+import { empty, sql } from '#platform/sql.js';
+import { groupCard, groupCardColumns, groupCardJoins, groupOutline, toGroupCard } from './card.js';
+import { hasSold } from './currency.js';
+
+const FACES = 4;
+
+const person = z.object({ displayName: z.string(), photoUrl: z.string().nullable() });
+
+export const groupDetail = groupCard
+  .extend({
+    owner: person,
+    faces: z.array(person).describe('The first few members; for members'),
+    payoutAccountId: z.string().nullable().describe('For organizers'),
+    requestCount: z.int().describe('People asking to join; for organizers'),
+    currencyFixed: z.boolean().describe('For organizers'),
+  })
+  .partial()
+  .extend(groupOutline.shape);
+
+const facesOf = ({ db }, groupId) =>
+  db.all(sql`
+    select u.display_name, u.photo_url from memberships m join users u on u.id = m.user_id
+    where m.group_id = ${groupId} and m.section <= 2
+    order by m.section, m.joined_at, m.user_id limit ${FACES}`);
+
+async function organizerFacts(ctx, groupId) {
+  const [facts, currencyFixed] = await Promise.all([
+    ctx.db.one(sql`
+      select payout_account_id,
+        (select count(*) from memberships where group_id = g.id and section = 3) as request_count
+      from groups g where id = ${groupId}`),
+    hasSold(ctx, groupId),
+  ]);
+  return { ...facts, currencyFixed };
+}
+
+/** As much of the group as the viewer may see. */
+export async function getGroup(ctx, groupId, viewerId) {
+  const row = await ctx.db.one(sql`
+    select ${groupCardColumns()}, owner.display_name, owner.photo_url
+    from groups g join users owner on owner.id = g.owner_id ${groupCardJoins(viewerId)}
+    where g.id = ${groupId} and g.deleted_at is null`);
+  if (!row) throw notFound('group');
+  const group = toGroupCard(row);
+  group.owner = { displayName: row.displayName, photoUrl: row.photoUrl };
+  if (!isMember(group.myMembership)) {
+    return group.visibility === 'private' ? groupOutline.parse(group) : group;
+  }
+  const [faces, facts] = await Promise.all([
+    facesOf(ctx, groupId),
+    isOrganizer(group.myMembership) && organizerFacts(ctx, groupId),
+  ]);
+  return { ...group, faces, ...facts };
+}
+
+/** The groups that the person is a member of, by name. */
+export async function listMyGroups({ db }, userId, { role, limit, cursor }) {
+  const rows = await db.all(sql`
+    select ${groupCardColumns()}, g.folded_name from groups g ${groupCardJoins(userId)}
+    where mine.status in ('active', 'expired') and g.deleted_at is null
+      ${role ? sql`and mine.role <> 'member'` : empty}
+      ${cursor ? sql`and (g.folded_name, g.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    order by g.folded_name, g.id limit ${limit + 1}`);
+  return toPage(rows.map(toGroupCard), limit, (group) => [group.foldedName, group.id]);
+}
