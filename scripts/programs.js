@@ -9,6 +9,16 @@ export const APP = join(ROOT, 'app');
 const running = new Set();
 const SIGNALS = ['SIGINT', 'SIGTERM'];
 
+// npm passes a signal only to the shell that runs a script, and Debian's shell does not pass it on.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100).unref();
+}
+
 function endWithChildren(signal) {
   for (const child of running) child.kill(signal);
   process.exit(1);
