@@ -1,0 +1,43 @@
+import { isMember } from '@activity-group-events/core/access.js';
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radius } from '../../styles/theme';
+import { formatDistance } from '../../utils/distance';
+import { ListRow, Picture, Tile } from '../ui';
+import { activitySummary, standingTag } from './describe';
+
+export const GroupTile = ({ group }) =>
+  group.coverUrl ? (
+    <Picture url={group.coverUrl} style={styles.photo} />
+  ) : (
+    <Tile activityType={group.activityTypes[0]} />
+  );
+
+export function GroupRow({ group }) {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const { city, distanceKm, myMembership } = group;
+
+  return (
+    <ListRow
+      overline={activitySummary(group)}
+      title={group.name}
+      lines={[
+        {
+          icon: MapPin,
+          text: distanceKm == null ? city : `${city} · ${formatDistance(distanceKm)}`,
+        },
+        { icon: Users, text: t('members', { count: group.memberCount }) },
+      ]}
+      tag={myMembership && standingTag(myMembership)}
+      tile={<GroupTile group={group} />}
+      mine={isMember(myMembership)}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 60, height: 60, borderRadius: radius.md } });

@@ -1,0 +1,35 @@
+import { activityOf } from '../../constants/activities';
+import { i18n } from '../../services/i18n';
+import { formatDate } from '../../utils/dates';
+
+const NAMED_ACTIVITIES = 2;
+const LONG_DATE = { day: 'numeric', month: 'short', year: 'numeric' };
+const TONES = {
+  member: 'success',
+  paid: 'success',
+  pending: 'warning',
+  expired: 'warning',
+  removed: 'danger',
+};
+
+export const longDate = (instant) => formatDate(instant, undefined, LONG_DATE);
+
+/** "Soccer, Futsal +3" */
+export function activitySummary({ activityTypes }) {
+  const named = activityTypes.slice(0, NAMED_ACTIVITIES);
+  const names = named.map((id) => activityOf(id).label).join(', ');
+  const more = activityTypes.length - named.length;
+  return more > 0 ? i18n.t('groups:moreActivities', { names, more }) : names;
+}
+
+function standingName({ role, status, tier }) {
+  if (role !== 'member') return role;
+  if (status !== 'active') return status;
+  return tier === 'paid' ? 'paid' : 'member';
+}
+
+/** The one tag that says most about a membership. */
+export function standingTag(membership) {
+  const name = standingName(membership);
+  return { label: i18n.t(`groups:standing.${name}`), tone: TONES[name] ?? 'accent' };
+}
