@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { API_URL } from '../config';
 import { noteServerTime } from '../stores/clock';
 import { markRefused, useSessionStore } from '../stores/session';
+import { recheckConnectivity } from './connectivity';
 import { i18n } from './i18n';
 
 const TIMEOUT_MS = 15_000;
@@ -25,6 +26,7 @@ async function request(config, { token = useSessionStore.getState().token, ...op
   const sentAt = Date.now();
   const headers = { ...config.headers, Authorization: token && `Bearer ${token}` };
   const reply = await http.request({ ...config, ...options, headers }).catch((error) => {
+    recheckConnectivity();
     throw failure(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
   });
 

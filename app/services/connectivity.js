@@ -7,9 +7,13 @@ import { serverUrl } from '../config';
 NetInfo.configure({
   reachabilityUrl: serverUrl('/ping'),
   reachabilityMethod: 'GET',
+  reachabilityTest: async ({ status }) => status === 204,
   reachabilityShortTimeout: 3000,
   useNativeReachability: false,
 });
+
+/** Asks the server now, rather than at the next routine check. */
+export const recheckConnectivity = () => void NetInfo.refresh();
 
 /** Tells queries when the connection or the app comes back. Returns a function that stops it. */
 export function watchConnectivity() {

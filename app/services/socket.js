@@ -4,6 +4,7 @@ import ReconnectingSocket from 'partysocket/ws';
 import { create } from 'zustand';
 import { serverUrl } from '../config';
 import { markRefused } from '../stores/session';
+import { recheckConnectivity } from './connectivity';
 
 const TOKEN_REFUSED = 4401;
 
@@ -60,6 +61,7 @@ function connect(token) {
   link.onclose = ({ code }) => {
     useSocketStore.setState({ ready: false });
     if (code === TOKEN_REFUSED) markRefused(token);
+    else recheckConnectivity();
   };
 
   // A socket that slept or changed networks can look open and be dead.

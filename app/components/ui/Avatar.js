@@ -24,7 +24,9 @@ export function Avatar({ person, size = 40, ring, style }) {
       ) : (
         <User size={size / 2} color={colors.muted} />
       )}
-      {person?.photoUrl && <Picture url={person.photoUrl} style={StyleSheet.absoluteFill} />}
+      {person?.photoUrl && (
+        <Picture url={`${person.photoUrl}?size=small`} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
