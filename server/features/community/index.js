@@ -1,1 +1,11 @@
-export function community() {}
+import { boardRoutes } from './boardRoutes.js';
+import { chatRoutes } from './chatRoutes.js';
+import { deliveriesJob } from './emailDeliveries.js';
+import { emailRoutes } from './emailRoutes.js';
+import { liveChat } from './liveChat.js';
+
+export function community(app, ctx) {
+  liveChat(ctx);
+  ctx.dueWork.add(deliveriesJob);
+  for (const routes of [chatRoutes, boardRoutes, emailRoutes]) routes(app, ctx);
+}

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { notFound } from '#core/refusal.js';
+import { toPage } from '#platform/http/paging.js';
+import { instant } from '#platform/http/schemas.js';
+import { empty, sql } from '#platform/sql.js';
+import { authorize } from '../groups/access.js';
+import { notBlocked, unreachableBy } from '../moderation/blocks.js';
+import { announce } from '../notifications/notify.js';
+import {
+  authorizeDeleting,
+  authorizeWriting,
+  authorName,
+  clearTraces,
+  preview,
+} from './writing.js';
+
+export const authoredReply = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  authorPhotoUrl: z.string().nullable(),
+  body: z.string(),
+  createdAt: instant,
+});
+
+export const postReply = authoredReply.extend({ pinned: z.boolean(), commentCount: z.int() });
+
+export const authorColumns = sql`${authorName} as author_name, u.photo_url as author_photo_url`;
+
+export const postLink = ({ groupId, id }) => `/group/${groupId}/board/${id}`;
+
+const selectPosts = (viewerId) => sql`
+  select p.*, ${authorColumns}, (
+      select count(*) from comments c
+      where c.post_id = p.id and ${notBlocked(viewerId, sql`c.author_id`)}) as comment_count
+  from posts p join users u on u.id = p.author_id
+  where ${notBlocked(viewerId, sql`p.author_id`)}`;
+
+export async function listPosts(ctx, groupId, userId, { limit, cursor }) {
+  await authorize(ctx, 'member', groupId, userId);
+  const after = cursor
+    ? sql`and (p.pinned, p.created_at, p.id) < (${cursor[0]}, ${cursor[1]}, ${cursor[2]})`
+    : empty;
+  const posts = await ctx.db.all(sql`
+    ${selectPosts(userId)} and p.group_id = ${groupId} ${after}
+    order by p.pinned desc, p.created_at desc, p.id desc limit ${limit + 1}`);
+  return toPage(posts, limit, ({ pinned, createdAt, id }) => [pinned, createdAt, id]);
+}
+
+export async function getPost(ctx, id, userId, level = 'member') {
+  const post = await ctx.db.one(sql`${selectPosts(userId)} and p.id = ${id}`);
+  if (!post) throw notFound('post');
+  await authorize(ctx, level, post.groupId, userId);
+  return post;
+}
+
+export const createPost = (ctx, id, groupId, authorId, { body, pinned = false }) =>
+  ctx.transaction(async (tx) => {
+    const level = pinned ? 'organizer' : 'member';
+    const { groupName } = await authorizeWriting(tx, level, groupId, authorId);
+    const { displayName } = await tx.db.one(sql`
+      insert into posts (id, group_id, author_id, body, pinned, created_at)
+      values (${id}, ${groupId}, ${authorId}, ${body}, ${pinned}, ${tx.clock.now()})
+      returning (select display_name from users where id = author_id)`);
+    await announce(tx, {
+      kind: 'board',
+      groupId,
+      except: await unreachableBy(tx, authorId),
+      sourceId: id,
+      title: `New post in ${groupName}`,
+      body: `${displayName}: ${preview(body)}`,
+      link: postLink({ groupId, id }),
+    });
+  });
+
+export async function pinPost(ctx, id, userId, { pinned }) {
+  const post = await getPost(ctx, id, userId, 'organizer');
+  await ctx.db.run(sql`update posts set pinned = ${pinned} where id = ${id}`);
+  return { ...post, pinned };
+}
+
+export const deletePost = (ctx, id, userId) =>
+  ctx.transaction(async (tx) => {
+    const post = await tx.db.one(sql`select * from posts where id = ${id} for update`);
+    if (!post) return;
+    await authorizeDeleting(tx, post, userId);
+    const comments = await tx.db.all(sql`delete from comments where post_id = ${id} returning id`);
+    await tx.db.run(sql`delete from posts where id = ${id}`);
+    await clearTraces(tx, [id, ...comments.map((comment) => comment.id)]);
+  });

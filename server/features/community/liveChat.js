@@ -1,0 +1,123 @@
+import { newMessage } from '#core/schemas/community.js';
+import { addMinutes, latest } from '#core/time.js';
+import { sql } from '#platform/sql.js';
+import { authorize } from '../groups/access.js';
+import { selectMessages, sendMessage } from './messages.js';
+
+// Longer than a message takes to commit, and than the processes' clocks differ.
+const LOOK_BACK_MINUTES = 1;
+
+const deletionFrame = ({ id, groupId }) => ({ type: 'message_deleted', id, groupId });
+
+const messageFrame = ({ deletedAt, ...message }) => ({ type: 'message', ...message });
+
+/** The group's members who have a socket here. It is read afresh, so a removal counts at once. */
+async function connectedMembers({ db, sockets }, groupId) {
+  const present = sockets.people.present(null);
+  const { memberCount } = await db.one(sql`select member_count from groups where id = ${groupId}`);
+  const candidates =
+    memberCount > present.length ? sql`m.user_id = any (${present}::uuid[])` : sql`true`;
+  const members = await db.all(sql`
+    select m.user_id from memberships m join groups g on g.id = m.group_id
+    where m.group_id = ${groupId} and m.status in ('active', 'expired')
+      and g.deleted_at is null and ${candidates}`);
+  return sockets.people.present(members.map(({ userId }) => userId));
+}
+
+async function broadcast(ctx, groupId, messages, toFrame) {
+  if (messages.length === 0) return;
+  const [members, blocks] = await Promise.all([
+    connectedMembers(ctx, groupId),
+    ctx.db.all(sql`
+      select * from blocks where blocked_id = any (${messages.map((m) => m.senderId)}::uuid[])`),
+  ]);
+  const frames = messages.map((message) => ({
+    json: JSON.stringify(toFrame(message)),
+    blockers: new Set(
+      blocks.filter((b) => b.blockedId === message.senderId).map((b) => b.blockerId),
+    ),
+  }));
+  for (const userId of members) {
+    for (const connection of ctx.sockets.people.get(userId)) {
+      for (const { json, blockers } of frames) if (!blockers.has(userId)) connection.send(json);
+    }
+  }
+}
+
+/**
+ * Passes stored messages on to this process's sockets, each once and in its group's order,
+ * whichever process stored them. A hint only says where to look, so a lost one loses nothing.
+ */
+function createRelay(ctx) {
+  // Messages older than this have all been passed on, or came before this process.
+  let since = ctx.clock.now();
+  const lanes = new Map();
+
+  async function passOn(groupId, lane) {
+    const after =
+      lane.seq ??
+      sql`coalesce((
+        select seq from messages where group_id = ${groupId} and created_at < ${since}
+        order by seq desc limit 1), 0)`;
+    const messages = await ctx.db.all(sql`
+      ${selectMessages} where m.group_id = ${groupId} and m.seq > ${after} order by m.seq`);
+    const standing = messages.filter(({ deletedAt }) => !deletedAt);
+    await broadcast(ctx, groupId, standing, messageFrame);
+    lane.seq = messages.at(-1)?.seq ?? lane.seq;
+  }
+
+  async function relay(groupId) {
+    if (!lanes.has(groupId)) lanes.set(groupId, {});
+    const lane = lanes.get(groupId);
+    lane.hintedAt = ctx.clock.now();
+    lane.again = true;
+    if (lane.busy) return;
+    lane.busy = true;
+    try {
+      while (lane.again) {
+        lane.again = false;
+        await passOn(groupId, lane);
+      }
+    } finally {
+      lane.busy = false;
+    }
+  }
+
+  async function sweep() {
+    const nextSince = addMinutes(ctx.clock.now(), -LOOK_BACK_MINUTES);
+    const recent = await ctx.db.all(sql`
+      select group_id, max(seq) as seq from messages where created_at >= ${since} group by 1`);
+    const behind = recent.filter(({ groupId, seq }) => lanes.get(groupId)?.seq !== seq);
+    await Promise.all(behind.map(({ groupId }) => relay(groupId)));
+    const active = new Set(recent.map(({ groupId }) => groupId));
+    for (const [groupId, { busy, hintedAt }] of lanes) {
+      if (!busy && !active.has(groupId) && hintedAt < since) lanes.delete(groupId);
+    }
+    since = latest(since, nextSince);
+  }
+
+  return (groupIds) => (groupIds ? Promise.all(groupIds.map(relay)) : sweep());
+}
+
+async function relayDeletions(ctx, messageIds) {
+  if (!messageIds) return;
+  const messages = await ctx.db.all(sql`
+    select id, group_id, sender_id from messages where id = any (${messageIds}::uuid[])`);
+  for (const message of messages) await broadcast(ctx, message.groupId, [message], deletionFrame);
+}
+
+export function liveChat(ctx) {
+  ctx.subscribe('chats', createRelay(ctx));
+  ctx.subscribe('deletedMessages', (messageIds) => relayDeletions(ctx, messageIds));
+
+  // Watching only says that the chat is open, which stops its pushes.
+  ctx.sockets.addTopic('chat', {
+    authorize: (userId, groupId) => authorize(ctx, 'member', groupId, userId),
+  });
+
+  ctx.sockets.onFrame('send', newMessage, async (connection, message) => {
+    const earlier = await sendMessage(ctx, connection.userId, message);
+    if (earlier) connection.send(messageFrame(earlier));
+    if (earlier?.deletedAt) connection.send(deletionFrame(earlier));
+  });
+}

@@ -1,0 +1,66 @@
+import { demand } from '#core/access.js';
+import { id } from '#core/schemas/fields.js';
+import { cursorInstant, pageQuery, toPage } from '#platform/http/paging.js';
+import { empty, raw, sql } from '#platform/sql.js';
+import { authorize, getStanding, shareStanding } from '../groups/access.js';
+import { retract } from '../notifications/notify.js';
+
+// What messages, posts and comments have in common.
+
+const PREVIEW = /^.{140}/u;
+
+/** The name of the author, `users u`. It is always joined, so a deleted account loses it at once. */
+export const authorName = sql`
+  case when u.deleted_at is null then u.display_name else 'Deleted account' end`;
+
+/** The start of a text, on one line, for a notification. */
+export function preview(text) {
+  const line = text.replace(/\s+/g, ' ');
+  const [start] = PREVIEW.exec(line) ?? [line];
+  return start === line ? line : `${start}…`;
+}
+
+/** Checks the standing, and keeps it from being lowered until the transaction ends. */
+export async function authorizeWriting(tx, level, groupId, userId) {
+  const [, standing] = await Promise.all([
+    shareStanding(tx, groupId, [userId]),
+    authorize(tx, level, groupId, userId),
+  ]);
+  return standing;
+}
+
+/** People may delete their own words, even after leaving, and organizers anyone's. */
+export async function authorizeDeleting(ctx, { groupId, authorId }, userId) {
+  if (authorId !== userId) demand('organizer', await getStanding(ctx, groupId, userId));
+}
+
+/** Deleted words leave the notifications that quote them, and settle their reports. */
+export async function clearTraces(tx, writingIds) {
+  await retract(tx, writingIds);
+  await tx.db.run(sql`
+    update reports set closed_at = ${tx.clock.now()}
+    where target_id = any (${writingIds}::uuid[]) and closed_at is null`);
+}
+
+/** Takes back the notifications that quote an author: one reader's, or without one everyone's. */
+export async function retractWritings(tx, authorId, readerId) {
+  const { writingIds } = await tx.db.one(sql`
+    select array(
+      select id::text from messages where sender_id = ${authorId}
+      union all select id::text from posts where author_id = ${authorId}
+      union all select id::text from comments where author_id = ${authorId}) as writing_ids`);
+  await retract(tx, writingIds, readerId);
+}
+
+export const timePageQuery = pageQuery(cursorInstant, id);
+
+/** A page of `select`, which ends in a WHERE clause, in the order that `alias`'s rows were made. */
+export async function pageByTime({ db }, alias, { limit, cursor, oldestFirst }, select) {
+  const row = raw(alias);
+  const [beyond, direction] = (oldestFirst ? ['>', 'asc'] : ['<', 'desc']).map(raw);
+  const rows = await db.all(sql`
+    ${select}
+    ${cursor ? sql`and (${row}.created_at, ${row}.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
+    order by ${row}.created_at ${direction}, ${row}.id ${direction} limit ${limit + 1}`);
+  return toPage(rows, limit, (last) => [last.createdAt, last.id]);
+}
