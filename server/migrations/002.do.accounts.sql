@@ -3,6 +3,8 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text unique,
   display_name text not null default '',
+  -- The name as searches compare it.
+  folded_name text not null default '',
   photo_url text,
   interests text[] not null default '{}',
   home_lat float8,

@@ -1,9 +1,12 @@
 import * as z from 'zod';
-import { forbidden } from '#core/refusal.js';
+import { forbidden, unauthorized } from '#core/refusal.js';
 import { profileChanges } from '#core/schemas/accounts.js';
+import { foldText } from '#core/text.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql, update } from '#platform/sql.js';
 import { createSession } from './sessions.js';
+
+const PROFILE_FIELDS = [...Object.keys(profileChanges.shape), 'foldedName'];
 
 export const userReply = z.object({
   id: z.string(),
@@ -20,10 +23,14 @@ export const userReply = z.object({
 
 export const getUser = ({ db }, userId) => db.one(sql`select * from users where id = ${userId}`);
 
-export const changeProfile = ({ db }, userId, changes) =>
-  db.one(sql`
-    ${update('users', Object.keys(profileChanges.shape), changes)}
-    where id = ${userId} returning *`);
+export async function changeProfile({ db }, userId, changes) {
+  const foldedName = changes.displayName && foldText(changes.displayName);
+  const user = await db.one(sql`
+    ${update('users', PROFILE_FIELDS, { ...changes, foldedName })}
+    where id = ${userId} and deleted_at is null returning *`);
+  if (!user) throw unauthorized();
+  return user;
+}
 
 /** Signs in whoever has proved that the address is theirs, making the account if it is new. */
 export async function signInByEmail(ctx, email) {
