@@ -1,1 +1,85 @@
-export function useNotificationsSync() {}
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '../../services/api';
+import { refresh } from '../../services/cache';
+import { logger } from '../../services/logger';
+import { currentPath, navigationRef } from '../../services/navigation';
+import {
+  startBackgroundPoll,
+  stopBackgroundPoll,
+} from '../../services/notifications/backgroundPoll';
+import { displayNotifications, readPermission } from '../../services/notifications/display';
+import { PushGateway } from '../../services/notifications/pushGateway';
+import { openNotification } from '../../services/notifications/reading';
+import { planReminders } from '../../services/notifications/reminders';
+import { systemTray } from '../../services/notifications/systemTray';
+import { onSignOut } from '../../services/session';
+import { useInboxStore } from '../../stores/inbox';
+import { useSessionStore } from '../../stores/session';
+import { useSignedIn } from '../useSession';
+import { useFrame } from '../useSocket';
+import { useReadOnOpening } from './useReadOnOpening';
+import { useReminders } from './useReminders';
+
+const MY_STANDING = ['/me/activities', '/me/feed', '/me/groups', '/me/payments', '/payments'];
+const ITEMS = ['/events', '/listings', '/experiences'];
+
+function setUnreadCount(unreadCount) {
+  useInboxStore.setState({ unreadCount });
+  systemTray.setBadge(unreadCount ?? 0).catch(logger.warn);
+}
+
+// What has been shown stays in the tray: tapping it leads through sign-in to its item.
+onSignOut(() => setUnreadCount(null));
+onSignOut(() => planReminders([]));
+onSignOut(stopBackgroundPoll);
+
+/** The API paths that a notification shows to be out of date. */
+function pathsOutdatedBy({ kind, groupId }) {
+  if (kind === 'chat' || kind === 'reminder') return [];
+  if (kind === 'board') return [`/groups/${groupId}/posts`, '/posts'];
+  return [`/groups/${groupId}`, ...ITEMS, ...MY_STANDING];
+}
+
+// After a reconnect the server catches up before it hears which chat is open.
+const isOpenChat = ({ kind, link }) =>
+  kind === 'chat' && navigationRef.isReady() && link === currentPath() && focusManager.isFocused();
+
+function receive(notifications) {
+  refresh('/me/notifications', ...notifications.flatMap(pathsOutdatedBy));
+  displayNotifications(notifications.filter((each) => !isOpenChat(each))).catch(logger.error);
+}
+
+/** The session for which the server has this device's token. */
+let registeredSession = null;
+
+async function registerDevice() {
+  const { token } = useSessionStore.getState();
+  if (token === registeredSession) return;
+  await startBackgroundPoll();
+  await api.patch('/me/notification-prefs', { pushToken: await PushGateway.register() });
+  registeredSession = token;
+}
+
+export function useNotificationsSync() {
+  const signedIn = useSignedIn();
+  useReadOnOpening(signedIn);
+  useReminders(signedIn);
+
+  useEffect(() => PushGateway.onReceive(receive), []);
+  useEffect(() => PushGateway.onOpen(openNotification), []);
+
+  useFrame('ready', () => registerDevice().catch(logger.warn));
+  useFrame('inbox', ({ unreadCount }) => {
+    // A rise comes with its notification. A fall is reading, here or on another device.
+    if (unreadCount < useInboxStore.getState().unreadCount) refresh('/me/notifications');
+    setUnreadCount(unreadCount);
+  });
+
+  // The person may have changed it in the system's settings meanwhile.
+  useEffect(() => {
+    const check = () => readPermission().catch(logger.warn);
+    check();
+    return focusManager.subscribe(check);
+  }, []);
+}

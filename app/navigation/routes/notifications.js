@@ -1,1 +1,12 @@
-export const routes = [];
+import { InboxScreen } from '../../screens/notifications/InboxScreen';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
+
+export const routes = [
+  { name: 'Inbox', path: 'inbox', component: InboxScreen, signedIn: true },
+  {
+    name: 'NotificationSettings',
+    path: 'settings/notifications',
+    component: NotificationSettingsScreen,
+    signedIn: true,
+  },
+];

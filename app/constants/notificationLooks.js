@@ -1,0 +1,48 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pin from 'lucide-react-native/icons/pin';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
+
+const LOOKS = {
+  promoted: [CalendarCheck, 'success'],
+  rsvp_added: [CalendarCheck, 'success'],
+  booked: [CalendarCheck, 'success'],
+  offer: [Hourglass, 'warning'],
+  hold_lapsed: [Hourglass, 'muted'],
+  waitlist_ended: [Hourglass, 'muted'],
+  rsvp_removed: [UserX, 'danger'],
+  event_changed: [CalendarClock, 'warning'],
+  event_cancelled: [CalendarX, 'danger'],
+  item_cancelled: [CalendarX, 'danger'],
+  date_skipped: [CalendarX, 'muted'],
+  refund_requested: [Receipt, 'warning'],
+  refund_decided: [Receipt, 'accent'],
+  receipt: [Receipt, 'success'],
+  join_request: [UserPlus, 'warning'],
+  join_approved: [UserCheck, 'success'],
+  join_declined: [UserX, 'muted'],
+  member_removed: [UserX, 'danger'],
+  membership_expired: [Hourglass, 'warning'],
+  new_event: [CalendarPlus, 'accent'],
+  new_listing: [Trophy, 'accent'],
+  rsvp_opened: [CalendarClock, 'accent'],
+  chat: [MessageCircle, 'accent'],
+  board: [Pin, 'accent'],
+  reminder: [AlarmClock, 'accent'],
+};
+
+/** The `{icon, tone}` of a kind of notification. */
+export function lookOf(kind) {
+  const [icon, tone] = LOOKS[kind] ?? [Bell, 'accent'];
+  return { icon, tone };
+}

@@ -1,0 +1,1 @@
+export { askForNotifications } from './display';
