@@ -1,4 +1,4 @@
-import { id as idSchema } from '@activity-group-events/core/schemas/fields';
+import { id as idSchema } from '@activity-group-events/core/schemas/fields.js';
 import { useInboxStore } from '../../stores/inbox';
 import { api } from '../api';
 import { openLink } from '../links';
