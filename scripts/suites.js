@@ -3,14 +3,14 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import { startCluster } from '#testing/postgresCluster.js';
-import { findOnPath, findPostgres } from '#testing/programs.js';
+import { findChromium, findPostgres } from '#testing/programs.js';
 import { APP, expo, installed, node, ROOT } from './programs.js';
 
 // Each test file runs its own server, and on PGlite its own database of some 750 MB.
 const FILES_AT_ONCE = Math.min(availableParallelism(), 4);
 const FILE_TIMEOUT_MS = 15 * 60_000;
 
-const CHROMIUM = { name: 'Chromium', isFound: () => findOnPath('chromium') };
+const CHROMIUM = { name: 'Chromium', isFound: findChromium };
 const POSTGRES = { name: 'PostgreSQL', isFound: findPostgres };
 
 const testsIn = (folder) =>

@@ -5,6 +5,7 @@ import { SetupError } from '#platform/setupError.js';
 
 const LOOPBACK = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
+const REQUESTS_FOR_A_CHAT_MESSAGE = 20;
 const OIDC = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET', 'OIDC_NAME'];
 const ANDROID = ['ANDROID_PACKAGE', 'ANDROID_FINGERPRINTS'];
 
@@ -96,6 +97,7 @@ export function readConfig(env) {
     port: settings.PORT,
     trustProxy: settings.TRUST_PROXY,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    chatMessagesPerMinute: Math.ceil(settings.REQUESTS_PER_MINUTE / REQUESTS_FOR_A_CHAT_MESSAGE),
     logLevel: settings.LOG_LEVEL,
     paymentModule: settings.PAYMENT_MODULE,
     termsUrl: settings.TERMS_URL,

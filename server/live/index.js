@@ -2,10 +2,11 @@ import { connectPostgres } from '#platform/database/postgres.js';
 import { createSmtpMailer } from '#platform/mail/smtp.js';
 import { SetupError } from '#platform/setupError.js';
 import { buildApp } from '../app.js';
+import { clearExpired } from './clearExpired.js';
 import { drainOnClose } from './drain.js';
-import { limitRequests } from './limits.js';
+import { limitRequests, limitSockets } from './limits.js';
 import { loggingOptions } from './logging.js';
-import { answerOutages } from './outages.js';
+import { enforceQuotas } from './quotas.js';
 
 // Long enough for a photo over a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -35,9 +36,11 @@ export async function buildLiveApp(config) {
     },
     async mode(app, ctx) {
       ctx.mailer = createSmtpMailer(config.smtp);
-      answerOutages(app);
       drainOnClose(app);
       await limitRequests(app, config);
+      limitSockets(ctx);
+      enforceQuotas(app, ctx);
+      ctx.dueWork.addChore(clearExpired);
     },
   });
 }

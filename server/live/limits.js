@@ -5,6 +5,8 @@ const MINUTE_MS = 60_000;
 // Visitors, pictures and the web app's files are counted by network, which a whole club may share.
 const PEOPLE_ON_A_NETWORK = 10;
 const CALLERS_REMEMBERED = 100_000;
+const SOCKETS_FOR_A_PERSON = 20;
+const TRY_AGAIN_LATER = 1013;
 
 export const networkOf = (request) => rateLimit.normalizeIP(request.ip, 64);
 
@@ -23,5 +25,26 @@ export function limitRequests(app, { requestsPerMinute }) {
     addHeadersOnExceeding: silent,
     errorResponseBuilder: (request, { after }) =>
       tooMany(`That is too many requests. Try again in ${after}.`),
+  });
+}
+
+/** A socket may send as many frames as a person may make requests. */
+export function limitSockets({ sockets, clock, config }) {
+  const windows = new WeakMap();
+  sockets.guardFrames((connection) => {
+    const now = clock.millis();
+    if (!(windows.get(connection)?.endsAt > now)) {
+      windows.set(connection, { endsAt: now + MINUTE_MS, frames: 0 });
+    }
+    if (++windows.get(connection).frames > config.requestsPerMinute) {
+      throw tooMany('That is too many messages. Try again in a minute.');
+    }
+  });
+
+  sockets.onReady((connection) => {
+    if (sockets.people.get(connection.userId).length <= SOCKETS_FOR_A_PERSON) return;
+    const { code, message } = tooMany('The app is open in too many places. Close some of them.');
+    connection.send({ type: 'error', code, message });
+    connection.close(TRY_AGAIN_LATER);
   });
 }

@@ -35,6 +35,7 @@ export function createSockets(log) {
   const topics = new Map();
   const frames = new Map();
   const readyHandlers = [];
+  const guards = [];
 
   function unwatch(connection, kind, itemId) {
     connection.watched.delete(`${kind}:${itemId}`);
@@ -72,6 +73,7 @@ export function createSockets(log) {
   }
 
   function dispatch(connection, frame) {
+    for (const guard of guards) guard(connection);
     const handler = frames.get(frame?.type);
     if (!handler) throw badInput({ type: 'Send JSON with a known "type".' });
     const { data, error } = handler.schema.safeParse(frame);
@@ -104,6 +106,8 @@ export function createSockets(log) {
     /** `handle(connection, frame)` runs for each valid frame of the type, in order of arrival. */
     onFrame: (type, schema, handle) => frames.set(type, { schema, handle }),
     onReady: (handler) => readyHandlers.push(handler),
+    /** `guard(connection)` runs before each frame, and refuses it by throwing. */
+    guardFrames: (guard) => guards.push(guard),
     /** Lets clients watch `kind:<id>` when `authorize(userId, id)` does not throw. */
     addTopic(kind, { authorize, onWatch }) {
       const watchers = createIndex();
@@ -142,6 +146,7 @@ function createConnection(socket) {
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
       socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame));
     },
+    close: (code) => socket.close(code),
     refuse() {
       connection.send({ type: 'error', code: 'unauthorized', message: 'Sign in to continue.' });
       socket.close(UNAUTHORIZED);

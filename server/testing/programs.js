@@ -10,6 +10,8 @@ export const findOnPath = (...names) =>
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find((path) => existsSync(path));
 
+export const findChromium = () => findOnPath('chromium', 'chromium-browser', 'google-chrome');
+
 /** The folder that holds initdb, postgres and pg_dump, or undefined. */
 export function findPostgres() {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];

@@ -2,6 +2,7 @@ import compileSerializer from 'fast-json-stringify';
 import * as z from 'zod';
 import { badInput, notFound, Refusal, SERVER_FAULT } from '#core/refusal.js';
 import { fieldMessages } from '#core/schemas/fields.js';
+import { isOutage, UNAVAILABLE } from '../database/outage.js';
 
 const CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_many_requests' };
 
@@ -34,6 +35,7 @@ export function sendError(error, request, reply) {
   if (status >= 400 && status < 500) {
     return reply.code(status).send({ code: CODES[status] ?? 'bad_input', message: error.message });
   }
+  if (isOutage(error)) return reply.code(503).header('retry-after', 2).send(UNAVAILABLE);
   request.log.error({ err: error }, 'A request failed');
   return reply.code(500).send(SERVER_FAULT);
 }

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { liveEnvironment } from '#testing/live.js';
+import { readConfig, SETTINGS } from './config.js';
+
+const env = liveEnvironment('postgres://127.0.0.1/clubs', { url: 'smtp://127.0.0.1' });
+
+function faultsOf(variables) {
+  let faults;
+  assert.throws(
+    () => readConfig(variables),
+    ({ message }) => Boolean((faults = message.split('\n'))),
+  );
+  return faults;
+}
+const namesAtFault = (variables) => faultsOf(variables).map((fault) => fault.split(' ')[0]);
+
+test('every missing setting is named at once', () => {
+  assert.deepEqual(namesAtFault({ SMTP_URL: ' ' }), [
+    'DATABASE_URL',
+    'PUBLIC_URL',
+    'SMTP_URL',
+    'MAIL_FROM',
+    'OPERATOR_EMAIL',
+  ]);
+});
+
+test('a wrong value is refused without being repeated', () => {
+  for (const [name, value] of [
+    ['DATABASE_URL', 'mysql://root:hunter2@127.0.0.1/clubs'],
+    ['SMTP_URL', 'me:hunter2@mail.example.com'],
+    ['PUBLIC_URL', 'http://town.example.com'],
+    ['PUBLIC_URL', 'https://example.com/town'],
+    ['MAIL_FROM', 'Town sports club'],
+    ['PORT', '70000'],
+    ['TRUST_PROXY', 'everyone'],
+    ['TILE_URL', 'https://maps.example.com/'],
+    ['TERMS_URL', 'javascript:alert(1)'],
+  ]) {
+    const [fault, ...others] = faultsOf({ ...env, [name]: value });
+    assert.match(fault, new RegExp(`^${name} is not valid`));
+    assert.ok(!fault.includes(value));
+    assert.deepEqual(others, []);
+  }
+});
+
+test('settings that belong together must come together', () => {
+  const half = { ...env, OIDC_ISSUER: 'https://id.example.com', OIDC_NAME: 'Town ID' };
+  assert.deepEqual(namesAtFault(half), ['OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET']);
+});
+
+test('values are taken as people paste them, and the defaults are the safe ones', () => {
+  const config = readConfig({
+    ...env,
+    HOST: '',
+    PUBLIC_URL: ' https://Clubs.Example.com/ ',
+    TILE_URL: 'https://{s}.tiles.example.com/{z}/{x}/{y}.png',
+    ANDROID_PACKAGE: 'com.example.clubs',
+    ANDROID_FINGERPRINTS: `${'ab:'.repeat(31)}ab, ${'CD:'.repeat(31)}CD`,
+  });
+  assert.equal(config.publicUrl, 'https://clubs.example.com');
+  assert.equal(config.appLinks.androidFingerprints[0], `${'AB:'.repeat(31)}AB`);
+  assert.equal(config.host, '127.0.0.1');
+  assert.deepEqual(config.trustProxy, ['loopback']);
+  assert.equal(config.fixedCode, undefined);
+});
+
+test('the manual lists every setting', async () => {
+  const manual = await readFile(new URL('../docs/running.md', import.meta.url), 'utf8');
+  for (const name of Object.keys(SETTINGS)) assert.ok(manual.includes(`\`${name}\``), name);
+});
