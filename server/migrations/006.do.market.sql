@@ -25,6 +25,7 @@ create table listings (
   starts_at timestamptz not null,
   time_zone text not null,
   utc_offset_minutes int not null,
+  deadline_utc_offset_minutes int not null default 0,
   venue_label text,
   lat float8,
   lng float8,
@@ -34,6 +35,7 @@ create table listings (
   updated_at timestamptz not null
 );
 create index on listings (group_id, starts_at, id);
+create index on listings (registration_deadline) where status = 'open';
 
 create table registrations (
   id uuid primary key,
@@ -41,12 +43,17 @@ create table registrations (
   group_id uuid not null,
   user_id uuid not null references users,
   quantity int not null default 1,
+  -- The price of one spot when it was held.
+  price_cents int not null default 0,
   payment_id uuid,
   status text not null check (status in ('pending_payment', 'confirmed', 'cancelled', 'refunded')),
+  -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
   created_at timestamptz not null
 );
-create index on registrations (listing_id);
+create index on registrations (listing_id, user_id);
+create unique index on registrations (listing_id, user_id)
+  where status in ('pending_payment', 'confirmed');
 create index on registrations (user_id);
 
 create table experiences (
@@ -76,6 +83,8 @@ create table slots (
   capacity int not null,
   -- Spots that are confirmed or held.
   booked_count int not null default 0,
+  -- Rises with every edit of it or its experience, for calendars.
+  revision int not null default 0,
   cancelled_at timestamptz
 );
 create index on slots (experience_id, starts_at);
@@ -86,10 +95,14 @@ create table bookings (
   group_id uuid not null,
   user_id uuid not null references users,
   quantity int not null default 1,
+  -- The price of one spot when it was held.
+  price_cents int not null default 0,
   payment_id uuid,
   status text not null check (status in ('pending_payment', 'confirmed', 'cancelled', 'refunded')),
+  -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
   created_at timestamptz not null
 );
-create index on bookings (slot_id);
+create index on bookings (slot_id, user_id);
+create unique index on bookings (slot_id, user_id) where status in ('pending_payment', 'confirmed');
 create index on bookings (user_id);

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { instant } from '#platform/http/schemas.js';
+import { sql } from '#platform/sql.js';
+import { LIVE, myClaim, myClaimJson } from './claims.js';
+
+export const listingCard = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  groupName: z.string(),
+  activityTypes: z.array(z.string()),
+  kind: z.string(),
+  planId: z.string().nullable(),
+  title: z.string(),
+  description: z.string(),
+  priceCents: z.int(),
+  currency: z.string(),
+  capacity: z.int().nullable(),
+  takenCount: z.int(),
+  spotsLeft: z.int().nullable(),
+  registrationDeadline: instant,
+  deadlineUtcOffsetMinutes: z.int(),
+  startsAt: instant,
+  timeZone: z.string(),
+  utcOffsetMinutes: z.int(),
+  venueLabel: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  status: z.string(),
+  createdAt: instant,
+  myRegistration: myClaim.nullable(),
+});
+
+/** For `select ${columns} from listings l join groups g on g.id = l.group_id ${joins}`. */
+export const listingCardColumns = () => sql`
+  l.id, l.group_id, g.name as group_name, g.activity_types, l.kind, l.plan_id, l.title,
+  l.description, l.price_cents, g.currency, l.capacity, l.taken_count, l.registration_deadline,
+  l.deadline_utc_offset_minutes, l.starts_at, l.time_zone, l.utc_offset_minutes, l.venue_label,
+  l.lat, l.lng, l.status, l.created_at, ${myClaimJson} as my_registration`;
+
+export const listingCardJoins = (viewerId) => sql`
+  left join registrations claim
+    on claim.listing_id = l.id and claim.user_id = ${viewerId} and claim.status in ${LIVE}`;
+
+export const toListingCard = (row) => ({
+  ...row,
+  spotsLeft: row.capacity === null ? null : Math.max(0, row.capacity - row.takenCount),
+});

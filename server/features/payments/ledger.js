@@ -1,0 +1,50 @@
+import { sql } from '#platform/sql.js';
+import { revokePaidTime } from '../groups/paidTime.js';
+import { notify } from '../notifications/notify.js';
+import { refundNotice, requestNotice } from './notices.js';
+import { queueRefunds } from './refundJob.js';
+
+// What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
+
+export const OPEN = sql`paid_at is null and voided_at is null`;
+
+/** Closes these people's open payments for the item, which gives their codes' uses back. */
+export const voidPayments = (tx, itemId, userIds) =>
+  tx.db.run(sql`
+    update payments set status = 'failed', voided_at = ${tx.clock.now()}
+    where item_id = ${itemId} and user_id = any (${userIds}::uuid[]) and ${OPEN}`);
+
+/** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
+export async function refundPayments(tx, paymentIds, reason) {
+  if (paymentIds.length === 0) return;
+  const refunded = await tx.db.all(sql`
+    update payments
+    set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
+      refund_request = case when refund_request is not null then 'approved' end
+    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning *`);
+  for (const payment of refunded) if (payment.periodEndsAt) await revokePaidTime(tx, payment);
+
+  const charged = refunded.filter(({ totalCents }) => totalCents > 0);
+  await queueRefunds(tx, charged);
+  await notify(tx, charged.map(refundNotice));
+}
+
+/** Asks the organizers to refund a payment, once. Where nothing was charged, it just ends. */
+export async function requestRefund(tx, paymentId, note = null) {
+  const payment = await tx.db.one(sql`
+    update payments
+    set refund_request = 'open', refund_requested_at = ${tx.clock.now()}, refund_note = ${note}
+    where id = ${paymentId} and status = 'succeeded' and refund_request is null returning *`);
+  if (!payment) return;
+  if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
+
+  const readers = await tx.db.all(sql`
+    select m.user_id as organizer_id, buyer.display_name as buyer_name
+    from memberships m, users buyer
+    where m.group_id = ${payment.groupId} and m.role <> 'member'
+      and m.status in ('active', 'expired') and buyer.id = ${payment.userId}`);
+  await notify(
+    tx,
+    readers.map((reader) => requestNotice(payment, reader)),
+  );
+}

@@ -1,0 +1,34 @@
+import { leaseDue } from '#platform/lease.js';
+import { sql } from '#platform/sql.js';
+import { callProcessor, toCharge } from './processor.js';
+
+const BATCH = 20;
+
+/** Stores the payments' refunds, to be sent after the commit and retried until they are taken. */
+export async function queueRefunds(tx, payments) {
+  if (payments.length === 0) return;
+  await tx.db.run(sql`
+    insert into refunds (id, due_at)
+    select unnest(${payments.map(({ id }) => id)}::uuid[]), ${tx.clock.now()}`);
+  tx.afterCommit(() => tx.dueWork.wake(refundJob.name));
+}
+
+async function sendRefund(ctx, { id }) {
+  const payment = await ctx.db.one(sql`select * from payments where id = ${id}`);
+  const refund = { ...toCharge(payment), idempotencyKey: `refund-${id}` };
+  // The failure is logged, and the lease has already set the next try.
+  const sent = await callProcessor(ctx, 'refund', refund).catch(() => null);
+  if (!sent) return;
+  await ctx.db.run(sql`
+    update refunds set due_at = null, provider_ref = ${sent.refundRef} where id = ${id}`);
+}
+
+export const refundJob = {
+  name: 'refunds',
+  due: sql`select min(due_at) from refunds`,
+  async run(ctx) {
+    const refunds = await leaseDue(ctx, 'refunds', BATCH);
+    await Promise.all(refunds.map((refund) => sendRefund(ctx, refund)));
+    return refunds.length;
+  },
+};
