@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
-import { LIVE, myClaim, myClaimJson } from './claims.js';
+import { myClaim, myClaimJoin, myClaimJson, REGISTRATIONS, spotsLeft } from './claims.js';
 
 export const listingCard = z.object({
   id: z.string(),
@@ -37,11 +37,9 @@ export const listingCardColumns = () => sql`
   l.deadline_utc_offset_minutes, l.starts_at, l.time_zone, l.utc_offset_minutes, l.venue_label,
   l.lat, l.lng, l.status, l.created_at, ${myClaimJson} as my_registration`;
 
-export const listingCardJoins = (viewerId) => sql`
-  left join registrations claim
-    on claim.listing_id = l.id and claim.user_id = ${viewerId} and claim.status in ${LIVE}`;
+export const listingCardJoins = (viewerId) => myClaimJoin(REGISTRATIONS, sql`l.id`, viewerId);
 
 export const toListingCard = (row) => ({
   ...row,
-  spotsLeft: row.capacity === null ? null : Math.max(0, row.capacity - row.takenCount),
+  spotsLeft: spotsLeft(row.capacity, row.takenCount),
 });

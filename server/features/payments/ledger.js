@@ -14,6 +14,20 @@ export const voidPayments = (tx, itemId, userIds) =>
     update payments set status = 'failed', voided_at = ${tx.clock.now()}
     where item_id = ${itemId} and user_id = any (${userIds}::uuid[]) and ${OPEN}`);
 
+/** Days that have been used stay used, and the periods bought after this one move up. */
+async function takeBackPeriod(tx, { id, groupId, userId }) {
+  const { periodDays, periodEndsAt } = await tx.db.one(sql`
+    select period_ends_at,
+      least(period_days, ceil(extract(epoch from period_ends_at - ${tx.clock.now()}) / 86400))::int
+        as period_days
+    from payments where id = ${id}`);
+  if (periodDays <= 0) return;
+  await revokePaidTime(tx, { groupId, userId, periodDays });
+  await tx.db.run(sql`
+    update payments set period_ends_at = period_ends_at - make_interval(days => ${periodDays})
+    where user_id = ${userId} and group_id = ${groupId} and period_ends_at >= ${periodEndsAt}`);
+}
+
 /** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
 export async function refundPayments(tx, paymentIds, reason) {
   if (paymentIds.length === 0) return;
@@ -22,7 +36,7 @@ export async function refundPayments(tx, paymentIds, reason) {
     set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
       refund_request = case when refund_request is not null then 'approved' end
     where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning *`);
-  for (const payment of refunded) if (payment.periodEndsAt) await revokePaidTime(tx, payment);
+  for (const payment of refunded) if (payment.periodEndsAt) await takeBackPeriod(tx, payment);
 
   const charged = refunded.filter(({ totalCents }) => totalCents > 0);
   await queueRefunds(tx, charged);

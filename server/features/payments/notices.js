@@ -47,7 +47,7 @@ export const requestNotice = (payment, { organizerId, buyerName }) =>
     userId: organizerId,
     kind: 'refund_requested',
     title: `Refund request: ${payment.title}`,
-    body: `${buyerName || 'Someone'} cancelled and asks for ${amountOf(payment)} back.`,
+    body: `${buyerName || 'Someone'} paid ${amountOf(payment)}. Approve or decline the refund.`,
     link: `/group/${payment.groupId}/payments`,
   });
 

@@ -1,0 +1,29 @@
+import { sql } from '#platform/sql.js';
+import { describeTime } from '#platform/timeZones.js';
+import { BOOKINGS, dropClaims, REGISTRATIONS } from './claims.js';
+
+const dropEveryone = (tx, kind, { id, title, startsAt, timeZone }, link) =>
+  dropClaims(tx, kind, id, {
+    reason: 'item_cancelled',
+    notice: {
+      title: `Cancelled: ${title}`,
+      body: `It was to start on ${describeTime(startsAt, timeZone)}. Anything you paid is refunded.`,
+      link,
+    },
+  });
+
+export async function cancelListing(tx, listing, link = `/listing/${listing.id}`) {
+  await tx.db.run(sql`
+    update listings set status = 'cancelled', revision = revision + 1, updated_at = ${tx.clock.now()}
+    where id = ${listing.id}`);
+  await dropEveryone(tx, REGISTRATIONS, listing, link);
+  tx.publish('groupItems', listing.groupId);
+}
+
+/** `slot` comes with its experience's title and time zone. */
+export async function cancelSlot(tx, slot, link = `/experience/${slot.experienceId}`) {
+  await tx.db.run(sql`
+    update slots set cancelled_at = ${tx.clock.now()}, revision = revision + 1
+    where id = ${slot.id}`);
+  await dropEveryone(tx, BOOKINGS, slot, link);
+}

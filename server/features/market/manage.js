@@ -1,0 +1,40 @@
+import { badInput, notFound } from '#core/refusal.js';
+import { raw, sql } from '#platform/sql.js';
+import { timeZoneAt } from '#platform/timeZones.js';
+import { authorize, shareStanding } from '../groups/access.js';
+
+/** Locks a row of one of a group's tables, after the person's standing there, and returns it. */
+export async function lockItem(tx, table, id, userId) {
+  const groupId = sql`select group_id from ${raw(table)} where id = ${id}`;
+  const [, item] = await Promise.all([
+    shareStanding(tx, groupId, [userId]),
+    tx.db.one(sql`select * from ${raw(table)} where id = ${id} for no key update`),
+  ]);
+  if (!item) throw notFound(table.slice(0, -1));
+  return item;
+}
+
+/** Runs an organizer's `work(tx, item, standing)` on a locked row of the table. */
+export const manageItem = (ctx, table, { id, userId }, work) =>
+  ctx.transaction(async (tx) => {
+    const item = await lockItem(tx, table, id, userId);
+    return work(tx, item, await authorize(tx, 'organizer', item.groupId, userId));
+  });
+
+/** Runs an organizer's `work(tx, standing)`, which adds something to the group. */
+export const addToGroup = (ctx, { groupId, userId }, work) =>
+  ctx.transaction(async (tx) => {
+    await shareStanding(tx, groupId, [userId]);
+    return work(tx, await authorize(tx, 'organizer', groupId, userId));
+  });
+
+/** The time zone of an item's venue, or of its group where it has no position. */
+export async function timeZoneOf({ db }, { groupId, lat, lng }) {
+  if (lat != null) return timeZoneAt(lat, lng);
+  const group = await db.one(sql`select lat, lng from groups where id = ${groupId}`);
+  return group.lat === null ? 'UTC' : timeZoneAt(group.lat, group.lng);
+}
+
+export function demandFuture({ clock }, field, instant) {
+  if (instant <= clock.now()) throw badInput({ [field]: 'Choose a time in the future.' });
+}

@@ -1,0 +1,69 @@
+import { raw, sql } from '#platform/sql.js';
+import { refundPayments, requestRefund } from '../payments/ledger.js';
+import { BOOKINGS, dropClaims, LIVE, REGISTRATIONS } from './claims.js';
+import { cancelListing, cancelSlot } from './cancel.js';
+
+// The callers hold `lockGroup`, which keeps out everything else that touches the group's items.
+
+const WHY = {
+  removed: 'The organizers removed you from the group.',
+  private: 'The group is now for members only.',
+};
+
+const KINDS = [
+  [REGISTRATIONS, sql`item.title`],
+  [BOOKINGS, sql`(select title from experiences where id = item.experience_id)`],
+];
+
+const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
+  db.all(sql`
+    select id from payments
+    where group_id = ${groupId} and status = 'succeeded' and period_ends_at > ${clock.now()}
+      and coalesce(user_id = any (${userIds}::uuid[]), true)`);
+
+/**
+ * Cancels these people's upcoming registrations and bookings in a group. `reason` is 'removed' or
+ * 'private', which refund, or 'account_deleted', which asks the organizers to.
+ */
+export async function releasePurchases(tx, { groupId, userIds, reason }) {
+  for (const [kind, title] of KINDS) {
+    const items = await tx.db.all(sql`
+      select distinct item.id, ${title} as title
+      from ${raw(kind.claims)} claim join ${raw(kind.items)} item on item.id = claim.${kind.itemId}
+      where claim.group_id = ${groupId} and claim.user_id = any (${userIds}::uuid[])
+        and claim.status in ${LIVE} and item.starts_at > ${tx.clock.now()}`);
+    for (const item of items) {
+      const notice = WHY[reason] && {
+        title: `Your spot is cancelled: ${item.title}`,
+        body: WHY[reason],
+        link: `/group/${groupId}`,
+      };
+      await dropClaims(tx, kind, item.id, { userIds, reason, notice });
+    }
+  }
+  if (reason !== 'removed') return;
+  for (const { id } of await runningMemberships(tx, groupId, userIds)) {
+    await requestRefund(tx, id, 'Removed from the group with membership time left.');
+  }
+}
+
+/** For deleting a group: cancels what is upcoming, and refunds that and running memberships. */
+export async function cancelGroupMarket(tx, { groupId }) {
+  const now = tx.clock.now();
+  const [listings, slots] = await Promise.all([
+    tx.db.all(sql`
+      select * from listings
+      where group_id = ${groupId} and status <> 'cancelled' and starts_at > ${now}`),
+    tx.db.all(sql`
+      select s.*, x.title, x.time_zone from experiences x join slots s on s.experience_id = x.id
+      where x.group_id = ${groupId} and s.cancelled_at is null and s.starts_at > ${now}`),
+    tx.db.run(sql`
+      update experiences set ended_at = ${now} where group_id = ${groupId} and ended_at is null`),
+  ]);
+  // The group's own pages are gone, so the notices lead to the person's list.
+  for (const listing of listings) await cancelListing(tx, listing, '/activities');
+  for (const slot of slots) await cancelSlot(tx, slot, '/activities');
+
+  const paymentIds = (await runningMemberships(tx, groupId)).map(({ id }) => id);
+  await refundPayments(tx, paymentIds, 'item_cancelled');
+}
