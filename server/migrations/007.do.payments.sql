@@ -9,6 +9,7 @@ create table discounts (
     check (applies_to in ('all', 'event', 'listing', 'experience', 'membership')),
   max_uses int,
   valid_until timestamptz,
+  utc_offset_minutes int,
   created_at timestamptz not null,
   ended_at timestamptz,
   check ((percent_off is null) <> (amount_off_cents is null))

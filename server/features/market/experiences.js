@@ -1,0 +1,94 @@
+import { isOrganizer } from '#core/access.js';
+import { badInput, conflict, notFound } from '#core/refusal.js';
+import { toPage } from '#platform/http/paging.js';
+import { asRows, empty, insert, sql, update } from '#platform/sql.js';
+import { utcOffsetMinutes } from '#platform/timeZones.js';
+import { authorize, getStanding } from '../groups/access.js';
+import { demandSelling } from '../payments/selling.js';
+import { cancelSlot } from './cancel.js';
+import { experienceCardColumns, experienceCardJoins, toExperienceCard } from './experienceCard.js';
+import { addToGroup, manageItem, timeZoneOf } from './manage.js';
+import { upcomingSlots } from './slots.js';
+
+const EDITABLE = [
+  ...['title', 'description', 'hostId', 'priceCents', 'durationMin'],
+  ...['venueLabel', 'lat', 'lng', 'timeZone'],
+];
+const STORED = [...EDITABLE, 'id', 'groupId', 'format', 'createdAt'];
+
+const cards = (now) => sql`
+  select ${experienceCardColumns()}
+  from experiences x join groups g on g.id = x.group_id ${experienceCardJoins(now)}`;
+
+export async function getExperience(ctx, id, viewerId) {
+  const row = await ctx.db.one(sql`${cards(ctx.clock.now())} where x.id = ${id}`);
+  if (!row) throw notFound('experience');
+  const [standing, slots] = await Promise.all([
+    authorize(ctx, 'view', row.groupId, viewerId),
+    upcomingSlots(ctx, id, viewerId),
+  ]);
+  return { ...toExperienceCard(row), slots, canManage: isOrganizer(standing) };
+}
+
+const NO_SLOT = '9999-01-01T00:00:00.000Z';
+
+/** Soonest first, and last those without a free slot. */
+export async function listGroupExperiences(ctx, { groupId, userId }, { limit, cursor }) {
+  await authorize(ctx, 'view', groupId, userId);
+  const key = sql`coalesce(next_slot.starts_at, ${NO_SLOT}), x.id`;
+  const rows = await ctx.db.all(sql`
+    ${cards(ctx.clock.now())} where x.group_id = ${groupId} and x.ended_at is null
+      ${cursor ? sql`and (${key}) > (${cursor[0]}, ${cursor[1]})` : empty}
+    order by ${key} limit ${limit + 1}`);
+  const keyOf = ({ nextSlot, id }) => [nextSlot?.startsAt ?? NO_SLOT, id];
+  return toPage(rows.map(toExperienceCard), limit, keyOf);
+}
+
+async function checked(tx, standing, before, changes) {
+  const after = { ...before, ...changes };
+  if (after.priceCents > 0 && after.priceCents !== before.priceCents) demandSelling(tx, standing);
+  const hasNewHost = after.hostId !== before.hostId;
+  if (hasNewHost && !isOrganizer(await getStanding(tx, after.groupId, after.hostId))) {
+    throw badInput({ hostId: 'The host must be one of the group’s organizers.' });
+  }
+  return { ...after, timeZone: await timeZoneOf(tx, after) };
+}
+
+/** Takes the fields of `newExperience`. */
+export const createExperience = (ctx, { id, groupId, userId }, fields) =>
+  addToGroup(ctx, { groupId, userId }, async (tx, standing) => {
+    const createdAt = tx.clock.now();
+    const blank = { id, groupId, hostId: userId, description: '', priceCents: 0, createdAt };
+    await tx.db.run(insert('experiences', STORED, await checked(tx, standing, blank, fields)));
+  });
+
+const lockUpcomingSlots = ({ db, clock }, experienceId) =>
+  db.all(sql`
+    select * from slots
+    where experience_id = ${experienceId} and cancelled_at is null and starts_at > ${clock.now()}
+    order by id for no key update`);
+
+export const editExperience = (ctx, target, changes) =>
+  manageItem(ctx, 'experiences', target, async (tx, before, standing) => {
+    if (before.endedAt) throw conflict('cancelled', 'This experience has ended.');
+    const after = await checked(tx, standing, before, changes);
+    await tx.db.run(sql`${update('experiences', EDITABLE, after)} where id = ${before.id}`);
+
+    const slots = (await lockUpcomingSlots(tx, before.id)).map(({ id, startsAt }) => ({
+      id,
+      utcOffsetMinutes: utcOffsetMinutes(startsAt, after.timeZone),
+    }));
+    await tx.db.run(sql`
+      update slots
+      set utc_offset_minutes = edited.utc_offset_minutes, revision = slots.revision + 1
+      from ${asRows('slots', slots, ['id', 'utcOffsetMinutes'])} edited where slots.id = edited.id`);
+  });
+
+export const endExperience = (ctx, target) =>
+  manageItem(ctx, 'experiences', target, async (tx, { id, title, timeZone, endedAt }) => {
+    if (endedAt) return;
+    await tx.db.run(sql`update experiences set ended_at = ${tx.clock.now()} where id = ${id}`);
+    for (const slot of await lockUpcomingSlots(tx, id)) {
+      await cancelSlot(tx, { ...slot, title, timeZone });
+    }
+  });

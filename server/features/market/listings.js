@@ -1,0 +1,183 @@
+import { badInput, conflict, notFound } from '#core/refusal.js';
+import { demand, isOrganizer } from '#core/access.js';
+import { toPage } from '#platform/http/paging.js';
+import { empty, insert, sql, update } from '#platform/sql.js';
+import { describeTime, toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
+import { authorize } from '../groups/access.js';
+import { announce, notify } from '../notifications/notify.js';
+import { demandSelling } from '../payments/selling.js';
+import { cancelListing } from './cancel.js';
+import { LIVE } from './claims.js';
+import { listingCardColumns, listingCardJoins, toListingCard } from './listingCard.js';
+import { addToGroup, demandFuture, manageItem, timeZoneOf } from './manage.js';
+
+const EDITABLE = [
+  ...['title', 'description', 'priceCents', 'capacity', 'status', 'venueLabel', 'lat', 'lng'],
+  ...['startsAt', 'registrationDeadline', 'timeZone', 'utcOffsetMinutes'],
+  ...['deadlineUtcOffsetMinutes', 'revision', 'updatedAt'],
+];
+const STORED = [...EDITABLE, 'id', 'groupId', 'authorId', 'kind', 'planId', 'createdAt'];
+const DEFAULTS = { description: '', priceCents: 0, status: 'open', revision: 0 };
+
+export async function getListing({ db }, id, viewerId) {
+  const row = await db.one(sql`
+    select ${listingCardColumns()}, g.visibility, m.role, m.status as member_status
+    from listings l join groups g on g.id = l.group_id ${listingCardJoins(viewerId)}
+      left join memberships m on m.group_id = g.id and m.user_id = ${viewerId}
+    where l.id = ${id} and g.deleted_at is null`);
+  if (!row) throw notFound('listing');
+  const standing = { ...row, status: row.memberStatus };
+  demand('view', standing);
+  return { ...toListingCard(row), canManage: isOrganizer(standing) };
+}
+
+export async function listGroupListings(ctx, { groupId, userId }, { limit, cursor }) {
+  await authorize(ctx, 'view', groupId, userId);
+  const rows = await ctx.db.all(sql`
+    select ${listingCardColumns()}
+    from listings l join groups g on g.id = l.group_id ${listingCardJoins(userId)}
+    where l.group_id = ${groupId} and l.starts_at > ${ctx.clock.now()} and l.status <> 'cancelled'
+      ${cursor ? sql`and (l.starts_at, l.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    order by l.starts_at, l.id limit ${limit + 1}`);
+  return toPage(rows.map(toListingCard), limit, ({ startsAt, id }) => [startsAt, id]);
+}
+
+/** The listing's times after `changes`. A deadline that was the start moves with the start. */
+async function timesAfter(tx, before, changes) {
+  const timeZone = await timeZoneOf(tx, { ...before, ...changes });
+  const read = (field) => changes[field] && toInstant(changes[field], timeZone);
+  const startsAt = read('startsAt') ?? before.startsAt;
+  const registrationDeadline =
+    read('registrationDeadline') ??
+    (before.registrationDeadline === before.startsAt ? startsAt : before.registrationDeadline);
+
+  for (const [field, time] of Object.entries({ startsAt, registrationDeadline })) {
+    if (time !== before[field]) demandFuture(tx, field, time);
+  }
+  if (registrationDeadline > startsAt) {
+    throw badInput({ registrationDeadline: 'Registration must close by the start.' });
+  }
+  return {
+    timeZone,
+    startsAt,
+    registrationDeadline,
+    utcOffsetMinutes: utcOffsetMinutes(startsAt, timeZone),
+    deadlineUtcOffsetMinutes: utcOffsetMinutes(registrationDeadline, timeZone),
+  };
+}
+
+/** Shared, so that a change of the plan cannot miss this listing. */
+async function planOnSale({ db }, { groupId, planId }) {
+  const plan = await db.one(sql`
+    select id as plan_id, price_cents from plans
+    where id = ${planId} and group_id = ${groupId} and ended_at is null for share`);
+  if (!plan) throw badInput({ planId: 'Choose a plan that the group sells.' });
+  return plan;
+}
+
+/** Takes the fields of `newListing`. */
+export const createListing = (ctx, { id, groupId, userId }, { planId, ...fields }) =>
+  addToGroup(ctx, { groupId, userId }, async (tx, standing) => {
+    const now = tx.clock.now();
+    const listing = {
+      ...DEFAULTS,
+      ...fields,
+      ...(await timesAfter(tx, { groupId }, fields)),
+      ...(fields.kind === 'membership' && (await planOnSale(tx, { groupId, planId }))),
+      id,
+      groupId,
+      authorId: userId,
+      createdAt: now,
+      updatedAt: now,
+    };
+    if (listing.priceCents > 0) demandSelling(tx, standing);
+    await tx.db.run(insert('listings', STORED, listing));
+    await announce(tx, {
+      groupId,
+      except: [userId],
+      kind: 'new_listing',
+      title: `${standing.groupName}: ${listing.title}`,
+      body: `Register by ${describeTime(listing.registrationDeadline, listing.timeZone)}.`,
+      link: `/listing/${id}`,
+    });
+    tx.publish('groupItems', groupId);
+  });
+
+function statusAfter(now, before, { status, registrationDeadline }) {
+  if (status === 'open' && registrationDeadline <= now) {
+    throw badInput({ registrationDeadline: 'Choose a later deadline to open registration again.' });
+  }
+  const isExtended = before.registrationDeadline <= now && registrationDeadline > now;
+  return status ?? (isExtended ? 'open' : before.status);
+}
+
+async function tellOfMove(tx, before, after) {
+  const timeOf = ({ startsAt, timeZone }) => describeTime(startsAt, timeZone);
+  const lines = [];
+  if (before.startsAt !== after.startsAt) {
+    lines.push(`It now starts on ${timeOf(after)}, not ${timeOf(before)}.`);
+  }
+  if (['venueLabel', 'lat', 'lng'].some((field) => before[field] !== after[field])) {
+    lines.push(after.venueLabel ? `The venue is now ${after.venueLabel}.` : 'The venue has changed.');
+  }
+  if (lines.length === 0) return;
+
+  const registered = await tx.db.all(sql`
+    select user_id, group_id from registrations where listing_id = ${after.id} and status in ${LIVE}`);
+  const notice = {
+    kind: 'event_changed',
+    title: `Changed: ${after.title}`,
+    body: lines.join(' '),
+    link: `/listing/${after.id}`,
+  };
+  await notify(
+    tx,
+    registered.map((person) => ({ ...person, ...notice })),
+  );
+}
+
+export const editListing = (ctx, target, changes) =>
+  manageItem(ctx, 'listings', target, async (tx, before, standing) => {
+    if (before.status === 'cancelled') throw conflict('cancelled', 'This listing was cancelled.');
+    const now = tx.clock.now();
+    const edited = { ...changes, ...(await timesAfter(tx, before, changes)) };
+    const status = statusAfter(now, before, edited);
+    const after = { ...before, ...edited, status, revision: before.revision + 1, updatedAt: now };
+
+    if (after.priceCents !== before.priceCents) {
+      if (before.planId) throw badInput({ priceCents: 'Change the price on the plan.' });
+      if (after.priceCents > 0) demandSelling(tx, standing);
+    }
+    if (before.planId && status === 'open' && before.status === 'closed') {
+      await planOnSale(tx, before);
+    }
+    await tx.db.run(sql`${update('listings', EDITABLE, after)} where id = ${before.id}`);
+    await tellOfMove(tx, before, after);
+    tx.publish('groupItems', before.groupId);
+  });
+
+export const deleteListing = (ctx, target) =>
+  manageItem(ctx, 'listings', target, async (tx, listing) => {
+    if (listing.status === 'cancelled') return;
+    if (listing.startsAt <= tx.clock.now()) {
+      throw conflict('started', 'This has started. Refund its payments one by one instead.');
+    }
+    await cancelListing(tx, listing);
+  });
+
+export const deadlineJob = {
+  name: 'listing deadlines',
+  due: sql`select min(registration_deadline) from listings where status = 'open'`,
+  async run(ctx) {
+    const closed = await ctx.db.all(sql`
+      update listings set status = 'closed' where id = any (array(
+        select id from listings where status = 'open' and registration_deadline <= ${ctx.clock.now()}
+        order by registration_deadline limit 500 for no key update skip locked))
+      returning group_id`);
+    ctx.publish(
+      'groupItems',
+      closed.map(({ groupId }) => groupId),
+    );
+    return closed.length;
+  },
+};
