@@ -18,7 +18,10 @@ export function coverRequests(payments) {
     const later = payments.filter(
       ({ id, paidAt }) => paidAt >= request.requestedAt && ![request.id, ...covered].includes(id),
     );
-    const available = later.reduce((sum, payment) => sum + payment.totalCents - spentOf(payment), 0);
+    const available = later.reduce(
+      (sum, payment) => sum + payment.totalCents - spentOf(payment),
+      0,
+    );
     if (available < request.totalCents) break;
 
     let owed = request.totalCents;

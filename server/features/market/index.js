@@ -67,7 +67,12 @@ function experienceRoutes(app, ctx) {
   const routes = itemRoutes(app, ctx, { reply, read: experiences.getExperience });
   routes.list(
     '/groups/:id/experiences',
-    { summary: 'Experiences on offer', auth: 'optional', querystring: byTime, item: experienceCard },
+    {
+      summary: 'Experiences on offer',
+      auth: 'optional',
+      querystring: byTime,
+      item: experienceCard,
+    },
     experiences.listGroupExperiences,
   );
   routes.create(

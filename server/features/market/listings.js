@@ -118,7 +118,9 @@ async function tellOfMove(tx, before, after) {
     lines.push(`It now starts on ${timeOf(after)}, not ${timeOf(before)}.`);
   }
   if (['venueLabel', 'lat', 'lng'].some((field) => before[field] !== after[field])) {
-    lines.push(after.venueLabel ? `The venue is now ${after.venueLabel}.` : 'The venue has changed.');
+    lines.push(
+      after.venueLabel ? `The venue is now ${after.venueLabel}.` : 'The venue has changed.',
+    );
   }
   if (lines.length === 0) return;
 

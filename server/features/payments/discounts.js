@@ -45,7 +45,8 @@ export const createDiscount = (ctx, { id, groupId, userId }, fields) =>
   addToGroup(ctx, { groupId, userId }, async (tx) => {
     const blank = { id, groupId, appliesTo: 'all', createdAt: tx.clock.now() };
     const discount = { ...blank, ...(await withInstant(tx, groupId, fields)) };
-    if (await tx.db.run(sql`${insert('discounts', STORED, discount)} on conflict do nothing`)) return;
+    if (await tx.db.run(sql`${insert('discounts', STORED, discount)} on conflict do nothing`))
+      return;
     const message = 'The group already has this code.';
     throw conflict('code_exists', message, { fields: { code: message } });
   });

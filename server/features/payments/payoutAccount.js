@@ -33,6 +33,7 @@ export async function connectPayoutAccount(ctx, { groupId, userId }) {
     currency: standing.currency,
     returnUrl: `${ctx.config.publicUrl}/group/${groupId}/dashboard`,
   });
-  const connected = Boolean(accountId) && (await attachPayoutAccount(ctx, { reference, accountId }));
+  const connected =
+    Boolean(accountId) && (await attachPayoutAccount(ctx, { reference, accountId }));
   return { connected, onboardingUrl };
 }
