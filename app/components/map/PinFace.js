@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { activityOf } from '../../constants/activities';
+import { i18n } from '../../services/i18n';
+import { colors, glow, layout, radius, size } from '../../styles/theme';
+import { Text } from '../ui';
+
+export const PIN_SIZE = 36;
+
+export const nameOfPins = ([first, ...others]) =>
+  others.length > 0
+    ? i18n.t('discovery:map.bunch', { name: first.label, count: others.length })
+    : first.label;
+
+/** One pin shows its activity, and several in one place their number. */
+export function PinFace({ pins, selected }) {
+  const { icon: Icon, color } = activityOf(pins[0].activityType);
+  return (
+    <View
+      style={[
+        styles.face,
+        pins.length === 1 && { backgroundColor: color },
+        selected && styles.selected,
+      ]}
+    >
+      {pins.length === 1 ? (
+        <Icon size={size.icon} color={colors.onBright} />
+      ) : (
+        <Text variant="label" allowFontScaling={false}>
+          {pins.length}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    ...layout.center,
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+    boxShadow: glow.raised,
+  },
+  selected: { width: size.target, height: size.target, borderWidth: 3, borderColor: colors.text },
+});

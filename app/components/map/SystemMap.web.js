@@ -1,0 +1,2 @@
+// react-native-maps cannot even be imported in a browser.
+export const SystemMap = null;
