@@ -24,3 +24,7 @@ create table demo_mailbox (
   sent_at timestamptz not null
 );
 create index on demo_mailbox (recipient, id);
+
+-- An instant as the API writes it, for use inside JSON.
+create function iso(instant timestamptz) returns text language sql stable
+return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');

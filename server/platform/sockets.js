@@ -50,7 +50,7 @@ export function createSockets(log) {
     }
     await topic.authorize(connection.userId, itemId);
     if (connection.closed) return;
-    connection.watched.add(`${kind}:${itemId}`);
+    connection.watched.set(`${kind}:${itemId}`, {});
     topic.watchers.add(itemId, connection);
     await topic.onWatch?.(connection, itemId);
   }
@@ -129,7 +129,7 @@ export function createSockets(log) {
         clearTimeout(deadline);
         connection.closed = true;
         people.remove(connection.userId, connection);
-        for (const topic of connection.watched) unwatch(connection, ...topic.split(':'));
+        for (const topic of connection.watched.keys()) unwatch(connection, ...topic.split(':'));
       });
     },
   };
@@ -139,7 +139,8 @@ function createConnection(socket) {
   const connection = {
     userId: null,
     closed: false,
-    watched: new Set(),
+    /** By topic: a place for what its feature remembers of this watcher. */
+    watched: new Map(),
     /** Takes a frame, or its JSON when many get the same one. */
     send(frame) {
       // A reader this far behind catches up faster by reconnecting.

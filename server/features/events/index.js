@@ -1,1 +1,100 @@
-export function events() {}
+import * as z from 'zod';
+import { eventChanges, newEvent, organizerNote } from '#core/schemas/events.js';
+import { id } from '#core/schemas/fields.js';
+import { createOnce } from '#platform/http/createOnce.js';
+import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
+import { ids, noContent } from '#platform/http/schemas.js';
+import { authorize } from '../groups/access.js';
+import { cancelEvent } from './cancel.js';
+import { eventCard } from './card.js';
+import { createEvent } from './create.js';
+import { editEvent } from './edit.js';
+import { streamEvents } from './live.js';
+import { milestonesJob } from './milestones.js';
+import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
+
+const params = ids('id');
+const scoped = z.object({
+  scope: z.enum(['this', 'following'], 'Choose "this" or "following".').default('this'),
+});
+const venue = z.object({ label: z.string(), lat: z.number(), lng: z.number() });
+
+export function events(app, ctx) {
+  ctx.dueWork.add(milestonesJob);
+  streamEvents(ctx);
+
+  app.post('/groups/:id/events', {
+    schema: {
+      summary: 'Post an event or a weekly series',
+      params,
+      body: newEvent,
+      response: { 201: eventDetail },
+    },
+    handler(request, reply) {
+      const { params, userId, body: fields } = request;
+      return createOnce(request, reply, {
+        create: (id) => createEvent(ctx, { id, groupId: params.id, userId, fields }),
+        read: (id) => getEvent(ctx, id, userId),
+      });
+    },
+  });
+
+  app.get('/groups/:id/events', {
+    config: { auth: 'optional' },
+    schema: {
+      summary: 'A group’s upcoming events, soonest first, or its past ones',
+      params,
+      querystring: pageQuery(cursorInstant, id).extend({
+        when: z.enum(['upcoming', 'past'], 'Choose "upcoming" or "past".').default('upcoming'),
+        seriesId: id.optional(),
+      }),
+      response: { 200: pageOf(eventCard) },
+    },
+    async handler({ params, userId, query }) {
+      await authorize(ctx, 'view', params.id, userId);
+      return listGroupEvents(ctx, params.id, userId, query);
+    },
+  });
+
+  app.get('/groups/:id/venues', {
+    schema: { summary: 'Venues that the group has used', params, response: { 200: pageOf(venue) } },
+    async handler({ params, userId }) {
+      await authorize(ctx, 'organizer', params.id, userId);
+      return listVenues(ctx, params.id);
+    },
+  });
+
+  app.get('/events/:id', {
+    config: { auth: 'optional' },
+    schema: { summary: 'An event', params, response: { 200: eventDetail } },
+    handler: ({ params, userId }) => getEvent(ctx, params.id, userId),
+  });
+
+  app.patch('/events/:id', {
+    schema: {
+      summary: 'Change an event, or it and its series’ later dates',
+      params,
+      querystring: scoped,
+      body: eventChanges,
+      response: { 200: eventDetail },
+    },
+    async handler({ params, userId, query, body }) {
+      await editEvent(ctx, { eventId: params.id, userId, scope: query.scope, changes: body });
+      return getEvent(ctx, params.id, userId);
+    },
+  });
+
+  app.delete('/events/:id', {
+    schema: {
+      summary: 'Cancel an event, or it and its series’ later dates',
+      params,
+      querystring: scoped,
+      body: z.object({ note: organizerNote }),
+      response: { 204: noContent },
+    },
+    async handler({ params, userId, query, body }, reply) {
+      await cancelEvent(ctx, { eventId: params.id, userId, scope: query.scope, note: body.note });
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,32 @@
+export const MAX_PLUS_ONES = 5;
+
+export const partySize = (rsvp) => 1 + rsvp.plusOnes;
+
+export const isOn = (rsvp) => rsvp !== undefined && rsvp.status !== 'cancelled';
+
+export const takesSpots = (rsvp) => rsvp.status === 'going' || rsvp.status === 'pending_payment';
+
+/** Negative when the capacity was lowered below those already in. */
+export const freeSpots = ({ capacity, rsvpCount }) => (capacity ?? Infinity) - rsvpCount;
+
+export const spotsLeft = (event) =>
+  event.capacity === null ? null : Math.max(freeSpots(event), 0);
+
+/** Who gets the free spots: the first in line that fit. A party that does not is passed over. */
+export function firstThatFit(waiting, free) {
+  return [...waiting]
+    .sort((a, b) => a.place - b.place)
+    .filter((rsvp) => {
+      const fits = partySize(rsvp) <= free;
+      if (fits) free -= partySize(rsvp);
+      return fits;
+    });
+}
+
+/** Whether the event takes RSVPs now: 'open', 'not_open', 'closed', 'started' or 'cancelled'. */
+export function rsvpWindow(event, now) {
+  if (event.status === 'cancelled') return 'cancelled';
+  if (now >= event.startsAt) return 'started';
+  if (now >= event.rsvpClosesAt) return 'closed';
+  return event.rsvpOpensAt && now < event.rsvpOpensAt ? 'not_open' : 'open';
+}

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import { spotsLeft } from '#core/queue/spots.js';
+import { instant } from '#platform/http/schemas.js';
+import { raw, sql } from '#platform/sql.js';
+import { POSITION } from '../rsvps/position.js';
+import { myRsvp } from '../rsvps/replies.js';
+
+const FACES = 4;
+const NOBODY = [];
+
+export const eventCard = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  groupName: z.string(),
+  seriesId: z.string().nullable(),
+  title: z.string(),
+  activityType: z.string(),
+  startsAt: instant,
+  endsAt: instant,
+  timeZone: z.string(),
+  utcOffsetMinutes: z.int(),
+  venueLabel: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  status: z.enum(['scheduled', 'cancelled', 'finished']),
+  priceCents: z.int(),
+  currency: z.string(),
+  capacity: z.int().nullable(),
+  maxPlusOnes: z.int(),
+  rsvpOpensAt: instant.nullable(),
+  rsvpClosesAt: instant,
+  rsvpCount: z.int(),
+  waitlistCount: z.int(),
+  spotsLeft: z.int().nullable(),
+  myRsvp: myRsvp.nullable(),
+  going: z
+    .array(z.object({ displayName: z.string(), photoUrl: z.string().nullable() }))
+    .describe(`The first ${FACES}, for signed-in people`),
+});
+
+/** The RSVP `r` as its own person sees it. */
+export const rsvpJson = (position) => sql`json_build_object(
+  'id', r.id, 'eventId', r.event_id, 'userId', r.user_id, 'status', r.status,
+  'position', ${position}, 'plusOnes', r.plus_ones, 'holdExpiresAt', iso(r.hold_expires_at),
+  'promoteUntil', iso(r.promote_until), 'priceCents', r.price_cents,
+  'createdAt', iso(r.created_at), 'updatedAt', iso(r.updated_at))`;
+
+/** The first few going to the event `e`, or null. */
+export const GOING = sql`case when e.rsvp_count > 0 then (
+  select json_agg(json_build_object(
+    'displayName', coalesce(r.guest_name, u.display_name), 'photoUrl', u.photo_url) order by r.place)
+  from (
+    select user_id, guest_name, place from rsvps
+    where event_id = e.id and status = 'going' order by place limit ${raw(String(FACES))}) r
+  left join users u on u.id = r.user_id) end`;
+
+const COLUMNS = sql`
+  e.id, e.group_id, g.name as group_name, e.series_id, e.title, e.activity_type, e.starts_at,
+  e.ends_at, e.time_zone, e.utc_offset_minutes, e.venue_label, e.lat, e.lng, e.status,
+  e.price_cents, g.currency, e.capacity, e.max_plus_ones, e.rsvp_opens_at, e.rsvp_closes_at,
+  e.rsvp_count, e.waitlist_count, null::int as spots_left`;
+const VISITOR_COLUMNS = sql`${COLUMNS}, null::json as my_rsvp, null::json as going`;
+const MY_RSVP = rsvpJson(POSITION);
+
+/** What a list shows of an event, for a query over `events e` and `groups g`. */
+export const eventCardColumns = (viewerId) =>
+  viewerId
+    ? sql`${COLUMNS}, ${GOING} as going, case when e.rsvp_count + e.waitlist_count > 0 then (
+        select ${MY_RSVP} from rsvps r
+        where r.event_id = e.id and r.person_id = ${viewerId} and r.status <> 'cancelled'
+      ) end as my_rsvp`
+    : VISITOR_COLUMNS;
+
+export const eventCardJoins = () => sql``;
+
+export function toEventCard(row) {
+  row.spotsLeft = spotsLeft(row);
+  row.going ??= NOBODY;
+  return row;
+}

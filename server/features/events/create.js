@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { addMinutes, DAY } from '#core/time.js';
+import { insert, sql } from '#platform/sql.js';
+import { fromWallClock, timeZoneAt, toInstant, toWallClock } from '#platform/timeZones.js';
+import { authorize, shareStanding } from '../groups/access.js';
+import { announce } from '../notifications/notify.js';
+import { demandSelling } from '../payments/selling.js';
+import { checkPlainFields, EDITABLE_COLUMNS } from './fields.js';
+import { DEFAULT_DISTANCES, demandFuture, distancesIn, layOut } from './schedule.js';
+import { aboutEvent, whenAndWhere } from './wording.js';
+
+const COLUMNS = [...EDITABLE_COLUMNS, 'id', 'groupId', 'seriesId', 'authorId', 'createdAt'];
+const DEFAULTS = { description: '', maxPlusOnes: 0, priceCents: 0 };
+
+async function venueTimeZone({ db }, groupId, venue) {
+  const { lat, lng } =
+    venue.lat == null
+      ? await db.one(sql`select lat, lng from groups where id = ${groupId}`)
+      : venue;
+  return lat === null ? 'UTC' : timeZoneAt(lat, lng);
+}
+
+function weeklyStarts(first, weeks, timeZone) {
+  const wallClock = toWallClock(first, timeZone);
+  return Array.from({ length: weeks }, (_, week) =>
+    week === 0 ? first : fromWallClock(addMinutes(wallClock, week * 7 * DAY), timeZone),
+  );
+}
+
+function announceNew(tx, { groupName }, upcoming) {
+  const [event] = upcoming;
+  const repeats = upcoming.length > 1 ? `, and weekly for ${upcoming.length} weeks` : '';
+  return announce(tx, {
+    ...aboutEvent(event),
+    kind: 'new_event',
+    except: [event.authorId],
+    title: `New in ${groupName}: ${event.title}`,
+    body: `${whenAndWhere(event)}${repeats}.`,
+  });
+}
+
+/** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
+export function createEvent(ctx, { id, groupId, userId, fields }) {
+  return ctx.transaction(async (tx) => {
+    await shareStanding(tx, groupId, [userId]);
+    const standing = await authorize(tx, 'organizer', groupId, userId);
+    const now = tx.clock.now();
+    checkPlainFields(fields);
+
+    const timeZone = fields.timeZone ?? (await venueTimeZone(tx, groupId, fields));
+    const first = toInstant(fields.startsAt, timeZone);
+    const starts = weeklyStarts(first, fields.repeatWeeks ?? 1, timeZone);
+    // A series may be entered after it has begun.
+    demandFuture(starts.at(-1), now);
+    const distances = {
+      ...DEFAULT_DISTANCES,
+      ...distancesIn(fields, { startsAt: first, timeZone }),
+    };
+    const events = starts.map((startsAt, week) => ({
+      ...DEFAULTS,
+      ...fields,
+      ...layOut({ startsAt, timeZone, distances, handledUntil: now }),
+      id: week === 0 ? id : randomUUID(),
+      groupId,
+      seriesId: starts.length > 1 ? id : null,
+      authorId: userId,
+      createdAt: now,
+      updatedAt: now,
+    }));
+    if (fields.priceCents > 0) await demandSelling(tx, standing);
+
+    await tx.db.run(insert('events', COLUMNS, events));
+    await announceNew(
+      tx,
+      standing,
+      events.filter(({ startsAt }) => startsAt > now),
+    );
+    tx.publish('groupItems', groupId);
+  });
+}

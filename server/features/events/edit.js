@@ -1,0 +1,94 @@
+import { rsvpWindow } from '#core/queue/spots.js';
+import { conflict } from '#core/refusal.js';
+import { sql, update } from '#platform/sql.js';
+import { describeTime } from '#platform/timeZones.js';
+import { authorize, shareStanding } from '../groups/access.js';
+import { demandSelling } from '../payments/selling.js';
+import { applyToQueue } from '../rsvps/door.js';
+import { shortenHolds } from '../rsvps/queueStore.js';
+import { authorizeEvent, lockInScope } from './access.js';
+import { readAttendees, tellAttendees } from './attendees.js';
+import { EDITABLE_COLUMNS, PLAIN_FIELDS } from './fields.js';
+import { announceOpening } from './milestones.js';
+import { planRevision } from './revise.js';
+import { TIME_FIELDS } from './schedule.js';
+import { aboutEvent, andLaterDates, startOf, withNote } from './wording.js';
+
+const differs = ({ before, after }, ...names) => names.some((name) => before[name] !== after[name]);
+
+/** What those on the event need to hear of an edit, with old and new values; else nothing. */
+function describeEdit(edit) {
+  const { before, after } = edit;
+  const endOf = (event) => describeTime(event.endsAt, event.timeZone);
+  const lines = [];
+  if (differs(edit, 'startsAt')) lines.push(`Now ${startOf(after)}. It was ${startOf(before)}.`);
+  else if (differs(edit, 'endsAt'))
+    lines.push(`Now ends ${endOf(after)}. It was ${endOf(before)}.`);
+  if (differs(edit, 'venueLabel'))
+    lines.push(`Now at ${after.venueLabel}. It was at ${before.venueLabel}.`);
+  else if (differs(edit, 'lat', 'lng'))
+    lines.push(`${after.venueLabel} has a new position on the map.`);
+  return lines.join(' ');
+}
+
+async function store(tx, edit, { note, actorId }) {
+  const { before, after } = edit;
+  if (edit.news) after.note = note || null;
+  if (differs(edit, 'startsAt', 'lat', 'lng')) after.movedAt = after.updatedAt;
+  await tx.db.run(sql`
+    ${update('events', [...EDITABLE_COLUMNS, 'note', 'movedAt'], after)},
+      version = version + 1, revision = revision + 1
+    where id = ${after.id}`);
+  if (after.startsAt < before.startsAt) await shortenHolds(tx, after);
+  const commands = differs(edit, 'capacity') ? [{ type: 'capacity', actorId }] : [];
+  await applyToQueue(tx, after.id, commands);
+  tx.publish('events', after.id);
+}
+
+async function tellOfEdits(tx, edits, note) {
+  const byId = new Map(edits.map((edit) => [edit.after.id, edit]));
+  const attendees = await readAttendees(
+    tx,
+    edits.map(({ after }) => after),
+  );
+  await tellAttendees(tx, attendees, (eventId, laterDates) => {
+    const { after, news } = byId.get(eventId);
+    const body = withNote(news + andLaterDates(laterDates), note);
+    return { ...aboutEvent(after), kind: 'event_changed', title: `Changed: ${after.title}`, body };
+  });
+}
+
+/** Changes one event or, for the scope 'following', it and its series' later dates. */
+export function editEvent(ctx, { eventId, userId, scope, changes }) {
+  return ctx.transaction(async (tx) => {
+    const found = await authorizeEvent(tx, 'organizer', eventId, userId);
+    await shareStanding(tx, found.groupId, [userId]);
+    const { chosen, events } = await lockInScope(tx, found, scope);
+    const now = tx.clock.now();
+    if (chosen.status !== 'scheduled' || chosen.endsAt <= now) {
+      throw conflict('event_over', 'This event is over or cancelled, so it cannot be changed.');
+    }
+
+    const revise = planRevision(chosen, changes, now);
+    const edits = events
+      .map((before) => ({ before, after: revise(before) }))
+      .filter((edit) => differs(edit, ...PLAIN_FIELDS, ...TIME_FIELDS, 'startsAt', 'timeZone'))
+      .map((edit) => ({ ...edit, news: describeEdit(edit) }));
+    if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
+      await demandSelling(tx, await authorize(tx, 'organizer', found.groupId, userId));
+    }
+
+    for (const edit of edits) await store(tx, edit, { note: changes.note, actorId: userId });
+    await tellOfEdits(
+      tx,
+      edits.filter(({ news }) => news),
+      changes.note,
+    );
+    const opened = edits.find(
+      ({ before, after }) =>
+        rsvpWindow(before, now) === 'not_open' && rsvpWindow(after, now) === 'open',
+    );
+    if (opened) await announceOpening(tx, opened.after, userId);
+    tx.publish('groupItems', found.groupId);
+  });
+}

@@ -1,0 +1,98 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { demand } from '#core/access.js';
+import { spotsLeft } from '#core/queue/spots.js';
+import { sql } from '#platform/sql.js';
+import { authorizeEvent, standingOf } from './access.js';
+import { GOING, rsvpJson } from './card.js';
+
+const THROTTLE_MS = 150;
+
+/** The event with each watcher's standing and RSVP. The queue is numbered once for all of them. */
+const readForWatchers = ({ db }, eventId, userIds) =>
+  db.one(sql`
+    select e.id, e.group_id, g.visibility, e.version, e.revision, e.status, e.capacity,
+      e.rsvp_count, e.waitlist_count, ${GOING} as going, (
+        select json_object_agg(m.user_id, json_build_object('myRole', m.role, 'myStatus', m.status))
+        from memberships m where g.visibility = 'private'
+          and m.group_id = g.id and m.user_id = any (${userIds}::uuid[])) as memberships, (
+        select json_object_agg(r.user_id, ${rsvpJson(sql`case when r.status = 'waitlist' then r.n end`)})
+        from (
+          select *, row_number() over (partition by status order by place) as n
+          from rsvps where event_id = e.id and status <> 'cancelled') r
+        join unnest(${userIds}::uuid[]) watcher (id) on watcher.id = r.user_id) as rsvps
+    from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
+
+function mayView(event, membership) {
+  try {
+    demand('view', standingOf({ ...event, ...membership }));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Keeps open event screens current with throttled frames, so that nobody has to refetch. */
+export function streamEvents(ctx) {
+  const streams = new Map();
+  const watchers = ctx.sockets.addTopic('event', {
+    authorize: (userId, eventId) => authorizeEvent(ctx, 'view', eventId, userId),
+    onWatch(connection, eventId) {
+      connection.watched.get(`event:${eventId}`).version = -1;
+      refresh(eventId);
+    },
+  });
+
+  async function send(eventId) {
+    const connections = watchers.get(eventId);
+    if (connections.length === 0) return;
+    const userIds = [...new Set(connections.map(({ userId }) => userId))];
+    const { memberships, rsvps, groupId, visibility, ...event } = await readForWatchers(
+      ctx,
+      eventId,
+      userIds,
+    );
+    const frame = {
+      type: 'event',
+      ...event,
+      spotsLeft: spotsLeft(event),
+      going: event.going ?? [],
+    };
+    for (const connection of connections) {
+      const seen = connection.watched.get(`event:${eventId}`);
+      if (!mayView({ groupId, visibility }, memberships?.[connection.userId])) {
+        watchers.remove(eventId, connection);
+      } else if (seen?.version < event.version) {
+        seen.version = event.version;
+        connection.send({ ...frame, myRsvp: rsvps?.[connection.userId] ?? null });
+      }
+    }
+  }
+
+  async function refresh(eventId) {
+    const running = streams.has(eventId);
+    streams.set(eventId, 'stale');
+    if (running) return;
+    while (streams.get(eventId) === 'stale') {
+      streams.set(eventId, 'sent');
+      await send(eventId).catch((error) => ctx.log.error({ err: error }, 'An event frame failed'));
+      await sleep(THROTTLE_MS);
+    }
+    streams.delete(eventId);
+  }
+
+  /** Which of the events has a watcher who lacks its latest version. */
+  async function behind(eventIds) {
+    const events = await ctx.db.all(
+      sql`select id, version from events where id = any (${eventIds}::uuid[])`,
+    );
+    const lacks = ({ id, version }) =>
+      watchers.get(id).some(({ watched }) => watched.get(`event:${id}`).version < version);
+    return events.filter(lacks).map(({ id }) => id);
+  }
+
+  ctx.subscribe('events', async (eventIds) => {
+    const watched = watchers.present(eventIds);
+    for (const eventId of eventIds || watched.length === 0 ? watched : await behind(watched))
+      refresh(eventId);
+  });
+}

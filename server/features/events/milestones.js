@@ -1,0 +1,70 @@
+import { rsvpWindow } from '#core/queue/spots.js';
+import { asRows, sql } from '#platform/sql.js';
+import { announce, notify } from '../notifications/notify.js';
+import { nextMilestone, reminderTime } from './schedule.js';
+import { aboutEvent, whenAndWhere } from './wording.js';
+
+const BATCH = 200;
+
+export const announceOpening = (tx, event, actorId = event.authorId) =>
+  announce(tx, {
+    ...aboutEvent(event),
+    kind: 'rsvp_opened',
+    except: [actorId],
+    title: `RSVPs are open: ${event.title}`,
+    body: `${whenAndWhere(event)}.`,
+  });
+
+async function remind(tx, event) {
+  const going = await tx.db.all(sql`
+    select user_id from rsvps where event_id = ${event.id} and status = 'going' and user_id is not null`);
+  const waiting =
+    event.waitlistCount > 0 ? ' Others are waiting, so cancel if you can’t come.' : '';
+  const reminder = {
+    ...aboutEvent(event),
+    kind: 'reminder',
+    title: `Coming up: ${event.title}`,
+    body: `${whenAndWhere(event)}.${waiting}`,
+  };
+  await notify(
+    tx,
+    going.map(({ userId }) => ({ ...reminder, userId })),
+  );
+}
+
+/** Does what has come due for the event, and returns its next state. */
+async function pass(tx, event, now) {
+  const { id, handledUntil } = event;
+  if (event.endsAt <= now) return { id, status: 'finished', dueAt: null };
+  const reached = (time) => time > handledUntil && time <= now && now < event.startsAt;
+  if (reached(event.rsvpOpensAt) && rsvpWindow(event, now) === 'open')
+    await announceOpening(tx, event);
+  if (reached(reminderTime(event)) && event.rsvpCount > 0) await remind(tx, event);
+  return { id, status: 'scheduled', dueAt: nextMilestone(event, now) };
+}
+
+/** Announces that RSVPs have opened, sends reminders, and marks events as finished. */
+export const milestonesJob = {
+  name: 'event milestones',
+  due: sql`select min(due_at) from events`,
+  run: (ctx) =>
+    ctx.transaction(async (tx) => {
+      const now = tx.clock.now();
+      const events = await tx.db.all(sql`
+        select * from events where due_at <= ${now}
+        order by due_at limit ${BATCH} for no key update skip locked`);
+      if (events.length === 0) return 0;
+      const states = [];
+      for (const event of events) states.push(await pass(tx, event, now));
+      await tx.db.run(sql`
+        update events e
+        set status = next.status, due_at = next.due_at, handled_until = ${now}, version = e.version + 1
+        from ${asRows('events', states, ['id', 'status', 'dueAt'])} next
+        where e.id = any (${events.map(({ id }) => id)}::uuid[]) and e.id = next.id`);
+      tx.publish(
+        'events',
+        events.map(({ id }) => id),
+      );
+      return events.length;
+    }),
+};

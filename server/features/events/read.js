@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import { demand, isMember, isOrganizer } from '#core/access.js';
+import { notFound } from '#core/refusal.js';
+import { addMinutes } from '#core/time.js';
+import { toPage } from '#platform/http/paging.js';
+import { instant } from '#platform/http/schemas.js';
+import { empty, sql } from '#platform/sql.js';
+import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
+import { eventCard, eventCardColumns, toEventCard } from './card.js';
+import { LONGEST_EVENT } from './schedule.js';
+
+const RECENT_EVENTS = 200;
+const MAX_VENUES = 8;
+
+export const eventDetail = eventCard.extend({
+  description: z.string(),
+  note: z.string().nullable().describe('The organizer’s, with the last change or the cancellation'),
+  endUtcOffsetMinutes: z.int(),
+  venueFeeCents: z.int().nullable(),
+  refundUntil: instant,
+  movedAt: instant.nullable(),
+  groupCoverUrl: z.string().nullable(),
+  hostName: z.string(),
+  hostPhotoUrl: z.string().nullable(),
+  isMember: z.boolean(),
+  isOrganizer: z.boolean(),
+  version: z.int().describe('Rises with every change, the queue’s included'),
+  revision: z.int().describe('Rises with every edit'),
+});
+
+export async function getEvent({ db }, eventId, viewerId) {
+  const event = await db.one(sql`
+    select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, e.description, e.note,
+      e.end_utc_offset_minutes, e.venue_fee_cents, e.refund_until, e.moved_at, e.version, e.revision,
+      g.cover_url as group_cover_url, host.display_name as host_name, host.photo_url as host_photo_url
+    from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id
+    ${standingJoin(viewerId)}
+    where e.id = ${eventId} and e.deleted_at is null`);
+  if (!event) throw notFound('event');
+  const standing = standingOf(event);
+  demand('view', standing);
+  event.isMember = isMember(standing);
+  event.isOrganizer = isOrganizer(standing);
+  return toEventCard(event);
+}
+
+/** Upcoming events, those under way included, soonest first; or past ones, latest first. */
+export async function listGroupEvents(
+  { db, clock },
+  groupId,
+  viewerId,
+  { when, seriesId, limit, cursor },
+) {
+  const now = clock.now();
+  const [period, beyond, order] =
+    when === 'past'
+      ? [sql`e.ends_at <= ${now} and e.starts_at < ${now}`, sql`<`, sql`desc`]
+      : [
+          sql`e.ends_at > ${now} and e.starts_at > ${addMinutes(now, -LONGEST_EVENT)}`,
+          sql`>`,
+          sql`asc`,
+        ];
+  const rows = await db.all(sql`
+    select ${eventCardColumns(viewerId)} from events e join groups g on g.id = e.group_id
+    where e.group_id = ${groupId} and e.status <> 'cancelled' and ${period}
+      ${seriesId ? sql`and e.series_id = ${seriesId}` : empty}
+      ${cursor ? sql`and (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
+    order by e.starts_at ${order}, e.id ${order} limit ${limit + 1}`);
+  return toPage(rows.map(toEventCard), limit, ({ startsAt, id }) => [startsAt, id]);
+}
+
+/** The venues of the group's latest events, most used first. */
+export async function listVenues({ db }, groupId) {
+  const items = await db.all(sql`
+    select venue_label as label, lat, lng from (
+      select venue_label, lat, lng from events
+      where group_id = ${groupId} and lat is not null order by starts_at desc limit ${RECENT_EVENTS}) recent
+    group by venue_label, lat, lng order by count(*) desc, venue_label limit ${MAX_VENUES}`);
+  return { items, next: null };
+}
