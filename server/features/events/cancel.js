@@ -17,13 +17,14 @@ async function cancelAll(tx, events, { actorId, note }) {
   const attendees = await readAttendees(tx, events);
   const now = tx.clock.now();
   for (const event of events) {
-    const hasPeople = event.rsvpCount + event.waitlistCount > 0;
     await tx.db.run(sql`
       update events set status = 'cancelled', note = ${note || null}, due_at = null,
-        version = version + 1, revision = revision + 1, updated_at = ${now},
-        deleted_at = ${hasPeople ? null : now}
+        version = version + 1, revision = revision + 1, updated_at = ${now}
       where id = ${event.id}`);
-    if (hasPeople) await applyToQueue(tx, event.id, [{ type: 'cancelEvent', actorId }]);
+    await applyToQueue(tx, event.id, [{ type: 'cancelEvent', actorId }]);
+    if (event.rsvpCount + event.waitlistCount === 0) {
+      await tx.db.run(sql`update events set deleted_at = ${now} where id = ${event.id}`);
+    }
     tx.publish('events', event.id);
     tx.publish('groupItems', event.groupId);
   }

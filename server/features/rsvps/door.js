@@ -98,9 +98,10 @@ async function commit(tx, outcome) {
       notices.map((notice) => describeNotice(event, notice)),
     ),
   ]);
-  if (writes.length === 0) return;
-  tx.publish('events', event.id);
-  if (money.length > 0) await settleEventMoney(tx, event, money);
+  if (writes.length > 0) tx.publish('events', event.id);
+  if (money.length > 0 || event.priceCents > 0 || event.status === 'cancelled') {
+    await settleEventMoney(tx, event, money);
+  }
 }
 
 /** Returns `send(eventId, command)`, which resolves to the RSVP after the commit, or refuses. */

@@ -1,0 +1,27 @@
+export const rsvp = (person, event, body) => person.put(`/events/${event.id}/rsvp`, body);
+
+export const cancelRsvp = (person, event) => person.delete(`/events/${event.id}/rsvp`);
+
+/** The person's notifications of one kind, newest first. */
+export const noticesOf = async (person, kind) =>
+  (await person.all('/me/notifications?limit=100')).filter((notice) => notice.kind === kind);
+
+/** A new group's event, to which `count` new people have RSVPed in order. */
+export async function setUpGame(server, fields, count = 0) {
+  const owner = await server.person('Olga');
+  const group = await server.group(owner);
+  const event = await server.event(owner, group, fields);
+  const players = await server.people(count);
+  for (const player of players) await rsvp(player, event);
+  /** Each person's 'going', place in line, or null. */
+  const states = (people = players) =>
+    Promise.all(
+      people.map(async (person) => {
+        const { myRsvp } = await person.get(`/events/${event.id}`);
+        return myRsvp && (myRsvp.position ?? myRsvp.status);
+      }),
+    );
+  const told = (kind, people = players) =>
+    Promise.all(people.map(async (person) => (await noticesOf(person, kind)).length));
+  return { owner, group, event, path: `/events/${event.id}`, players, states, told };
+}
