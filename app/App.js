@@ -13,6 +13,7 @@ import { useNotificationsSync } from './hooks/notifications/useNotificationsSync
 import { RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/cache';
 import { watchConnectivity } from './services/connectivity';
+import { prepareOfflineStart } from './services/offlineStart';
 import { restoreSession } from './services/session';
 import { socket } from './services/socket';
 import { useSessionStore } from './stores/session';
@@ -39,6 +40,7 @@ function WhenRestored({ children }) {
 export function App() {
   useEffect(() => {
     restoreSession();
+    prepareOfflineStart();
     return watchConnectivity();
   }, []);
 

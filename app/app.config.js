@@ -1,6 +1,71 @@
+const PAGE = '#201925';
+const APP_ID = process.env.APP_ID ?? 'com.example.activitygroupevents';
+const SHARED_PATHS = ['/group/', '/event/', '/listing/', '/experience/', '/invite/'];
+
+const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : null;
+// Share links open in the app only when they are HTTPS links to the app's own server.
+const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
 module.exports = {
   name: 'Activity Group Events',
   slug: 'activity-group-events',
   scheme: 'activitygroupevents',
-  web: { output: 'single' },
+  version: require('./package.json').version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE,
+    },
+    // The system's photo picker needs no access to storage.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: SHARED_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
+  extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_KEY) },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: PAGE }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location is used to show groups and events near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Photos that you choose become your picture, a cover or a chat message.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/logo.png', color: '#9333EA' }],
+    'expo-background-task',
+    ['expo-build-properties', { android: { usesCleartextTraffic: server?.protocol === 'http:' } }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+  ],
 };

@@ -12,6 +12,7 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const APP = path.join(ROOT, 'app');
 const DIST = path.join(APP, 'dist');
 const STAMP = path.join(DIST, '.built-from');
+const WORKER = path.join(DIST, 'service-worker.js');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|tests|\..*|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|css|ttf)$/;
 
@@ -46,10 +47,16 @@ async function exportApp(quick) {
   if (code !== 0) throw new Error('The web app could not be built.');
 }
 
-async function precompress() {
+/** Tells the service worker which files to keep. A new id makes browsers install it afresh. */
+async function fillServiceWorker(id, files) {
+  const addresses = files.map((file) => `/${path.relative(DIST, file).replaceAll(path.sep, '/')}`);
+  const build = JSON.stringify({ id, files: addresses });
+  await writeFile(WORKER, `const BUILD = ${build};\n${await readFile(WORKER, 'utf8')}`);
+}
+
+async function precompress(files) {
   const jobs = [];
-  for await (const file of filesUnder(DIST)) {
-    if (!COMPRESSIBLE.test(file)) continue;
+  for (const file of files.filter((name) => COMPRESSIBLE.test(name))) {
     const bytes = await readFile(file);
     jobs.push(
       promisify(brotliCompress)(bytes).then((packed) => writeFile(`${file}.br`, packed)),
@@ -68,7 +75,10 @@ export async function buildWeb({ quick = false } = {}) {
 
   console.log('Building the web app. The first time takes a minute or two.');
   await exportApp(quick);
-  if (!quick) await precompress();
+  const files = [];
+  for await (const file of filesUnder(DIST)) if (file !== WORKER) files.push(file);
+  await fillServiceWorker(wanted, files);
+  if (!quick) await precompress(files);
   await writeFile(STAMP, wanted);
 }
 

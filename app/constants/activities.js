@@ -15,9 +15,9 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Feather from 'lucide-react-native/icons/feather';
 import Fish from 'lucide-react-native/icons/fish';
 import Flower2 from 'lucide-react-native/icons/flower-2';
+import Football from 'lucide-react-native/icons/football';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import Goal from 'lucide-react-native/icons/goal';
 import HandFist from 'lucide-react-native/icons/hand-fist';
 import HockeyStick from 'lucide-react-native/icons/hockey-stick';
 import IceSkate from 'lucide-react-native/icons/ice-skate';
@@ -45,7 +45,7 @@ import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal';
 import { hues } from '../styles/theme';
 
 const FAMILIES = [
-  [Goal, hues.green, 'soccer futsal gaelic_football handball'],
+  [Football, hues.green, 'soccer futsal gaelic_football handball'],
   [Basketball, hues.orange, 'basketball netball'],
   [Volleyball, hues.yellow, 'volleyball beach_volleyball dodgeball kickball roundnet'],
   [TennisBall, hues.lime, 'tennis padel pickleball squash racquetball'],

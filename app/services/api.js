@@ -1,8 +1,8 @@
 import axios from 'axios';
-import { randomUUID } from 'expo-crypto';
 import { API_URL } from '../config';
 import { noteServerTime } from '../stores/clock';
 import { markRefused, useSessionStore } from '../stores/session';
+import { newId } from '../utils/ids';
 import { recheckConnectivity } from './connectivity';
 import { i18n } from './i18n';
 
@@ -43,7 +43,7 @@ const openSubmissions = new Map();
 
 async function post(url, data = {}, params) {
   const submission = JSON.stringify([url, data, params]);
-  if (!openSubmissions.has(submission)) openSubmissions.set(submission, randomUUID());
+  if (!openSubmissions.has(submission)) openSubmissions.set(submission, newId());
   const headers = { 'Idempotency-Key': openSubmissions.get(submission) };
   try {
     const created = await request({ method: 'post', url, data, params, headers });

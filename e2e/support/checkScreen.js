@@ -29,13 +29,13 @@ async function accessibilityFaults(page) {
 }
 
 async function saveShots(page, name) {
-  const viewport = page.viewportSize();
-  await page.screenshot({ path: join(process.env.SHOTS, `${name}.png`) });
-  await page.setViewportSize(SMALL_PHONE);
-  // Lists and sheets take a few frames to measure themselves again.
-  await page.waitForTimeout(400);
-  await page.screenshot({ path: join(process.env.SHOTS, `${name}-320.png`) });
-  await page.setViewportSize(viewport);
+  const sizes = { [`${name}-320`]: SMALL_PHONE, [name]: page.viewportSize() };
+  for (const [file, size] of Object.entries(sizes)) {
+    await page.setViewportSize(size);
+    // Lists and sheets take a few frames to measure themselves again.
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: join(process.env.SHOTS, `${file}.png`) });
+  }
 }
 
 /**

@@ -5,6 +5,7 @@ import { activityOf } from '../../constants/activities';
 import { layout, space } from '../../styles/theme';
 import { Button, Header, IconDisc, Logo, Screen, Text } from '../ui';
 import { LegalLinks } from './LegalLinks';
+import { ProviderButton } from './ProviderButton';
 
 const SHOWN = ['soccer', 'tennis', 'running', 'yoga', 'cycling'].map(activityOf);
 
@@ -28,6 +29,7 @@ export function Landing({ onEmail }) {
       </View>
       <View style={layout.stack}>
         <Button icon={Mail} label={t('signIn.withEmail')} onPress={onEmail} />
+        <ProviderButton />
         <LegalLinks agreeing />
       </View>
     </Screen>

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -27,12 +27,20 @@ function Panel({ title, footer, onClose, children }) {
   const [room, setRoom] = useState(0);
   const [height, setHeight] = useState(1);
   const maxHeight = room - top - size.target - HANDLE_HEIGHT;
+  const sheet = useRef(null);
+
+  // `onClose` may ask about unsaved input, and leave the sheet open.
+  async function draggedShut() {
+    await onClose();
+    sheet.current?.snapToIndex(0);
+  }
 
   return (
     <View style={layout.column} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       {room > 0 && (
         <BottomSheet
+          ref={sheet}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -44,7 +52,7 @@ function Panel({ title, footer, onClose, children }) {
           animationConfigs={SLIDE}
           handleComponent={Handle}
           backgroundComponent={Background}
-          onClose={onClose}
+          onClose={draggedShut}
         >
           <View
             style={[styles.panel, { maxHeight, paddingBottom: bottom }]}

@@ -1,6 +1,10 @@
 import { colors, size } from '../../styles/theme';
 
-const look = { height: size.target, margin: 0, accentColor: colors.orchid, colorScheme: 'dark' };
+function look(share) {
+  const track = `linear-gradient(90deg, ${colors.orchid} ${share * 100}%, ${colors.border} 0)`;
+  const background = `${track} center / 100% 4px no-repeat`;
+  return { appearance: 'none', height: size.target, margin: 0, background, cursor: 'pointer' };
+}
 
 /** The browser's own slider, which unlike the library's can be worked by keyboard. */
 export function Slider({ label, min, max, value, onChange }) {
@@ -12,7 +16,7 @@ export function Slider({ label, min, max, value, onChange }) {
       max={max}
       value={value}
       onChange={(event) => onChange(event.target.valueAsNumber)}
-      style={look}
+      style={look((value - min) / (max - min))}
     />
   );
 }

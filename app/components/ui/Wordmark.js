@@ -1,18 +1,12 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { LOGO } from '../../constants/logo';
-import { colors, layout } from '../../styles/theme';
+import logo from '../../assets/logo.png';
+import { layout } from '../../styles/theme';
 import { Text } from './Text';
 
 export function Logo({ size }) {
-  return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      {LOGO.map(({ color, ...circle }) => (
-        <Circle key={color} fill={colors[color]} {...circle} />
-      ))}
-    </Svg>
-  );
+  return <Image source={logo} accessibilityLabel="" style={{ width: size, height: size }} />;
 }
 
 export function Wordmark() {

@@ -40,3 +40,6 @@ export async function redeemCode({ db, clock, config }, { email, code }) {
     throw badInput({ code: 'That is not the code we sent. Check it and try again.' }, 'wrong_code');
   }
 }
+
+export const clearExpiredCodes = ({ db, clock }) =>
+  db.run(sql`delete from sign_in_codes where expires_at <= ${clock.now()}`);

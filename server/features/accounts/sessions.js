@@ -56,3 +56,6 @@ export async function closeEndedSockets(ctx, userIds) {
   );
   connections.forEach((connection, index) => sessions[index] || connection.refuse());
 }
+
+export const clearExpiredSessions = ({ db, clock }) =>
+  db.run(sql`delete from sessions where expires_at <= ${clock.now()}`);

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import { badInput, conflict, forbidden, Refusal } from '#core/refusal.js';
+import { email } from '#core/schemas/accounts.js';
+import { signInByEmail } from './users.js';
+
+export const CALLBACK_PATH = '/auth/provider/callback';
+
+const RETURN_ADDRESSES = ['/sign-in', 'activitygroupevents://provider-return'];
+const EXPO_GO_RETURN = /^exp:\/\/[\w.:-]+\/--\/provider-return$/;
+
+const randomText = () => randomBytes(32).toString('base64url');
+
+function providerOf({ config }) {
+  if (!config.provider) throw conflict('no_provider', 'This server signs people in by email only.');
+  return config.provider;
+}
+
+/** The provider's code may go nowhere but to our own app. */
+function checkReturn({ config }, returnTo) {
+  const isExpoGo = config.mode === 'demo' && EXPO_GO_RETURN.test(returnTo);
+  if (!isExpoGo && !RETURN_ADDRESSES.includes(returnTo)) {
+    throw badInput({ returnTo: 'This sign-in did not start in the app. Start it again there.' });
+  }
+  return returnTo;
+}
+
+/** The caller keeps the secrets and sends them back with the code, so nothing is stored here. */
+export async function startProviderSignIn(ctx, { returnTo }) {
+  const secrets = {
+    state: `${randomText()}.${Buffer.from(checkReturn(ctx, returnTo)).toString('base64url')}`,
+    nonce: randomText(),
+    codeVerifier: randomText(),
+  };
+  const redirectUri = ctx.config.publicUrl + CALLBACK_PATH;
+  return { url: await providerOf(ctx).pageUrl({ redirectUri, ...secrets }), ...secrets };
+}
+
+/** Where the provider's answer goes next: providers redirect to one HTTPS address, not to apps. */
+export function returnAddress(ctx, answer) {
+  const returnTo = Buffer.from(answer.state.split('.').pop(), 'base64url').toString();
+  return `${checkReturn(ctx, returnTo)}?${new URLSearchParams(answer)}`;
+}
+
+export async function signInByProvider(ctx, answer) {
+  const provider = providerOf(ctx);
+  const redirectUri = ctx.config.publicUrl + CALLBACK_PATH;
+  const claims = await provider.identify({ redirectUri, ...answer }).catch((error) => {
+    if (error instanceof Refusal) throw error;
+    ctx.log.warn(
+      { reason: error.error ?? error.cause?.message ?? error.message },
+      'Provider sign-in failed',
+    );
+    throw new Refusal(400, 'provider_refused', `${provider.name} did not sign you in. Try again.`);
+  });
+
+  // An unverified address could be anybody's, and would open that person's account.
+  const address = email.safeParse(claims.email).data;
+  if (!address || claims.email_verified !== true) {
+    throw forbidden(
+      'email_unverified',
+      `${provider.name} has not verified your email address. Continue with email instead.`,
+    );
+  }
+  return signInByEmail(ctx, address);
+}
