@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
+import { dequeue, enqueue } from '../../stores/chatQueue';
+import { colors, layout, radius, space } from '../../styles/theme';
+import { formatTime } from '../../utils/dates';
+import { Avatar, Button, FormError, Picture, Tap, Text } from '../ui';
+import { senderOf } from './targets';
+
+const AVATAR = 32;
+
+function Content({ message, name, caption, mine }) {
+  const { t } = useTranslation('community');
+  return (
+    <>
+      {name ? (
+        <Text variant="label" color="accent" numberOfLines={1}>
+          {name}
+        </Text>
+      ) : null}
+      {message.imageUrl ? (
+        <Picture url={message.imageUrl} label={t('chat.picture')} style={styles.picture} />
+      ) : null}
+      {message.body ? <Text selectable={!message.id}>{message.body}</Text> : null}
+      <Text variant="caption" color={mine ? 'text' : 'muted'} style={styles.caption}>
+        {caption}
+      </Text>
+    </>
+  );
+}
+
+/** `leads` marks the first of someone's messages in a row, which carries their name and avatar. */
+export function MessageBubble({ message, mine, leads, onPress }) {
+  const introduced = leads && !mine;
+  return (
+    <View style={[styles.row, mine && styles.rowMine, leads && styles.leading]}>
+      {!mine && (
+        <View style={styles.gutter}>
+          {leads && <Avatar person={senderOf(message)} size={AVATAR} />}
+        </View>
+      )}
+      <Tap
+        onPress={onPress}
+        onLongPress={onPress}
+        style={[styles.bubble, mine ? styles.mine : styles.theirs]}
+      >
+        <Content
+          message={message}
+          mine={mine}
+          name={introduced && message.senderName}
+          caption={formatTime(message.createdAt)}
+        />
+      </Tap>
+    </View>
+  );
+}
+
+export function UnsentBubble({ message }) {
+  const { t } = useTranslation('community');
+  const online = useOnline();
+  const { refusal, clientId } = message;
+  const state = refusal ? 'refused' : online ? 'sending' : 'waiting';
+
+  return (
+    <View style={styles.unsentRow}>
+      <View style={[styles.bubble, styles.unsent, refusal && styles.refused]}>
+        <Content message={message} caption={t(`chat.${state}`)} />
+      </View>
+      <FormError message={refusal} />
+      {refusal ? (
+        <View style={layout.row}>
+          <Button small kind="ghost" label={t('chat.discard')} onPress={() => dequeue(clientId)} />
+          <Button small kind="quiet" label={t('chat.resend')} onPress={() => enqueue(message)} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, alignItems: 'flex-start', marginTop: space.xxs },
+  rowMine: { justifyContent: 'flex-end' },
+  leading: { marginTop: space.sm },
+  gutter: { width: AVATAR },
+  bubble: {
+    maxWidth: '75%',
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: 18,
+  },
+  mine: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+    borderBottomRightRadius: 6,
+  },
+  theirs: { borderColor: colors.hairline, backgroundColor: colors.card, borderTopLeftRadius: 6 },
+  unsentRow: { gap: space.xxs, alignItems: 'flex-end', marginTop: space.xxs },
+  unsent: {
+    borderColor: colors.primary,
+    backgroundColor: colors.selected,
+    borderBottomRightRadius: 6,
+  },
+  refused: { borderColor: colors.danger },
+  picture: {
+    width: 180,
+    height: 180,
+    maxWidth: '100%',
+    marginVertical: space.xxs,
+    borderRadius: radius.sm,
+    backgroundColor: colors.fill,
+  },
+  caption: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,77 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useBlock, useDeleteWriting } from '../../hooks/community/useModeration';
+import { useAction } from '../../hooks/useApi';
+import { useMe } from '../../hooks/useSession';
+import { api } from '../../services/api';
+import { copyText } from '../../services/share';
+import { Card, LinkRow, Picture, Text } from '../ui';
+
+const Action = (props) => <LinkRow online right={null} {...props} />;
+
+/** `onDeleted(target)` lets a screen leave when what it shows is gone. */
+export function TargetActions({ target, organizer, onReport, onDone, onDeleted }) {
+  const { t } = useTranslation('community');
+  const { targetType, targetId, person, body, imageUrl, pinned } = target;
+  const mine = person.id === useMe()?.id;
+  const block = useBlock(onDone);
+  const deleteWriting = useDeleteWriting(() => {
+    onDone();
+    onDeleted?.(target);
+  });
+  const pin = useAction(() => api.patch(`/posts/${targetId}`, { pinned: !pinned }), {
+    refreshes: ['/groups', '/posts'],
+    onSuccess: onDone,
+  });
+
+  function copy() {
+    copyText(body);
+    onDone();
+  }
+
+  return (
+    <>
+      {imageUrl ? (
+        <Picture
+          url={imageUrl}
+          label={t('chat.picture')}
+          contentFit="contain"
+          style={styles.picture}
+        />
+      ) : null}
+      {body ? (
+        <Text variant="detail" color="muted" numberOfLines={3}>
+          {body}
+        </Text>
+      ) : null}
+      <Card flush>
+        {body ? <Action online={false} icon={Copy} label={t('copy')} onPress={copy} /> : null}
+        {organizer && targetType === 'post' && (
+          <Action
+            icon={pinned ? PinOff : Pin}
+            label={t(pinned ? 'board.unpin' : 'board.pin')}
+            onPress={pin.mutate}
+          />
+        )}
+        {!mine && <Action icon={Flag} label={t(`report.title.${targetType}`)} onPress={onReport} />}
+        {!mine && <Action icon={Ban} label={t('block.action')} onPress={() => block(person)} />}
+        {(mine || organizer) && targetType !== 'person' && (
+          <Action
+            icon={Trash}
+            tone="danger"
+            label={t(`delete.action.${targetType}`)}
+            onPress={() => deleteWriting(target)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: '100%', aspectRatio: 1 } });

@@ -1,0 +1,118 @@
+import { MAILS_PER_DAY, newEmail } from '@activity-group-events/core/schemas/community.js';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OlderButton } from '../../components/community/OlderButton';
+import {
+  Button,
+  Card,
+  Failed,
+  FormError,
+  Header,
+  Loaded,
+  Screen,
+  Section,
+  Tag,
+  Text,
+  TextField,
+  toast,
+} from '../../components/ui';
+import { useGroupRole } from '../../hooks/community/useGroupRole';
+import { usePaged } from '../../hooks/useApi';
+import { useForm } from '../../hooks/useForm';
+import { useNow } from '../../hooks/useNow';
+import { api } from '../../services/api';
+import { isWithdrawn, refresh } from '../../services/cache';
+import { layout } from '../../styles/theme';
+import { formatAgo } from '../../utils/dates';
+
+const TONES = { queued: 'warning', sent: 'success', failed: 'danger' };
+const POLL_MS = 2000;
+
+const whileQueued = ({ state }) =>
+  state.data?.pages[0].items.some(({ status }) => status === 'queued') ? POLL_MS : false;
+
+function EarlierEmail({ email }) {
+  const { t } = useTranslation('community');
+  const now = useNow();
+  const { sentCount: sent, recipientCount: count, failedCount } = email;
+  return (
+    <Card>
+      <View style={layout.between}>
+        <Text variant="strong" style={layout.fill}>
+          {email.subject}
+        </Text>
+        <Tag label={t(`email.status.${email.status}`)} tone={TONES[email.status]} />
+      </View>
+      <Text variant="detail" numberOfLines={3}>
+        {email.body}
+      </Text>
+      <Text variant="small" color="muted">
+        {[
+          email.senderName,
+          formatAgo(email.createdAt, now),
+          t('email.reached', { sent, count }),
+        ].join(' · ')}
+      </Text>
+      {failedCount > 0 && (
+        <Text variant="small" color="danger">
+          {t('email.undelivered', { count: failedCount })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function EarlierEmails({ emails }) {
+  const { t } = useTranslation('community');
+  if (emails.items.length === 0) return null;
+  return (
+    <Section title={t('email.earlier')}>
+      {emails.items.map((email) => (
+        <EarlierEmail key={email.id} email={email} />
+      ))}
+      <OlderButton query={emails} />
+    </Section>
+  );
+}
+
+export function EmailMembersScreen({ route }) {
+  const { groupId } = route.params;
+  const { t } = useTranslation('community');
+  const { groupName } = useGroupRole(groupId);
+  const path = `/groups/${groupId}/emails`;
+  const emails = usePaged(path, { refetchInterval: whileQueued });
+  const form = useForm({
+    schema: newEmail,
+    initial: { subject: '', body: '' },
+    guard: true,
+    async onSubmit(email) {
+      const { recipientCount: count } = await api.post(path, email);
+      form.reset();
+      toast(t('email.done', { count }));
+      refresh(path);
+    },
+  });
+  const header = <Header title={t('email.title')} subtitle={groupName} />;
+
+  if (isWithdrawn(emails.error)) {
+    return (
+      <Screen header={header}>
+        <Failed error={emails.error} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} onRefresh={emails.refetch}>
+      <Text variant="detail" color="muted">
+        {t('email.intro', { limit: MAILS_PER_DAY })}
+      </Text>
+      <TextField label={t('email.subject')} {...form.field('subject')} />
+      <TextField multiline label={t('email.body')} {...form.field('body')} />
+      <FormError message={form.error} />
+      <Button online icon={Mail} label={t('email.send')} busy={form.busy} onPress={form.submit} />
+      <Loaded query={emails}>{() => <EarlierEmails emails={emails} />}</Loaded>
+    </Screen>
+  );
+}
