@@ -6,6 +6,7 @@ import { clearExpired } from './clearExpired.js';
 import { drainOnClose } from './drain.js';
 import { limitRequests, limitSockets } from './limits.js';
 import { loggingOptions } from './logging.js';
+import { loadProcessor } from './paymentModule.js';
 import { enforceQuotas } from './quotas.js';
 
 // Long enough for a photo over a weak signal.
@@ -25,6 +26,7 @@ async function openDatabase(url) {
 
 /** The server with real mail and payments, and with limits, not yet listening. */
 export async function buildLiveApp(config) {
+  const processor = await loadProcessor(config);
   return buildApp({
     engine: await openDatabase(config.databaseUrl),
     config,
@@ -36,6 +38,7 @@ export async function buildLiveApp(config) {
     },
     async mode(app, ctx) {
       ctx.mailer = createSmtpMailer(config.smtp);
+      ctx.processor = processor;
       drainOnClose(app);
       await limitRequests(app, config);
       limitSockets(ctx);
