@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findOnPath } from './server/testing/programs.js';
+import { findChromium } from './server/testing/programs.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,7 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findOnPath('chromium', 'chromium-browser', 'google-chrome') },
+    launchOptions: { executablePath: findChromium() },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

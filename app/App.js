@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { NotificationBanner } from './components/notifications/NotificationBanner';
 import { AppFrame } from './components/ui/AppFrame';
 import { useCommunitySync } from './hooks/community/useCommunitySync';
 import { useFollowingSync } from './hooks/following/useFollowingSync';
@@ -54,6 +55,7 @@ export function App() {
               <ErrorBoundary>
                 <Background />
                 <RootNavigator />
+                <NotificationBanner />
               </ErrorBoundary>
             </AppFrame>
           </WhenRestored>

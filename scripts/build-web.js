@@ -1,15 +1,11 @@
-import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { APP, expo, ROOT } from './programs.js';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const APP = path.join(ROOT, 'app');
 const DIST = path.join(APP, 'dist');
 const STAMP = path.join(DIST, '.built-from');
 const WORKER = path.join(DIST, 'service-worker.js');
@@ -36,15 +32,12 @@ async function fingerprint() {
 }
 
 async function exportApp(quick) {
-  const expo = createRequire(path.join(APP, 'package.json')).resolve('expo/bin/cli');
   const flags = ['--platform', 'web', '--output-dir', DIST, ...(quick ? ['--no-minify'] : [])];
-  const child = spawn(process.execPath, [expo, 'export', ...flags], {
-    cwd: APP,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  const { exited } = expo(['export', ...flags], {
+    env: { CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  const [code] = await once(child, 'exit');
-  if (code !== 0) throw new Error('The web app could not be built.');
+  if (!(await exited)) throw new Error('The web app could not be built.');
 }
 
 /** Tells the service worker which files to keep. A new id makes browsers install it afresh. */

@@ -1,21 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
 export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
 /** From the Sign in screen, signs in by email code. */
 export async function signIn(page, email = newEmail()) {
-  await page.getByRole('button', { name: 'Continue with email' }).click();
+  await button(page, 'Continue with email').click();
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await button(page, 'Send code').click();
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill('000000');
 }
 
 /** Answers Onboarding's questions, with the device's position as home. */
 export async function onboard(page, { name = 'Sam', interest = 'Soccer' } = {}) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
-  await page.getByRole('button', { name: 'Next' }).click();
+  await button(page, 'Next').click();
   await page.getByRole('checkbox', { name: interest, exact: true }).click();
-  await page.getByRole('button', { name: 'Next' }).click();
-  await page.getByRole('button', { name: 'Use my location' }).click();
-  await page.getByRole('button', { name: 'Let’s go' }).click();
+  await button(page, 'Next').click();
+  await button(page, 'Use my location').click();
+  await button(page, 'Let’s go').click();
 }
