@@ -1,0 +1,54 @@
+import { sql } from '#platform/sql.js';
+import { eventCard, eventCardColumns, eventCardJoins, toEventCard } from '../events/card.js';
+import { groupCard, groupCardColumns, groupCardJoins, toGroupCard } from '../groups/card.js';
+import {
+  experienceCard,
+  experienceCardColumns,
+  experienceCardJoins,
+  toExperienceCard,
+} from '../market/experienceCard.js';
+import {
+  listingCard,
+  listingCardColumns,
+  listingCardJoins,
+  toListingCard,
+} from '../market/listingCard.js';
+
+// How each kind of item becomes a card. `joins` follows a FROM item named `found` that has its id.
+
+export const GROUP = {
+  name: 'group',
+  card: groupCard,
+  columns: groupCardColumns,
+  joins: (viewerId) => sql`join groups g on g.id = found.id ${groupCardJoins(viewerId)}`,
+  toCard: toGroupCard,
+};
+
+export const EVENT = {
+  name: 'event',
+  card: eventCard,
+  columns: eventCardColumns,
+  joins: (viewerId) => sql`
+    join events e on e.id = found.id join groups g on g.id = e.group_id ${eventCardJoins(viewerId)}`,
+  toCard: toEventCard,
+};
+
+export const LISTING = {
+  name: 'listing',
+  card: listingCard,
+  columns: listingCardColumns,
+  joins: (viewerId) => sql`
+    join listings l on l.id = found.id join groups g on g.id = l.group_id
+    ${listingCardJoins(viewerId)}`,
+  toCard: toListingCard,
+};
+
+export const EXPERIENCE = {
+  name: 'experience',
+  card: experienceCard,
+  columns: experienceCardColumns,
+  joins: (_viewerId, now) => sql`
+    join experiences x on x.id = found.id join groups g on g.id = x.group_id
+    ${experienceCardJoins(now)}`,
+  toCard: toExperienceCard,
+};
