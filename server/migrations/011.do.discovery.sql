@@ -10,7 +10,7 @@ language sql immutable parallel safe
 -- Adding 1 and taking it away flushes a tiny difference to 0, whose square would underflow.
 return 12742 * asin(least(1, sqrt(
   sin(radians(lat2 - lat1 + 1 - 1) / 2) ^ 2 +
-  cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1 + 1 - 1) / 2) ^ 2)));
+  cosd(lat1) * cosd(lat2) * sin(radians(lng2 - lng1 + 1 - 1) / 2) ^ 2)));
 
 -- Pieces of bands that cover a circle without overlapping. `east` is not part of its strip.
 create function strips_covering(lat float8, lng float8, radius_km float8)
