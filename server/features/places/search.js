@@ -45,13 +45,15 @@ export async function searchPlaces({ q, limit }) {
   const { endings } = cities;
   const from = (text) => firstIndex(endings.city.length, (at) => textAt(endings, at) >= text);
   const shortlist = createShortlist(limit);
+  // A label that is typed back may say what its town is near.
+  const words = placeKey(q.replace(/\(near .*/, '')).match(/\S+/g) ?? [];
 
-  for (const { name, regionWords } of readings(placeKey(q).match(/\S+/g) ?? [])) {
+  for (const { name, regionWords } of readings(words)) {
     const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
     for (let index = from(name), end = from(`${name}\uffff`); index < end; index++) {
       const city = endings.city[index];
-      const { words } = cities.regions[cities.region[city]];
-      if (!regionWords.every((word) => words.includes(word))) continue;
+      const region = cities.regions[cities.region[city]];
+      if (!regionWords.every((word) => region.words.includes(word))) continue;
       const size = cities.population[city] + SMALLEST_TOWN;
       shortlist.offer(city, size * weigh(endings, index, name) * confidence);
     }
