@@ -33,7 +33,7 @@ test('a place is found however people type it', async () => {
     'London ON': 'London, Ontario, Canada',
     'perth, uk': 'Perth, Scotland, United Kingdom',
     'Valencia, Spain': 'Valencia, Spain',
-    Hallstatt: 'Hallstatt, Austria',
+    Zermatt: 'Zermatt, Switzerland',
   };
   for (const [typed, label] of Object.entries(firstMatches)) {
     assert.equal((await labelsFor(typed))[0], label, typed);

@@ -46,7 +46,7 @@ export async function searchPlaces({ q, limit }) {
   const from = (text) => firstIndex(endings.city.length, (at) => textAt(endings, at) >= text);
   const shortlist = createShortlist(limit);
   // A label that is typed back may say what its town is near.
-  const words = placeKey(q.replace(/\(near .*/, '')).match(/\S+/g) ?? [];
+  const words = placeKey(q.replace(/\(near .*\)/, '')).match(/\S+/g) ?? [];
 
   for (const { name, regionWords } of readings(words)) {
     const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
