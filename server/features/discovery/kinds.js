@@ -1,5 +1,5 @@
 import { sql } from '#platform/sql.js';
-import { eventCard, eventCardColumns, eventCardJoins, toEventCard } from '../events/card.js';
+import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
 import { groupCard, groupCardColumns, groupCardJoins, toGroupCard } from '../groups/card.js';
 import {
   experienceCard,
@@ -28,8 +28,7 @@ export const EVENT = {
   name: 'event',
   card: eventCard,
   columns: eventCardColumns,
-  joins: (viewerId) => sql`
-    join events e on e.id = found.id join groups g on g.id = e.group_id ${eventCardJoins(viewerId)}`,
+  joins: () => sql`join events e on e.id = found.id join groups g on g.id = e.group_id`,
   toCard: toEventCard,
 };
 
