@@ -1,4 +1,6 @@
 import { sql } from '#platform/sql.js';
+import { releasePurchases } from '../market/release.js';
+import { releaseRsvps } from '../rsvps/release.js';
 
 /** Who has something upcoming or held in which group, as rows of (group_id, user_id). */
 export const holdings = (now) => sql`(
@@ -15,4 +17,6 @@ export const holdings = (now) => sql`(
 /** Cancels and refunds `{ groupId, userIds, reason, actorId }`'s spots. Under `lockGroup`. */
 export async function releaseHoldings(tx, loss) {
   if (loss.userIds.length === 0) return;
+  await releaseRsvps(tx, loss);
+  await releasePurchases(tx, loss);
 }

@@ -3,6 +3,8 @@ import { conflict } from '#core/refusal.js';
 import { newGroup } from '#core/schemas/groups.js';
 import { foldText } from '#core/text.js';
 import { insert, sql, update } from '#platform/sql.js';
+import { cancelGroupEvents } from '../events/cancel.js';
+import { cancelGroupMarket } from '../market/release.js';
 import { withGroupLocked } from './access.js';
 import { checkCurrency, hasSold, localCurrency } from './currency.js';
 import { holdings, releaseHoldings } from './holdings.js';
@@ -64,6 +66,8 @@ export const editGroup = (ctx, { groupId, userId }, changes) =>
 
 /** Cancels and refunds all that is upcoming, and hides the group for good. Under `lockGroup`. */
 export async function dissolveGroup(tx, { groupId, actorId }) {
+  await cancelGroupEvents(tx, { groupId, actorId });
+  await cancelGroupMarket(tx, { groupId, actorId });
   await tx.db.run(sql`update groups set deleted_at = ${tx.clock.now()} where id = ${groupId}`);
   tx.publish('groups', groupId);
   tx.publish('groupItems', groupId);
