@@ -1,9 +1,7 @@
 import { activityOf } from '../../constants/activities';
 import { i18n } from '../../services/i18n';
-import { formatDate } from '../../utils/dates';
 
 const NAMED_ACTIVITIES = 2;
-const LONG_DATE = { day: 'numeric', month: 'short', year: 'numeric' };
 const TONES = {
   member: 'success',
   paid: 'success',
@@ -11,8 +9,6 @@ const TONES = {
   expired: 'warning',
   removed: 'danger',
 };
-
-export const longDate = (instant) => formatDate(instant, undefined, LONG_DATE);
 
 /** "Soccer, Futsal +3" */
 export function activitySummary({ activityTypes }) {

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../styles/theme';
+import { IconDisc, Tap, Text } from '../ui';
+
+const ACTIONS = [
+  { screen: 'CreateEvent', icon: CalendarPlus, tone: 'accent' },
+  { screen: 'CreateListing', icon: Trophy, tone: 'warning' },
+  { screen: 'CreateExperience', icon: GraduationCap, tone: 'success' },
+  { screen: 'Discounts', icon: BadgePercent, tone: 'danger' },
+];
+
+export function CreateActions({ groupId }) {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  return (
+    <View style={styles.grid}>
+      {ACTIONS.map(({ screen, ...disc }) => (
+        <Tap
+          key={screen}
+          online
+          onPress={() => navigation.navigate(screen, { groupId })}
+          style={styles.action}
+        >
+          <IconDisc {...disc} />
+          <Text variant="label">{t(`dashboard.create.${screen}`)}</Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    gap: space.xs,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.faint,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { colors, layout, size } from '../../styles/theme';
+import { Avatar, AvatarStack, Card, Divider, Section, Tap, Text } from '../ui';
+
+/** The description, and as many of the people as the server lets me see. */
+export function GroupAbout({ group }) {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const { description, owner, faces } = group;
+  if (!description && !owner) return null;
+
+  return (
+    <Section title={t('detail.about')}>
+      {description ? <Text selectable>{description}</Text> : null}
+      {owner && (
+        <Card rim>
+          <View style={layout.between}>
+            <Avatar ring person={owner} />
+            <Text variant="strong" style={layout.fill}>
+              {t('detail.runBy', { name: owner.displayName || t('people.unnamed') })}
+            </Text>
+          </View>
+          {faces && (
+            <>
+              <Divider />
+              <Tap
+                label={t('detail.seeMembers')}
+                onPress={() => navigation.navigate('Members', { groupId: group.id })}
+                style={layout.row}
+              >
+                <AvatarStack people={faces} />
+                <Text variant="label" color="accent" style={layout.fill}>
+                  {t('detail.seeMembers')}
+                </Text>
+                <ChevronRight size={size.icon} color={colors.muted} />
+              </Tap>
+            </>
+          )}
+        </Card>
+      )}
+    </Section>
+  );
+}

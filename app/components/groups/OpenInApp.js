@@ -1,0 +1,2 @@
+/** Only the web app has anywhere to lead. */
+export const OpenInApp = () => null;

@@ -1,0 +1,66 @@
+import { newGroup } from '@activity-group-events/core/schemas/groups.js';
+import { useTranslation } from 'react-i18next';
+import {
+  CoverField,
+  NameFields,
+  toGroupInput,
+  VisibilityField,
+} from '../../components/groups/GroupFields';
+import { ActivityPicker, PlacePicker, StepForm, toast } from '../../components/ui';
+import { useForm } from '../../hooks/useForm';
+import { useMe } from '../../hooks/useSession';
+import { api } from '../../services/api';
+import { refresh, setCached } from '../../services/cache';
+
+export function CreateGroupScreen({ navigation }) {
+  const { t } = useTranslation('groups');
+  const me = useMe();
+  const form = useForm({
+    guard: true,
+    schema: newGroup,
+    // The town is not filled in from my home, whose position may be my own front door.
+    initial: {
+      name: '',
+      description: '',
+      activityTypes: [],
+      city: null,
+      visibility: 'public',
+      coverUrl: null,
+    },
+    toInput: toGroupInput,
+    async onSubmit(body) {
+      const group = await api.post('/groups', body);
+      setCached(`/groups/${group.id}`, group);
+      refresh('/groups', '/me/groups');
+      toast(t('form.created', { name: group.name }));
+      navigation.replace('Dashboard', { groupId: group.id });
+    },
+  });
+
+  const step = (name, fields, content) => ({
+    ...t(`form.steps.${name}`, { returnObjects: true }),
+    fields,
+    content,
+  });
+  const steps = [
+    step('name', ['name', 'description'], <NameFields form={form} />),
+    step(
+      'activities',
+      ['activityTypes'],
+      <ActivityPicker first={me.interests} {...form.field('activityTypes')} />,
+    ),
+    step('place', ['city'], <PlacePicker {...form.field('city')} />),
+    step(
+      'visibility',
+      ['visibility', 'coverUrl'],
+      <>
+        <VisibilityField form={form} />
+        <CoverField form={form} />
+      </>,
+    ),
+  ];
+
+  return (
+    <StepForm title={t('form.newTitle')} form={form} steps={steps} submitLabel={t('form.submit')} />
+  );
+}

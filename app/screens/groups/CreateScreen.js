@@ -1,0 +1,51 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { Button, Header, Loaded, OptionCard, Screen, Text } from '../../components/ui';
+import { usePaged } from '../../hooks/useApi';
+
+export function CreateScreen({ navigation }) {
+  const { t } = useTranslation('groups');
+  const groups = usePaged('/me/groups', { params: { role: 'organizer' } });
+
+  return (
+    <Screen header={<Header close title={t('create.title')} />}>
+      <OptionCard
+        online
+        icon={Users}
+        title={t('create.group')}
+        body={t('create.groupBody')}
+        onPress={() => navigation.replace('CreateGroup')}
+      />
+      <Loaded query={groups}>
+        {() =>
+          groups.items.length === 0 ? (
+            <Text variant="detail" color="muted">
+              {t('create.noGroups')}
+            </Text>
+          ) : (
+            groups.items.map(({ id, name }) => (
+              <OptionCard
+                key={id}
+                online
+                icon={CalendarPlus}
+                title={t('create.event')}
+                body={t('create.eventIn', { name })}
+                onPress={() => navigation.replace('CreateEvent', { groupId: id })}
+              />
+            ))
+          )
+        }
+      </Loaded>
+      {groups.hasNextPage && (
+        <Button
+          small
+          online
+          kind="ghost"
+          label={t('common:seeAll')}
+          onPress={groups.fetchNextPage}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { isOwner } from '@activity-group-events/core/access.js';
+import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { CreateActions } from '../../components/groups/CreateActions';
+import { InviteLinks } from '../../components/groups/InviteLinks';
+import { OrganizerGate } from '../../components/groups/OrganizerGate';
+import { DashboardSelling } from '../../components/market/DashboardSelling';
+import {
+  Band,
+  Button,
+  Card,
+  confirm,
+  Divider,
+  Header,
+  IconButton,
+  LinkRow,
+  Screen,
+  Section,
+  toast,
+} from '../../components/ui';
+import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
+import { useAction } from '../../hooks/useApi';
+import { api } from '../../services/api';
+import { refresh } from '../../services/cache';
+import { goHome } from '../../services/navigation';
+
+function DeleteGroup({ group: { id, name } }) {
+  const { t } = useTranslation('groups');
+  const wording = t('dashboard.delete', { name, returnObjects: true });
+  const remove = useAction(() => api.delete(`/groups/${id}`), {
+    refreshes: GROUP_VIEWS,
+    onSuccess() {
+      toast(t('dashboard.deleted', { name }));
+      goHome();
+    },
+  });
+
+  async function ask() {
+    if (await confirm({ ...wording, icon: Trash, danger: true })) remove.mutate();
+  }
+  return (
+    <Button
+      online
+      kind="danger"
+      icon={Trash}
+      label={wording.label}
+      busy={remove.isPending}
+      onPress={ask}
+    />
+  );
+}
+
+function Dashboard({ group, navigation }) {
+  const { t } = useTranslation('groups');
+  const groupId = group.id;
+  const opens = (screen, params) => () => navigation.navigate(screen, { groupId, ...params });
+
+  const header = (
+    <Header title={t('dashboard.title')} subtitle={group.name}>
+      <IconButton
+        icon={Eye}
+        label={t('dashboard.view')}
+        onPress={() => navigation.navigate('Group', { groupId }, { pop: true })}
+      />
+      <IconButton online icon={Pencil} label={t('form.editTitle')} onPress={opens('EditGroup')} />
+    </Header>
+  );
+  return (
+    <Screen header={header} onRefresh={() => refresh(`/groups/${groupId}`)}>
+      {group.requestCount > 0 && (
+        <Band
+          icon={UserPlus}
+          text={t('dashboard.requests', { count: group.requestCount })}
+          action={{
+            label: t('dashboard.review'),
+            onPress: opens('Members', { status: 'pending' }),
+          }}
+        />
+      )}
+      <CreateActions groupId={groupId} />
+      <InviteLinks group={group} />
+      <Section title={t('dashboard.people')}>
+        <Card flush>
+          <LinkRow
+            icon={Users}
+            label={t('members', { count: group.memberCount })}
+            hint={t('dashboard.membersHint')}
+            onPress={opens('Members')}
+          />
+          <Divider />
+          <LinkRow icon={Mail} label={t('dashboard.email')} onPress={opens('EmailMembers')} />
+          <Divider />
+          <LinkRow icon={Flag} label={t('dashboard.reports')} onPress={opens('Reports')} />
+        </Card>
+      </Section>
+      <DashboardSelling group={group} />
+      {isOwner(group.myMembership) && <DeleteGroup group={group} />}
+    </Screen>
+  );
+}
+
+export function DashboardScreen({ route, navigation }) {
+  const { t } = useTranslation('groups');
+  return (
+    <OrganizerGate groupId={route.params.groupId} title={t('dashboard.title')}>
+      {(group) => <Dashboard group={group} navigation={navigation} />}
+    </OrganizerGate>
+  );
+}

@@ -1,0 +1,114 @@
+import { groupChanges } from '@activity-group-events/core/schemas/groups.js';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CoverField,
+  NameFields,
+  toGroupInput,
+  VisibilityField,
+} from '../../components/groups/GroupFields';
+import { OrganizerGate } from '../../components/groups/OrganizerGate';
+import {
+  ActivityPicker,
+  Button,
+  confirm,
+  Field,
+  FormError,
+  Header,
+  PlacePicker,
+  Screen,
+  TextField,
+  toast,
+} from '../../components/ui';
+import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
+import { useForm } from '../../hooks/useForm';
+import { api } from '../../services/api';
+import { refresh, setCached } from '../../services/cache';
+
+const TURNING = {
+  private: { key: 'form.turnPrivate', icon: Lock },
+  public: { key: 'form.turnPublic', icon: Globe },
+};
+
+const valuesOf = (group) => ({
+  name: group.name,
+  description: group.description,
+  activityTypes: group.activityTypes,
+  city: { label: group.city, lat: group.lat, lng: group.lng },
+  visibility: group.visibility,
+  coverUrl: group.coverUrl,
+  currency: group.currency,
+});
+
+function EditForm({ group, navigation }) {
+  const { t } = useTranslation('groups');
+  const [initial] = useState(valuesOf(group));
+  const form = useForm({
+    guard: true,
+    schema: groupChanges,
+    initial,
+    // Only what I changed is sent, so that another organizer's edit meanwhile stands.
+    toInput: (values) =>
+      toGroupInput(
+        Object.fromEntries(
+          Object.entries(values).filter(([name, value]) => value !== initial[name]),
+        ),
+      ),
+    async onSubmit(changes) {
+      setCached(`/groups/${group.id}`, await api.patch(`/groups/${group.id}`, changes));
+      refresh(...GROUP_VIEWS);
+      toast(t('form.saved'));
+      navigation.popTo('Dashboard', { groupId: group.id });
+    },
+  });
+
+  async function save() {
+    if (form.values.visibility !== initial.visibility) {
+      const { key, icon } = TURNING[form.values.visibility];
+      if (!(await confirm({ ...t(key, { returnObjects: true }), icon }))) return;
+    }
+    form.submit();
+  }
+
+  // The field at fault may be scrolled out of sight.
+  const footer = (
+    <>
+      <FormError
+        message={form.error ?? (Object.keys(form.errors).length > 0 && t('form.faulty'))}
+      />
+      <Button online label={t('common:save')} busy={form.busy} onPress={save} />
+    </>
+  );
+  return (
+    <Screen header={<Header title={t('form.editTitle')} />} footer={footer}>
+      <CoverField form={form} />
+      <NameFields form={form} />
+      <ActivityPicker label={t('form.activities')} {...form.field('activityTypes')} />
+      <PlacePicker label={t('form.place')} {...form.field('city')} />
+      <Field label={t('form.visibility')}>
+        <VisibilityField form={form} />
+      </Field>
+      <TextField
+        label={t('form.currency')}
+        hint={t(group.currencyFixed ? 'form.currencyFixed' : 'form.currencyHint', {
+          currency: group.currency,
+        })}
+        readOnly={group.currencyFixed}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field('currency')}
+      />
+    </Screen>
+  );
+}
+
+export function EditGroupScreen({ route, navigation }) {
+  const { t } = useTranslation('groups');
+  return (
+    <OrganizerGate groupId={route.params.groupId} title={t('form.editTitle')}>
+      {(group) => <EditForm group={group} navigation={navigation} />}
+    </OrganizerGate>
+  );
+}

@@ -1,0 +1,86 @@
+import { isMember } from '@activity-group-events/core/access.js';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { useTranslation } from 'react-i18next';
+import { GroupIntro } from '../../components/groups/GroupIntro';
+import { RemovedNotice } from '../../components/groups/MembershipPanel';
+import { OpenInApp } from '../../components/groups/OpenInApp';
+import { Button, Empty, Header, Loaded, Screen, Text, toast } from '../../components/ui';
+import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
+import { requestMembership } from '../../hooks/groups/useMembership';
+import { useAction, useApi } from '../../hooks/useApi';
+import { useRequireSignIn } from '../../hooks/useSession';
+import { haptics } from '../../services/haptics';
+import { goTo } from '../../services/navigation';
+
+export function InviteScreen({ route, navigation }) {
+  const { t } = useTranslation('groups');
+  const { code } = route.params;
+  const requireSignIn = useRequireSignIn();
+  const query = useApi(`/invites/${encodeURIComponent(code)}`);
+
+  const open = (groupId) => navigation.replace('Group', { groupId });
+  const accept = useAction((group) => requestMembership(group, { inviteCode: code }), {
+    refreshes: GROUP_VIEWS,
+    onSuccess(_membership, { id, name }) {
+      haptics.success();
+      toast(t('join.joined', { name }));
+      open(id);
+    },
+  });
+
+  if (query.error?.status === 404) {
+    const action = { label: t('invite.discover'), onPress: () => goTo('/discover') };
+    return (
+      <Screen header={<Header />}>
+        <Empty
+          icon={Link2Off}
+          title={t('invite.ended')}
+          body={t('invite.endedBody')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  function nextStep(group) {
+    if (group.myMembership?.status === 'removed') return <RemovedNotice />;
+    if (isMember(group.myMembership)) {
+      return (
+        <>
+          <Text variant="detail" color="success" center>
+            {t('invite.already')}
+          </Text>
+          <Button label={t('invite.open')} onPress={() => open(group.id)} />
+        </>
+      );
+    }
+    return (
+      <Button
+        online
+        label={t('invite.accept')}
+        busy={accept.isPending}
+        onPress={() => requireSignIn(() => accept.mutate(group))}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={t('invite.title')}>
+          <OpenInApp />
+        </Header>
+      }
+      footer={query.data && nextStep(query.data.group)}
+    >
+      <Loaded query={query}>
+        {({ group }) => (
+          <>
+            <GroupIntro group={group} />
+            <Text>{group.description}</Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
