@@ -64,7 +64,7 @@ test('acceptance check 9: with the chat toggle off, a message sends no push', as
   await ben.page.goto('/profile');
 
   await say(await olga.api.socket(), group, 'Kick-off is at seven');
-  await ben.page.getByRole('button', { name: /Notifications/ }).click();
+  await ben.page.getByRole('button', { name: 'Inbox, 1 unread' }).click();
   await expect(ben.page.getByText('Olga: Kick-off is at seven').first()).toBeVisible();
 
   // A later push that does arrive shows that the message's would have been there by now.
