@@ -47,7 +47,7 @@ from (
   select 'event', id, group_id, activity_type, lat, lng,
     coalesce((
       select max(earlier.starts_at) from events earlier
-      where earlier.series_id = e.series_id and earlier.status = 'scheduled'
+      where earlier.series_id = e.series_id and earlier.status <> 'cancelled'
         and (earlier.starts_at, earlier.id) < (e.starts_at, e.id)), '-infinity'),
     starts_at
   from events e where status = 'scheduled' and deleted_at is null
