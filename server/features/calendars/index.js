@@ -1,1 +1,44 @@
-export function calendars() {}
+import * as z from 'zod';
+import { ids, noContent } from '#platform/http/schemas.js';
+import {
+  getCalendarAddress,
+  readGroupCalendar,
+  readPersonalCalendar,
+  revokeCalendarAddress,
+} from './calendars.js';
+import { sendCalendar } from './ical.js';
+
+export function calendars(app, ctx) {
+  app.get('/me/calendar', {
+    schema: {
+      summary: 'The secret address of my iCalendar feed',
+      response: { 200: z.object({ url: z.string() }) },
+    },
+    handler: ({ userId }) => getCalendarAddress(ctx, userId),
+  });
+
+  app.delete('/me/calendar', {
+    schema: { summary: 'Revoke that address; the next is a new one', response: { 204: noContent } },
+    async handler({ userId }, reply) {
+      await revokeCalendarAddress(ctx, userId);
+      return reply.code(204).send();
+    },
+  });
+
+  app.get('/calendars/:secret.ics', {
+    config: { auth: 'none' },
+    schema: {
+      summary: 'A person’s RSVPs, registrations and bookings, as iCalendar',
+      params: z.object({ secret: z.string().regex(/^[\w-]+$/) }),
+    },
+    handler: async ({ params }, reply) =>
+      sendCalendar(ctx, reply, await readPersonalCalendar(ctx, params.secret)),
+  });
+
+  app.get('/groups/:id/calendar.ics', {
+    config: { auth: 'none' },
+    schema: { summary: 'A public group’s events, as iCalendar', params: ids('id') },
+    handler: async ({ params }, reply) =>
+      sendCalendar(ctx, reply, await readGroupCalendar(ctx, params.id)),
+  });
+}

@@ -1,1 +1,40 @@
-export function following() {}
+import * as z from 'zod';
+import { cursorInstant } from '#platform/http/paging.js';
+import { noContent } from '#platform/http/schemas.js';
+import { activitiesQuery, activitiesReply, listActivities } from './activities.js';
+import { feedQuery, feedReply, listFeed, markFeedSeen } from './feed.js';
+import { keepFollowingLive } from './live.js';
+
+export function following(app, ctx) {
+  keepFollowingLive(ctx);
+
+  app.get('/me/feed', {
+    schema: {
+      summary: 'The upcoming events and open listings of my groups, soonest first',
+      querystring: feedQuery,
+      response: { 200: feedReply },
+    },
+    handler: ({ userId, query }) => listFeed(ctx, userId, query),
+  });
+
+  app.post('/me/feed/seen', {
+    schema: {
+      summary: 'Note that I have looked at my feed',
+      body: z.object({ until: cursorInstant.optional().describe('The feed’s `asOf`') }),
+      response: { 204: noContent },
+    },
+    async handler({ userId, body }, reply) {
+      await markFeedSeen(ctx, userId, body);
+      return reply.code(204).send();
+    },
+  });
+
+  app.get('/me/activities', {
+    schema: {
+      summary: 'My RSVPs, registrations, bookings and paid memberships',
+      querystring: activitiesQuery,
+      response: { 200: activitiesReply },
+    },
+    handler: ({ userId, query }) => listActivities(ctx, userId, query),
+  });
+}

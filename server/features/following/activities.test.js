@@ -1,0 +1,229 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import ICAL from 'ical.js';
+import { DAY, HOUR } from '#core/time.js';
+import { club } from '#testing/community.js';
+import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
+import { postListing } from '#testing/following.js';
+import { startTestServer } from '#testing/server.js';
+
+const server = await startTestServer();
+
+const activitiesOf = (person, when) => person.all(`/me/activities?when=${when}&limit=2`);
+const standings = async (person, when) =>
+  (await activitiesOf(person, when)).map(({ itemType, status }) => `${itemType} ${status}`);
+
+async function buy(person, itemType, { id }) {
+  const payment = await person.post('/payments', { itemType, itemId: id });
+  const { status, clientSecret } = payment;
+  if (status === 'pending') await person.post('/demo/card', { clientSecret, number: '4242' });
+  return payment;
+}
+
+/** Someone with an event in 3 days, a lesson in 4, a tournament in 5 and 30 days of membership. */
+async function setUpAllKinds() {
+  const {
+    owner,
+    group,
+    at,
+    members: [sam],
+  } = await club(server, 'Sam');
+  await owner.post(`${at}/payout-account`);
+  const event = await server.event(owner, group, { priceCents: 500 });
+  const lesson = { title: 'Lesson', format: 'one_to_one', durationMin: 45, priceCents: 2000 };
+  const experience = await owner.post(`${at}/experiences`, lesson);
+  const startsAt = await server.inMinutes(4 * DAY);
+  const slot = await owner.post(`/experiences/${experience.id}/slots`, { startsAt });
+  const listing = await postListing(server, owner, group);
+  const plan = await owner.post(`${at}/plans`, {
+    name: 'Monthly',
+    priceCents: 900,
+    periodDays: 30,
+  });
+  const items = { event, experience: slot, listing, membership: plan };
+  const payments = [];
+  for (const [type, item] of Object.entries(items)) payments.push(await buy(sam, type, item));
+  return { owner, sam, items, payments };
+}
+
+describe('My activities', () => {
+  test('lists all four kinds with their payments, and moves each to the past in its time', async () => {
+    const { sam, items, payments } = await setUpAllKinds();
+    const upcoming = await activitiesOf(sam, 'upcoming');
+    assert.deepEqual(
+      upcoming.map(({ itemType, itemId, paymentId, totalCents }) => [
+        itemType,
+        itemId,
+        paymentId,
+        totalCents,
+      ]),
+      Object.entries(items).map(([type, { id }], n) => [
+        type,
+        id,
+        payments[n].id,
+        payments[n].totalCents,
+      ]),
+    );
+    assert.equal(upcoming[0].event.myRsvp.status, 'going');
+    assert.deepEqual(await standings(sam, 'past'), []);
+
+    await server.advance(3 * DAY + HOUR);
+    assert.equal((await standings(sam, 'upcoming')).length, 4, 'a game under way is upcoming');
+    await server.advance(28 * DAY);
+    assert.deepEqual(await standings(sam, 'upcoming'), []);
+    assert.deepEqual(await standings(sam, 'past'), [
+      'membership expired',
+      'listing confirmed',
+      'experience confirmed',
+      'event going',
+    ]);
+  });
+
+  test('keeps a cancelled purchase in the past, with what became of its money', async () => {
+    const { sam, items, payments } = await setUpAllKinds();
+    await cancelRsvp(sam, items.event);
+    await sam.post(`/payments/${payments[1].id}/cancel`);
+    const all = [...(await activitiesOf(sam, 'upcoming')), ...(await activitiesOf(sam, 'past'))];
+    const [event, lesson] = ['event', 'experience'].map((type) =>
+      all.find(({ itemType }) => itemType === type),
+    );
+    assert.deepEqual([event.status, event.paymentStatus], ['cancelled', 'refunded']);
+    assert.equal(lesson.refundRequest, 'open');
+  });
+
+  test('says who did not get in, and forgets an RSVP that was given up', async () => {
+    const { event, players } = await setUpGame(server, { capacity: 1 }, 3);
+    await cancelRsvp(players[2], event);
+    const [waiting] = await activitiesOf(players[1], 'upcoming');
+    assert.deepEqual([waiting.missedOut, waiting.event.myRsvp.position], [false, 1]);
+    await server.advance(3 * DAY + 1);
+    const [missed] = await activitiesOf(players[1], 'past');
+    assert.deepEqual([missed.itemId, missed.missedOut], [event.id, true]);
+    assert.deepEqual(await standings(players[2], 'past'), []);
+  });
+
+  test('shows an event that was called off to those who were still on it', async () => {
+    const { owner, event, path, players } = await setUpGame(server, {}, 2);
+    await cancelRsvp(players[1], event);
+    await server.advance(1);
+    await owner.delete(path);
+    assert.deepEqual(await standings(players[0], 'upcoming'), []);
+    assert.equal((await activitiesOf(players[0], 'past'))[0].calledOff, true);
+    assert.deepEqual(await standings(players[1], 'past'), []);
+  });
+
+  for (const [visibility, left] of [
+    ['public', 1],
+    ['private', 0],
+  ]) {
+    test(`agrees with the roster and the count after leaving a ${visibility} group`, async () => {
+      const {
+        owner,
+        group,
+        at,
+        members: [sam],
+      } = await club(server, 'Sam');
+      await owner.patch(at, { visibility });
+      const event = await server.event(owner, group);
+      await rsvp(sam, event);
+      await sam.delete(`${at}/membership`);
+      const counts = [
+        (await activitiesOf(sam, 'upcoming')).length,
+        (await owner.all(`/events/${event.id}/rsvps`)).length,
+        (await owner.get(`/events/${event.id}`)).rsvpCount,
+      ];
+      assert.deepEqual(counts, [left, left, left]);
+    });
+  }
+});
+
+describe('calendars', () => {
+  async function readCalendar(url) {
+    const response = await fetch(url);
+    assert.match(response.headers.get('content-type'), /^text\/calendar/);
+    const calendar = new ICAL.Component(ICAL.parse(await response.text()));
+    return calendar.getAllSubcomponents('vevent').map((component) => {
+      const { uid, sequence, summary, location, description, startDate, endDate } = new ICAL.Event(
+        component,
+      );
+      const [startsAt, endsAt] = [startDate, endDate].map((time) => time.toJSDate().toISOString());
+      const status = component.getFirstPropertyValue('status');
+      return { uid, sequence, summary, location, description, startsAt, endsAt, status };
+    });
+  }
+  const calendarOf = async (person) => readCalendar((await person.get('/me/calendar')).url);
+  const addressOf = (group) => `${server.url}/groups/${group.id}/calendar.ics`;
+
+  test('give an independent parser the text and times back unchanged', async () => {
+    const year = new Date(await server.now()).getUTCFullYear() + 1;
+    const fields = {
+      title: `Fútbol; "5, a\\n side" ${'⚽🥅'.repeat(20)}`,
+      venueLabel: 'Pitch 2, Parc; Nord: “back” gate',
+      description: 'Bring water\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Not an entry',
+      startsAt: `${year}-07-10T19:00`,
+      endsAt: `${year}-07-10T20:30`,
+    };
+    const { group, event, players } = await setUpGame(server, fields, 1);
+    const entries = await calendarOf(players[0]);
+    assert.deepEqual(await readCalendar(addressOf(group)), entries);
+    const [{ summary, location, description, startsAt, endsAt }, ...others] = entries;
+    assert.deepEqual([summary, location, others], [fields.title, fields.venueLabel, []]);
+    assert.equal(
+      description,
+      `${fields.description}\n\n${group.name}: ${server.url}/event/${event.id}`,
+    );
+    assert.deepEqual(
+      [startsAt, endsAt],
+      [`${year}-07-10T18:00:00.000Z`, `${year}-07-10T19:30:00.000Z`],
+    );
+  });
+
+  test('keep an entry’s UID, and raise its sequence, through promotion, an edit and cancelling', async () => {
+    const { owner, event, path, players } = await setUpGame(server, { capacity: 1 }, 2);
+    const versions = await calendarOf(players[1]);
+    const changes = [
+      () => cancelRsvp(players[0], event),
+      () => owner.patch(path, { venueLabel: 'Sample Hall' }),
+      () => owner.delete(path),
+    ];
+    for (const change of changes) {
+      await change();
+      versions.push(...(await calendarOf(players[1])));
+    }
+    assert.deepEqual(
+      versions.map(({ status }) => status),
+      ['TENTATIVE', 'CONFIRMED', 'CONFIRMED', 'CANCELLED'],
+    );
+    assert.equal(new Set(versions.map(({ uid }) => uid)).size, 1);
+    assert.ok(versions.slice(1).every(({ sequence }, n) => sequence > versions[n].sequence));
+    assert.deepEqual(await calendarOf(players[0]), []);
+  });
+
+  test('hold my registrations and bookings too', async () => {
+    const { owner, sam, items } = await setUpAllKinds();
+    await owner.delete(`/listings/${items.listing.id}`);
+    const entries = await calendarOf(sam);
+    assert.deepEqual(
+      entries.map(({ summary, status }) => `${summary} ${status}`),
+      ['Five-a-side CONFIRMED', 'Lesson CONFIRMED', 'Spring Cup CANCELLED'],
+    );
+    assert.equal(Date.parse(entries[1].endsAt) - Date.parse(entries[1].startsAt), 45 * 60_000);
+  });
+
+  test('have a personal address that stays the same until it is revoked', async () => {
+    const sam = await server.person();
+    const { url } = await sam.get('/me/calendar');
+    assert.deepEqual(await sam.get('/me/calendar'), { url });
+    await sam.delete('/me/calendar');
+    assert.equal((await fetch(url)).status, 404);
+    assert.deepEqual(await calendarOf(sam), []);
+  });
+
+  test('of a group keep a deleted event as cancelled, and close when it turns private', async () => {
+    const { owner, group, path } = await setUpGame(server);
+    await owner.delete(path);
+    assert.equal((await readCalendar(addressOf(group)))[0].status, 'CANCELLED');
+    await owner.patch(`/groups/${group.id}`, { visibility: 'private' });
+    assert.equal((await fetch(addressOf(group))).status, 403);
+  });
+});

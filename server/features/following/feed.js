@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import { id } from '#core/schemas/fields.js';
+import { earliest } from '#core/time.js';
+import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { instant } from '#platform/http/schemas.js';
+import { sql } from '#platform/sql.js';
+import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
+import {
+  listingCard,
+  listingCardColumns,
+  listingCardJoins,
+  toListingCard,
+} from '../market/listingCard.js';
+import { pageKeys } from './feedKeys.js';
+
+export const feedQuery = pageQuery(cursorInstant, id).extend({
+  groupId: id.optional(),
+  itemType: z.enum(['event', 'listing'], 'Choose event or listing.').optional(),
+  isNew: z.literal('true', 'Choose true, or leave this out.').optional(),
+  newSince: cursorInstant.optional().describe('Counts as new from then, not from my last look'),
+});
+
+export const feedReply = pageOf(
+  z
+    .object({ ...eventCard.shape, ...listingCard.shape })
+    .partial()
+    .extend({
+      itemType: z.string().describe('event or listing; the other fields are those of its card'),
+      itemId: z.string(),
+      isNew: z.boolean(),
+      laterDates: z.int().describe('On the last date shown of a series: how many more there are'),
+    }),
+).extend({
+  newSince: instant.nullable().describe('Null on an empty page'),
+  asOf: instant,
+});
+
+async function readListings({ db }, userId, ids) {
+  if (ids.length === 0) return new Map();
+  const rows = await db.all(sql`
+    select ${listingCardColumns(userId)}
+    from listings l join groups g on g.id = l.group_id ${listingCardJoins(userId)}
+    where l.id = any (${ids}::uuid[])`);
+  return new Map(rows.map((row) => [row.id, toListingCard(row)]));
+}
+
+/** The upcoming events and open listings of the person's groups, soonest first. */
+export async function listFeed(ctx, userId, query) {
+  const asOf = ctx.clock.now();
+  const rows = await ctx.db.all(sql`
+    ${pageKeys(userId, asOf, query)}
+    select page.item_type, page.item_id, page.starts_at as sorted_at, page.is_new,
+      (select since from visit) as new_since, ${eventCardColumns(userId)},
+      case when page.ends_series then (
+        select count(*) from events later
+        where later.group_id = e.group_id and later.series_id = e.series_id
+          and later.status = 'scheduled' and (later.starts_at, later.id) > (e.starts_at, e.id)
+      ) else 0 end as later_dates
+    from page
+    left join events e on page.item_type = 'event' and e.id = page.item_id
+    left join groups g on g.id = e.group_id
+    order by page.starts_at, page.item_id`);
+
+  const { items, next } = toPage(rows, query.limit, ({ sortedAt, itemId }) => [sortedAt, itemId]);
+  const listingIds = items
+    .filter(({ itemType }) => itemType === 'listing')
+    .map(({ itemId }) => itemId);
+  const listings = await readListings(ctx, userId, listingIds);
+  const toItem = (row) => {
+    if (row.itemType === 'event') return toEventCard(row);
+    const { itemType, itemId, isNew, laterDates } = row;
+    return Object.assign(listings.get(itemId), { itemType, itemId, isNew, laterDates });
+  };
+  return { items: items.map(toItem), next, newSince: rows[0]?.newSince ?? null, asOf };
+}
+
+/** What had arrived by `until` is no longer new. A late report from another device moves nothing back. */
+export function markFeedSeen({ db, clock }, userId, { until = clock.now() }) {
+  return db.run(sql`
+    insert into feed_visits (user_id, seen_at) values (${userId}, ${earliest(until, clock.now())})
+    on conflict (user_id) do update set seen_at = greatest(feed_visits.seen_at, excluded.seen_at)`);
+}

@@ -1,0 +1,61 @@
+import { join } from 'sql-template-tag';
+import { empty, sql } from '#platform/sql.js';
+
+const DATES_PER_SERIES = sql`2`;
+const NEVER = sql`'1970-01-01'::timestamptz`;
+const NO_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
+
+/**
+ * A WITH clause whose `page` holds the keys of a page of Following. It reads at most a page from
+ * each group and two dates from each series, so the cost follows the number of groups alone.
+ */
+export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew, newSince }) {
+  const since = newSince
+    ? sql`${newSince}::timestamptz`
+    : sql`coalesce((select seen_at from feed_visits where user_id = ${userId}), ${NEVER})`;
+  // Joining makes a group's items new to me. My own never are.
+  const isNewToMe = sql`(greatest(created_at, joined_at) > (select since from visit) and author_id <> ${userId})`;
+  const wanted = sql`
+    ${cursor ? sql`and (starts_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ${isNew ? sql`and ${isNewToMe}` : empty}`;
+  const upcoming = sql`status = 'scheduled' and starts_at > ${now}`;
+
+  const singleEvents = sql`
+    select 'event' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new, false as ends_series
+    from mine cross join lateral (
+      select id, starts_at, created_at, author_id from events
+      where group_id = mine.group_id and series_id is null and ${upcoming} ${wanted}
+      order by series_id, starts_at, id limit ${limit + 1}) single`;
+  const seriesDates = sql`
+    select 'event', id, starts_at, ${isNewToMe}, nth = ${DATES_PER_SERIES}
+    from series cross join lateral (
+      select id, starts_at, created_at, author_id,
+        row_number() over (order by starts_at, id rows unbounded preceding) as nth
+      from events where group_id = series.group_id and series_id = series.series_id and ${upcoming}
+      order by starts_at, id limit ${DATES_PER_SERIES}) dates
+    where series_id <> ${NO_ID} ${wanted}`;
+  const listings = sql`
+    select 'listing' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new, false as ends_series
+    from mine cross join lateral (
+      select id, starts_at, created_at, author_id from listings
+      where group_id = mine.group_id and status = 'open' and registration_deadline > ${now} ${wanted}
+      order by starts_at, id limit ${limit + 1}) listing`;
+  const sources = { event: [singleEvents, seriesDates], listing: [listings] };
+
+  return sql`
+    with recursive visit as materialized (select ${since} as since),
+    mine as (
+      select group_id, joined_at from memberships
+      where user_id = ${userId} and status in ('active', 'expired')
+        ${groupId ? sql`and group_id = ${groupId}` : empty}),
+    series as (
+      select group_id, joined_at, ${NO_ID} as series_id from mine
+      union all
+      select group_id, joined_at, next.series_id from series cross join lateral (
+        select series_id from events
+        where group_id = series.group_id and series_id > series.series_id and status = 'scheduled'
+        order by series_id limit 1) next),
+    page as (
+      ${join(itemType ? sources[itemType] : Object.values(sources).flat(), ' union all ')}
+      order by starts_at, item_id limit ${limit + 1})`;
+}

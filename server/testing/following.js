@@ -1,0 +1,21 @@
+import { DAY } from '#core/time.js';
+
+/** A free tournament, by default five days from now. */
+export const postListing = async (server, organizer, group, fields) =>
+  organizer.post(`/groups/${group.id}/listings`, {
+    kind: 'tournament',
+    title: 'Spring Cup',
+    startsAt: await server.inMinutes(5 * DAY),
+    ...fields,
+  });
+
+/** The person's inbox, newest first, once all due work is done. */
+export async function inboxOf(server, person) {
+  await server.advance(0);
+  return person.all('/me/notifications?limit=100');
+}
+
+export const subjectsFor = async (server, person) =>
+  (await server.mail(person.email)).map(({ subject }) => subject);
+
+export const titles = (items) => items.map(({ title }) => title);
