@@ -28,7 +28,10 @@ after(async () => {
 });
 let output = '';
 for (const stream of [demo.stdout, demo.stderr]) stream.on('data', (chunk) => (output += chunk));
-const url = await eventually(() => /running at (\S+)/.exec(output)?.[1] ?? assert.fail(output), 180_000);
+const url = await eventually(
+  () => /running at (\S+)/.exec(output)?.[1] ?? assert.fail(output),
+  180_000,
+);
 
 test('installed outside the checkout, the program does the main job', async () => {
   await doMainJob(createScene(url));
@@ -46,7 +49,12 @@ test('it serves the web app, with every script, font and picture that the page n
 });
 
 test('it carries no tests, and brings in nothing that only builds the app', async () => {
-  const files = await readdir(join(folder, 'node_modules/activity-group-events'), { recursive: true });
-  assert.deepEqual(files.filter((file) => /\.test\.js$|^server.testing/.test(file)), []);
+  const files = await readdir(join(folder, 'node_modules/activity-group-events'), {
+    recursive: true,
+  });
+  assert.deepEqual(
+    files.filter((file) => /\.test\.js$|^server.testing/.test(file)),
+    [],
+  );
   assert.ok(!(await readdir(join(folder, 'node_modules'))).includes('expo'));
 });

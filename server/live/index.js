@@ -2,7 +2,6 @@ import { connectPostgres } from '#platform/database/postgres.js';
 import { createSmtpMailer } from '#platform/mail/smtp.js';
 import { SetupError } from '#platform/setupError.js';
 import { buildApp } from '../app.js';
-import { clearExpired } from './clearExpired.js';
 import { drainOnClose } from './drain.js';
 import { limitRequests, limitSockets } from './limits.js';
 import { loggingOptions } from './logging.js';
@@ -43,7 +42,6 @@ export async function buildLiveApp(config) {
       await limitRequests(app, config);
       limitSockets(ctx);
       enforceQuotas(app, ctx);
-      ctx.dueWork.addChore(clearExpired);
     },
   });
 }

@@ -56,6 +56,11 @@ const counter =
 
 /** Counts after validation, so that a mistyped form uses nothing up. */
 export function enforceQuotas(app, ctx) {
+  ctx.dueWork.addChore({
+    name: 'old quota counters',
+    run: ({ db, clock }) =>
+      db.run(sql`delete from quota_counters where resets_at < ${clock.now()}`),
+  });
   app.addHook('onRoute', (route) => {
     if (route.method !== 'POST') return;
     const quotas = QUOTAS.filter(({ routes }) => routes.includes(route.url));

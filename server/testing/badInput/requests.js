@@ -21,8 +21,9 @@ export function spoilt(valid, schemas, world) {
   const spoil = (fields) =>
     oneOf(names).chain((name) => {
       const schema = withoutNull(schemas[name]);
-      const alike = (name in fields ? fc.constant(fields[name]) : validValue(name, schema, world))
-        .chain((value) => extremesLike(value, schema, world.ids));
+      const alike = (
+        name in fields ? fc.constant(fields[name]) : validValue(name, schema, world)
+      ).chain((value) => extremesLike(value, schema, world.ids));
       return fc
         .oneof({ weight: 3, arbitrary: alike }, anything, fc.constant(undefined))
         .map((value) => ({ ...fields, [name]: value }));
@@ -51,14 +52,17 @@ function querySchema({ parameters = [] }) {
   };
 }
 
-const asText = (value) => (typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
+const asText = (value) =>
+  typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
 
 function toAddress(path, params, query) {
   const pairs = Object.entries(query).filter(([, value]) => value !== undefined);
   const search = new URLSearchParams(
     pairs.flatMap(([name, value]) => [value].flat().map((one) => [name, asText(one)])),
   );
-  const filled = path.replace(/\{(.+?)\}/g, (_, name) => encodeURIComponent(asText(params[name] ?? '')));
+  const filled = path.replace(/\{(.+?)\}/g, (_, name) =>
+    encodeURIComponent(asText(params[name] ?? '')),
+  );
   return pairs.length > 0 ? `${filled}?${search}` : filled;
 }
 
@@ -80,7 +84,11 @@ export function requestsFor({ path, method, ...operation }, world) {
   const paramSchemas = Object.fromEntries(Object.keys(params).map((name) => [name, {}]));
   const kinds = [
     [1, true, { params: spoilt(validParts.params, paramSchemas, world) }],
-    [4, operation.parameters?.some((p) => p.in === 'query'), { query: spoilt(validParts.query, query.properties, world) }],
+    [
+      4,
+      operation.parameters?.some((p) => p.in === 'query'),
+      { query: spoilt(validParts.query, query.properties, world) },
+    ],
     [10, body?.properties, { body: spoilt(validParts.body, body?.properties ?? {}, world) }],
     [1, method !== 'get', { body: anything }],
   ].filter(([, applies]) => applies);

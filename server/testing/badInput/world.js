@@ -1,0 +1,110 @@
+import { addMinutes, DAY, HOUR } from '#core/time.js';
+import { NEWS_LIST, unsubscribeUrls } from '../../features/notifications/unsubscribe.js';
+import { LONDON } from '../client.js';
+import { uploadPicture } from '../pictures.js';
+
+const twice = async (make) => [await make(0), await make(1)][0];
+const lastPart = (url) => url.split('/').at(-1);
+
+async function sell(organizer, group, startsAt) {
+  const offer = (kind, fields) =>
+    twice((n) => organizer.post(`/groups/${group.id}/${kind}`, fields(n)));
+  const priced = { title: 'Sample offer', priceCents: 1000 };
+  const experience = await offer('experiences', () => ({
+    ...priced,
+    format: 'group',
+    durationMin: 60,
+  }));
+  return {
+    experiences: experience,
+    slots: await organizer.post(`/experiences/${experience.id}/slots`, { startsAt, capacity: 4 }),
+    listings: await offer('listings', () => ({ ...priced, kind: 'tournament', startsAt })),
+    plans: await offer('plans', () => ({ name: 'Season', priceCents: 1000, periodDays: 30 })),
+    discounts: await offer('discounts', (n) => ({ code: `SAVE${n}`, percentOff: 25 })),
+  };
+}
+
+async function talk(organizer, member, group) {
+  const socket = await member.socket();
+  const message = await twice(() => {
+    socket.send({ type: 'send', groupId: group.id, body: 'Hello' });
+    return socket.next('message');
+  });
+  socket.close();
+  const post = await twice(() => member.post(`/groups/${group.id}/posts`, { body: 'Hello' }));
+  const about = { targetType: 'post', targetId: post.id, reason: 'spam' };
+  return {
+    messages: message,
+    posts: post,
+    comments: await twice(() => member.post(`/posts/${post.id}/comments`, { body: 'Hello' })),
+    reports: await organizer.post('/reports', about),
+  };
+}
+
+/** A group that has one or two of everything, its people, and valid values for each field. */
+export async function createWorld(server) {
+  const [organizer, member, stranger] = await server.people(3);
+  const startsAt = await server.inMinutes(3 * DAY);
+  const group = await twice(() => server.group(organizer));
+  await member.put(`/groups/${group.id}/membership`);
+  await organizer.post(`/groups/${group.id}/payout-account`);
+  const event = await server.event(organizer, group, {
+    capacity: 1,
+    maxPlusOnes: 2,
+    repeatWeeks: 2,
+  });
+  for (const person of [member, stranger]) await person.put(`/events/${event.id}/rsvp`);
+  const invite = await twice(() => organizer.post(`/groups/${group.id}/invites`));
+  const picture = await uploadPicture(organizer);
+
+  const items = {
+    groups: group,
+    events: event,
+    blocks: stranger,
+    ...(await sell(organizer, group, startsAt)),
+    ...(await talk(organizer, member, group)),
+  };
+  const buy = (itemType, { id }) => member.post('/payments', { itemType, itemId: id });
+  items.payments = await buy('membership', items.plans);
+  await member.post('/demo/card', { clientSecret: items.payments.clientSecret, number: '4242' });
+  const { clientSecret } = await buy('experience', items.slots);
+
+  const params = {
+    userId: member.id,
+    code: invite.code,
+    name: lastPart(picture),
+    list: NEWS_LIST,
+    signature: lastPart((await unsubscribeUrls(server.ctx, NEWS_LIST))(member.id)),
+    clientSecret,
+  };
+  const end = addMinutes(startsAt, 2 * HOUR);
+  const before = addMinutes(startsAt, -DAY);
+  // prettier-ignore
+  const fields = {
+    ...LONDON, ...params, homeLat: LONDON.lat, homeLng: LONDON.lng, radiusKm: 25, limit: 1, q: 'Sample',
+    email: stranger.email, to: member.email, code: '000000', number: '4242', name: 'Sample name',
+    activityType: 'soccer', activityTypes: ['soccer'], interests: ['soccer'],
+    photoUrl: picture, coverUrl: picture, currency: 'GBP', timeZone: 'Europe/London',
+    startsAt, endsAt: end, rsvpOpensAt: addMinutes(before, -HOUR), rsvpClosesAt: before,
+    refundUntil: before, promoteUntil: before, registrationDeadline: before, validUntil: end, until: end,
+    capacity: 4, priceCents: 1000, durationMin: 60, link: `/event/${event.id}`,
+    id: event.id, eventId: event.id, seriesId: event.seriesId, groupId: group.id, hostId: organizer.id,
+    itemId: items.listings.id, targetId: items.posts.id, planId: items.plans.id, inviteCode: invite.code,
+  };
+
+  return {
+    organizer,
+    member,
+    stranger,
+    fields,
+    ids: [organizer, member, ...Object.values(items)].map(({ id }) => id),
+    /** An `{id}` is that of the thing which the path names before it. */
+    paramsOf: (path) =>
+      Object.fromEntries(
+        [...path.matchAll(/([\w-]*)\/\{(.+?)\}/g)].map(([, things, name]) => [
+          name,
+          name === 'id' ? items[things]?.id : params[name],
+        ]),
+      ),
+  };
+}
