@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { API_URL } from '../config';
@@ -41,7 +41,7 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 const signedInOnly = ({ children }) => <SignedInGate>{children}</SignedInGate>;
 
 /** Leads to sign-in when the token is refused, and to onboarding when that was left unfinished. */
-function EntryWatch() {
+function useEntryWatch() {
   const refused = useSessionStore((session) => session.refused);
   const me = useMe();
   const unfinished = me !== null && !isOnboarded(me);
@@ -51,12 +51,11 @@ function EntryWatch() {
     if (refused) endRefusedSession();
     else if (unfinished) enterAndReturn();
   }, [refused, unfinished]);
-  return null;
 }
 
 export function RootNavigator() {
   const { t } = useTranslation();
-  const [ready, setReady] = useState(false);
+  useEntryWatch();
   const still = useReducedMotion();
   const slide = (animation) => ({ animation: still ? 'none' : animation, animationDuration: 250 });
 
@@ -66,7 +65,6 @@ export function RootNavigator() {
       theme={theme}
       linking={linking}
       documentTitle={{ formatter: () => t('appName') }}
-      onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} options={slide('none')} />
@@ -82,7 +80,6 @@ export function RootNavigator() {
         ))}
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
-      {ready && <EntryWatch />}
     </NavigationContainer>
   );
 }

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { StackActions } from '@react-navigation/native';
 import { useSessionStore } from '../stores/session';
 import { getCached } from './cache';
-import { currentPath, goTo, navigationRef } from './navigation';
+import { logger } from './logger';
+import { currentPath, goHome, goTo, navigationRef, untilNavigable } from './navigation';
 
 const PENDING_LINK = 'pending-link';
 const ENTRY_SCREENS = ['SignIn', 'Onboarding'];
@@ -26,48 +27,62 @@ function showEntryScreen(name) {
   navigationRef.dispatch(isEntering() ? StackActions.replace(name) : StackActions.push(name));
 }
 
-/** Takes the next step: sign-in, onboarding, or on to where the person was heading. */
-export async function continueEntry() {
+export function forgetDestination() {
+  pendingAction = null;
+  return AsyncStorage.removeItem(PENDING_LINK);
+}
+
+function leaveEntryScreens() {
+  const { routes } = navigationRef.getRootState();
+  const entering = routes.filter(({ name }) => ENTRY_SCREENS.includes(name)).length;
+  if (entering === routes.length) goHome();
+  else if (entering > 0) navigationRef.dispatch(StackActions.pop(entering));
+}
+
+async function takeNextStep() {
   const entryScreen = nextEntryScreen();
   if (entryScreen) return showEntryScreen(entryScreen);
 
   const action = pendingAction;
   const path = await AsyncStorage.getItem(PENDING_LINK);
   await forgetDestination();
-  const { routes } = navigationRef.getRootState();
-  const kept = routes.filter(({ name }) => !ENTRY_SCREENS.includes(name));
-  if (kept.length === 0) navigationRef.resetRoot({ index: 0, routes: [{ name: 'Home' }] });
-  else if (kept.length < routes.length) {
-    navigationRef.dispatch(StackActions.pop(routes.length - kept.length));
-  }
+  leaveEntryScreens();
   if (path) goTo(path);
   action?.();
 }
 
-export function forgetDestination() {
-  pendingAction = null;
-  return AsyncStorage.removeItem(PENDING_LINK);
+let lastTurn = Promise.resolve();
+
+// A cold start can bring a tapped notification, a refused token and a stored link all at once.
+function inTurn(task) {
+  lastTurn = lastTurn.then(untilNavigable).then(task).catch(logger.error);
+  return lastTurn;
 }
+
+/** Takes the next step: sign-in, onboarding, or on to where the person was heading. */
+export const continueEntry = () => inTurn(takeNextStep);
 
 /** Opens an app path as a signed-in person, whatever has to happen first. */
-export async function openLink(path) {
-  await AsyncStorage.setItem(PENDING_LINK, path);
-  if (navigationRef.isReady()) await continueEntry();
-}
+export const openLink = (path) =>
+  inTurn(async () => {
+    pendingAction = null;
+    await AsyncStorage.setItem(PENDING_LINK, path);
+    await takeNextStep();
+  });
 
-/** Picks up a link that arrived before the navigator was ready, or before the app was closed. */
-export async function resumePendingLink() {
-  if (await AsyncStorage.getItem(PENDING_LINK)) await continueEntry();
-}
+/** Picks up a link from before the app was closed, unless it has been opened at another. */
+export const resumePendingLink = () =>
+  inTurn(async () => {
+    const atHome = ['Home', 'Tabs'].includes(navigationRef.getRootState().routes.at(-1).name);
+    if (atHome && (await AsyncStorage.getItem(PENDING_LINK))) await takeNextStep();
+  });
 
 /** Goes through sign-in or onboarding, and then comes back to the screen that is open now. */
-export async function enterAndReturn() {
-  const path = isEntering() ? null : currentPath();
-  if (path && path !== '/' && !(await AsyncStorage.getItem(PENDING_LINK))) {
-    await AsyncStorage.setItem(PENDING_LINK, path);
-  }
-  await continueEntry();
-}
+export const enterAndReturn = () =>
+  inTurn(async () => {
+    if (!isEntering()) await AsyncStorage.setItem(PENDING_LINK, currentPath());
+    await takeNextStep();
+  });
 
 /** Runs `action` now or, for a visitor, once they have signed in and come back. */
 export function requireSignIn(action) {

@@ -10,6 +10,10 @@ export const navigationRef = createNavigationContainerRef();
 /** Filled in by the navigator, which imports every screen and so cannot be imported by them. */
 export const pathConfig = { screens: {} };
 
+/** Screens mount, and notifications are tapped, before the navigator can be used. */
+export const untilNavigable = () =>
+  navigationRef.isReady() || new Promise((resolve) => navigationRef.addListener('ready', resolve));
+
 export const currentPath = () => getPathFromState(navigationRef.getRootState(), pathConfig);
 
 /** Opens the screen at an app path, such as `/event/…`. */
