@@ -6,6 +6,7 @@ import { eventually } from './eventually.js';
 /** A real SMTP server on loopback that keeps its `mails`. It can `stop` and `start` again. */
 export async function startSmtpServer() {
   const mails = [];
+  const refusals = new Map();
   const taken = new Set();
   let server;
   let port = 0;
@@ -15,9 +16,13 @@ export async function startSmtpServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo({ address }, session, done) {
+        const responseCode = refusals.get(address);
+        done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+      },
       onData: (stream, { envelope }, done) =>
         simpleParser(stream).then((mail) => {
-          mails.push({ ...mail, to: envelope.rcptTo[0].address });
+          mails.push({ ...mail, to: envelope.rcptTo.map(({ address }) => address).join() });
           done();
         }, done),
     });
@@ -31,6 +36,8 @@ export async function startSmtpServer() {
   return {
     url: `smtp://127.0.0.1:${port}`,
     mails,
+    /** Addresses to refuse, each with its response code. */
+    refusals,
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
     /** The first mail to the address that no earlier call returned. */
