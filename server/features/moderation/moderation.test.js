@@ -3,14 +3,15 @@ import { test } from 'node:test';
 import { bodies, club, heard, say, told } from '#testing/community.js';
 import { startTestServer } from '#testing/server.js';
 
-const OPERATOR = 'operator@example.com';
-const server = await startTestServer((ctx) => (ctx.config.operatorEmail = OPERATOR));
+const server = await startTestServer();
 
 const report = (person, targetType, { id }, fields) =>
   person.try.post('/reports', { targetType, targetId: id, reason: 'spam', ...fields });
 
 const operatorMail = async (group) =>
-  (await server.mail(OPERATOR)).filter(({ text }) => text.includes(group.id));
+  (await server.mail(server.ctx.config.operatorEmail)).filter(({ text }) =>
+    text.includes(group.id),
+  );
 
 test('organizers see reported words without the reporter, and deleting or dismissing settles them', async () => {
   const { owner, group, members, at } = await club(server, 'Ben', 'Cy');
@@ -64,7 +65,9 @@ test('nobody reports themselves, or what they cannot see', async () => {
   const { owner, group, at } = await club(server);
   const post = await owner.post(`${at}/posts`, { body: 'Hello' });
   assert.equal((await report(owner, 'post', post)).status, 400);
-  assert.equal((await report(await server.person(), 'post', post)).status, 403);
+  const outsider = await server.person();
+  assert.equal((await report(outsider, 'post', post)).status, 403);
+  assert.equal((await report(outsider, 'person', owner, { groupId: group.id })).status, 403);
   assert.equal((await report(owner, 'message', group)).status, 404);
   assert.equal((await owner.try.put(`/me/blocks/${owner.id}`)).status, 400);
   assert.equal((await owner.try.put(`/me/blocks/${group.id}`)).status, 404);

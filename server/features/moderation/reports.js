@@ -46,7 +46,7 @@ async function findTarget(ctx, reporterId, report) {
   if (personId === reporterId) throw badInput({ targetId: 'You cannot report yourself.' });
   if (!groupId) return { group: null, personId, body };
   const group =
-    body === null
+    targetType === 'group'
       ? await getStanding(ctx, groupId, reporterId)
       : await authorize(ctx, 'member', groupId, reporterId);
   return { group, personId, body };
