@@ -42,7 +42,6 @@ module.exports = {
     })),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
-  extra: { hasAndroidMapsKey: Boolean(process.env.ANDROID_MAPS_KEY) },
   plugins: [
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: PAGE }],
     [
@@ -66,6 +65,6 @@ module.exports = {
     ['expo-notifications', { icon: './assets/logo.png', color: '#9333EA' }],
     'expo-background-task',
     ['expo-build-properties', { android: { usesCleartextTraffic: server?.protocol === 'http:' } }],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };

@@ -89,8 +89,9 @@ export const typography = StyleSheet.create({
 });
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without a minimum width, a browser will not break a long word to fit.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   between: {
     flexDirection: 'row',

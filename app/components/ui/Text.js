@@ -14,4 +14,4 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
   );
 }
 
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({ center: { textAlign: 'center', maxWidth: '100%' } });

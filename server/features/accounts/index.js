@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { codeEntry, codeRequest, profileChanges } from '#core/schemas/accounts.js';
 import { noContent } from '#platform/http/schemas.js';
+import { deleteAccount } from './deleteAccount.js';
 import { clearExpiredCodes, redeemCode, sendCode } from './emailCodes.js';
 import { createOidcProvider } from './oidc.js';
 import {
@@ -92,5 +93,13 @@ export function accounts(app, ctx) {
   app.patch('/me', {
     schema: { summary: 'Change my profile', body: profileChanges, response: { 200: userReply } },
     handler: ({ userId, body }) => changeProfile(ctx, userId, body),
+  });
+
+  app.delete('/account', {
+    schema: { summary: 'Delete my account', response: { 204: noContent } },
+    async handler({ userId }, reply) {
+      await deleteAccount(ctx, userId);
+      return reply.code(204).send();
+    },
   });
 }

@@ -1,0 +1,35 @@
+import { sql } from '#platform/sql.js';
+import { forgetPerson } from '../community/forget.js';
+import { leaveAllGroups } from '../groups/departure.js';
+import { forgetNotifications } from '../notifications/inbox.js';
+import { retract } from '../notifications/notify.js';
+import { forgetPictures } from '../uploads/store.js';
+import { endAllSessions } from './sessions.js';
+import { getUser } from './users.js';
+
+async function emptyProfile({ db, clock }, { id, email }) {
+  await db.run(sql`
+    update users
+    set email = null, display_name = '', folded_name = '', photo_url = null, interests = '{}',
+      home_lat = null, home_lng = null, home_label = null, deleted_at = ${clock.now()}
+    where id = ${id}`);
+  await db.run(sql`
+    with codes as (delete from sign_in_codes where email = ${email}),
+      unsent as (delete from outbox where recipient = ${email})
+    delete from demo_mailbox where recipient = ${email}`);
+}
+
+/** Erases the person and frees their spots. Their payments and words stay, with no name on them. */
+export function deleteAccount(ctx, userId) {
+  return ctx.transaction(async (tx) => {
+    // First, since it takes the person's lock, and refuses while they own a group.
+    await leaveAllGroups(tx, userId);
+    await forgetPerson(tx, userId);
+    await forgetPictures(tx, userId);
+    await forgetNotifications(tx, userId);
+    // What other people were told about them, such as a request to join.
+    await retract(tx, [userId]);
+    await emptyProfile(tx, await getUser(tx, userId));
+    await endAllSessions(tx, userId);
+  });
+}
