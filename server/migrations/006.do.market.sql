@@ -47,6 +47,8 @@ create table registrations (
   price_cents int not null default 0,
   payment_id uuid,
   status text not null check (status in ('pending_payment', 'confirmed', 'cancelled', 'refunded')),
+  -- How many of the person's holds in a row went unpaid before this one.
+  unpaid_holds int not null default 0,
   -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
   created_at timestamptz not null
@@ -99,6 +101,8 @@ create table bookings (
   price_cents int not null default 0,
   payment_id uuid,
   status text not null check (status in ('pending_payment', 'confirmed', 'cancelled', 'refunded')),
+  -- How many of the person's holds in a row went unpaid before this one.
+  unpaid_holds int not null default 0,
   -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
   created_at timestamptz not null

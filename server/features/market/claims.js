@@ -10,6 +10,7 @@ import { refundPayments, requestRefund, voidPayments } from '../payments/ledger.
 export const REGISTRATIONS = {
   claims: 'registrations',
   items: 'listings',
+  itemField: 'listingId',
   itemId: raw('listing_id'),
   taken: raw('taken_count'),
 };
@@ -17,6 +18,7 @@ export const REGISTRATIONS = {
 export const BOOKINGS = {
   claims: 'bookings',
   items: 'slots',
+  itemField: 'slotId',
   itemId: raw('slot_id'),
   taken: raw('booked_count'),
 };

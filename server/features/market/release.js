@@ -31,7 +31,8 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
       select distinct item.id, ${title} as title
       from ${raw(kind.claims)} claim join ${raw(kind.items)} item on item.id = claim.${kind.itemId}
       where claim.group_id = ${groupId} and claim.user_id = any (${userIds}::uuid[])
-        and claim.status in ${LIVE} and item.starts_at > ${tx.clock.now()}`);
+        and claim.status in ${LIVE}
+        and (item.starts_at > ${tx.clock.now()} or claim.status = 'pending_payment')`);
     for (const item of items) {
       const notice = WHY[reason] && {
         title: `Your spot is cancelled: ${item.title}`,

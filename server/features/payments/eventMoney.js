@@ -1,6 +1,6 @@
 import { coverRequests } from '#core/refundCover.js';
 import { sql } from '#platform/sql.js';
-import { refundPayments, requestRefund, voidPayments } from './ledger.js';
+import { markPaid, refundPayments, requestRefund, voidPayments } from './ledger.js';
 
 const standingPayments = ({ db }, eventId) =>
   db.all(sql`
@@ -42,6 +42,7 @@ export async function settleEventMoney(tx, event, effects) {
   const userIdsOf = (type) => ofType(type).map(({ userId }) => userId);
 
   if (ofType('void').length > 0) await voidPayments(tx, event.id, userIdsOf('void'));
+  for (const { paymentId } of ofType('purchased')) await markPaid(tx, paymentId);
   if (event.status === 'cancelled') {
     const paymentIds = (await standingPayments(tx, event.id)).map(({ id }) => id);
     return refundPayments(tx, paymentIds, 'item_cancelled');

@@ -1,12 +1,24 @@
 import { sql } from '#platform/sql.js';
-import { revokePaidTime } from '../groups/paidTime.js';
+import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
 import { notify } from '../notifications/notify.js';
-import { refundNotice, requestNotice } from './notices.js';
+import { receiptNotice, refundNotice, requestNotice } from './notices.js';
 import { queueRefunds } from './refundJob.js';
 
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
 
 export const OPEN = sql`paid_at is null and voided_at is null`;
+
+/** Records that a payment has bought its item, and gives the membership time that it is for. */
+export async function markPaid(tx, paymentId) {
+  const payment = await tx.db.one(sql`
+    update payments set status = 'succeeded', paid_at = ${tx.clock.now()}
+    where id = ${paymentId} returning *`);
+  if (payment.periodDays) {
+    const { expiresAt } = await extendPaidTime(tx, payment);
+    await tx.db.run(sql`update payments set period_ends_at = ${expiresAt} where id = ${paymentId}`);
+  }
+  if (payment.totalCents > 0) await notify(tx, [receiptNotice(payment)]);
+}
 
 /** Closes these people's open payments for the item, which gives their codes' uses back. */
 export const voidPayments = (tx, itemId, userIds) =>

@@ -1,4 +1,6 @@
-import { conflict } from '#core/refusal.js';
+import { conflict, unauthorized } from '#core/refusal.js';
+import { sql } from '#platform/sql.js';
+import { authorize } from '../groups/access.js';
 
 export function demandProcessor({ processor }) {
   if (!processor) {
@@ -16,4 +18,14 @@ export function demandSelling(ctx, { groupId, payoutAccountId }) {
       { groupId },
     );
   }
+}
+
+/** The buyer's standing. Their account may have been deleted while the request waited for a lock. */
+export async function authorizeBuyer(ctx, groupId, userId) {
+  const [standing, user] = await Promise.all([
+    authorize(ctx, 'takePart', groupId, userId),
+    ctx.db.one(sql`select deleted_at from users where id = ${userId}`),
+  ]);
+  if (user.deletedAt) throw unauthorized();
+  return standing;
 }

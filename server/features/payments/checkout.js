@@ -1,0 +1,100 @@
+import { randomBytes } from 'node:crypto';
+import { priceOrder } from '#core/money.js';
+import { badInput } from '#core/refusal.js';
+import { insert, sql } from '#platform/sql.js';
+import { authorize } from '../groups/access.js';
+import { checkCode } from './discounts.js';
+import { OPEN, voidPayments } from './ledger.js';
+import { callProcessor, toCharge } from './processor.js';
+import { SELLERS } from './sellers/index.js';
+import { authorizeBuyer, demandSelling } from './selling.js';
+
+function quantityOf({ held, minQuantity: min, maxQuantity: max }, { quantity }) {
+  if (quantity === undefined) return held?.quantity ?? 1;
+  if (quantity >= min && quantity <= max) return quantity;
+  const message = min === max ? `The quantity here is ${max}.` : `Choose at most ${max}.`;
+  throw badInput({ quantity: message });
+}
+
+/** What an order would cost. It holds nothing, and does not ask whether there is room. */
+export async function quote(ctx, order) {
+  const item = await SELLERS[order.itemType].find(ctx, order.itemId, order.userId);
+  const { currency, groupName } = await authorize(ctx, 'takePart', item.groupId, order.userId);
+  const quantity = quantityOf(item, order);
+  const discount = await checkCode(ctx, order, item);
+  const unitCents = (item.held ?? item).priceCents;
+  const blanks = { startsAt: null, utcOffsetMinutes: null, timeZone: null };
+  return {
+    ...priceOrder(unitCents, quantity, discount),
+    currency,
+    code: discount?.code ?? null,
+    quantity,
+    unitCents,
+    holdExpiresAt: item.held?.holdExpiresAt ?? null,
+    item: { ...blanks, periodDays: null, spotsLeft: null, ...item, groupName },
+  };
+}
+
+/** Holds the item and stores an open payment, which a total of 0 settles at once. */
+export const checkOut = (ctx, id, order) =>
+  ctx.transaction(async (tx) => {
+    const { itemType, itemId, userId } = order;
+    const seller = SELLERS[itemType];
+    await seller.lock(tx, order);
+    const item = await seller.find(tx, itemId, userId);
+    const standing = await authorizeBuyer(tx, item.groupId, userId);
+    if ((item.held ?? item).priceCents > 0) demandSelling(tx, standing);
+
+    const quantity = quantityOf(item, order);
+    const hold = await seller.hold(tx, item, { userId, quantity, paymentId: id });
+    const discount = await checkCode(tx, order, item, { lock: true });
+    const payment = {
+      id,
+      userId,
+      groupId: item.groupId,
+      itemType,
+      itemId,
+      title: item.title,
+      link: item.link,
+      quantity,
+      ...priceOrder(hold.priceCents, quantity, discount),
+      currency: standing.currency,
+      discountId: hold.priceCents > 0 ? discount?.id : null,
+      periodDays: item.periodDays,
+      payoutAccountId: standing.payoutAccountId,
+      clientSecret: randomBytes(24).toString('base64url'),
+      status: 'pending',
+      holdExpiresAt: hold.holdExpiresAt,
+      createdAt: tx.clock.now(),
+    };
+    await Promise.all([
+      voidPayments(tx, itemId, [userId]),
+      tx.db.run(insert('payments', Object.keys(payment), payment)),
+    ]);
+    if (payment.totalCents === 0) await seller.confirm(tx, payment);
+  });
+
+/** Tells the processor of an open payment, unless it knows. This follows the hold's commit. */
+export async function startAtProcessor(ctx, payment) {
+  if (!payment.isOpen || payment.providerRef) return payment;
+  const { providerRef } = await callProcessor(ctx, 'startPayment', toCharge(payment));
+  await ctx.db.run(sql`update payments set provider_ref = ${providerRef} where id = ${payment.id}`);
+  return { ...payment, providerRef };
+}
+
+// An event's holds lapse through its queue.
+const LAPSING = sql`from payments where ${OPEN} and item_type <> 'event'`;
+
+export const lapseJob = {
+  name: 'holds',
+  due: sql`select min(hold_expires_at) ${LAPSING}`,
+  async run(ctx) {
+    const due = await ctx.db.all(sql`
+      select distinct on (item_id) * from (
+        select item_type, item_id, user_id ${LAPSING} and hold_expires_at <= ${ctx.clock.now()}
+        order by hold_expires_at limit 100) due`);
+    // Taking an item's lock lapses what is due on it.
+    for (const held of due) await ctx.transaction((tx) => SELLERS[held.itemType].lock(tx, held));
+    return due.length;
+  },
+};

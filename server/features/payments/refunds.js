@@ -1,0 +1,68 @@
+import { conflict, notFound } from '#core/refusal.js';
+import { sql } from '#platform/sql.js';
+import { authorize } from '../groups/access.js';
+import { notify } from '../notifications/notify.js';
+import { refundPayments, requestRefund, voidPayments } from './ledger.js';
+import { declinedNotice } from './notices.js';
+import { getMyPayment } from './records.js';
+import { withPaymentLocked } from './sellers/index.js';
+
+async function hasStarted(tx, { itemId, userId }, seller) {
+  const { startsAt } = await seller.find(tx, itemId, userId);
+  return startsAt <= tx.clock.now();
+}
+
+async function cancelLocked(tx, payment, seller, note) {
+  const { id, itemId, userId, paidAt } = payment;
+  if (payment.voidedAt || payment.refundedAt || payment.refundRequest === 'open') return;
+  if (payment.refundRequest) {
+    throw conflict('refund_declined', 'The organizers have declined to refund this.');
+  }
+  const started = await hasStarted(tx, payment, seller);
+  if (payment.itemType === 'event' && !(started && paidAt)) {
+    throw conflict('cancel_rsvp', 'Cancel your RSVP on the event’s page.');
+  }
+  if (paidAt && payment.totalCents > 0) return requestRefund(tx, id, note);
+  if (paidAt && started) throw conflict('started', 'This has already started.');
+
+  await seller.release(tx, payment, userId);
+  await (paidAt ? refundPayments(tx, [id], 'cancelled') : voidPayments(tx, itemId, [userId]));
+}
+
+/** The buyer gives up a hold or something free, or asks for their money back. */
+export async function cancelPurchase(ctx, { id, userId }, { note }) {
+  const payment = await getMyPayment(ctx, { id, userId });
+  await authorize(ctx, 'view', payment.groupId, userId).catch((error) => {
+    // Someone who is shut out of the group may still ask for their money.
+    if (error.status !== 403) throw error;
+  });
+  await withPaymentLocked(ctx, payment, (...locked) => cancelLocked(...locked, note || null));
+}
+
+async function asOrganizer(ctx, { id, userId }, work) {
+  const payment = await ctx.db.one(sql`select * from payments where id = ${id}`);
+  if (!payment) throw notFound('payment');
+  await withPaymentLocked(ctx, payment, async (tx, ...locked) => {
+    await authorize(tx, 'organizer', payment.groupId, userId);
+    await work(tx, ...locked);
+  });
+}
+
+/** Refunds a payment, with or without a request, and takes back what it bought. */
+export const refundAsOrganizer = (ctx, target) =>
+  asOrganizer(ctx, target, async (tx, payment, seller) => {
+    if (payment.refundedAt) return;
+    if (!payment.paidAt) throw conflict('not_paid', 'This has not been paid.');
+    await refundPayments(tx, [payment.id], 'organizer');
+    await seller.release(tx, payment, target.userId);
+  });
+
+export const declineRefund = (ctx, target, { note }) =>
+  asOrganizer(ctx, target, async (tx, { id, refundRequest }) => {
+    if (refundRequest === 'declined') return;
+    if (refundRequest !== 'open') throw conflict('no_request', 'No refund request is open.');
+    const declined = await tx.db.one(sql`
+      update payments set refund_request = 'declined', refund_answer = ${note || null}
+      where id = ${id} returning *`);
+    await notify(tx, [declinedNotice(declined)]);
+  });

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { Refusal } from '#core/refusal.js';
+import { id } from '#core/schemas/fields.js';
+import { sql } from '#platform/sql.js';
+import { OPEN, refundPayments } from './ledger.js';
+import { attachPayoutAccount } from './payoutAccount.js';
+import { withPaymentLocked } from './sellers/index.js';
+import { demandProcessor } from './selling.js';
+
+const processorEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['paid', 'declined']), paymentId: id }),
+  z.object({
+    type: z.literal('account_ready'),
+    reference: z.templateLiteral([z.guid(), ':', z.guid()]),
+    accountId: z.string().min(1),
+  }),
+]);
+
+async function settle(tx, payment, seller) {
+  if (payment.paidAt) return;
+  if (!payment.voidedAt && (await seller.confirm(tx, payment))) return;
+  const now = tx.clock.now();
+  await tx.db.run(sql`
+    update payments
+    set status = 'succeeded', paid_at = ${now}, voided_at = coalesce(voided_at, ${now})
+    where id = ${payment.id}`);
+  await refundPayments(tx, [payment.id], 'paid_late');
+}
+
+// Each may come twice, late, or out of order.
+const HANDLERS = {
+  async paid(ctx, { paymentId }) {
+    const payment = await ctx.db.one(sql`select * from payments where id = ${paymentId}`);
+    if (payment) await withPaymentLocked(ctx, payment, settle);
+  },
+  declined: ({ db }, { paymentId }) =>
+    db.run(sql`update payments set status = 'failed' where id = ${paymentId} and ${OPEN}`),
+  account_ready: attachPayoutAccount,
+};
+
+/** Acts on what the processor reports. It resolves only once all of it is stored. */
+export async function receiveWebhook(ctx, { headers, body }) {
+  demandProcessor(ctx);
+  let events;
+  try {
+    events = await ctx.processor.readWebhook({ headers, body });
+  } catch (error) {
+    ctx.log.warn({ reason: error.message }, 'A webhook was refused');
+    throw new Refusal(400, 'bad_webhook', 'This is not from the payment processor.');
+  }
+  for (const reported of events) {
+    const { data: event } = processorEvent.safeParse(reported);
+    if (event) await HANDLERS[event.type](ctx, event);
+    else ctx.log.warn({ type: reported?.type }, 'A processor event was not understood');
+  }
+}
