@@ -27,7 +27,9 @@ function newClaim(item, userId, now) {
     userId,
     status: 'pending_payment',
     priceCents,
-    unpaidHolds: followsUnpaid ? checkUnpaidHolds(last.unpaidHolds + 1, last.holdExpiresAt, now) : 0,
+    unpaidHolds: followsUnpaid
+      ? checkUnpaidHolds(last.unpaidHolds + 1, last.holdExpiresAt, now)
+      : 0,
     holdExpiresAt: holdExpiry(now, item.startsAt),
     createdAt: now,
   };

@@ -31,7 +31,8 @@ function buyerRoutes(app, ctx) {
     },
     handler: (request, reply) =>
       createOnce(request, reply, {
-        create: (paymentId) => checkOut(ctx, paymentId, { ...request.body, userId: request.userId }),
+        create: (paymentId) =>
+          checkOut(ctx, paymentId, { ...request.body, userId: request.userId }),
         read: async (paymentId) => startAtProcessor(ctx, await records.getPayment(ctx, paymentId)),
       }),
   });

@@ -1,6 +1,6 @@
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
-import { authorize } from '../groups/access.js';
+import { authorize, getStanding } from '../groups/access.js';
 import { notify } from '../notifications/notify.js';
 import { refundPayments, requestRefund, voidPayments } from './ledger.js';
 import { declinedNotice } from './notices.js';
@@ -32,10 +32,8 @@ async function cancelLocked(tx, payment, seller, note) {
 /** The buyer gives up a hold or something free, or asks for their money back. */
 export async function cancelPurchase(ctx, { id, userId }, { note }) {
   const payment = await getMyPayment(ctx, { id, userId });
-  await authorize(ctx, 'view', payment.groupId, userId).catch((error) => {
-    // Someone who is shut out of the group may still ask for their money.
-    if (error.status !== 403) throw error;
-  });
+  // Any standing will do, but a deleted group has nobody left to ask.
+  await getStanding(ctx, payment.groupId, userId);
   await withPaymentLocked(ctx, payment, (...locked) => cancelLocked(...locked, note || null));
 }
 
