@@ -1,1 +1,28 @@
-export const routes = [];
+import { CreateGroupScreen } from '../../screens/groups/CreateGroupScreen';
+import { CreateScreen } from '../../screens/groups/CreateScreen';
+import { DashboardScreen } from '../../screens/groups/DashboardScreen';
+import { EditGroupScreen } from '../../screens/groups/EditGroupScreen';
+import { GroupScreen } from '../../screens/groups/GroupScreen';
+import { InviteScreen } from '../../screens/groups/InviteScreen';
+import { MembersScreen } from '../../screens/groups/MembersScreen';
+
+export const routes = [
+  { name: 'Create', path: 'create', component: CreateScreen, signedIn: true, sheet: true },
+  {
+    name: 'CreateGroup',
+    path: 'new-group',
+    component: CreateGroupScreen,
+    signedIn: true,
+    sheet: true,
+  },
+  { name: 'Group', path: 'group/:groupId', component: GroupScreen },
+  { name: 'EditGroup', path: 'group/:groupId/edit', component: EditGroupScreen, signedIn: true },
+  {
+    name: 'Dashboard',
+    path: 'group/:groupId/dashboard',
+    component: DashboardScreen,
+    signedIn: true,
+  },
+  { name: 'Members', path: 'group/:groupId/members', component: MembersScreen, signedIn: true },
+  { name: 'Invite', path: 'invite/:code', component: InviteScreen },
+];

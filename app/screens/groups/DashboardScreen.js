@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { CreateActions } from '../../components/groups/CreateActions';
 import { InviteLinks } from '../../components/groups/InviteLinks';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import { DashboardSelling } from '../../components/market/DashboardSelling';
 import {
   Band,
   Button,
@@ -99,7 +98,6 @@ function Dashboard({ group, navigation }) {
           <LinkRow icon={Flag} label={t('dashboard.reports')} onPress={opens('Reports')} />
         </Card>
       </Section>
-      <DashboardSelling group={group} />
       {isOwner(group.myMembership) && <DeleteGroup group={group} />}
     </Screen>
   );

@@ -11,7 +11,6 @@ import { GroupIntro } from '../../components/groups/GroupIntro';
 import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/groups/OpenInApp';
-import { GroupOffers } from '../../components/market/GroupOffers';
 import { AddToCalendar } from '../../components/following/AddToCalendar';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
 import { useGroup } from '../../hooks/groups/useGroup';
@@ -47,7 +46,6 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       {isIn || isOpen ? (
         <>
           <GroupEvents group={group} />
-          <GroupOffers group={group} />
         </>
       ) : (
         <Empty icon={Lock} title={t('detail.closedTitle')} body={t('detail.closedBody')} />
