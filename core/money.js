@@ -11,23 +11,25 @@ export function minorDigits(currency) {
 
 const formats = new Map();
 
-function formatAmount(cents, currency, locale, options) {
+/** "£12.50". */
+export function formatMoney(cents, currency, locale = 'en') {
   const digits = minorDigits(currency);
-  const key = `${currency} ${locale} ${options.style}`;
+  const key = `${currency} ${locale}`;
   if (!formats.has(key)) {
     const decimals = { minimumFractionDigits: digits, maximumFractionDigits: digits };
-    formats.set(key, new Intl.NumberFormat(locale, { ...decimals, ...options }));
+    formats.set(key, new Intl.NumberFormat(locale, { style: 'currency', currency, ...decimals }));
   }
   return formats.get(key).format(cents / 10 ** digits);
 }
 
-/** "£12.50". */
-export const formatMoney = (cents, currency, locale = 'en') =>
-  formatAmount(cents, currency, locale, { style: 'currency', currency });
+const decimalMark = (locale) =>
+  new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 
 /** "12.50": an amount as a price field shows it, which `parsePrice` reads back. */
-export const priceText = (cents, currency, locale = 'en') =>
-  formatAmount(cents, currency, locale, { style: 'decimal', useGrouping: false });
+export function priceText(cents, currency, locale = 'en') {
+  const digits = minorDigits(currency);
+  return (cents / 10 ** digits).toFixed(digits).replace('.', decimalMark(locale));
+}
 
 // Arabic, Persian, Devanagari and Bengali keypads.
 const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
@@ -43,7 +45,7 @@ const plainNumber = (text) =>
     .normalize('NFKC')
     .replace(/[\u0660-\u09ef]/g, toPlainDigit)
     .replace(/\u066b/g, '.')
-    .replace(/[\s'’\u066c]/g, '');
+    .replace(/[\s'’\u066c](?=\d{3}(?!\d))/g, '');
 
 const GROUPED = /^[1-9]\d{0,2}(?:([.,])\d{2,3}(?:\1\d{2,3})*)?$/;
 
@@ -53,15 +55,16 @@ const isGrouped = (digits) => GROUPED.test(digits) && /\d{3}$/.test(digits);
 function splitAtDecimalMark(number, locale) {
   const [, whole, mark, fraction] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
   if (!mark) return [number, ''];
-  const isLocalMark = plainNumber(priceText(150, 'EUR', locale)).includes(mark);
-  const marksThousands = whole.includes(mark) || (isGrouped(number) && !isLocalMark);
+  const marksThousands =
+    whole.includes(mark) || (isGrouped(number) && mark !== decimalMark(locale));
   return marksThousands ? [number, ''] : [whole, fraction];
 }
 
 /** The amount that a person typed, such as "12,50" or "£12.5", or null if it is not one. */
 export function parsePrice(text, currency, locale = 'en') {
-  const number = /^[^\d.,\-−]*([\d.,]+)[^\d.,]*$/.exec(plainNumber(text))?.[1];
-  if (!number || !/\d/.test(number) || /\dk$/i.test(text.trim())) return null;
+  // A currency may stand on either side, but the "k" of "5k" is none.
+  const number = /^[^\d.,\-−]*([\d.,]+)(?!k\b)[^\d.,]*$/i.exec(plainNumber(text))?.[1];
+  if (!number || !/\d/.test(number)) return null;
 
   const [whole, fraction] = splitAtDecimalMark(number, locale);
   const digits = minorDigits(currency);

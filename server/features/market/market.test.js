@@ -171,6 +171,9 @@ test('a one-to-one slot takes one person, whom its host hears of and sees', asyn
   assert.equal((await coach.all(`${path}/bookings`))[0].userId, ada.id);
   const moved = await coach.try.patch(`/slots/${slot.id}`, { startsAt: '2090-01-01T10:00' });
   assert.equal(refusalOf(moved), '409 booked');
+
+  await owner.patch(`/groups/${group.id}/members/${coach.id}`, { status: 'removed' });
+  assert.equal((await visitor.get(path)).hostId, owner.id);
 });
 
 test('a group’s experiences come by their next free slot, and those without one last', async () => {

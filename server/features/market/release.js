@@ -23,7 +23,8 @@ const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
 
 /**
  * Cancels these people's upcoming registrations and bookings in a group. `reason` is 'removed' or
- * 'private', which refund, or 'account_deleted', which asks the organizers to.
+ * 'private', which refund, or 'account_deleted', which asks the organizers to. What they hosted
+ * passes to the owner.
  */
 export async function releasePurchases(tx, { groupId, userIds, reason }) {
   for (const [kind, title] of KINDS) {
@@ -42,6 +43,9 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
       await dropClaims(tx, kind, item.id, { userIds, reason, notice });
     }
   }
+  await tx.db.run(sql`
+    update experiences x set host_id = g.owner_id from groups g
+    where g.id = ${groupId} and x.group_id = g.id and x.host_id = any (${userIds}::uuid[])`);
   if (reason !== 'removed') return;
   for (const { id } of await runningMemberships(tx, groupId, userIds)) {
     await requestRefund(tx, id, 'Removed from the group with membership time left.');

@@ -45,6 +45,7 @@ export const declinedNotice = (payment) =>
 export const requestNotice = (payment, { organizerId, buyerName }) =>
   noticeOf(payment, {
     userId: organizerId,
+    sourceId: payment.userId,
     kind: 'refund_requested',
     title: `Refund request: ${payment.title}`,
     body: `${buyerName || 'Someone'} paid ${amountOf(payment)}. Approve or decline the refund.`,

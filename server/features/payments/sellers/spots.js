@@ -69,7 +69,15 @@ async function tellHost(tx, { itemId, userId, groupId, title, link, quantity }) 
   const spots = quantity === 1 ? 'a spot' : `${quantity} spots`;
   const body = `${displayName || 'Someone'} booked ${spots} on ${describeTime(startsAt, timeZone)}.`;
   await notify(tx, [
-    { userId: hostId, groupId, kind: 'booked', title: `Booked: ${title}`, body, link },
+    {
+      userId: hostId,
+      sourceId: userId,
+      groupId,
+      kind: 'booked',
+      title: `Booked: ${title}`,
+      body,
+      link,
+    },
   ]);
 }
 
