@@ -32,7 +32,7 @@ const plusOnes = wholeNumber(0, MAX_PLUS_ONES);
 
 export const capacity = wholeNumber(1, MAX_CAPACITY);
 
-export const organizerNote = text('a note', { max: 500 }).nullish();
+export const cancellation = z.object({ note: text('a note', { max: 500 }).nullish() });
 
 const eventFields = z.object({
   title: line('a title', { min: 1, max: 100 }),
@@ -55,7 +55,7 @@ const eventFields = z.object({
 
 export const newEvent = eventFields.extend({ repeatWeeks: wholeNumber(2, MAX_WEEKS).nullish() });
 
-export const eventChanges = eventFields.partial().extend({ note: organizerNote });
+export const eventChanges = eventFields.partial().extend(cancellation.shape);
 
 export const rsvpChanges = z.object({
   plusOnes: plusOnes.optional(),

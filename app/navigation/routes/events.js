@@ -1,1 +1,22 @@
-export const routes = [];
+import { CreateEventScreen } from '../../screens/events/CreateEventScreen';
+import { EditEventScreen } from '../../screens/events/EditEventScreen';
+import { EventDatesScreen } from '../../screens/events/EventDatesScreen';
+import { EventScreen } from '../../screens/events/EventScreen';
+import { HistoryScreen } from '../../screens/events/HistoryScreen';
+import { RosterScreen } from '../../screens/events/RosterScreen';
+
+const form = { signedIn: true, sheet: true };
+
+export const routes = [
+  { name: 'Event', path: 'event/:eventId', component: EventScreen },
+  { name: 'EventDates', path: 'group/:groupId/dates', component: EventDatesScreen },
+  { name: 'CreateEvent', path: 'group/:groupId/new-event', component: CreateEventScreen, ...form },
+  { name: 'EditEvent', path: 'event/:eventId/edit', component: EditEventScreen, ...form },
+  { name: 'Roster', path: 'event/:eventId/roster', component: RosterScreen, signedIn: true },
+  {
+    name: 'EventHistory',
+    path: 'event/:eventId/history',
+    component: HistoryScreen,
+    signedIn: true,
+  },
+];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { eventChanges, newEvent, organizerNote } from '#core/schemas/events.js';
+import { cancellation, eventChanges, newEvent } from '#core/schemas/events.js';
 import { id } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
@@ -89,7 +89,7 @@ export function events(app, ctx) {
       summary: 'Cancel an event, or it and its series’ later dates',
       params,
       querystring: scoped,
-      body: z.object({ note: organizerNote }),
+      body: cancellation,
       response: { 204: noContent },
     },
     async handler({ params, userId, query, body }, reply) {

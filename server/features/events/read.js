@@ -5,6 +5,7 @@ import { addMinutes } from '#core/time.js';
 import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
+import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
 import { LONGEST_EVENT } from './schedule.js';
@@ -16,6 +17,7 @@ export const eventDetail = eventCard.extend({
   description: z.string(),
   note: z.string().nullable().describe('The organizer’s, with the last change or the cancellation'),
   endUtcOffsetMinutes: z.int(),
+  opensUtcOffsetMinutes: z.int().nullable(),
   venueFeeCents: z.int().nullable(),
   refundUntil: instant,
   movedAt: instant.nullable(),
@@ -39,6 +41,8 @@ export async function getEvent({ db }, eventId, viewerId) {
   if (!event) throw notFound('event');
   const standing = standingOf(event);
   demand('view', standing);
+  event.opensUtcOffsetMinutes =
+    event.rsvpOpensAt && utcOffsetMinutes(event.rsvpOpensAt, event.timeZone);
   event.isMember = isMember(standing);
   event.isOrganizer = isOrganizer(standing);
   return toEventCard(event);

@@ -1,0 +1,82 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventViews } from '../../hooks/events/useEvent';
+import { useAction, useApi } from '../../hooks/useApi';
+import { useDebounced } from '../../hooks/useDebounced';
+import { api } from '../../services/api';
+import { Avatar, Card, FormError, LinkRow, SearchField, Sheet, Stepper, toast } from '../ui';
+
+/** Adds a member, or whoever is typed as a guest, through the same queue as everyone else. */
+export function AddPersonSheet({ event, roster, onClose }) {
+  const { t } = useTranslation('events');
+  const [typed, setTyped] = useState('');
+  const [plusOnes, setPlusOnes] = useState(0);
+  const name = typed.trim();
+  const q = useDebounced(name) || undefined;
+  const members = useApi(`/groups/${event.groupId}/members`, {
+    params: { q, limit: 50 },
+    placeholderData: (previous) => previous,
+    meta: { persist: false },
+  });
+  const absent =
+    members.data?.items.filter(({ userId }) => !roster.some((entry) => entry.userId === userId)) ??
+    [];
+  const add = useAction(
+    (person) => api.post(`/events/${event.id}/rsvps`, { ...person, plusOnes }),
+    {
+      refreshes: eventViews(event),
+      onError: null,
+      onSuccess({ status }, person) {
+        const added =
+          person.guestName ?? absent.find(({ userId }) => userId === person.userId)?.displayName;
+        toast(
+          t(status === 'waitlist' ? 'roster.add.waiting' : 'roster.add.going', { name: added }),
+        );
+        onClose();
+      },
+    },
+  );
+  const choice = (person) => ({
+    online: true,
+    disabled: add.isPending,
+    onPress: () => add.mutate(person),
+  });
+
+  return (
+    <Sheet open title={t('roster.add.title')} onClose={onClose}>
+      <SearchField
+        label={t('roster.add.search')}
+        value={typed}
+        onChange={setTyped}
+        maxLength={60}
+      />
+      {event.maxPlusOnes > 0 && (
+        <Stepper
+          label={t('plusOnes.label')}
+          value={plusOnes}
+          max={event.maxPlusOnes}
+          onChange={setPlusOnes}
+        />
+      )}
+      <FormError message={(add.error ?? members.error)?.message} />
+      <Card flush>
+        {absent.slice(0, 8).map((member) => (
+          <LinkRow
+            key={member.userId}
+            label={member.displayName}
+            right={<Avatar person={member} size={32} />}
+            {...choice({ userId: member.userId })}
+          />
+        ))}
+        {name ? (
+          <LinkRow
+            icon={UserPlus}
+            label={t('roster.add.guest', { name })}
+            {...choice({ guestName: name })}
+          />
+        ) : null}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { cancellation } from '@activity-group-events/core/schemas/events.js';
+import { useTranslation } from 'react-i18next';
+import { eventViews } from '../../hooks/events/useEvent';
+import { useForm } from '../../hooks/useForm';
+import { api } from '../../services/api';
+import { refresh } from '../../services/cache';
+import { goBack } from '../../services/navigation';
+import { Button, FormError, Sheet, Text, TextField, toast } from '../ui';
+import { ScopeField } from './EventFields';
+
+export function DeleteEventSheet({ event, onClose }) {
+  const { t } = useTranslation('events');
+  const hasPeople = event.rsvpCount + event.waitlistCount > 0;
+  const form = useForm({
+    schema: cancellation,
+    initial: { note: '', scope: 'this' },
+    async onSubmit(body) {
+      await api.delete(`/events/${event.id}`, { scope: form.values.scope }, body);
+      onClose();
+      if (!hasPeople) goBack();
+      refresh(...eventViews(event));
+      toast(t('delete.done', { title: event.title }));
+    },
+  });
+  const footer = (
+    <>
+      <FormError message={form.error} />
+      <Button
+        online
+        kind="danger"
+        label={t('delete.confirm')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Sheet open title={t('delete.title')} onClose={onClose} footer={footer}>
+      <Text variant="detail" color="muted">
+        {t(hasPeople ? 'delete.withPeople' : 'delete.empty')}
+        {hasPeople && event.priceCents > 0 ? ` ${t('delete.refunds')}` : ''}
+      </Text>
+      {event.seriesId ? <ScopeField form={form} /> : null}
+      {hasPeople || event.seriesId ? (
+        <TextField label={t('form.note')} {...form.field('note')} />
+      ) : null}
+    </Sheet>
+  );
+}

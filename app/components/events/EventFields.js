@@ -1,0 +1,93 @@
+import { MAX_WEEKS } from '@activity-group-events/core/schemas/events.js';
+import { DAY } from '@activity-group-events/core/time.js';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../utils/dates';
+import { DateTimeField } from '../fields/DateTimeField';
+import { ActivityPicker, Card, ChipGroup, Stepper, TextField, Toggle } from '../ui';
+import { shiftWallClock, wallClockGap } from './formValues';
+
+const SUGGESTED_WEEKS = 12;
+export const SUGGESTED_OPENING = 6 * DAY;
+
+export function WhatFields({ form, group }) {
+  const { t } = useTranslation('events');
+  return (
+    <>
+      <TextField
+        label={t('form.title')}
+        placeholder={t('form.titleExample')}
+        {...form.field('title')}
+      />
+      <TextField multiline label={t('form.description')} {...form.field('description')} />
+      <ActivityPicker
+        single
+        label={t('form.activity')}
+        first={group.activityTypes}
+        {...form.field('activityType')}
+      />
+    </>
+  );
+}
+
+export function WhenFields({ form }) {
+  const { t } = useTranslation('events');
+  const { startsAt, endsAt, rsvpOpensAt } = form.values;
+  function moveStart(moved) {
+    const follow = (time) => time && shiftWallClock(time, wallClockGap(startsAt, moved));
+    form.setMany({ startsAt: moved, endsAt: follow(endsAt), rsvpOpensAt: follow(rsvpOpensAt) });
+  }
+  return (
+    <>
+      <DateTimeField label={t('form.starts')} {...form.field('startsAt')} onChange={moveStart} />
+      <DateTimeField label={t('form.ends')} hint={t('form.venueTime')} {...form.field('endsAt')} />
+    </>
+  );
+}
+
+export function RepeatFields({ form }) {
+  const { t } = useTranslation('events');
+  const { startsAt, repeatWeeks, rsvpOpensAt } = form.values;
+  const suggested = shiftWallClock(startsAt, -SUGGESTED_OPENING);
+  const day = (time, options) => formatDate(`${time}Z`, 0, options);
+  function repeat(on) {
+    const opensOnce = rsvpOpensAt === suggested ? null : rsvpOpensAt;
+    form.setMany({
+      repeatWeeks: on ? SUGGESTED_WEEKS : null,
+      rsvpOpensAt: on ? (rsvpOpensAt ?? suggested) : opensOnce,
+    });
+  }
+  return (
+    <>
+      <Card flush>
+        <Toggle
+          icon={Repeat}
+          label={t('form.repeat')}
+          hint={t('form.repeatHint', { weekday: day(startsAt, { weekday: 'long' }) })}
+          value={repeatWeeks !== null}
+          onChange={repeat}
+        />
+      </Card>
+      {repeatWeeks !== null && (
+        <Stepper
+          label={t('form.weeks')}
+          hint={t('form.lastDate', {
+            date: day(shiftWallClock(startsAt, (repeatWeeks - 1) * 7 * DAY)),
+          })}
+          min={2}
+          max={MAX_WEEKS}
+          {...form.field('repeatWeeks')}
+        />
+      )}
+    </>
+  );
+}
+
+export function ScopeField({ form }) {
+  const { t } = useTranslation('events');
+  const options = ['this', 'following'].map((value) => ({
+    value,
+    label: t(`form.scope.${value}`),
+  }));
+  return <ChipGroup label={t('form.scope.label')} options={options} {...form.field('scope')} />;
+}

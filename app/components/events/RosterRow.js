@@ -1,0 +1,131 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Check from 'lucide-react-native/icons/check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { eventViews } from '../../hooks/events/useEvent';
+import { useAction } from '../../hooks/useApi';
+import { api } from '../../services/api';
+import { colors, layout, space } from '../../styles/theme';
+import { Avatar, Chip, confirm, IconButton, Text } from '../ui';
+import { formatDeadline } from './describe';
+
+function useDetails(entry, now) {
+  const { t } = useTranslation('events');
+  const timed = (key, time) => time && t(key, { time: formatDeadline(time, now) });
+  return [
+    !entry.userId && t('roster.guest'),
+    timed('roster.signedUp', entry.createdAt),
+    timed('roster.heldUntil', entry.holdExpiresAt),
+    entry.status === 'waitlist' && timed('roster.waitsUntil', entry.promoteUntil),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function Controls({ event, entry }) {
+  const { t } = useTranslation('events');
+  const { displayName: name, status } = entry;
+  const path = `/events/${event.id}/rsvps/${entry.personId}`;
+  const refreshes = eventViews(event);
+  const mark = useAction((marks) => api.patch(path, marks), { refreshes, scope: { id: path } });
+  const remove = useAction(() => api.delete(path), { refreshes });
+
+  async function askToRemove() {
+    const freesSpot = status !== 'waitlist' && event.waitlistCount > 0;
+    const body = [
+      entry.userId && t('roster.remove.told'),
+      status === 'going' && entry.priceCents > 0 && t('roster.remove.refunded'),
+      freesSpot && t('roster.remove.moves'),
+    ];
+    const question = {
+      title: t('roster.remove.title', { name }),
+      confirmLabel: t('common:remove'),
+    };
+    if (
+      await confirm({
+        ...question,
+        body: body.filter(Boolean).join(' '),
+        icon: UserMinus,
+        danger: true,
+      })
+    )
+      remove.mutate();
+  }
+
+  function tick(field) {
+    const isTicked = (mark.isPending ? mark.variables[field] : undefined) ?? entry[field];
+    return (
+      <Chip
+        online
+        role="checkbox"
+        icon={Check}
+        color={colors.success}
+        label={t(`roster.${field}`)}
+        aria-label={`${t(`roster.${field}`)}: ${name}`}
+        selected={isTicked}
+        onPress={() => mark.mutate({ [field]: !isTicked })}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.controls}>
+      {status === 'going' && tick('here')}
+      {status === 'going' && tick('paid')}
+      {entry.position > 1 && (
+        <IconButton
+          online
+          icon={ArrowUpToLine}
+          label={t('roster.front', { name })}
+          onPress={() => mark.mutate({ front: true })}
+        />
+      )}
+      <IconButton
+        online
+        tone="danger"
+        icon={UserMinus}
+        label={t('roster.remove.action', { name })}
+        onPress={askToRemove}
+      />
+    </View>
+  );
+}
+
+export function RosterRow({ event, entry, now }) {
+  const details = useDetails(entry, now);
+  const { position, displayName, plusOnes } = entry;
+  return (
+    <View style={styles.row}>
+      <View style={styles.person}>
+        {position ? (
+          <Text variant="strong" color="warning">
+            {position}
+          </Text>
+        ) : null}
+        <Avatar person={entry} size={40} />
+        <View style={layout.fill}>
+          <Text variant="strong">{plusOnes > 0 ? `${displayName} +${plusOnes}` : displayName}</Text>
+          {details ? (
+            <Text variant="small" color="muted">
+              {details}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {event.isOrganizer && <Controls key={entry.personId} event={event} entry={entry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.wrap,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  person: { ...layout.row, flexGrow: 1, flexBasis: 170, gap: space.sm },
+  controls: { ...layout.row, marginLeft: 'auto' },
+});

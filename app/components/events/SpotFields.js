@@ -1,0 +1,156 @@
+import { MAX_PLUS_ONES } from '@activity-group-events/core/queue/spots.js';
+import { capacity as capacitySchema } from '@activity-group-events/core/schemas/events.js';
+import { DAY, HOUR } from '@activity-group-events/core/time.js';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../hooks/useApi';
+import { useConfig } from '../../hooks/useConfig';
+import { readCount } from '../../utils/numbers';
+import { DateTimeField } from '../fields/DateTimeField';
+import { PriceField } from '../fields/PriceField';
+import { Band, Button, Card, ChipGroup, Stepper, Text, TextField, Toggle } from '../ui';
+import { listNames } from './describe';
+import { SUGGESTED_OPENING } from './EventFields';
+import { shiftWallClock, wallClockGap } from './formValues';
+
+const RARE_FIELDS = ['maxPlusOnes', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil'];
+export const SPOT_FIELDS = ['capacity', 'priceCents', 'venueFeeCents', ...RARE_FIELDS];
+
+function useBeforeStart() {
+  const { t } = useTranslation('events');
+  return (minutes) => {
+    if (minutes === 0) return t('before.start');
+    if (minutes % DAY === 0) return t('before.days', { count: minutes / DAY });
+    return t('before.hours', { count: Math.round((minutes / HOUR) * 100) / 100 });
+  };
+}
+
+function BeforeStartField({ presets, ...field }) {
+  const describe = useBeforeStart();
+  const values = [...new Set([...presets, field.value])].sort((a, b) => a - b);
+  return (
+    <ChipGroup options={values.map((value) => ({ value, label: describe(value) }))} {...field} />
+  );
+}
+
+/** Says beforehand what a new capacity does to the people on the event. */
+function CapacityEffect({ event, capacity }) {
+  const { t } = useTranslation('events');
+  const isNew =
+    capacity !== event.capacity && capacitySchema.nullable().safeParse(capacity).success;
+  const { data: preview } = useApi(`/events/${event.id}/capacity-preview`, {
+    params: { capacity },
+    enabled: isNew && event.waitlistCount > 0,
+    meta: { persist: false },
+  });
+  if (!isNew) return null;
+  if (capacity !== null && capacity < event.rsvpCount)
+    return <Band text={t('form.nobodyBumped', { count: event.rsvpCount })} />;
+  if (!preview?.count) return null;
+  const names = preview.first.map(({ displayName, plusOnes }) =>
+    plusOnes ? `${displayName} +${plusOnes}` : displayName,
+  );
+  return (
+    <Band
+      text={t(event.priceCents > 0 ? 'form.willBeOffered' : 'form.willGetIn', {
+        names: listNames(names, preview.count),
+      })}
+    />
+  );
+}
+
+function RareFields({ form }) {
+  const { t } = useTranslation('events');
+  const { startsAt, rsvpOpensAt, cost } = form.values;
+  const openLater = (on) =>
+    form.set('rsvpOpensAt', on ? shiftWallClock(startsAt, -SUGGESTED_OPENING) : null);
+  return (
+    <>
+      <Stepper
+        label={t('form.plusOnes')}
+        hint={t('form.plusOnesHint')}
+        max={MAX_PLUS_ONES}
+        {...form.field('maxPlusOnes')}
+      />
+      <Card flush>
+        <Toggle
+          icon={Hourglass}
+          label={t('form.openLater')}
+          hint={t('form.openLaterHint')}
+          value={rsvpOpensAt !== null}
+          onChange={openLater}
+        />
+      </Card>
+      {rsvpOpensAt !== null && (
+        <DateTimeField label={t('form.opens')} {...form.field('rsvpOpensAt')} />
+      )}
+      <BeforeStartField
+        label={t('form.closes')}
+        presets={[0, HOUR, 3 * HOUR, DAY]}
+        {...form.field('rsvpClosesAt')}
+      />
+      {cost === 'card' && (
+        <BeforeStartField
+          label={t('form.refundUntil')}
+          presets={[0, 6 * HOUR, DAY, 2 * DAY, 7 * DAY]}
+          {...form.field('refundUntil')}
+        />
+      )}
+    </>
+  );
+}
+
+/** Capacity and cost, with the rarer settings folded away. `event` is the one being edited. */
+export function SpotFields({ form, group, event }) {
+  const { t } = useTranslation('events');
+  const { selling } = useConfig();
+  const describe = useBeforeStart();
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (!isUnfolded && RARE_FIELDS.some((name) => form.errors[name])) setUnfolded(true);
+  const { cost, capacity, startsAt, rsvpOpensAt } = form.values;
+  const costs = ['free', 'venue', ...(selling || cost === 'card' ? ['card'] : [])];
+
+  return (
+    <>
+      <TextField
+        label={t('form.capacity')}
+        hint={t('form.capacityHint')}
+        inputMode="numeric"
+        {...form.field('capacity')}
+      />
+      {event && <CapacityEffect event={event} capacity={readCount(capacity)} />}
+      <ChipGroup
+        label={t('form.cost.label')}
+        options={costs.map((value) => ({ value, label: t(`form.cost.${value}`) }))}
+        {...form.field('cost')}
+      />
+      {cost !== 'free' && (
+        <PriceField
+          label={t('form.price')}
+          currency={group.currency}
+          {...form.field(cost === 'card' ? 'priceCents' : 'venueFeeCents')}
+        />
+      )}
+      {isUnfolded ? (
+        <RareFields form={form} />
+      ) : (
+        <>
+          {rsvpOpensAt !== null && (
+            <Text variant="small" color="muted">
+              {t('form.opensSummary', { before: describe(wallClockGap(rsvpOpensAt, startsAt)) })}
+            </Text>
+          )}
+          <Button
+            small
+            kind="quiet"
+            icon={SlidersHorizontal}
+            label={t('form.more')}
+            onPress={() => setUnfolded(true)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { addMinutes, DAY, minutesBetween } from '@activity-group-events/core/time.js';
+import { dayKey, wallClock } from '../../utils/dates';
+import { readPrice, typedPrice } from '../../utils/money';
+import { readCount } from '../../utils/numbers';
+
+// In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
+
+export const shiftWallClock = (time, minutes) => addMinutes(`${time}Z`, minutes).slice(0, 16);
+
+export const wallClockGap = (from, to) => minutesBetween(`${from}Z`, `${to}Z`);
+
+export function blankValues(group, now) {
+  const startsAt = shiftWallClock(`${dayKey(now)}T19:00`, 7 * DAY);
+  return {
+    title: '',
+    description: '',
+    activityType: group.activityTypes[0],
+    startsAt,
+    endsAt: shiftWallClock(startsAt, 90),
+    repeatWeeks: null,
+    venueLabel: '',
+    lat: group.lat,
+    lng: group.lng,
+    capacity: '',
+    maxPlusOnes: 0,
+    cost: 'free',
+    priceCents: '',
+    venueFeeCents: '',
+    rsvpOpensAt: null,
+    rsvpClosesAt: 0,
+    refundUntil: DAY,
+  };
+}
+
+function costOf({ priceCents, venueFeeCents }) {
+  if (priceCents > 0) return 'card';
+  return venueFeeCents > 0 ? 'venue' : 'free';
+}
+
+export function valuesOf(event) {
+  const { title, description, activityType, venueLabel, lat, lng, maxPlusOnes, currency } = event;
+  return {
+    ...{ title, description, activityType, venueLabel, lat, lng, maxPlusOnes },
+    startsAt: wallClock(event.startsAt, event.utcOffsetMinutes),
+    endsAt: wallClock(event.endsAt, event.endUtcOffsetMinutes),
+    capacity: String(event.capacity ?? ''),
+    cost: costOf(event),
+    priceCents: typedPrice(event.priceCents, currency),
+    venueFeeCents: typedPrice(event.venueFeeCents, currency),
+    rsvpOpensAt: event.rsvpOpensAt && wallClock(event.rsvpOpensAt, event.opensUtcOffsetMinutes),
+    rsvpClosesAt: minutesBetween(event.rsvpClosesAt, event.startsAt),
+    refundUntil: minutesBetween(event.refundUntil, event.startsAt),
+    note: '',
+    scope: 'this',
+  };
+}
+
+export function toEventInput(values, currency) {
+  const { cost, startsAt } = values;
+  // A cost that was chosen and left empty is a slip, not a wish for it to be free.
+  const price = (text) => readPrice(text, currency) || NaN;
+  return {
+    ...values,
+    capacity: readCount(values.capacity),
+    priceCents: cost === 'card' ? price(values.priceCents) : 0,
+    venueFeeCents: cost === 'venue' ? price(values.venueFeeCents) : null,
+    rsvpClosesAt: shiftWallClock(startsAt, -values.rsvpClosesAt),
+    refundUntil: shiftWallClock(startsAt, -values.refundUntil),
+  };
+}
+
+/** Only what was changed, so that a series' other dates keep whatever is their own. */
+export function toEventChanges(values, initial, currency) {
+  const [before, after] = [initial, values].map((each) => toEventInput(each, currency));
+  const changed = Object.keys(after).filter((name) => after[name] !== before[name]);
+  if (changed.includes('lat') || changed.includes('lng')) changed.push('lat', 'lng');
+  // Left out, the end would move with the start.
+  if (changed.includes('startsAt'))
+    changed.push('endsAt', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil');
+  const sent = changed.filter((name) => name !== 'rsvpOpensAt' || after[name] || before[name]);
+  return Object.fromEntries(sent.map((name) => [name, after[name]]));
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/theme';
+import { Field } from '../ui';
+import { ClockInput } from './ClockInput';
+
+/** A wall-clock time, such as "2027-03-10T19:00". */
+export function DateTimeField({ label, value, onChange, error, hint }) {
+  const { t } = useTranslation('events');
+  const [date, time] = value.split('T');
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <View style={layout.wrap}>
+        <View style={styles.date}>
+          <ClockInput
+            mode="date"
+            label={t('fields.date', { label })}
+            value={date}
+            onChange={(picked) => onChange(`${picked}T${time}`)}
+          />
+        </View>
+        <View style={styles.time}>
+          <ClockInput
+            mode="time"
+            label={t('fields.time', { label })}
+            value={time}
+            onChange={(picked) => onChange(`${date}T${picked}`)}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, flexBasis: 150 },
+  time: { flexGrow: 2, flexBasis: 120 },
+});

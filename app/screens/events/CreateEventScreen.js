@@ -1,0 +1,63 @@
+import { newEvent } from '@activity-group-events/core/schemas/events.js';
+import { useTranslation } from 'react-i18next';
+import { RepeatFields, WhatFields, WhenFields } from '../../components/events/EventFields';
+import { blankValues, toEventInput } from '../../components/events/formValues';
+import { SPOT_FIELDS, SpotFields } from '../../components/events/SpotFields';
+import { VenueField } from '../../components/fields/VenueField';
+import { OrganizerGate } from '../../components/groups/OrganizerGate';
+import { StepForm, toast } from '../../components/ui';
+import { eventViews } from '../../hooks/events/useEvent';
+import { useForm } from '../../hooks/useForm';
+import { api } from '../../services/api';
+import { refresh, setCached } from '../../services/cache';
+import { haptics } from '../../services/haptics';
+import { serverNow } from '../../stores/clock';
+
+function NewEventForm({ group, navigation }) {
+  const { t } = useTranslation('events');
+  const form = useForm({
+    guard: true,
+    schema: newEvent,
+    initial: blankValues(group, serverNow()),
+    toInput: (values) => toEventInput(values, group.currency),
+    async onSubmit(body) {
+      const event = await api.post(`/groups/${group.id}/events`, body);
+      setCached(`/events/${event.id}`, event);
+      refresh(...eventViews(event));
+      haptics.success();
+      toast(t('form.posted', { count: body.repeatWeeks ?? 1 }));
+      navigation.replace('Event', { eventId: event.id });
+    },
+  });
+
+  const step = (name, fields, content) => ({ title: t(`form.steps.${name}`), fields, content });
+  const steps = [
+    step(
+      'what',
+      ['title', 'description', 'activityType'],
+      <WhatFields form={form} group={group} />,
+    ),
+    step(
+      'when',
+      ['startsAt', 'endsAt', 'repeatWeeks'],
+      <>
+        <WhenFields form={form} />
+        <RepeatFields form={form} />
+      </>,
+    ),
+    step('where', ['venueLabel', 'lat', 'lng'], <VenueField form={form} group={group} />),
+    step('spots', SPOT_FIELDS, <SpotFields form={form} group={group} />),
+  ];
+  return (
+    <StepForm title={t('form.newTitle')} form={form} steps={steps} submitLabel={t('form.post')} />
+  );
+}
+
+export function CreateEventScreen({ route, navigation }) {
+  const { t } = useTranslation('events');
+  return (
+    <OrganizerGate groupId={route.params.groupId} title={t('form.newTitle')}>
+      {(group) => <NewEventForm group={group} navigation={navigation} />}
+    </OrganizerGate>
+  );
+}

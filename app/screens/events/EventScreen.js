@@ -1,0 +1,144 @@
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DropOutButton } from '../../components/demo/DropOutButton';
+import { DeleteEventSheet } from '../../components/events/DeleteEventSheet';
+import { formatDeadline } from '../../components/events/describe';
+import { EventIntro } from '../../components/events/EventIntro';
+import { JoinOffer } from '../../components/events/JoinOffer';
+import { MyRsvpCard } from '../../components/events/MyRsvpCard';
+import { PeopleCard } from '../../components/events/PeopleCard';
+import { RsvpBar } from '../../components/events/RsvpBar';
+import { VenueSection } from '../../components/events/VenueSection';
+import {
+  Band,
+  Card,
+  Header,
+  IconButton,
+  InfoLine,
+  LinkRow,
+  Loaded,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { hasData } from '../../components/ui/States';
+import { useEvent } from '../../hooks/events/useEvent';
+import { useEventClock } from '../../hooks/events/useEventClock';
+import { useRsvp } from '../../hooks/events/useRsvp';
+import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
+import { useSignedIn } from '../../hooks/useSession';
+import { shareLink } from '../../services/share';
+
+function Deadlines({ event, now }) {
+  const { t } = useTranslation('events');
+  const line = (icon, key, time) =>
+    Date.parse(time) > now && (
+      <InfoLine icon={icon} text={t(key, { time: formatDeadline(time, now) })} />
+    );
+  return (
+    <>
+      {line(Info, 'deadline.opens', event.rsvpOpensAt)}
+      {event.rsvpClosesAt < event.startsAt && line(Lock, 'deadline.closes', event.rsvpClosesAt)}
+      {event.priceCents > 0 &&
+        (line(Undo2, 'deadline.refund', event.refundUntil) || (
+          <InfoLine icon={Undo2} text={t('deadline.refundOver')} />
+        ))}
+    </>
+  );
+}
+
+function EventPage({ event, navigation, onRefresh }) {
+  const { t } = useTranslation('events');
+  const signedIn = useSignedIn();
+  const now = useEventClock(event);
+  const rsvp = useRsvp(event);
+  const [plusOnes, setPlusOnes] = useState(0);
+  const [isDeleting, setDeleting] = useState(false);
+  const { id: eventId, groupId, seriesId, title } = event;
+  const isScheduled = event.status === 'scheduled';
+  const canChange = event.isOrganizer && isScheduled;
+  const mine = { event, now, rsvp, plusOnes };
+
+  const header = (
+    <Header>
+      {canChange && (
+        <IconButton
+          icon={Pencil}
+          label={t('form.editTitle')}
+          onPress={() => navigation.navigate('EditEvent', { eventId })}
+        />
+      )}
+      <IconButton
+        icon={Share2}
+        label={t('common:share')}
+        onPress={() => shareLink({ title, path: `/event/${eventId}` })}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header} footer={<RsvpBar {...mine} />} onRefresh={onRefresh}>
+      <EventIntro event={event} now={now} />
+      {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
+      {isScheduled && <DropOutButton event={event} />}
+      {event.status !== 'cancelled' && <PeopleCard event={event} />}
+      {event.myRsvp && !event.isMember ? <JoinOffer groupId={groupId} /> : null}
+      <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
+      {isScheduled && <Deadlines event={event} now={now} />}
+      {event.description ? (
+        <Section title={t('about')}>
+          <Text selectable>{event.description}</Text>
+        </Section>
+      ) : null}
+      <VenueSection item={event} />
+      {signedIn || seriesId ? (
+        <Card flush>
+          {seriesId ? (
+            <LinkRow
+              icon={Repeat}
+              label={t('dates.series')}
+              onPress={() => navigation.navigate('EventDates', { groupId, seriesId })}
+            />
+          ) : null}
+          {signedIn && (
+            <LinkRow
+              icon={ScrollText}
+              label={t(event.isOrganizer ? 'history.title' : 'history.mine')}
+              onPress={() => navigation.navigate('EventHistory', { eventId })}
+            />
+          )}
+          {canChange && (
+            <LinkRow
+              online
+              icon={Trash2}
+              tone="danger"
+              label={t('delete.action')}
+              onPress={() => setDeleting(true)}
+            />
+          )}
+        </Card>
+      ) : null}
+      {isDeleting && <DeleteEventSheet event={event} onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
+
+export function EventScreen({ route, navigation }) {
+  const query = useEvent(route.params.eventId);
+  useMembersOnlyRedirect(query);
+  if (hasData(query))
+    return <EventPage event={query.data} navigation={navigation} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<Header />}>
+      <Loaded query={query} />
+    </Screen>
+  );
+}

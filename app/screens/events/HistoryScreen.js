@@ -1,0 +1,68 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Empty, Header, PagedList, Screen, Text } from '../../components/ui';
+import { useEvent } from '../../hooks/events/useEvent';
+import { usePaged } from '../../hooks/useApi';
+import { useNow } from '../../hooks/useNow';
+import { colors, space } from '../../styles/theme';
+import { formatDate, formatDay } from '../../utils/dates';
+
+function HistoryLine({ line, now }) {
+  const { t } = useTranslation('events');
+  const { action, amount, reason, at, actorId, actorName, userId } = line;
+  const party = amount > 0 && action !== 'plus_ones' ? ` +${amount}` : '';
+  const key = action === 'capacity' && amount === null ? 'unlimited' : action;
+  const details = [
+    // Seconds show who came first in a rush.
+    `${formatDay(at, undefined, now)}, ${formatDate(at, undefined, { timeStyle: 'medium' })}`,
+    actorId && actorId !== userId && t('history.by', { name: actorName }),
+    reason &&
+      t(`history.${action === 'removed' ? 'removal' : 'promotion'}.${reason}`, {
+        defaultValue: '',
+      }),
+  ];
+  return (
+    <View style={styles.line}>
+      <Text variant="label">
+        {t(`history.action.${key}`, { name: line.displayName + party, count: amount ?? 0 })}
+      </Text>
+      <Text variant="small" color="muted">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+export function HistoryScreen({ route }) {
+  const { t } = useTranslation('events');
+  const path = `/events/${route.params.eventId}/history`;
+  const { data: event } = useEvent(route.params.eventId, [path]);
+  const history = usePaged(path, { params: { limit: 50 } });
+  const now = useNow();
+  const header = (
+    <Header
+      title={t(event?.isOrganizer ? 'history.title' : 'history.mine')}
+      subtitle={event?.title}
+    />
+  );
+  return (
+    <Screen scroll={false} header={header}>
+      <PagedList
+        query={history}
+        renderItem={({ item }) => <HistoryLine line={item} now={now} />}
+        empty={<Empty icon={ScrollText} title={t('history.empty')} body={t('history.emptyBody')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    gap: space.xxs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+});

@@ -1,0 +1,99 @@
+import Download from 'lucide-react-native/icons/download';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AddPersonSheet } from '../../components/events/AddPersonSheet';
+import { RosterRow } from '../../components/events/RosterRow';
+import { Empty, Header, IconButton, Loaded, PagedList, Screen, Text } from '../../components/ui';
+import { useEvent } from '../../hooks/events/useEvent';
+import { useAction, usePaged } from '../../hooks/useApi';
+import { useNow } from '../../hooks/useNow';
+import { api } from '../../services/api';
+import { saveCsv } from '../../services/saveFile';
+import { space } from '../../styles/theme';
+import { dayKey } from '../../utils/dates';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const withHeadings = (entries) =>
+  entries.flatMap((entry, index) => {
+    const row = { key: entry.personId, entry };
+    return entry.status === entries[index - 1]?.status ? [row] : [{ key: entry.status }, row];
+  });
+
+export function RosterScreen({ route }) {
+  const { t } = useTranslation('events');
+  const path = `/events/${route.params.eventId}/rsvps`;
+  const query = useEvent(route.params.eventId, [path]);
+  const roster = usePaged(path, { params: { limit: 100 } });
+  const now = useNow();
+  const [isAdding, setAdding] = useState(false);
+  const event = query.data;
+
+  const exportCsv = useAction(async () => {
+    // Reading the answer as text may drop the mark that Excel needs.
+    const csv = (await api.get(`${path}.csv`)).replace(BYTE_ORDER_MARK, '');
+    await saveCsv(
+      `roster-${dayKey(event.startsAt, event.utcOffsetMinutes)}.csv`,
+      BYTE_ORDER_MARK + csv,
+    );
+  });
+
+  const renderItem = ({ item: { key, entry } }) =>
+    entry ? (
+      <RosterRow event={event} entry={entry} now={now} />
+    ) : (
+      <Text variant="tag" color="muted" role="heading" aria-level={2} style={styles.heading}>
+        {t(`roster.section.${key}`, { count: event.waitlistCount })}
+      </Text>
+    );
+
+  const header = (
+    <Header
+      title={t(event?.isOrganizer ? 'roster.title' : 'roster.whoIsGoing')}
+      subtitle={event?.title}
+    >
+      {event?.isOrganizer && (
+        <>
+          <IconButton
+            online
+            icon={Download}
+            label={t('roster.export')}
+            onPress={exportCsv.mutate}
+          />
+          <IconButton
+            online
+            icon={UserPlus}
+            label={t('roster.add.title')}
+            onPress={() => setAdding(true)}
+          />
+        </>
+      )}
+    </Header>
+  );
+
+  return (
+    <Screen scroll={false} header={header}>
+      <Loaded query={query}>
+        {() => (
+          <PagedList
+            query={roster}
+            items={withHeadings(roster.items)}
+            getItemType={({ entry }) => (entry ? 'entry' : 'heading')}
+            renderItem={renderItem}
+            empty={<Empty icon={Users} title={t('roster.empty')} body={t('roster.emptyBody')} />}
+          />
+        )}
+      </Loaded>
+      {isAdding && (
+        <AddPersonSheet event={event} roster={roster.items} onClose={() => setAdding(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xxs },
+});
