@@ -1,5 +1,6 @@
 import { leaseDue } from '#platform/lease.js';
 import { composeMail } from '#platform/mail/layout.js';
+import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { notBlocked } from '../moderation/blocks.js';
 import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notifications/unsubscribe.js';
@@ -18,7 +19,7 @@ async function send(ctx, { to, subject, body, groupId, groupName, userId }) {
   const link = { label: 'Open the group', url: `${ctx.config.publicUrl}/group/${groupId}` };
   const unsubscribeUrl = (await unsubscribeUrls(ctx, groupId))(userId);
   const sections = [{ text: body }, { text: `Sent by the organizers of ${groupName}.`, link }];
-  await ctx.mailer.send(composeMail({ to, subject, sections, unsubscribeUrl }));
+  return trySending(ctx, composeMail({ to, subject, sections, unsubscribeUrl }));
 }
 
 const finish = ({ db }, id, { failed = 0, dropped = 0 }) =>
@@ -36,15 +37,9 @@ async function deliver(ctx, { id, blastId, userId, attempts }) {
     from ${recipients} and b.id = ${blastId} and m.user_id = ${userId}`);
   // They have left or unsubscribed since it was queued.
   if (!mail?.to) return finish(ctx, id, { dropped: 1 });
-  try {
-    await send(ctx, mail);
-  } catch (error) {
-    ctx.log.warn({ code: error.code }, 'A mail to a member was not sent');
-    const refusedForGood = error.command === 'RCPT TO' && error.responseCode >= 500;
-    if (refusedForGood || attempts >= MAX_ATTEMPTS) await finish(ctx, id, { failed: 1 });
-    return;
-  }
-  await finish(ctx, id, {});
+  const outcome = await send(ctx, mail);
+  if (outcome === 'retry' && attempts < MAX_ATTEMPTS) return;
+  await finish(ctx, id, { failed: outcome === 'sent' ? 0 : 1 });
 }
 
 /** A queue apart from the outbox, so that a big group's mail never delays a sign-in code. */

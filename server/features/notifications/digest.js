@@ -1,12 +1,13 @@
 import { addMinutes, HOUR } from '#core/time.js';
-import { queueMail } from '#platform/mail/outbox.js';
+import { composeMail } from '#platform/mail/layout.js';
+import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { LISTENS } from './announcements.js';
 import { linkedSection } from './mail.js';
-import { isWanted } from './prefs.js';
 import { NEWS_LIST, unsubscribeUrls } from './unsubscribe.js';
 
-const BATCH = 200;
+const BATCH = 20;
+const RETRY_MINUTES = 10;
 const MIN_GAP = 12 * HOUR;
 const MAX_SECTIONS = 20;
 
@@ -39,23 +40,36 @@ const postponeForRecentlyMailed = ({ db }, userIds, now) =>
     where p.user_id = any (${userIds}::uuid[]) and p.digest_sent_at > ${addMinutes(now, -MIN_GAP)}
       and n.user_id = p.user_id and n.read_at is null and n.digest_at is not null`);
 
-/** Takes all the waiting news of those who may be mailed, and returns what is worth telling. */
-const takeNews = ({ db }, userIds, now) =>
+/**
+ * Puts off all the waiting news of those who are still due until `retryAt`, as a lease, and
+ * returns a row for each of them, whose `news` is what is worth telling, or null.
+ */
+const leaseNews = ({ db }, userIds, now, retryAt) =>
   db.all(sql`
-    with taken as (
-      update notifications n set digest_at = null
-      from notification_prefs p
-      where p.user_id = any (${userIds}::uuid[])
-        and coalesce(p.digest_sent_at <= ${addMinutes(now, -MIN_GAP)}, true)
-        and n.user_id = p.user_id and n.read_at is null and n.digest_at is not null
-      returning n.*, p.digest)
+    with leased as (
+      update notifications set digest_at = ${retryAt}
+      where read_at is null and digest_at is not null and user_id = any (array(
+        select user_id from notifications
+        where user_id = any (${userIds}::uuid[]) and read_at is null and digest_at <= ${now}))
+      returning *)
     select n.user_id, u.email,
-      json_agg(json_build_object('title', n.title, 'body', n.body, 'link', n.link) order by n.seq) as news
-    from taken n
-    join users u on u.id = n.user_id and u.email is not null
-    join memberships m on m.group_id = n.group_id and m.user_id = n.user_id
-    where n.digest and ${LISTENS} and ${isWanted(sql`n.user_id`, sql`n.kind`)} and ${stillNews(now)}
+      json_agg(json_build_object('title', n.title, 'body', n.body, 'link', n.link) order by n.seq)
+        filter (where p.digest and p.new_events and u.email is not null and ${LISTENS}
+          and ${stillNews(now)}) as news
+    from leased n join users u on u.id = n.user_id join notification_prefs p on p.user_id = n.user_id
+    left join memberships m on m.group_id = n.group_id and m.user_id = n.user_id
     group by n.user_id, u.email`);
+
+const finish = (ctx, { userId, news }, retryAt) =>
+  ctx.transaction(async ({ db, clock }) => {
+    if (news) {
+      await db.run(sql`
+        update notification_prefs set digest_sent_at = ${clock.now()} where user_id = ${userId}`);
+    }
+    await db.run(sql`
+      update notifications set digest_at = null
+      where user_id = ${userId} and read_at is null and digest_at = ${retryAt}`);
+  });
 
 function toDigest(ctx, news) {
   const sections = news
@@ -69,29 +83,29 @@ function toDigest(ctx, news) {
   return { subject, sections };
 }
 
+/** Apart from the outbox, so that a large group's digests never delay a sign-in code. */
 export const digestJob = {
   name: 'digests',
   due: sql`select min(digest_at) from notifications where digest_at is not null`,
-  run: (ctx) =>
-    ctx.transaction(async (tx) => {
-      const now = tx.clock.now();
+  async run(ctx) {
+    const now = ctx.clock.now();
+    const retryAt = addMinutes(now, RETRY_MINUTES);
+    const { count, people } = await ctx.transaction(async (tx) => {
       const userIds = await lockDuePeople(tx, now);
-      if (userIds.length === 0) return 0;
       await postponeForRecentlyMailed(tx, userIds, now);
-      const digests = await takeNews(tx, userIds, now);
-      const urlFor = await unsubscribeUrls(tx, NEWS_LIST);
-      await Promise.all(
-        digests.map(({ userId, email, news }) =>
-          queueMail(
-            tx,
-            { to: email, ...toDigest(tx, news), unsubscribeUrl: urlFor(userId) },
-            { expiresInMinutes: MIN_GAP },
-          ),
-        ),
+      return { count: userIds.length, people: await leaseNews(tx, userIds, now, retryAt) };
+    });
+    const urlFor = await unsubscribeUrls(ctx, NEWS_LIST);
+    const send = ({ userId, email, news }) =>
+      trySending(
+        ctx,
+        composeMail({ to: email, ...toDigest(ctx, news), unsubscribeUrl: urlFor(userId) }),
       );
-      await tx.db.run(sql`
-        update notification_prefs set digest_sent_at = ${now}
-        where user_id = any (${digests.map(({ userId }) => userId)}::uuid[])`);
-      return userIds.length;
-    }),
+    await Promise.all(
+      people.map(async (person) => {
+        if (!person.news || (await send(person)) !== 'retry') await finish(ctx, person, retryAt);
+      }),
+    );
+    return count;
+  },
 };

@@ -72,7 +72,8 @@ export const notificationMailJob = {
     const finished = new Set(due.map(({ id }) => id));
     await Promise.all(
       (await worthMailing(ctx, due)).map(async (notification) => {
-        if (!(await trySending(ctx, toMail(ctx, notification)))) finished.delete(notification.id);
+        const outcome = await trySending(ctx, toMail(ctx, notification));
+        if (outcome === 'retry') finished.delete(notification.id);
       }),
     );
     await ctx.db.run(sql`delete from notification_mail where id = any (${[...finished]}::uuid[])`);

@@ -132,6 +132,15 @@ describe('the news digest', () => {
     for (const person of [muted, left, off]) assert.deepEqual(await mailAfter(0, person), []);
   });
 
+  test('is tried again when the mail server is back', async () => {
+    const { owner, group, members } = await club(server, 'Sam');
+    await server.event(owner, group);
+    await smtp.stop();
+    assert.deepEqual(await mailAfter(30, members[0]), []);
+    await smtp.start();
+    assert.equal((await mailAfter(HOUR, members[0])).length, 1);
+  });
+
   test('stops after one click, while the inbox and mail about my spot go on', async () => {
     const {
       owner,

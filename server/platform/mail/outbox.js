@@ -14,16 +14,17 @@ export async function queueMail(ctx, mail, { expiresInMinutes = 3 * DAY } = {}) 
   ctx.afterCommit(() => ctx.dueWork.wake(outboxJob.name));
 }
 
-/** Resolves to false when the message should be tried again. */
+/** Resolves to 'sent', to 'refused' when there is no such address, or else to 'retry'. */
 export async function trySending({ mailer, log }, message) {
   try {
     await mailer.send(message);
-    return true;
+    return 'sent';
   } catch ({ code, command, responseCode }) {
     // A refusal of the sender or the login is the operator's to mend; one of the address is final.
     const noSuchAddress = command === 'RCPT TO' && responseCode >= 550 && responseCode <= 553;
-    log.warn({ code, responseCode, retry: !noSuchAddress }, 'A mail was not sent');
-    return noSuchAddress;
+    const outcome = noSuchAddress ? 'refused' : 'retry';
+    log.warn({ code, responseCode, outcome }, 'A mail was not sent');
+    return outcome;
   }
 }
 
@@ -34,7 +35,7 @@ export const outboxJob = {
     const mails = await leaseDue(ctx, 'outbox', BATCH);
     await Promise.all(
       mails.map(async ({ id, message, expiresAt }) => {
-        if (expiresAt > ctx.clock.now() && !(await trySending(ctx, message))) return;
+        if (expiresAt > ctx.clock.now() && (await trySending(ctx, message)) === 'retry') return;
         await ctx.db.run(sql`delete from outbox where id = ${id}`);
       }),
     );
