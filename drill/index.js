@@ -24,7 +24,7 @@ if (!(faultCount >= 1 && faultCount <= MAX_FAULTS)) {
 
 async function causeFaults(site, traffic) {
   for (let n = 0; n < faultCount; n++) {
-    await sleep(randomInt(1000, 3000));
+    await traffic.progress(randomInt(100, 400));
     const [name, cause] = FAULTS[n % FAULTS.length];
     const asking = sleep(randomInt(300)).then(traffic.askForCode);
     const recovering = cause(site).then(async () => {

@@ -1,6 +1,9 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { addMinutes, DAY } from '#core/time.js';
+import { eventually } from '#testing/eventually.js';
 import { createPatientClient } from './patientClient.js';
+import { PATIENCE_MS } from './site.js';
 
 const PEOPLE = 24;
 const CAPACITY = 6;
@@ -76,6 +79,12 @@ export async function createTraffic(site) {
   return {
     tally,
     acknowledged,
+    /** Resolves once so many more calls have been answered, however fast the machine is. */
+    progress(calls) {
+      const answered = () => tally.attempts - tally.repeats;
+      const goal = answered() + calls;
+      return eventually(() => assert.ok(answered() >= goal, 'Traffic has stalled.'), PATIENCE_MS);
+    },
     async playUntil(signal) {
       for (let round = 0; !signal.aborted; round++) await playRound(round);
     },

@@ -14,6 +14,13 @@ import { serviceRoutes } from './serviceRoutes.js';
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_FRAME_BYTES = 16 * 1024;
 
+/** A broken or oversized frame is the sender's fault, and `ws` is already closing with the reason. */
+function dropSocket(error, socket, request) {
+  if (error.code?.startsWith('WS_ERR')) return;
+  request.log.warn({ err: error }, 'A socket failed');
+  socket.terminate();
+}
+
 /**
  * The whole server, not yet listening. `mode(app, ctx)` adds what differs between demo and live:
  * the mailer, the payment processor, limits and stand-ins. Closing the app closes the engine.
@@ -38,7 +45,10 @@ export async function buildApp({ engine, config, mode, fastifyOptions }) {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    errorHandler: dropSocket,
+  });
   authenticateRequests(app, ctx);
   await mode(app, ctx);
 

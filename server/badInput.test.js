@@ -11,11 +11,12 @@ import { openSocket } from '#testing/socket.js';
 // For a longer hunt: BAD_INPUT_SEED=7 BAD_INPUT_RUNS=100 node --test server/badInput.test.js
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
 const RUNS_FOR_A_FIELD = Number(process.env.BAD_INPUT_RUNS ?? 6);
-// These succeed only with what a provider signed, or with a file, which has its own test below.
-const NEVER_ACCEPTED = /^post \/(auth\/provider|payments\/webhook|uploads)$/;
+// These take what a provider or processor signed, or a file, which has its own test below.
+const NEVER_ACCEPTED = /^\/(auth\/provider(\/callback)?|payments\/webhook|uploads)$/;
 
 const logged = [];
 const server = await startTestServer((ctx) => {
+  ctx.config.appLinks = { appleAppId: 'a.b', androidPackage: 'a.b', androidFingerprints: ['AB'] };
   ctx.log.error = ({ err }, message) => logged.push(`${message}: ${err?.stack}`);
 });
 const { paths } = await server.visitor.get('/openapi.json');
@@ -120,7 +121,7 @@ for (const operation of operations) {
       stranger,
       server.visitor,
     ]);
-    let accepted = NEVER_ACCEPTED.test(`${method} ${path}`);
+    let accepted = NEVER_ACCEPTED.test(path);
     let cursorSeen = false;
 
     async function attempt(person, request) {

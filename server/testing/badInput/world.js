@@ -17,7 +17,10 @@ async function sell(organizer, group, startsAt) {
   }));
   return {
     experiences: experience,
-    slots: await organizer.post(`/experiences/${experience.id}/slots`, { startsAt, capacity: 4 }),
+    slots: await organizer.post(`/experiences/${experience.id}/slots`, {
+      startsAt: addMinutes(startsAt, DAY),
+      capacity: 4,
+    }),
     listings: await offer('listings', () => ({ ...priced, kind: 'tournament', startsAt })),
     plans: await offer('plans', () => ({ name: 'Season', priceCents: 1000, periodDays: 30 })),
     discounts: await offer('discounts', (n) => ({ code: `SAVE${n}`, percentOff: 25 })),
@@ -67,6 +70,7 @@ export async function createWorld(server) {
   const buy = (itemType, { id }) => member.post('/payments', { itemType, itemId: id });
   items.payments = await buy('membership', items.plans);
   await member.post('/demo/card', { clientSecret: items.payments.clientSecret, number: '4242' });
+  await member.post(`/payments/${items.payments.id}/cancel`);
   const { clientSecret } = await buy('experience', items.slots);
 
   const params = {
@@ -76,6 +80,7 @@ export async function createWorld(server) {
     list: NEWS_LIST,
     signature: lastPart((await unsubscribeUrls(server.ctx, NEWS_LIST))(member.id)),
     clientSecret,
+    secret: lastPart((await member.get('/me/calendar')).url).replace('.ics', ''),
   };
   const end = addMinutes(startsAt, 2 * HOUR);
   const before = addMinutes(startsAt, -DAY);
@@ -87,6 +92,7 @@ export async function createWorld(server) {
     photoUrl: picture, coverUrl: picture, currency: 'GBP', timeZone: 'Europe/London',
     startsAt, endsAt: end, rsvpOpensAt: addMinutes(before, -HOUR), rsvpClosesAt: before,
     refundUntil: before, promoteUntil: before, registrationDeadline: before, validUntil: end, until: end,
+    returnTo: '/sign-in', state: `x.${Buffer.from('/sign-in').toString('base64url')}`,
     capacity: 4, priceCents: 1000, durationMin: 60, link: `/event/${event.id}`,
     id: event.id, eventId: event.id, seriesId: event.seriesId, groupId: group.id, hostId: organizer.id,
     itemId: items.listings.id, targetId: items.posts.id, planId: items.plans.id, inviteCode: invite.code,
