@@ -3,6 +3,7 @@ import { openChat, startClub } from './support/community.js';
 import { checkScreen, expect, test } from './support/index.js';
 
 const LONG_NAME = 'Benedikt Featherstonehaugh-Cholmondeley';
+const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -109,7 +110,7 @@ test('blocking someone hides their messages until they are unblocked', async ({
   person,
   server,
 }) => {
-  const [ben, { page, ...cy }] = [await account(LONG_NAME), await person('Cy')];
+  const [ben, { page, ...cy }] = [await account(LONG_NAME), await person('Cy', {}, SMALL_PHONE)];
   const group = await startClub(server, ben, cy);
   await say(await ben.api.socket(), group, 'You again');
   await openChat(page, group);
@@ -125,4 +126,34 @@ test('blocking someone hides their messages until they are unblocked', async ({
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await openChat(page, group);
   await expect(page.getByRole('button', { name: 'You again' })).toBeVisible();
+});
+
+test('a group is reported to the operator, and a member from the member list', async ({
+  account,
+  person,
+  server,
+}) => {
+  const [olga, ben, { page, ...cy }] = [
+    await account('Olga'),
+    await account('Ben'),
+    await person('Cy'),
+  ];
+  const group = await startClub(server, olga, ben, cy);
+  async function sendReport(reason) {
+    await page.getByRole('radio', { name: reason }).click();
+    await press(page, 'Send report');
+    await expect(page.getByText('Your report was sent')).toBeVisible();
+  }
+
+  await page.goto(`/group/${group.id}`);
+  await press(page, 'Report group');
+  await sendReport('Spam or scam');
+  const [mail] = await server.mail('operator@example.com');
+  expect(mail.subject).toBe(`A group was reported: ${group.name}`);
+
+  await page.goto(`/group/${group.id}/members`);
+  await press(page, 'Report or block Ben');
+  await press(page, 'Report person');
+  await sendReport('Harassment');
+  expect(await olga.api.all(`/groups/${group.id}/reports`)).toMatchObject([{ personName: 'Ben' }]);
 });

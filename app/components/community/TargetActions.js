@@ -5,13 +5,13 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useBlock, useDeleteWriting } from '../../hooks/community/useModeration';
 import { useAction } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useSession';
 import { api } from '../../services/api';
 import { copyText } from '../../services/share';
-import { Card, LinkRow, Picture, Text } from '../ui';
+import { Card, LinkRow, Text } from '../ui';
+import { WholePicture } from './WholePicture';
 
 const Action = (props) => <LinkRow online right={null} {...props} />;
 
@@ -37,14 +37,7 @@ export function TargetActions({ target, organizer, onReport, onDone, onDeleted }
 
   return (
     <>
-      {imageUrl ? (
-        <Picture
-          url={imageUrl}
-          label={t('chat.picture')}
-          contentFit="contain"
-          style={styles.picture}
-        />
-      ) : null}
+      <WholePicture url={imageUrl} />
       {body ? (
         <Text variant="detail" color="muted" numberOfLines={3}>
           {body}
@@ -73,5 +66,3 @@ export function TargetActions({ target, organizer, onReport, onDone, onDeleted }
     </>
   );
 }
-
-const styles = StyleSheet.create({ picture: { width: '100%', aspectRatio: 1 } });

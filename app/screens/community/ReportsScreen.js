@@ -2,17 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  Empty,
-  Header,
-  PagedList,
-  Picture,
-  Screen,
-  Tag,
-  Text,
-} from '../../components/ui';
+import { WholePicture } from '../../components/community/WholePicture';
+import { Button, Card, Empty, Header, PagedList, Screen, Tag, Text } from '../../components/ui';
 import { useGroupRole } from '../../hooks/community/useGroupRole';
 import { useDeleteWriting } from '../../hooks/community/useModeration';
 import { useAction, usePaged } from '../../hooks/useApi';
@@ -35,14 +26,7 @@ function ReportCard({ report, onDismiss, onDelete, onOpenMembers }) {
         </Text>
       </View>
       <Text variant="strong">{t(`reports.about.${targetType}`, { name: report.personName })}</Text>
-      {imageUrl ? (
-        <Picture
-          url={imageUrl}
-          label={t('chat.picture')}
-          contentFit="contain"
-          style={styles.picture}
-        />
-      ) : null}
+      <WholePicture url={imageUrl} />
       {body ? <Text style={styles.quote}>{body}</Text> : null}
       {note ? (
         <Text variant="detail" color="muted">
@@ -103,5 +87,4 @@ export function ReportsScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   card: { marginHorizontal: space.md, marginVertical: space.xs },
   quote: { paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.orchid },
-  picture: { height: 200 },
 });

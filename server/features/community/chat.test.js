@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bodies, club, heard, say, told } from '#testing/community.js';
+import { uploadPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
+import { forgetPerson } from './forget.js';
 
 const server = await startTestServer();
 
@@ -136,4 +138,18 @@ test('where a limit is set, a flood is refused until a minute has passed', async
   assert.equal((await socket.next('error')).code, 'too_many_requests');
   await server.advance(1);
   assert.equal((await say(socket, group, 'Two')).seq, 2);
+});
+
+test('forgetting a person keeps their words, but not their pictures or the notifications that name them', async () => {
+  const { owner, group, members, at } = await club(server, 'Ben');
+  const [ben] = members;
+  const [socket, imageUrl] = await Promise.all([ben.socket(), uploadPicture(ben)]);
+  assert.equal((await say(socket, group, 'Our pitch', { imageUrl })).imageUrl, imageUrl);
+  await say(socket, group, '', { imageUrl });
+  assert.deepEqual(await told(server, owner, 'chat'), ['Ben sent a picture.']);
+
+  await server.ctx.transaction((tx) => forgetPerson(tx, ben.id));
+  const [kept, ...others] = await owner.all(`${at}/messages`);
+  assert.deepEqual([kept.body, kept.imageUrl, others], ['Our pitch', null, []]);
+  assert.deepEqual(await told(server, owner, 'chat'), []);
 });

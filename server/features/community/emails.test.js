@@ -1,40 +1,22 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { after, test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { MAILS_PER_DAY } from '#core/schemas/community.js';
 import { DAY } from '#core/time.js';
 import { createSmtpMailer } from '#platform/mail/smtp.js';
 import { club } from '#testing/community.js';
 import { startTestServer } from '#testing/server.js';
+import { startSmtpServer } from '#testing/smtpServer.js';
 
-const received = [];
-const refusals = new Map();
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo({ address }, session, done) {
-    const responseCode = refusals.get(address);
-    done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
-  },
-  async onData(stream, { envelope }, done) {
-    const recipients = envelope.rcptTo.map(({ address }) => address);
-    received.push({ ...(await simpleParser(stream)), recipients });
-    done();
-  },
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
+const smtp = await startSmtpServer();
+const { refusals } = smtp;
 const server = await startTestServer((ctx) => {
-  const url = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  ctx.mailer = createSmtpMailer({ url, from: 'club@example.com' });
+  ctx.mailer = createSmtpMailer({ url: smtp.url, from: 'club@example.com' });
 });
-after(() => smtp.close());
+after(smtp.stop);
 
 const NEWS = { subject: 'Pitch closed', body: 'No game on Sunday.' };
 
-const mailTo = ({ email }) => received.filter(({ recipients }) => recipients.includes(email));
+const mailTo = ({ email }) => smtp.mails.filter(({ to }) => to.includes(email));
 
 async function latestAfter(minutes, owner, at) {
   await server.advance(minutes);
@@ -51,7 +33,10 @@ test('each member gets a message of their own, in which the organizer’s words 
 
   for (const person of [owner, ...members]) {
     const [mail, ...more] = mailTo(person);
-    assert.deepEqual([mail.recipients, mail.to.text, more], [[person.email], person.email, []]);
+    assert.deepEqual(
+      [mail.to, mail.headers.get('to').text, more],
+      [person.email, person.email, []],
+    );
     assert.equal(mail.subject, 'Fútbol Bcc: x@example.com');
     assert.ok(mail.text.startsWith(words.body) && !mail.html.includes('<img'));
   }
