@@ -22,7 +22,7 @@ const kept = (path) => caches.match(path, { ignoreVary: true });
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  if (request.mode === 'navigate') {
+  if (request.destination === 'document') {
     // The server's page comes first, so that an update arrives with the next reload.
     if (request.method === 'GET') event.respondWith(fetch(request).catch(() => kept(PAGE)));
   } else if (BUILD.files.includes(pathname)) {

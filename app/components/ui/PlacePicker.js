@@ -17,6 +17,9 @@ import { Loaded } from './States';
 import { Text } from './Text';
 import { SearchField } from './TextField';
 
+// To about a kilometre: a group's position is public, and may be chosen at someone's home.
+const roughly = (degrees) => Math.round(degrees * 100) / 100;
+
 function Matches({ search, onChoose }) {
   const { t } = useTranslation();
   const query = useApi('/places', {
@@ -62,8 +65,9 @@ export function PlacePicker({ label, value, onChange, error }) {
   }
 
   const gps = useAction(async () => {
-    const { problem, ...position } = await locate();
+    const { problem, lat, lng } = await locate();
     if (problem) return problem;
+    const position = { lat: roughly(lat), lng: roughly(lng) };
     const town = await api.get('/places/nearest', position).catch(() => null);
     choose({ ...town, ...position, label: town?.label ?? t('place.here') });
   });

@@ -1,0 +1,91 @@
+import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
+
+test('a visitor who taps Join has joined once they are through sign-in and onboarding', async ({
+  page,
+  account,
+  server,
+  spot,
+}) => {
+  const olga = await account('Olga');
+  const group = await server.group(olga.api, spot.at(1));
+  await page.goto(`/group/${group.id}`);
+  await page.getByRole('button', { name: /^Join/ }).click();
+  await signIn(page);
+  await onboard(page);
+
+  await expect(page).toHaveURL(`/group/${group.id}`);
+  await expect(page.getByText('2 members').first()).toBeVisible();
+  expect((await olga.api.get(`/groups/${group.id}`)).memberCount).toBe(2);
+});
+
+test('a link opened with a token that has run out is reached after signing in', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api, email } = await person('Olga');
+  const group = await server.group(api, spot.at(1));
+  await api.post('/auth/sign-out');
+  await page.goto(`/group/${group.id}/members`);
+  await signIn(page, email);
+  await expect(page).toHaveURL(`/group/${group.id}/members`);
+  await expect(page.getByText('Owner').first()).toBeVisible();
+});
+
+test('the app opens on Discover, and on Following once a group has been joined', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api } = await person('Sam');
+  await page.goto('/');
+  await expect(page).toHaveURL('/discover');
+  await server.group(api, spot.at(1));
+  await page.goto('/');
+  await expect(page).toHaveURL('/following');
+});
+
+test('a form that is sent again after its answer was lost creates one record', async ({
+  person,
+}) => {
+  const { page, api } = await person('Olga');
+  await page.goto('/new-group');
+  await page.getByRole('textbox', { name: 'Group name' }).fill('Sunday Five');
+  await button(page, 'Next').click();
+  await page.getByRole('checkbox', { name: 'Soccer' }).click();
+  await button(page, 'Next').click();
+  await button(page, 'Use my location').click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await button(page, 'Next').click();
+
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('/groups', loseAnswer, { times: 1 });
+  await button(page, 'Create group').click();
+  await expect(page.getByRole('alert')).toContainText('can’t be reached');
+  await button(page, 'Create group').click();
+  await expect(page).toHaveURL(/dashboard$/);
+  expect(await api.all('/me/groups')).toHaveLength(1);
+});
+
+test('a call that gets no answer shows a spinner, and then offers Retry', async ({
+  page,
+  account,
+  server,
+  spot,
+}) => {
+  const group = await server.group((await account('Olga')).api, spot.at(1));
+  await page.route(`/groups/${group.id}`, () => {}, { times: 1 });
+  await page.goto(`/group/${group.id}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 40_000 });
+  await checkScreen(page, 'timed-out');
+  await button(page, 'Retry').click();
+  await expect(page.getByText(group.name).first()).toBeVisible();
+});
+
+test('in a wide window the app is a centred column', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/discover');
+  expect(await page.getByRole('navigation').boundingBox()).toMatchObject({ x: 360, width: 560 });
+  await checkScreen(page, 'wide');
+});
