@@ -1,9 +1,7 @@
 import { say } from '#testing/community.js';
 import { plainPicture } from '#testing/pictures.js';
 import { checkScreen, expect, test } from './support/index.js';
-import { openChat, sendMessage, startClub } from './support/community.js';
-
-const bubble = (page, words) => page.getByRole('button', { name: words });
+import { bubble, openChat, sendMessage, startClub } from './support/community.js';
 
 const unsentKeys = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('unsent-')));

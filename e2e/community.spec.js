@@ -1,5 +1,5 @@
 import { say } from '#testing/community.js';
-import { openChat, startClub } from './support/community.js';
+import { bubble, openChat, startClub } from './support/community.js';
 import { checkScreen, expect, test } from './support/index.js';
 
 const LONG_NAME = 'Benedikt Featherstonehaugh-Cholmondeley';
@@ -30,7 +30,7 @@ test('members post and comment, and an organizer pins and deletes', async ({ per
   await checkScreen(page, 'post-options');
   await press(page, 'Pin to the top');
   await expect(page.getByText('Pinned')).toBeVisible();
-  await expect.poll(async () => (await top('Parking')) < (await top('We won'))).toBe(true);
+  await expect.poll(async () => (await top(/^Parking/)) < (await top(/^We won/))).toBe(true);
   await checkScreen(page, 'board');
 
   const [pinned] = await olga.api.all(`/groups/${group.id}/posts`);
@@ -47,8 +47,8 @@ test('members post and comment, and an organizer pins and deletes', async ({ per
   await press(page, `Options for ${LONG_NAME}’s post`);
   await press(page, 'Delete post');
   await press(page, 'Delete');
-  await expect(page.getByText('We won')).toBeVisible();
-  await expect(page.getByText('Parking').filter({ visible: true })).toHaveCount(0);
+  await expect(page.getByText(/^We won/)).toBeVisible();
+  await expect(page.getByText(/^Parking/).filter({ visible: true })).toHaveCount(0);
 });
 
 test('an organizer emails the members and sees that it was sent', async ({
@@ -86,7 +86,7 @@ test('a member reports a message, and an organizer deletes it from the reports',
   const group = await startClub(server, olga, cy, ben);
   await say(await ben.api.socket(), group, 'Cheap boots at my shop');
   await openChat(cy.page, group);
-  await cy.page.getByRole('button', { name: 'Cheap boots' }).click();
+  await bubble(cy.page, 'Cheap boots').click();
   await press(cy.page, 'Report message');
   await press(cy.page, 'Send report');
   await expect(cy.page.getByText('Choose a reason.')).toBeVisible();
@@ -114,7 +114,7 @@ test('blocking someone hides their messages until they are unblocked', async ({
   const group = await startClub(server, ben, cy);
   await say(await ben.api.socket(), group, 'You again');
   await openChat(page, group);
-  await page.getByRole('button', { name: 'You again' }).click();
+  await bubble(page, 'You again').click();
   await press(page, 'Block this person');
   await press(page, 'Block');
   await expect(page.getByText('No messages yet')).toBeVisible();
@@ -125,7 +125,7 @@ test('blocking someone hides their messages until they are unblocked', async ({
   await press(page, `Unblock ${LONG_NAME}`);
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await openChat(page, group);
-  await expect(page.getByRole('button', { name: 'You again' })).toBeVisible();
+  await expect(bubble(page, 'You again')).toBeVisible();
 });
 
 test('a group is reported to the operator, and a member from the member list', async ({

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { logger } from '../services/logger';
 import { onSignOut } from '../services/session';
 import { socket } from '../services/socket';
+import { newId } from '../utils/ids';
 
 // Each message has its own entry, so that two browser tabs never overwrite each other's.
 const PREFIX = 'unsent-message:';
@@ -30,7 +30,7 @@ const transmit = ({ groupId, body, imageUrl, clientId }) =>
   socket.send({ type: 'send', groupId, body, imageUrl, clientId });
 
 /** Sends now or on the next connection. The server stores a `clientId` once, however often it comes. */
-export function enqueue({ groupId, body, imageUrl, clientId = randomUUID() }) {
+export function enqueue({ groupId, body, imageUrl, clientId = newId() }) {
   const place = Math.max(Date.now(), (unsent().at(-1)?.place ?? 0) + 1);
   const message = { groupId, body, imageUrl, clientId, place };
   keep(message);

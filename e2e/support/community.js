@@ -16,3 +16,7 @@ export async function sendMessage(page, words) {
   await page.getByRole('textbox', { name: 'Message' }).fill(words);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
+
+/** A sent message. Its time tells it from a notification that quotes it. */
+export const bubble = (page, words) =>
+  page.getByRole('button', { name: words }).filter({ hasText: /\d:\d\d$/ });

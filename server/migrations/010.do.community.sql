@@ -19,6 +19,7 @@ create table messages (
   unique (sender_id, group_id, client_id)
 );
 create index on messages (created_at);
+create index on messages (image_url) where image_url is not null;
 
 create table posts (
   id uuid primary key,
