@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { requestsFor, spoilt, spoiltCursors } from '#testing/badInput/requests.js';
-import { anything, oneOf } from '#testing/badInput/values.js';
+import { anything, oddHeaders, oneOf } from '#testing/badInput/values.js';
 import { createWorld } from '#testing/badInput/world.js';
 import { asForm, plainPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
@@ -81,11 +81,11 @@ test('the socket answers malformed and extreme frames, and stays open', async ()
   const topics = anything.map((id) => ({ type: 'watch', topic: `event:${JSON.stringify(id)}` }));
 
   const socket = await member.socket();
-  for (const frame of sample(fc.oneof(...frames, topics, anything), 40 * RUNS_FOR_A_FIELD)) {
-    socket.send(frame);
+  for (let burst = 0; burst < RUNS_FOR_A_FIELD; burst++) {
+    sample(fc.oneof(...frames, topics, anything), 50).forEach(socket.send);
+    socket.send({ type: 'send', groupId, body: 'Still here' });
+    await socket.next('message', ({ body }) => body === 'Still here');
   }
-  socket.send({ type: 'send', groupId, body: 'Still here' });
-  await socket.next('message', ({ body }) => body === 'Still here');
   assert.deepEqual(logged.splice(0), []);
 
   socket.send('x'.repeat(100_000));
@@ -124,8 +124,8 @@ for (const operation of operations) {
     let accepted = NEVER_ACCEPTED.test(path);
     let cursorSeen = false;
 
-    async function attempt(person, request) {
-      const { status, body } = await send(person, method, request);
+    async function attempt(person, request, headers) {
+      const { status, body } = await send(person, method, request, headers);
       accepted ||= status < 400;
       if (!body?.next || cursorSeen) return;
       cursorSeen = true;
@@ -133,7 +133,7 @@ for (const operation of operations) {
     }
 
     const runs = RUNS_FOR_A_FIELD * (fieldCount + 1);
-    for (const pair of sample(fc.tuple(people, spoilt), runs)) await attempt(...pair);
+    for (const args of sample(fc.tuple(people, spoilt, oddHeaders), runs)) await attempt(...args);
     for (const request of sample(valid, 40)) {
       for (const person of [member, organizer]) if (!accepted) await attempt(person, request);
     }

@@ -112,6 +112,7 @@ export function extremesLike(valid, { minimum, maximum, maxLength }, realIds) {
     return fc.oneof(oneOf(EXTREME_NUMBERS), oneOf([...edges, valid + 1]));
   }
   if (Array.isArray(valid)) return fc.array(fc.oneof(oneOf([...valid, null]), anything));
+  if (typeof valid !== 'string') return anything;
   if (TIME.test(valid)) return oneOf(EXTREME_TIMES);
   if (UUID.test(valid)) return oneOf([...realIds, valid.toUpperCase()]);
   return fc.oneof(
@@ -119,3 +120,16 @@ export function extremesLike(valid, { minimum, maximum, maxLength }, realIds) {
     { weight: 1, arbitrary: fc.string({ unit: 'binary' }) },
   );
 }
+
+export const oddHeaders = fc.oneof(
+  { weight: 12, arbitrary: fc.constant({}) },
+  oneOf([
+    { 'idempotency-key': 'the same again' },
+    { 'idempotency-key': 'é'.repeat(2000) },
+    { 'content-type': 'text/plain' },
+    { 'content-type': 'application/x-www-form-urlencoded' },
+    { 'content-type': 'multipart/form-data' },
+    { authorization: 'Bearer' },
+    { range: 'bytes=9-1', 'if-none-match': '"', 'accept-encoding': ';q=' },
+  ]),
+);
