@@ -17,6 +17,12 @@ import { useMapGestures } from './useMapGestures';
 // Without streets to go by, the map starts wide enough to show the neighbouring towns.
 const SPAN_KM = { withTiles: 0.6, withLandmarks: 5 };
 const CENTER_DOT = 14;
+const CONTROLS = {
+  width: size.target + space.xs,
+  height: 3 * (size.target + space.xxs) + space.xxs,
+};
+
+const square = ({ x, y }, side) => ({ x, y, width: side, height: side });
 
 const around = ({ x, y }, side) => ({
   left: x - side / 2,
@@ -63,6 +69,12 @@ export function DrawnMap({ frame, center, pins, selectedIds, onPressPin, onMoveP
   const inPage = !onPressPin && !onMovePin;
   const gesture = useMapGestures({ view, changeView, pin: pins[0], onMovePin, inPage });
   const bunches = bunchPins(view, pins, PIN_SIZE).filter((bunch) => isInView(view, bunch));
+  const middle = toScreen(view, center);
+  const covers = [
+    square(middle, CENTER_DOT),
+    ...bunches.map((bunch) => square(bunch, PIN_SIZE)),
+    { x: view.width, y: 0, width: 2 * CONTROLS.width, height: 2 * CONTROLS.height },
+  ];
   const zoomBy = (levels) => () => changeView((current) => zoomed(current, levels));
 
   return (
@@ -72,9 +84,9 @@ export function DrawnMap({ frame, center, pins, selectedIds, onPressPin, onMoveP
           {tileUrl ? (
             <Tiles view={view} url={tileUrl} credit={tileCredit} />
           ) : (
-            <Landmarks view={view} center={center} bunches={bunches} />
+            <Landmarks view={view} center={center} covers={covers} />
           )}
-          <View style={[styles.center, around(toScreen(view, center), CENTER_DOT)]} />
+          <View style={[styles.center, around(middle, CENTER_DOT)]} />
         </View>
       </GestureDetector>
       {bunches.map((bunch) => (

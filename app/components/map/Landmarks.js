@@ -1,18 +1,19 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { colors, hues, tint } from '../../styles/theme';
 import { formatDistance } from '../../utils/distance';
 import { Text } from '../ui';
-import { PIN_SIZE } from './PinFace';
 import { isInView, pointsPerKm, tilesOf, toScreen } from './projection';
 
 const RINGS_KM = [0.1, 0.2, 0.5, 1, 2, 5, 10, 25, 50, 100, 250, 500];
+const SMALLEST_TOWN = 14;
 const SMALLEST_RING = 34;
-const PEOPLE_PER_KM2 = 9000;
+const PEOPLE_PER_KM2 = 6000;
 const MAX_SEARCH_KM = 1000;
-const LABEL = { height: 16, perLetter: 7.5, padding: 8 };
+const LABEL = { height: 16, clearance: 44, perLetter: 7.5, padding: 8, drops: [0, 16, 28] };
 const NO_TOWNS = [];
 
 function useTowns(view) {
@@ -31,23 +32,23 @@ function useTowns(view) {
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-/** The labels that fit, in order of importance, clear of each other and of the pins. */
-function placeLabels(view, labels, bunches) {
-  const taken = bunches.map(({ x, y }) => ({ x, y, width: PIN_SIZE, height: PIN_SIZE }));
-  const placed = [];
-  for (const label of labels) {
+const fitsIn = (view, { x, y, width, height }) =>
+  isInView(view, { x: x - width / 2, y: y - height / 2 }) &&
+  isInView(view, { x: x + width / 2, y: y + height / 2 });
+
+/** The labels that fit, in order of importance. One whose point is covered goes beneath it. */
+function placeLabels(view, labels, covers) {
+  const taken = [...covers];
+  const isFree = (box) => fitsIn(view, box) && !taken.some((other) => overlap(box, other));
+  return labels.flatMap((label) => {
     const width = label.text.length * LABEL.perLetter + LABEL.padding;
-    const box = { ...label, width, height: LABEL.height };
-    const corners = [-1, 1].map((side) => ({
-      x: box.x + (side * width) / 2,
-      y: box.y + (side * box.height) / 2,
-    }));
-    if (!corners.every((corner) => isInView(view, corner))) continue;
-    if (taken.some((other) => overlap(box, other))) continue;
-    taken.push({ ...box, height: box.height * 2 });
-    placed.push(box);
-  }
-  return placed;
+    const box = LABEL.drops
+      .map((drop) => ({ ...label, y: label.y + drop, width, height: LABEL.height }))
+      .find(isFree);
+    if (!box) return [];
+    taken.push({ ...box, height: LABEL.clearance });
+    return box;
+  });
 }
 
 const gridOf = (view) =>
@@ -59,8 +60,12 @@ const gridOf = (view) =>
     )
     .join('');
 
-/** The ground of a map without tiles: towns by their size, and rings of distance from the centre. */
-export function Landmarks({ view, center, bunches }) {
+/**
+ * The ground of a map without tiles: towns that glow by their size, and rings of distance from the
+ * centre. `covers` are the boxes, by their middles, of what is drawn over it.
+ */
+export function Landmarks({ view, center, covers }) {
+  const glowId = useId();
   const scale = pointsPerKm(view);
   const middle = toScreen(view, center);
   const rings = RINGS_KM.map((km) => ({ km, r: km * scale })).filter(
@@ -70,7 +75,7 @@ export function Landmarks({ view, center, bunches }) {
     ...toScreen(view, town),
     key: `${town.lat},${town.lng},${town.name}`,
     text: town.name,
-    r: Math.max(Math.sqrt(town.population / PEOPLE_PER_KM2 / Math.PI) * scale, 4),
+    r: Math.max(Math.sqrt(town.population / PEOPLE_PER_KM2 / Math.PI) * scale, SMALLEST_TOWN),
   }));
   const ringLabels = rings.map(({ km, r }) => ({
     key: km,
@@ -83,9 +88,15 @@ export function Landmarks({ view, center, bunches }) {
   return (
     <View aria-hidden style={styles.ground}>
       <Svg width={view.width} height={view.height}>
+        <Defs>
+          <RadialGradient id={glowId}>
+            <Stop offset={0} stopColor={hues.blue} stopOpacity={0.16} />
+            <Stop offset={1} stopColor={hues.blue} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
         <Path d={gridOf(view)} stroke={colors.faint} fill="none" />
         {towns.map(({ key, x, y, r }) => (
-          <Circle key={key} cx={x} cy={y} r={r} fill={tint(hues.blue, 0.06)} />
+          <Circle key={key} cx={x} cy={y} r={r} fill={`url(#${glowId})`} />
         ))}
         {rings.map(({ km, r }) => (
           <Circle
@@ -94,12 +105,12 @@ export function Landmarks({ view, center, bunches }) {
             cy={middle.y}
             r={r}
             fill="none"
-            stroke={tint(colors.orchid, 0.45)}
+            stroke={tint(colors.orchid, 0.6)}
             strokeDasharray="3 5"
           />
         ))}
       </Svg>
-      {placeLabels(view, [...ringLabels, ...towns], bunches).map(
+      {placeLabels(view, [...ringLabels, ...towns], covers).map(
         ({ key, text, color = 'muted', x, y, width, height }) => (
           <Text
             key={key}

@@ -1,0 +1,81 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { activityOf, COMMON_ACTIVITIES } from '../../constants/activities';
+import { useMe } from '../../hooks/useSession';
+import { changeDiscover } from '../../stores/discover';
+import { layout, space } from '../../styles/theme';
+import { Chip, Sheet } from '../ui';
+import { FilterSheet } from './FilterSheet';
+import { PlaceChoices } from './PlaceChoices';
+
+const SHORTCUTS = 8;
+
+/** Where, how far and which activity, with a shortcut to each of the likeliest activities. */
+export function FilterBar({ center, radiusKm, activityType }) {
+  const { t } = useTranslation('discovery');
+  const interests = useMe()?.interests ?? [];
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  const likeliest = [...new Set([...interests, ...COMMON_ACTIVITIES])].slice(0, SHORTCUTS);
+  const shortcuts = activityType ? [activityType] : likeliest;
+  const [town] = center.label.split(',');
+  const distance = t('common:km', { distance: radiusKm });
+
+  return (
+    <>
+      <ScrollView
+        // Back at its start when the shortcuts give way to the one that was chosen.
+        key={activityType}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          selected
+          icon={MapPin}
+          label={town}
+          aria-label={t('place.chip', { place: town })}
+          onPress={() => setSheet('place')}
+          style={styles.place}
+        />
+        <Chip
+          icon={SlidersHorizontal}
+          label={distance}
+          aria-label={t('filters.chip', { distance })}
+          onPress={() => setSheet('filters')}
+        />
+        {shortcuts.map(activityOf).map(({ id, ...look }) => (
+          <Chip
+            key={id}
+            {...look}
+            role="switch"
+            aria-label={t('filters.only', { activity: look.label })}
+            selected={id === activityType}
+            onPress={() => changeDiscover({ activityType: id === activityType ? null : id })}
+          />
+        ))}
+      </ScrollView>
+      <Sheet open={sheet === 'place'} title={t('place.title')} onClose={close}>
+        <PlaceChoices onChosen={close} />
+      </Sheet>
+      <FilterSheet
+        open={sheet === 'filters'}
+        radiusKm={radiusKm}
+        activityType={activityType}
+        onClose={close}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { ...layout.row, paddingHorizontal: space.md, paddingTop: space.xs },
+  place: { maxWidth: 170 },
+});

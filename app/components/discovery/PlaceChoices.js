@@ -1,0 +1,78 @@
+import House from 'lucide-react-native/icons/house';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApi } from '../../hooks/useApi';
+import { useConfig } from '../../hooks/useConfig';
+import { useMe } from '../../hooks/useSession';
+import { choosePlace } from '../../services/discoverPlace';
+import { homeOf } from '../../services/profile';
+import { layout, space } from '../../styles/theme';
+import { Card, Chip, Field, IconDisc, LinkRow, PlacePicker, Text } from '../ui';
+
+function SampleCities({ onChoose }) {
+  const { t } = useTranslation('discovery');
+  const { data } = useApi('/demo/samples');
+  if (!data?.items.length) return null;
+  return (
+    <Field label={t('place.sampleCities')}>
+      <View style={layout.wrap}>
+        {data.items.map((city) => (
+          <Chip key={city.label} label={city.label} onPress={() => onChoose(city)} />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export function PlaceChoices({ onChosen }) {
+  const { t } = useTranslation('discovery');
+  const { demo } = useConfig();
+  const me = useMe();
+  const home = me && homeOf(me);
+
+  function choose(place) {
+    choosePlace(place);
+    onChosen?.();
+  }
+
+  return (
+    <>
+      <PlacePicker onChange={choose} />
+      {home && (
+        <Card flush>
+          <LinkRow
+            icon={House}
+            label={t('place.home')}
+            hint={home.label}
+            onPress={() => choose(home)}
+          />
+        </Card>
+      )}
+      {demo && <SampleCities onChoose={choose} />}
+    </>
+  );
+}
+
+/** For someone of whom no position is known. The system's own question comes when they ask for it. */
+export function PlacePrompt() {
+  const { t } = useTranslation('discovery');
+  return (
+    <>
+      <View style={styles.welcome}>
+        <IconDisc icon={MapPinned} size={72} />
+        <Text variant="title" center>
+          {t('place.prompt')}
+        </Text>
+        <Text variant="detail" color="muted" center>
+          {t('place.why')}
+        </Text>
+      </View>
+      <PlaceChoices />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { ...layout.stack, alignItems: 'center', paddingVertical: space.xs },
+});

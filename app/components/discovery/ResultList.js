@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useApi, usePaged } from '../../hooks/useApi';
+import { useMe } from '../../hooks/useSession';
+import { refresh } from '../../services/cache';
+import { space } from '../../styles/theme';
+import { Loading, PagedList, Text } from '../ui';
+import { CARD_WIDTH, MatchCard, PopularCard } from './FeatureCard';
+import { KINDS } from './kinds';
+import { NothingFound } from './NothingFound';
+
+const CARDS = 10;
+
+const Heading = ({ text }) => (
+  <Text variant="subheading" role="heading" aria-level={2} style={styles.heading}>
+    {text}
+  </Text>
+);
+
+function CardRow({ title, items, Card }) {
+  return (
+    <View role="region" aria-label={title}>
+      <Heading text={title} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={CARD_WIDTH + space.sm}
+        decelerationRate="fast"
+        contentContainerStyle={styles.cards}
+      >
+        {items.map((item) => (
+          <Card key={item.id} item={item} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The cards above the list: on Groups my matches, if there are any, and otherwise what is popular. */
+function useHighlights(tab, params) {
+  const { t } = useTranslation('discovery');
+  const interests = useMe()?.interests ?? [];
+  const isBrowsingGroups = tab === 'groups' && !params.q && !params.activityType;
+  const wantsMatches = isBrowsingGroups && interests.length > 0;
+  const wantsPopular = isBrowsingGroups || (tab === 'events' && !params.q);
+  const top = { ...params, limit: CARDS };
+  const matched = useApi('/groups/matched', { params: top, enabled: wantsMatches });
+  const popular = useApi('/events/popular', { params: top, enabled: wantsPopular });
+
+  const sharesInterest = ({ activityTypes }) => activityTypes.some((id) => interests.includes(id));
+  const rows = [
+    wantsMatches && {
+      title: t('forYou'),
+      Card: MatchCard,
+      items: matched.data?.items.filter(sharesInterest),
+    },
+    wantsPopular && { title: t('popular.title'), Card: PopularCard, items: popular.data?.items },
+  ];
+  return {
+    row: rows.find((row) => row && row.items?.length > 0),
+    isLoading: matched.isLoading || popular.isLoading,
+  };
+}
+
+export function ResultList({ tab, params }) {
+  const { t } = useTranslation('discovery');
+  const query = usePaged(`/${tab}`, { params });
+  const { row, isLoading } = useHighlights(tab, params);
+
+  // Cards that came later would push the rows away from under a thumb.
+  if (isLoading) return <Loading />;
+
+  const header = query.items.length > 0 && (
+    <>
+      {row && <CardRow {...row} />}
+      <Heading text={t(`${tab}.nearest`)} />
+    </>
+  );
+  return (
+    <PagedList
+      query={query}
+      header={header || null}
+      empty={<NothingFound tab={tab} params={params} />}
+      renderItem={({ item }) => KINDS[tab].row(item)}
+      keyboardDismissMode="on-drag"
+      onRefresh={() => refresh(`/${tab}`, '/events/popular')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.md, marginHorizontal: space.md + 2 },
+  cards: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.xxs,
+  },
+});

@@ -1,0 +1,92 @@
+import X from 'lucide-react-native/icons/x';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useApi } from '../../hooks/useApi';
+import { colors, layout, size, space } from '../../styles/theme';
+import { ItemMap } from '../map/ItemMap';
+import { IconButton, Loaded, Text } from '../ui';
+import { KINDS } from './kinds';
+import { NothingFound } from './NothingFound';
+
+const MOST_PINS = 100;
+
+const toPin = ({ id, lat, lng, name, title, activityType, activityTypes }) => ({
+  id,
+  lat,
+  lng,
+  label: title ?? name,
+  activityType: activityType ?? activityTypes[0],
+});
+
+function PinnedItems({ tab, center, page: { items, next } }) {
+  const { t } = useTranslation('discovery');
+  const [selectedIds, setSelectedIds] = useState([]);
+  const selected = items.filter(({ id }) => selectedIds.includes(id));
+  const caption = selected.length > 0 ? 'selected' : next ? 'nearest' : 'all';
+
+  return (
+    <>
+      <ItemMap
+        fill
+        center={center}
+        pins={items.map(toPin)}
+        selectedIds={selectedIds}
+        onPressPin={setSelectedIds}
+      />
+      <View style={styles.panel}>
+        <View style={styles.caption}>
+          <Text variant="small" color="muted" role="status" style={layout.fill}>
+            {t(`map.caption.${caption}`, { count: selected.length || items.length })}
+          </Text>
+          {selected.length > 0 && (
+            <IconButton
+              icon={X}
+              label={t('common:close')}
+              onPress={() => setSelectedIds([])}
+              style={styles.close}
+            />
+          )}
+        </View>
+        <ScrollView>
+          {selected.map((item) => (
+            <Fragment key={item.id}>{KINDS[tab].row(item)}</Fragment>
+          ))}
+        </ScrollView>
+      </View>
+    </>
+  );
+}
+
+export function ResultMap({ tab, params }) {
+  const query = useApi(`/${tab}`, { params: { ...params, limit: MOST_PINS } });
+  return (
+    <Loaded query={query}>
+      {(page) =>
+        page.items.length > 0 ? (
+          <PinnedItems tab={tab} center={params} page={page} />
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <NothingFound tab={tab} params={params} />
+          </ScrollView>
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    maxHeight: '45%',
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  caption: {
+    ...layout.row,
+    minHeight: size.target,
+    paddingLeft: space.md + 2,
+    paddingRight: space.xs,
+  },
+  close: { backgroundColor: colors.clear },
+});

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSignOut } from '../services/session';
+
+const BLANK = {
+  tab: 'groups',
+  showsMap: false,
+  search: '',
+  activityType: null,
+  /** Null stands for the profile's radius. */
+  radiusKm: null,
+  /** A place that the person chose. Without one, Discover follows the device. */
+  chosenPlace: null,
+  devicePosition: null,
+};
+
+/** The places outlive the app, so that it finds its saved lists when it starts offline. */
+export const useDiscoverStore = create(
+  persist(() => BLANK, {
+    name: 'discover',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ chosenPlace, devicePosition }) => ({ chosenPlace, devicePosition }),
+  }),
+);
+
+export const changeDiscover = (changes) => useDiscoverStore.setState(changes);
+
+onSignOut(() => changeDiscover(BLANK));
