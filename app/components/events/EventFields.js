@@ -1,7 +1,9 @@
 import { MAX_WEEKS } from '@activity-group-events/core/schemas/events.js';
 import { DAY } from '@activity-group-events/core/time.js';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { activityOf } from '../../constants/activities';
 import { formatDate } from '../../utils/dates';
 import { DateTimeField } from '../fields/DateTimeField';
 import { ActivityPicker, Card, ChipGroup, Stepper, TextField, Toggle } from '../ui';
@@ -9,6 +11,20 @@ import { shiftWallClock, wallClockGap } from './formValues';
 
 const SUGGESTED_WEEKS = 12;
 export const SUGGESTED_OPENING = 6 * DAY;
+
+/** The group's own activities, with the whole catalogue a tap away. */
+function ActivityField({ form, group }) {
+  const { t } = useTranslation('events');
+  const [showingAll, setShowingAll] = useState(false);
+  const field = { label: t('form.activity'), ...form.field('activityType') };
+  if (showingAll) return <ActivityPicker single first={group.activityTypes} {...field} />;
+  const options = [...new Set([...group.activityTypes, field.value])]
+    .map(activityOf)
+    .map(({ id, ...look }) => ({ value: id, ...look }));
+  const other = { value: null, label: t('form.otherActivity') };
+  const choose = (value) => (value ? field.onChange(value) : setShowingAll(true));
+  return <ChipGroup {...field} options={[...options, other]} onChange={choose} />;
+}
 
 export function WhatFields({ form, group }) {
   const { t } = useTranslation('events');
@@ -20,12 +36,7 @@ export function WhatFields({ form, group }) {
         {...form.field('title')}
       />
       <TextField multiline label={t('form.description')} {...form.field('description')} />
-      <ActivityPicker
-        single
-        label={t('form.activity')}
-        first={group.activityTypes}
-        {...form.field('activityType')}
-      />
+      <ActivityField form={form} group={group} />
     </>
   );
 }

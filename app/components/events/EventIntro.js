@@ -25,7 +25,11 @@ export function EventIntro({ event, now }) {
         activityType={event.activityType}
         height={120}
         style={styles.cover}
-      />
+      >
+        <View style={styles.cost}>
+          <Tag label={costOf(event, t)} tone="success" />
+        </View>
+      </Cover>
       <Text variant="title">{event.title}</Text>
       <Tap
         onPress={() => navigation.navigate('Group', { groupId: event.groupId })}
@@ -53,9 +57,6 @@ export function EventIntro({ event, now }) {
             {formatSpan(event)}
           </Text>
         </View>
-        <View style={styles.cost}>
-          <Tag label={costOf(event, t)} tone="success" />
-        </View>
       </View>
     </>
   );
@@ -72,5 +73,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: tint(colors.orchid, 0.1),
   },
-  cost: { maxWidth: '35%' },
+  cost: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    borderRadius: space.xs,
+    backgroundColor: colors.page,
+  },
 });

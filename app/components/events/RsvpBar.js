@@ -33,7 +33,8 @@ export function RsvpBar({ event, now, rsvp, plusOnes }) {
   }
   if (!state && window === 'not_open') {
     const countdown = formatCountdown(Date.parse(event.rsvpOpensAt) - now);
-    return <Button disabled kind="warning" label={t('action.opensIn', { countdown })} />;
+    const label = t('action.opensIn', { countdown });
+    return <Button disabled kind="warning" label={label} style={styles.countdown} />;
   }
   if (!state) return <StatePill {...shutState(event, now)} />;
 
@@ -67,5 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
+  // Not dimmed like other disabled buttons, since it is there to be read.
+  countdown: { opacity: 1 },
   leave: { flexGrow: 1, paddingHorizontal: space.md },
 });

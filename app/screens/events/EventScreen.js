@@ -36,13 +36,18 @@ import { useRsvp } from '../../hooks/events/useRsvp';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { useSignedIn } from '../../hooks/useSession';
 import { shareLink } from '../../services/share';
+import { wallClock } from '../../utils/dates';
 
 function Deadlines({ event, now }) {
   const { t } = useTranslation('events');
-  const line = (icon, key, time) =>
-    Date.parse(time) > now && (
-      <InfoLine icon={icon} text={t(key, { time: formatDeadline(time, now) })} />
+  const isAway = wallClock(event.startsAt) !== wallClock(event.startsAt, event.utcOffsetMinutes);
+  function line(icon, key, deadline) {
+    if (!(Date.parse(deadline) > now)) return null;
+    const time = formatDeadline(deadline, now);
+    return (
+      <InfoLine icon={icon} text={t(key, { time: isAway ? t('yourTime', { time }) : time })} />
     );
+  }
   return (
     <>
       {line(Info, 'deadline.opens', event.rsvpOpensAt)}

@@ -71,8 +71,6 @@ export const eventCardColumns = (viewerId) =>
       ) end as my_rsvp`
     : VISITOR_COLUMNS;
 
-export const eventCardJoins = () => sql``;
-
 export function toEventCard(row) {
   row.spotsLeft = spotsLeft(row);
   row.going ??= NOBODY;

@@ -35,7 +35,6 @@ export async function webApp(app, { config }) {
     root: BUILD,
     preCompressed: true,
     cacheControl: false,
-    logLevel: 'error',
     setHeaders: (response, path) =>
       response.setHeader(
         'cache-control',
