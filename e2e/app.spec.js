@@ -89,3 +89,24 @@ test('in a wide window the app is a centred column', async ({ page }) => {
   expect(await page.getByRole('navigation').boundingBox()).toMatchObject({ x: 360, width: 560 });
   await checkScreen(page, 'wide');
 });
+
+test('a socket that is cut comes back by itself, and watches what it watched', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api } = await person('Olga');
+  const group = await server.group(api, spot.at(1));
+  const watching = [];
+  await page.routeWebSocket(/\/ws$/, (socket) => {
+    const upstream = socket.connectToServer();
+    socket.onMessage((frame) => {
+      if (frame.includes(`chat:${group.id}`)) watching.push(socket);
+      upstream.send(frame);
+    });
+  });
+  await page.goto(`/group/${group.id}/chat`);
+  await expect.poll(() => watching.length).toBe(1);
+  await watching[0].close();
+  await expect.poll(() => new Set(watching).size).toBe(2);
+});

@@ -1,10 +1,9 @@
-import 'partysocket/event-target-polyfill';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import ReconnectingSocket from 'partysocket/ws';
 import { create } from 'zustand';
 import { serverUrl } from '../config';
 import { markRefused } from '../stores/session';
 import { recheckConnectivity } from './connectivity';
+import { keepConnected } from './reconnectingSocket';
 
 const TOKEN_REFUSED = 4401;
 
@@ -38,7 +37,7 @@ function watch(topic) {
   };
 }
 
-function receive({ data }) {
+function receive(data) {
   const frame = JSON.parse(data);
   if (frame.type === 'ready') {
     useSocketStore.setState({ ready: true });
@@ -49,29 +48,24 @@ function receive({ data }) {
 
 /** Stays connected as this person until the returned function is called. */
 function connect(token) {
-  const link = new ReconnectingSocket(serverUrl('/ws').replace(/^http/, 'ws'), [], {
-    // Spread out, so that a restarted server is not met by every phone at once.
-    minReconnectionDelay: 500 + Math.random() * 1500,
-    connectionTimeout: 15_000,
-    maxEnqueuedMessages: 0,
+  const link = keepConnected(serverUrl('/ws').replace(/^http/, 'ws'), {
+    onOpen: () => link.send(JSON.stringify({ type: 'auth', token })),
+    onMessage: receive,
+    onClose(code) {
+      useSocketStore.setState({ ready: false });
+      if (code === TOKEN_REFUSED) markRefused(token);
+      else recheckConnectivity();
+    },
   });
   connection = link;
-  link.onopen = () => link.send(JSON.stringify({ type: 'auth', token }));
-  link.onmessage = receive;
-  link.onclose = ({ code }) => {
-    useSocketStore.setState({ ready: false });
-    if (code === TOKEN_REFUSED) markRefused(token);
-    else recheckConnectivity();
-  };
 
   // A socket that slept or changed networks can look open and be dead.
-  const renew = (isBack) => isBack && link.reconnect();
+  const renew = (isBack) => isBack && link.renew();
   const stops = [focusManager.subscribe(renew), onlineManager.subscribe(renew)];
 
   return () => {
     stops.forEach((stop) => stop());
-    link.onmessage = link.onclose = null;
-    link.close();
+    link.stop();
     useSocketStore.setState({ ready: false });
   };
 }
