@@ -13,8 +13,8 @@ import notifications from '../locales/en/notifications.json';
 
 const [device] = getLocales();
 
-/** How this person writes numbers and prices. */
-export const locale = device.languageTag;
+/** How this person writes numbers. The device's own tag may be one that Intl rejects. */
+export const locale = [device.languageCode ?? 'en', device.regionCode].filter(Boolean).join('-');
 
 /** English day and month names, in the order and with the clock of the person's region. */
 export const dateLocale = `en-${device.regionCode ?? 'GB'}`;
