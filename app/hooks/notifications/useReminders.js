@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { logger } from '../../services/logger';
-import { planReminders, REMINDER_SOURCE } from '../../services/notifications/reminders';
+import { planReminders } from '../../services/notifications/reminders';
 import { systemTray } from '../../services/notifications/systemTray';
 import { useInboxStore } from '../../stores/inbox';
+import { useMyActivities } from '../following/useMyActivities';
 import { useApi } from '../useApi';
 
 /** Keeps the phone's own reminders in step with my RSVPs, my toggle and the permission. */
@@ -10,7 +11,8 @@ export function useReminders(signedIn) {
   const enabled = signedIn && systemTray.planner !== null;
   const permission = useInboxStore((inbox) => inbox.permission);
   const wanted = useApi('/me/notification-prefs', { enabled }).data?.reminders;
-  const activities = useApi('/me/activities', { params: REMINDER_SOURCE, enabled }).data?.items;
+  const { data, items } = useMyActivities('upcoming', { enabled });
+  const activities = data && items;
 
   useEffect(() => {
     if (!enabled || !activities || wanted === undefined) return;

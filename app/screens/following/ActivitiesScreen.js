@@ -1,5 +1,57 @@
-import { Screen, TopHeader } from '../../components/ui';
+import { useIsFocused } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityRow } from '../../components/following/ActivityRow';
+import { AddToCalendar } from '../../components/following/AddToCalendar';
+import { Empty, IconButton, PagedList, Screen, Tabs, TopHeader } from '../../components/ui';
+import { useMyActivities } from '../../hooks/following/useMyActivities';
+import { goTo } from '../../services/navigation';
+
+const renderRow = ({ item }) => <ActivityRow activity={item} />;
+const rowType = ({ event }) => (event ? 'event' : 'other');
 
 export function ActivitiesScreen() {
-  return <Screen tab header={<TopHeader />} />;
+  const { t } = useTranslation('following');
+  const [when, setWhen] = useState('upcoming');
+  // Both are fetched whenever the screen comes into view, so that both can be read offline.
+  const options = { subscribed: useIsFocused() };
+  const lists = {
+    upcoming: useMyActivities('upcoming', options),
+    past: useMyActivities('past', options),
+  };
+  const count = lists.upcoming.hasNextPage ? 0 : lists.upcoming.items.length;
+  const find = { label: t('activities.find'), onPress: () => goTo('/discover') };
+
+  const header = (
+    <TopHeader>
+      <AddToCalendar as={IconButton} />
+    </TopHeader>
+  );
+
+  return (
+    <Screen tab scroll={false} header={header}>
+      <Tabs
+        value={when}
+        onChange={setWhen}
+        tabs={[
+          { value: 'upcoming', label: t('activities.upcoming'), count },
+          { value: 'past', label: t('activities.past') },
+        ]}
+      />
+      <PagedList
+        key={when}
+        query={lists[when]}
+        renderItem={renderRow}
+        getItemType={rowType}
+        empty={
+          <Empty
+            icon={CalendarCheck}
+            action={find}
+            {...t(`activities.empty.${when}`, { returnObjects: true })}
+          />
+        }
+      />
+    </Screen>
+  );
 }

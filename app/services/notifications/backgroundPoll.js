@@ -4,7 +4,7 @@ import { readStoredToken } from '../../stores/session';
 import { api } from '../api';
 import { logger } from '../logger';
 import { displayNotifications } from './display';
-import { planReminders, REMINDER_SOURCE } from './reminders';
+import { planReminders } from './reminders';
 import { systemTray } from './systemTray';
 
 const TASK = 'poll-notifications';
@@ -17,7 +17,7 @@ async function poll() {
   const [inbox, prefs, activities] = await Promise.all([
     api.get('/me/notifications', { limit: 50 }, { token }),
     api.get('/me/notification-prefs', {}, { token }),
-    api.get('/me/activities', REMINDER_SOURCE, { token }),
+    api.get('/me/activities', { when: 'upcoming', limit: 100 }, { token }),
   ]);
   const unread = inbox.items.filter(({ readAt }) => !readAt).reverse();
   await displayNotifications(unread.map((notification) => ({ ...notification, missed: true })));

@@ -8,9 +8,6 @@ const LEAD_MS = 24 * 60 * 60 * 1000;
 // iOS keeps 64 pending notifications at most.
 const MOST_PLANNED = 50;
 
-/** What to ask `/me/activities` for, to plan from. */
-export const REMINDER_SOURCE = { when: 'upcoming', limit: 100 };
-
 /** The reminders that were planned here: those that are no longer pending have been shown. */
 const planned = storedList('planned-reminders');
 

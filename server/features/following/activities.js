@@ -6,6 +6,8 @@ import { empty, sql } from '#platform/sql.js';
 import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
 import { commitmentsOf, STANDS } from './commitments.js';
 
+const WAS_CHARGED = sql`p.paid_at is not null and p.total_cents > 0`;
+
 export const activitiesQuery = pageQuery(cursorInstant, id).extend({
   when: z.enum(['upcoming', 'past'], 'Choose upcoming or past.').default('upcoming'),
 });
@@ -30,12 +32,15 @@ export const activitiesReply = pageOf(
     timeZone: z.string().nullable(),
     utcOffsetMinutes: z.int().nullable(),
     venueLabel: z.string().nullable(),
-    paymentId: z.string().nullable().describe('Once it is paid for, like the next three'),
+    paymentId: z.string().nullable().describe('The next three are this payment’s'),
     paymentStatus: z.string().nullable(),
     totalCents: z.int().nullable(),
     refundRequest: z.string().nullable(),
     currency: z.string(),
-    event: eventCard.nullable().describe('For an upcoming RSVP'),
+    event: eventCard
+      .extend({ refundUntil: instant, movedAt: instant.nullable() })
+      .nullable()
+      .describe('For an upcoming RSVP'),
   }),
 );
 
@@ -43,7 +48,8 @@ async function readEvents({ db }, userId, activities) {
   const ids = activities.filter(({ itemType }) => itemType === 'event').map(({ itemId }) => itemId);
   if (ids.length === 0) return new Map();
   const rows = await db.all(sql`
-    select ${eventCardColumns(userId)} from events e join groups g on g.id = e.group_id
+    select ${eventCardColumns(userId)}, e.refund_until, e.moved_at
+    from events e join groups g on g.id = e.group_id
     where e.id = any (${ids}::uuid[])`);
   return new Map(rows.map((row) => [row.id, toEventCard(row)]));
 }
@@ -59,7 +65,7 @@ export async function listActivities(ctx, userId, { when, limit, cursor }) {
     when === 'upcoming'
       ? [isUpcoming, sql`>`, sql`asc`]
       : [
-          sql`not (${isUpcoming}) and (${STANDS} or c.called_off or p.total_cents > 0)`,
+          sql`not (${isUpcoming}) and (${STANDS} or c.called_off or ${WAS_CHARGED})`,
           sql`<`,
           sql`desc`,
         ];
@@ -75,7 +81,7 @@ export async function listActivities(ctx, userId, { when, limit, cursor }) {
     cross join lateral (
       select case when c.item_type = 'membership' then c.ends_at else c.starts_at end as sorted_at) sort
     join groups g on g.id = c.group_id
-    left join payments p on p.id = c.payment_id and p.paid_at is not null
+    left join payments p on p.id = c.payment_id
     where ${period} ${cursor ? sql`and (sorted_at, c.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
     order by sorted_at ${order}, c.id ${order} limit ${limit + 1}`);
 

@@ -4,7 +4,7 @@ import ICAL from 'ical.js';
 import { DAY, HOUR } from '#core/time.js';
 import { club } from '#testing/community.js';
 import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
-import { postListing } from '#testing/following.js';
+import { buy, checkOut, openShop } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -13,37 +13,18 @@ const activitiesOf = (person, when) => person.all(`/me/activities?when=${when}&l
 const standings = async (person, when) =>
   (await activitiesOf(person, when)).map(({ itemType, status }) => `${itemType} ${status}`);
 
-async function buy(person, itemType, { id }) {
-  const payment = await person.post('/payments', { itemType, itemId: id });
-  const { status, clientSecret } = payment;
-  if (status === 'pending') await person.post('/demo/card', { clientSecret, number: '4242' });
-  return payment;
-}
-
-/** Someone with an event in 3 days, a lesson in 4, a tournament in 5 and 30 days of membership. */
+/** Someone with an event in 3 days, a lesson in 5, a tournament in 10 and 30 days of membership. */
 async function setUpAllKinds() {
-  const {
-    owner,
-    group,
-    at,
-    members: [sam],
-  } = await club(server, 'Sam');
-  await owner.post(`${at}/payout-account`);
-  const event = await server.event(owner, group, { priceCents: 500 });
-  const lesson = { title: 'Lesson', format: 'one_to_one', durationMin: 45, priceCents: 2000 };
-  const experience = await owner.post(`${at}/experiences`, lesson);
-  const startsAt = await server.inMinutes(4 * DAY);
-  const slot = await owner.post(`/experiences/${experience.id}/slots`, { startsAt });
-  const listing = await postListing(server, owner, group);
-  const plan = await owner.post(`${at}/plans`, {
-    name: 'Monthly',
-    priceCents: 900,
-    periodDays: 30,
-  });
-  const items = { event, experience: slot, listing, membership: plan };
+  const [shop, sam] = [await openShop(server), await server.person('Sam')];
+  const items = {
+    event: await shop.event(),
+    experience: await shop.slot(),
+    listing: await shop.listing({ priceCents: 0 }),
+    membership: await shop.plan(),
+  };
   const payments = [];
   for (const [type, item] of Object.entries(items)) payments.push(await buy(sam, type, item));
-  return { owner, sam, items, payments };
+  return { owner: shop.owner, sam, items, payments };
 }
 
 describe('My activities', () => {
@@ -89,6 +70,23 @@ describe('My activities', () => {
     );
     assert.deepEqual([event.status, event.paymentStatus], ['cancelled', 'refunded']);
     assert.equal(lesson.refundRequest, 'open');
+  });
+
+  test('shows a listing that sells a membership once, as the membership', async () => {
+    const [shop, sam] = [await openShop(server), await server.person()];
+    const plan = await shop.plan();
+    await buy(sam, 'listing', await shop.listing({ kind: 'membership', planId: plan.id }));
+    const [{ itemType, itemId }, ...others] = await activitiesOf(sam, 'upcoming');
+    assert.deepEqual([itemType, itemId, others], ['membership', plan.id, []]);
+  });
+
+  test('shows a hold until it lapses', async () => {
+    const [shop, sam] = [await openShop(server), await server.person()];
+    const payment = await checkOut(sam, 'listing', await shop.listing());
+    const [held] = await activitiesOf(sam, 'upcoming');
+    assert.deepEqual([held.paymentId, held.holdExpiresAt], [payment.id, payment.holdExpiresAt]);
+    await server.advance(16);
+    assert.deepEqual([await standings(sam, 'upcoming'), await standings(sam, 'past')], [[], []]);
   });
 
   test('says who did not get in, and forgets an RSVP that was given up', async () => {
@@ -205,9 +203,9 @@ describe('calendars', () => {
     const entries = await calendarOf(sam);
     assert.deepEqual(
       entries.map(({ summary, status }) => `${summary} ${status}`),
-      ['Five-a-side CONFIRMED', 'Lesson CONFIRMED', 'Spring Cup CANCELLED'],
+      ['Five-a-side CONFIRMED', 'Finishing clinic CONFIRMED', 'Spring Cup CANCELLED'],
     );
-    assert.equal(Date.parse(entries[1].endsAt) - Date.parse(entries[1].startsAt), 45 * 60_000);
+    assert.equal(Date.parse(entries[1].endsAt) - Date.parse(entries[1].startsAt), HOUR * 60_000);
   });
 
   test('have a personal address that stays the same until it is revoked', async () => {
