@@ -48,6 +48,7 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
       title: `${displayName || 'Someone'} asks to join ${groupName}`,
       body: note || 'Approve or decline the request.',
       link: `/group/${groupId}/members?status=pending`,
+      sourceId: userId,
       groupId,
     })),
   );
