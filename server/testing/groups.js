@@ -1,5 +1,4 @@
-/** "409 owner_cannot_leave", from one of a client's `try` calls. */
-export const refusalOf = (attempt) => attempt.then(({ status, body }) => `${status} ${body.code}`);
+import { openShop } from './market.js';
 
 export const twice = (request) => request().then(request);
 
@@ -10,27 +9,14 @@ export const kindsInInbox = async (person) =>
 export const spotOf = async (person, event) =>
   (await person.get(`/events/${event.id}`)).myRsvp?.status ?? null;
 
-export async function sellingGroup(scene, owner, fields) {
-  const group = await scene.group(owner, fields);
-  await owner.post(`/groups/${group.id}/payout-account`);
-  return group;
-}
-
-/** Pays for an item with the stand-in's card. */
-export async function buy(person, itemType, itemId) {
-  const { clientSecret } = await person.post('/payments', { itemType, itemId });
-  return person.post('/demo/card', { clientSecret, number: '4242' });
-}
-
-/** A group with its owner, and shortcuts for what people do in it. */
+/** A group that can sell, with shortcuts for what people do in it. */
 export async function clubOf(scene, fields) {
-  const owner = await scene.person('Olga Owner');
-  const group = await sellingGroup(scene, owner, fields);
+  const shop = await openShop(scene, fields);
+  const { owner, group } = shop;
   const path = `/groups/${group.id}`;
   const membership = `${path}/membership`;
   const club = {
-    owner,
-    group,
+    ...shop,
     path,
     membership,
     of: (person) => `${path}/members/${person.id}`,

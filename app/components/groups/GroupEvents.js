@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePaged } from '../../hooks/useApi';
 import { space } from '../../styles/theme';
-import { Button, Empty, ListRow, Loaded, Section } from '../ui';
+import { EventRow } from '../events/EventRow';
+import { Button, Empty, Loaded, Section } from '../ui';
 
 // A year of weekly games would otherwise bury everything beneath it.
 const AT_FIRST = 3;
@@ -40,7 +41,7 @@ export function GroupEvents({ group }) {
           ) : (
             <View style={styles.fullWidth}>
               {shown.map((event) => (
-                <ListRow key={event.id} title={event.title} onPress={() => navigation.navigate('Event', { eventId: event.id })} />
+                <EventRow key={event.id} event={event} />
               ))}
             </View>
           )

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { LONDON } from '#testing/client.js';
-import { kindsInInbox, refusalOf, sellingGroup, spotOf } from '#testing/groups.js';
+import { kindsInInbox, spotOf } from '#testing/groups.js';
+import { openShop, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -59,12 +60,11 @@ test('the currency is the country’s unless another is chosen', async () => {
 });
 
 test('the currency is fixed once the group sells', async () => {
-  const olga = await server.person();
-  const group = await sellingGroup(server, olga);
+  const { owner: olga, group } = await openShop(server);
   const path = `/groups/${group.id}`;
   assert.equal((await olga.patch(path, { currency: 'EUR' })).currency, 'EUR');
   await server.event(olga, group, { priceCents: 500 });
-  assert.equal(await refusalOf(olga.try.patch(path, { currency: 'JPY' })), '409 currency_fixed');
+  assert.equal(refusalOf(await olga.try.patch(path, { currency: 'JPY' })), '409 currency_fixed');
   assert.equal((await olga.patch(path, { currency: 'EUR' })).currencyFixed, true);
 });
 
@@ -97,8 +97,8 @@ test('a private group’s event shows a visitor no title, venue or roster', asyn
 });
 
 test('only organizers see the payout account', async () => {
-  const [olga, sam] = await server.people(2);
-  const group = await sellingGroup(server, olga);
+  const { owner: olga, group } = await openShop(server);
+  const sam = await server.person();
   await sam.put(`/groups/${group.id}/membership`);
   assert.ok((await olga.get(`/groups/${group.id}`)).payoutAccountId);
   assert.equal('payoutAccountId' in (await sam.get(`/groups/${group.id}`)), false);
@@ -132,8 +132,8 @@ test('deleting a group cancels its events, tells those on them, and can be repea
   await olga.delete(`/groups/${group.id}`);
   await olga.delete(`/groups/${group.id}`);
 
-  assert.equal(await refusalOf(sam.try.get(`/groups/${group.id}`)), '404 not_found');
-  assert.equal(await refusalOf(sam.try.put(`/groups/${group.id}/membership`)), '404 not_found');
+  assert.equal(refusalOf(await sam.try.get(`/groups/${group.id}`)), '404 not_found');
+  assert.equal(refusalOf(await sam.try.put(`/groups/${group.id}/membership`)), '404 not_found');
   assert.deepEqual(await sam.all('/me/groups'), []);
   assert.ok((await kindsInInbox(sam)).includes('event_cancelled'));
   assert.equal(await spotOf(sam, event), null);
@@ -158,7 +158,7 @@ test('deleting an account is refused to an owner, and otherwise frees spots anyw
   await sam.put(`/groups/${joined.id}/membership`);
   for (const person of [sam, next]) await person.put(`/events/${event.id}/rsvp`);
 
-  assert.equal(await refusalOf(olga.try.delete('/account')), '409 owns_groups');
+  assert.equal(refusalOf(await olga.try.delete('/account')), '409 owns_groups');
   await sam.delete('/account');
   assert.equal((await olga.get(`/groups/${joined.id}`)).memberCount, 1);
   assert.equal(await spotOf(next, event), 'going');

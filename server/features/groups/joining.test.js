@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core/time.js';
-import { buy, clubOf, kindsInInbox, refusalOf, spotOf, twice } from '#testing/groups.js';
+import { clubOf, kindsInInbox, spotOf, twice } from '#testing/groups.js';
+import { buy, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
 const PRIVATE = { visibility: 'private' };
-const MONTHLY = { name: 'Monthly', priceCents: 1000, periodDays: 30 };
 
 test('joining twice, or from several devices at once, changes nothing', async () => {
   const club = await clubOf(server);
@@ -92,9 +92,9 @@ test('a revoked invite, or another group’s, admits nobody', async () => {
   await other.owner.delete(`${other.path}/invites/${kept}`);
   const sam = await server.person();
   for (const inviteCode of [revoked, await other.invite()]) {
-    assert.equal(await refusalOf(sam.try.put(club.membership, { inviteCode })), '404 invite_ended');
+    assert.equal(refusalOf(await sam.try.put(club.membership, { inviteCode })), '404 invite_ended');
   }
-  assert.equal(await refusalOf(sam.try.get(`/invites/${revoked}`)), '404 invite_ended');
+  assert.equal(refusalOf(await sam.try.get(`/invites/${revoked}`)), '404 invite_ended');
   const working = await club.owner.all(`${club.path}/invites?limit=1`);
   assert.deepEqual(
     working.map(({ code }) => code),
@@ -147,10 +147,10 @@ test('a muted group sends no news, and stays in Following', async () => {
 
 test('when paid time ends the person is told once, stays a member, and can renew', async () => {
   const club = await clubOf(server);
-  const plan = await club.owner.post(`${club.path}/plans`, MONTHLY);
+  const plan = await club.plan();
   const sam = await server.person();
-  await buy(sam, 'membership', plan.id);
-  await buy(sam, 'membership', plan.id);
+  await buy(sam, 'membership', plan);
+  await buy(sam, 'membership', plan);
   await server.advance(59 * DAY);
   assert.equal((await club.standing(sam)).tier, 'paid');
 
@@ -160,16 +160,16 @@ test('when paid time ends the person is told once, stays a member, and can renew
   assert.deepEqual(await kindsInInbox(sam), ['receipt', 'receipt', 'membership_expired']);
   assert.equal((await sam.all(`${club.path}/members`)).length, 2);
 
-  await buy(sam, 'membership', plan.id);
+  await buy(sam, 'membership', plan);
   assert.equal((await club.standing(sam)).status, 'active');
   assert.equal(await club.count(), 2);
 });
 
 test('paid time survives leaving and rejoining, and runs out meanwhile too', async () => {
   const club = await clubOf(server);
-  const plan = await club.owner.post(`${club.path}/plans`, MONTHLY);
+  const plan = await club.plan();
   const sam = await server.person();
-  await buy(sam, 'membership', plan.id);
+  await buy(sam, 'membership', plan);
   const { expiresAt } = await club.standing(sam);
   await sam.delete(club.membership);
   const back = await sam.put(club.membership);

@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY } from '#core/time.js';
-import { buy, clubOf, kindsInInbox, refusalOf, spotOf, twice } from '#testing/groups.js';
+import { clubOf, kindsInInbox, spotOf, twice } from '#testing/groups.js';
+import { buy, refusalOf } from '#testing/market.js';
 import { histories, MOVE_NAMES, PEOPLE, playHistory } from '#testing/membershipHistories.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
 const REMOVE = { status: 'removed' };
-const MONTHLY = { name: 'Monthly', priceCents: 1000, periodDays: 30 };
 
 test('members come organizers first, in pages that repeat and skip nobody', async () => {
   const club = await clubOf(server);
@@ -39,7 +38,7 @@ test('removal frees the spot, refunds it, tells the person and bars every way ba
   const free = await server.event(club.owner, club.group, { capacity: 1 });
   const paid = await server.event(club.owner, club.group, { priceCents: 800 });
   for (const person of [sam, next]) await person.put(`/events/${free.id}/rsvp`);
-  const payment = await buy(sam, 'event', paid.id);
+  const payment = await buy(sam, 'event', paid);
   await twice(() => club.owner.patch(club.of(sam), REMOVE));
   await server.advance(0);
 
@@ -55,22 +54,14 @@ test('removal frees the spot, refunds it, tells the person and bars every way ba
     sam.try.put(`/events/${free.id}/rsvp`),
     sam.try.post('/payments', { itemType: 'event', itemId: paid.id }),
   ];
-  for (const attempt of attempts) assert.equal(await refusalOf(attempt), '403 removed');
+  for (const attempt of attempts) assert.equal(refusalOf(await attempt), '403 removed');
 });
 
 test('removal works on someone who never joined, and refunds their registration', async () => {
   const club = await clubOf(server);
   const stranger = await server.person();
-  const listing = await club.owner.post(`${club.path}/listings`, {
-    kind: 'tournament',
-    title: 'Spring Cup',
-    priceCents: 4000,
-    registrationDeadline: await server.inMinutes(5 * DAY),
-    startsAt: await server.inMinutes(6 * DAY),
-    lat: club.group.lat,
-    lng: club.group.lng,
-  });
-  const payment = await buy(stranger, 'listing', listing.id);
+  const listing = await club.listing();
+  const payment = await buy(stranger, 'listing', listing);
   await club.owner.patch(club.of(stranger), REMOVE);
   await server.advance(0);
   assert.equal((await stranger.get(`/payments/${payment.id}`)).status, 'refunded');
@@ -79,7 +70,7 @@ test('removal works on someone who never joined, and refunds their registration'
 
 test('a membership that is paid for after removal lets nobody back in', async () => {
   const club = await clubOf(server);
-  const plan = await club.owner.post(`${club.path}/plans`, MONTHLY);
+  const plan = await club.plan();
   const sam = await server.person();
   const { id, clientSecret } = await sam.post('/payments', {
     itemType: 'membership',
@@ -115,7 +106,7 @@ test('admins manage members, and only the owner manages admins', async () => {
     [ada, { role: 'owner' }],
   ];
   for (const [person, change] of beyondAdmins) {
-    assert.equal(await refusalOf(ada.try.patch(club.of(person), change)), '403 owner_only');
+    assert.equal(refusalOf(await ada.try.patch(club.of(person), change)), '403 owner_only');
   }
   assert.equal((await ada.patch(club.of(max), REMOVE)).status, 'removed');
   assert.equal((await club.owner.patch(club.of(abe), { role: 'member' })).role, 'member');
@@ -126,13 +117,13 @@ test('the owner stays until a member takes over, which disconnects payouts', asy
   const { owner } = club;
   const [sam, gone] = [await club.add('Sam'), await club.add('Gus')];
   await gone.delete(club.membership);
-  assert.equal(await refusalOf(owner.try.delete(club.membership)), '409 owner_cannot_leave');
+  assert.equal(refusalOf(await owner.try.delete(club.membership)), '409 owner_cannot_leave');
   for (const change of [REMOVE, { role: 'member' }]) {
-    assert.equal(await refusalOf(owner.try.patch(club.of(owner), change)), '409 owner_stays');
+    assert.equal(refusalOf(await owner.try.patch(club.of(owner), change)), '409 owner_stays');
   }
   const handOver = (to) => owner.try.patch(club.of(to), { role: 'owner' });
-  assert.equal(await refusalOf(handOver(gone)), '409 not_a_member');
-  assert.equal(await refusalOf(handOver({ id: randomUUID() })), '404 not_found');
+  assert.equal(refusalOf(await handOver(gone)), '409 not_a_member');
+  assert.equal(refusalOf(await handOver({ id: randomUUID() })), '404 not_found');
 
   assert.equal((await handOver(sam)).body.role, 'owner');
   const { ownerId, payoutAccountId, myMembership } = await owner.get(club.path);

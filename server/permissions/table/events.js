@@ -1,0 +1,42 @@
+import { addMinutes, HOUR } from '#core/time.js';
+import { LONDON } from '#testing/client.js';
+import { organizers, participants, signedInViewers, viewers } from '../audiences.js';
+import { of, ofGroup, ofNew, row } from './row.js';
+
+const newEvent = ({ text, later }) => ({
+  body: {
+    title: text,
+    activityType: 'soccer',
+    startsAt: later,
+    endsAt: addMinutes(later, HOUR),
+    venueLabel: text,
+    ...LONDON,
+  },
+});
+
+const ofAttendee =
+  (body) =>
+  async ({ make, cast }) => ({
+    id: (await make.attendedEvent()).id,
+    userId: cast.member.id,
+    body,
+  });
+
+export const events = {
+  'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
+  'GET /groups/{id}/events': row(viewers, ofGroup()),
+  'GET /groups/{id}/venues': row(organizers, ofGroup()),
+  'GET /events/{id}': row(viewers, of('event')),
+  'PATCH /events/{id}': row(organizers, of('event', { body: { capacity: 50 } })),
+  'DELETE /events/{id}': row(organizers, ofNew('event')),
+
+  'PUT /events/{id}/rsvp': row(participants, of('event', { body: {} })),
+  'DELETE /events/{id}/rsvp': row(signedInViewers, of('event')),
+  'GET /events/{id}/rsvps': row(signedInViewers, of('event')),
+  'GET /events/{id}/rsvps.csv': row(organizers, of('event')),
+  'POST /events/{id}/rsvps': row(organizers, of('event', { body: { guestName: 'Guest' } })),
+  'PATCH /events/{id}/rsvps/{userId}': row(organizers, ofAttendee({ here: true })),
+  'DELETE /events/{id}/rsvps/{userId}': row(organizers, ofAttendee()),
+  'GET /events/{id}/capacity-preview': row(organizers, of('event')),
+  'GET /events/{id}/history': row(signedInViewers, of('event')),
+};
