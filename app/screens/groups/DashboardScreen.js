@@ -1,4 +1,5 @@
 import { isOwner } from '@activity-group-events/core/access.js';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
@@ -83,6 +84,14 @@ function Dashboard({ group, navigation }) {
         />
       )}
       <CreateActions groupId={groupId} />
+      <Card flush>
+        <LinkRow
+          icon={CalendarDays}
+          label={t('dashboard.events')}
+          hint={t('dashboard.eventsHint')}
+          onPress={opens('EventDates')}
+        />
+      </Card>
       <InviteLinks group={group} />
       <Section title={t('dashboard.people')}>
         <Card flush>

@@ -26,9 +26,7 @@ const unsubscribing = guessed(({ cast }) => ({
 export const personal = {
   'POST /auth/email-code': row(anyone, newAddress),
   'POST /auth/verify': row(anyone, newAddress),
-  'POST /auth/provider/start': row(anyone, ({ server }) => ({
-    body: { returnTo: `${server.url}/provider-return` },
-  })),
+  'POST /auth/provider/start': row(anyone, () => ({ body: { returnTo: '/sign-in' } })),
   'GET /auth/provider/callback': guessed(() => ({ query: { state: GUESS, code: GUESS } }), 400),
   'POST /auth/provider': guessed(() => ({ body: { code: GUESS } }), 400),
   'POST /auth/sign-out': row(signedIn, undefined, { spends: true }),
