@@ -1,6 +1,6 @@
 import { demand, isMember } from '#core/access.js';
 import { mostSpotsFreed, peopleOf, runQueue } from '#core/queue/index.js';
-import { conflict, notFound } from '#core/refusal.js';
+import { conflict, notFound, unauthorized } from '#core/refusal.js';
 import { shareTurns } from '#platform/sharedTurns.js';
 import { sql } from '#platform/sql.js';
 import { toInstant, toWallClock } from '#platform/timeZones.js';
@@ -27,9 +27,11 @@ const STANDING_CHECKS = {
 const whoseStanding = (commands) =>
   commands.filter(({ type }) => type in STANDING_CHECKS).flatMap(peopleOf);
 
-function refuseByStanding(command, { groupId }, { visibility, memberships }) {
+function refuseByStanding(command, { groupId }, { visibility, memberships, deletedPeople }) {
+  const [personId] = peopleOf(command);
   try {
-    const standing = { groupId, visibility, ...memberships?.[peopleOf(command)[0]] };
+    if (deletedPeople.includes(command.userId)) throw unauthorized();
+    const standing = { groupId, visibility, ...memberships?.[personId] };
     STANDING_CHECKS[command.type]?.(standing, command);
   } catch (refusal) {
     return { refusal };

@@ -24,14 +24,16 @@ const UNLIMITED = 2 ** 31 - 1;
 export const lockEventRow = ({ db }, eventId) =>
   db.one(sql`select * from events where id = ${eventId} and deleted_at is null for no key update`);
 
-/** The event's group, with the memberships of those among the people who have one. */
+/** The event's group, with the people's memberships, and those whose account was just deleted. */
 export const readGroup = ({ db }, eventId, userIds) =>
   db.one(sql`
     select g.visibility, g.payout_account_id, (
       select json_object_agg(m.user_id, json_build_object('role', m.role, 'status', m.status))
       from unnest(${userIds}::uuid[]) person (id), lateral (
         select * from memberships where group_id = g.id and user_id = person.id limit 1) m
-    ) as memberships
+    ) as memberships, array(
+      select id::text from users where id = any (${userIds}::uuid[]) and deleted_at is not null
+    ) as deleted_people
     from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
 
 // LIMIT keeps the lateral look-up by key, where a plan made for an average event would scan.
