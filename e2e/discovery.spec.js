@@ -229,3 +229,22 @@ test('a list that fails to load offers Retry', async ({ page, account, server, s
   await button(page, 'Retry').click();
   await expectRows(page, /\w+ Club/, ['Patient Club']);
 });
+
+test('offline, the last list is there after a restart, though the device has moved', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, context, api } = await person('Sam', {}, { serviceWorkers: 'allow' });
+  await server.group(api, { name: 'Saved Club', ...spot.at(1) });
+  await page.goto('/discover');
+  await expectRows(page, /\w+ Club/, ['Saved Club']);
+  await expect.poll(() => page.evaluate(() => localStorage['server-data'])).toContain('Saved Club');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+
+  await context.setOffline(true);
+  await context.setGeolocation({ latitude: spot.at(3).lat, longitude: spot.lng });
+  await page.reload();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expectRows(page, /\w+ Club/, ['Saved Club']);
+});

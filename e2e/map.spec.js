@@ -1,3 +1,4 @@
+import { distanceKm } from '#core/geo.js';
 import { checkScreen, expect, test } from './support/index.js';
 
 const MADRID = { latitude: 40.4165, longitude: -3.7026 };
@@ -64,4 +65,36 @@ test('with a tile server, the map shows its tiles and its credit', async ({ pers
   await expect(page.getByText('© Test tiles')).toBeVisible();
   // The tile of 60° N, 90° E at zoom 15.
   await expect.poll(() => asked).toContain('15/24576/9515');
+});
+
+test('a tap and a drag move a venue’s pin, and the map stays still', async ({ person, server }) => {
+  const { page, api } = await person('Olga');
+  const group = await server.group(api);
+  const event = await server.event(api, group);
+  await page.goto(`/event/${event.id}/edit`);
+  const pin = page.getByRole('img', { name: event.venueLabel });
+  await pin.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  async function pinPoint() {
+    const { x, y, width, height } = await pin.boundingBox();
+    return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
+  }
+  const { x, y } = await pinPoint();
+
+  await page.touchscreen.tap(x - 80, y);
+  await expect.poll(pinPoint).toEqual({ x: x - 80, y });
+  await page.mouse.move(x - 80, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 80, y - 50, { steps: 6 });
+  await page.mouse.up();
+  await expect.poll(pinPoint).toEqual({ x: x - 80, y: y - 50 });
+  await checkScreen(page, 'map-venue');
+
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page).toHaveURL(`/event/${event.id}`);
+  const moved = await api.get(`/events/${event.id}`);
+  const [north, west] = [{ lng: event.lng }, { lat: event.lat }].map((same) =>
+    distanceKm(event, { ...moved, ...same }),
+  );
+  expect([moved.lat > event.lat, moved.lng < event.lng]).toEqual([true, true]);
+  expect(north / west).toBeCloseTo(50 / 80, 1);
 });

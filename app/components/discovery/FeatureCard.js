@@ -23,9 +23,11 @@ function FeatureCard({ title, overline, lines, tag, coverUrl, activityType, onPr
         <Text variant="caption" color="accent" numberOfLines={1}>
           {overline}
         </Text>
-        <Text variant="label" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+        </View>
         {lines.map((line) => (
           <InfoLine key={line.text} lines={1} {...line} />
         ))}

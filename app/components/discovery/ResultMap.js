@@ -26,7 +26,7 @@ function PinnedItems({ tab, center, page: { items, next } }) {
   const caption = selected.length > 0 ? 'selected' : next ? 'nearest' : 'all';
 
   return (
-    <>
+    <View style={styles.page}>
       <ItemMap
         fill
         center={center}
@@ -54,7 +54,7 @@ function PinnedItems({ tab, center, page: { items, next } }) {
           ))}
         </ScrollView>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -76,8 +76,14 @@ export function ResultMap({ tab, params }) {
 }
 
 const styles = StyleSheet.create({
+  // The rows rise over the map, so that opening them moves no pin.
+  page: { flex: 1, paddingBottom: size.target },
   panel: {
-    maxHeight: '45%',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '55%',
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
     backgroundColor: colors.page,

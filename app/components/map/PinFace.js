@@ -9,7 +9,7 @@ export const PIN_SIZE = 36;
 export const nameOfPins = ([first, ...others]) =>
   others.length > 0
     ? i18n.t('discovery:map.bunch', { name: first.label, count: others.length })
-    : first.label;
+    : first.label || i18n.t('discovery:map.pin');
 
 /** One pin shows its activity, and several in one place their number. */
 export function PinFace({ pins, selected }) {

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { size } from '../../styles/theme';
-import { panned, toPosition, toScreen, zoomed } from './projection';
+import { isInView, panned, toPosition, toScreen, zoomed } from './projection';
 
 const SIDEWAYS = [-10, 10];
 
@@ -13,6 +13,7 @@ export function useMapGestures({ view, changeView, pin, onMovePin, inPage }) {
   const holdingPin = useRef(false);
 
   function movePin(point) {
+    if (!isInView(view, point)) return;
     // The ground stays where it is, though the centre may follow the pin.
     changeView((current) => current);
     onMovePin(toPosition(view, point));
