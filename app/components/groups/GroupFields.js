@@ -7,12 +7,15 @@ import { CoverPicker, OptionCard, TextField } from '../ui';
 
 const VISIBILITY_ICONS = { public: Globe, private: Lock };
 
+// A group's position is public, and the phone's or the profile's may be someone's front door.
+const toNearestKm = (degrees) => degrees && Number(degrees.toFixed(2));
+
 /** On screen `city` is the whole chosen place, so that the server's word on it lands there. */
 export const toGroupInput = ({ city, ...values }) => ({
   ...values,
   city: city?.label,
-  lat: city?.lat,
-  lng: city?.lng,
+  lat: toNearestKm(city?.lat),
+  lng: toNearestKm(city?.lng),
 });
 
 export function NameFields({ form }) {

@@ -15,15 +15,16 @@ import { refresh, setCached } from '../../services/cache';
 export function CreateGroupScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const me = useMe();
+  const home =
+    me.homeLat === null ? null : { label: me.homeLabel, lat: me.homeLat, lng: me.homeLng };
   const form = useForm({
     guard: true,
     schema: newGroup,
-    // The town is not filled in from my home, whose position may be my own front door.
     initial: {
       name: '',
       description: '',
       activityTypes: [],
-      city: null,
+      city: home,
       visibility: 'public',
       coverUrl: null,
     },
