@@ -92,6 +92,7 @@ language sql stable as $$
   select entry.* from strips_covering(from_lat, from_lng, radius_km) strip, lateral (
     select id, haversine_km(from_lat, from_lng, lat, lng) from discovery_entries
     where list = on_list and band = strip.band and lng >= strip.west and lng < strip.east
+      and abs(lat - from_lat) <= radius_km / 111
       and shown_from <= at and shown_until > at and group_name like name_pattern
     offset 0) entry
 $$;
@@ -104,7 +105,7 @@ create function nearest_entries(
 ) returns table (id uuid, km float8)
 language plpgsql stable rows 20 as $$
 declare
-  width_km float8 := 1.5;
+  width_km float8 := 1;
   reach_km float8;
   taken int;
 begin
@@ -119,7 +120,7 @@ begin
     exit when wanted = 0 or reach_km = radius_km;
     after_km := reach_km;
     after_id := 'ffffffff-ffff-ffff-ffff-ffffffffffff';
-    width_km := width_km * case when taken = 0 then 5 else 3 end;
+    width_km := width_km * case when taken = 0 then 8 else 3 end;
   end loop;
 end $$;
 

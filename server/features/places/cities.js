@@ -7,19 +7,25 @@ const KM_PER_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
 const PEOPLE_PER_KM2 = 10_000;
 const LANDMARK_POPULATION = 20_000;
 
-let loading;
+const PACKER = new URL('./packCities.js', import.meta.url);
 
-/** The packed list. It is made when first needed, so that it never slows the start. */
-export const loadCities = () =>
-  (loading ??= new Promise((resolve, reject) => {
-    fork(new URL('./packCities.js', import.meta.url), { execArgv: [], serialization: 'advanced' })
-      .once('message', resolve)
-      .once('error', reject)
-      .once('close', () => reject(new Error('The city list could not be read.')));
-  }).catch((error) => {
-    loading = undefined;
-    throw error;
-  }));
+/** Each part is packed when it is first needed, so that it never slows the start. */
+function loaderOf(part) {
+  let loading;
+  return () =>
+    (loading ??= new Promise((resolve, reject) => {
+      fork(PACKER, [part], { execArgv: [], serialization: 'advanced' })
+        .once('message', resolve)
+        .once('error', reject)
+        .once('close', () => reject(new Error('The city list could not be read.')));
+    }).catch((error) => {
+      loading = undefined;
+      throw error;
+    }));
+}
+
+export const loadCities = loaderOf('cities');
+export const loadEndings = loaderOf('endings');
 
 export const textAt = ({ joined, starts }, index) => joined.slice(starts[index], starts[index + 1]);
 

@@ -4,20 +4,13 @@ import { describeRegion, placeKey } from './names.js';
 
 const ABANDONED = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
-const cities = everyPlace
-  .filter(({ featureCode }) => !ABANDONED.has(featureCode))
-  .sort((a, b) => b.population - a.population);
+const cities = everyPlace.filter(({ featureCode }) => !ABANDONED.has(featureCode));
+const populations = cities.map(({ population }) => population);
+const biggestFirst = [...cities.keys()].sort((a, b) => populations[b] - populations[a]);
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-const regions = [];
-const regionNumbers = new Map();
-function regionOf({ country, adminCode }) {
-  const key = `${country} ${adminCode}`;
-  if (!regionNumbers.has(key)) {
-    regionNumbers.set(key, regions.length);
-    regions.push(describeRegion(country, adminCode, countryNames.of(country)));
-  }
-  return regionNumbers.get(key);
+function column(read) {
+  const values = cities.map(read);
+  return biggestFirst.map((index) => values[index]);
 }
 
 function packTexts(texts) {
@@ -26,41 +19,60 @@ function packTexts(texts) {
   return { joined: texts.join(''), starts };
 }
 
-const region = Uint16Array.from(cities, regionOf);
-const lat = Float64Array.from(cities, ({ loc }) => loc.coordinates[1]);
+function packRegions() {
+  const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+  const regions = [];
+  const numbers = new Map();
+  const region = column(({ country, adminCode }) => {
+    const key = country + adminCode;
+    if (!numbers.has(key)) {
+      numbers.set(key, regions.length);
+      regions.push(describeRegion(country, adminCode, countryNames.of(country)));
+    }
+    return numbers.get(key);
+  });
+  return { regions, region: Uint16Array.from(region) };
+}
 
-const labels = new Set();
-const hasBiggerNamesake = Uint8Array.from(cities, ({ name }, city) => {
-  const { size } = labels;
-  return labels.add(name + regions[region[city]].label).size === size;
-});
+function packCities() {
+  const { regions, region } = packRegions();
+  const names = column(({ name }) => name);
+  const lat = Float64Array.from(column(({ loc }) => loc.coordinates[1]));
+  const labels = new Set();
+  const isRepeat = (label) => labels.size === labels.add(label).size;
+  return {
+    names: packTexts(names),
+    lat,
+    lng: Float64Array.from(column(({ loc }) => loc.coordinates[0])),
+    population: Uint32Array.from(column(({ population }) => population)),
+    region,
+    regions,
+    hasBiggerNamesake: Uint8Array.from(
+      names.map((name, city) => isRepeat(name + regions[region[city]].label)),
+    ),
+    southToNorth: Uint32Array.from([...lat.keys()].sort((a, b) => lat[a] - lat[b])),
+  };
+}
 
-// Every name from each of its words on, in order: "new york city", "york city" and "city".
-const endings = [];
-cities.forEach(({ name }, city) => {
-  const key = placeKey(name);
-  let start = 0;
-  do {
-    endings.push({ text: key.slice(start), city, isWhole: start === 0 });
-    start = key.indexOf(' ', start) + 1;
-  } while (start > 0);
-});
-endings.sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
-
-const packed = {
-  names: packTexts(cities.map(({ name }) => name)),
-  lat,
-  lng: Float64Array.from(cities, ({ loc }) => loc.coordinates[0]),
-  population: Uint32Array.from(cities, ({ population }) => population),
-  region,
-  regions,
-  hasBiggerNamesake,
-  southToNorth: Uint32Array.from(cities.keys()).sort((a, b) => lat[a] - lat[b]),
-  endings: {
+/** Every name from each of its words on, in order: "new york city", "york city" and "city". */
+function packEndings() {
+  const endings = [];
+  column(({ name }) => placeKey(name)).forEach((key, city) => {
+    let start = 0;
+    do {
+      endings.push({ text: key.slice(start), city, isWhole: start === 0 });
+      start = key.indexOf(' ', start) + 1;
+    } while (start > 0);
+  });
+  endings.sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
+  return {
     ...packTexts(endings.map(({ text }) => text)),
     city: Uint32Array.from(endings, ({ city }) => city),
     isWhole: Uint8Array.from(endings, ({ isWhole }) => isWhole),
-  },
-};
+  };
+}
+
+const PARTS = { cities: packCities, endings: packEndings };
+
 // The server may have stopped meanwhile, which is no fault.
-process.send(packed, () => {});
+process.send(PARTS[process.argv[2]](), () => {});

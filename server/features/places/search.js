@@ -1,4 +1,4 @@
-import { firstIndex, loadCities, textAt, toPlace } from './cities.js';
+import { firstIndex, loadCities, loadEndings, textAt, toPlace } from './cities.js';
 import { OTHER_NAMES, placeKey, spellings } from './names.js';
 
 // A town ranks by its population times how well it matches, so that "Par" offers Paris first,
@@ -41,8 +41,7 @@ function createShortlist(limit) {
 
 /** Towns for text such as "lon", "Zurich" or "Portland, Maine", best match first. */
 export async function searchPlaces({ q, limit }) {
-  const cities = await loadCities();
-  const { endings } = cities;
+  const [cities, endings] = await Promise.all([loadCities(), loadEndings()]);
   const from = (text) => firstIndex(endings.city.length, (at) => textAt(endings, at) >= text);
   const shortlist = createShortlist(limit);
   // A label that is typed back may say what its town is near.
