@@ -51,12 +51,14 @@ create table registrations (
   unpaid_holds int not null default 0,
   -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
+  remind_at timestamptz,
   created_at timestamptz not null
 );
 create index on registrations (listing_id, user_id);
 create unique index on registrations (listing_id, user_id)
   where status in ('pending_payment', 'confirmed');
 create index on registrations (user_id);
+create index on registrations (remind_at) where remind_at is not null;
 
 create table experiences (
   id uuid primary key,
@@ -105,8 +107,10 @@ create table bookings (
   unpaid_holds int not null default 0,
   -- Cleared by paying, so a cancelled row that has it was an unpaid hold.
   hold_expires_at timestamptz,
+  remind_at timestamptz,
   created_at timestamptz not null
 );
 create index on bookings (slot_id, user_id);
 create unique index on bookings (slot_id, user_id) where status in ('pending_payment', 'confirmed');
 create index on bookings (user_id);
+create index on bookings (remind_at) where remind_at is not null;

@@ -1,9 +1,10 @@
 import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
+import { refundItem } from '../payments/ledger.js';
 import { BOOKINGS, dropClaims, REGISTRATIONS } from './claims.js';
 
-const dropEveryone = (tx, kind, { id, title, startsAt, timeZone }, link) =>
-  dropClaims(tx, kind, id, {
+async function dropEveryone(tx, kind, { id, title, startsAt, timeZone }, link) {
+  await dropClaims(tx, kind, id, {
     reason: 'item_cancelled',
     notice: {
       title: `Cancelled: ${title}`,
@@ -11,6 +12,8 @@ const dropEveryone = (tx, kind, { id, title, startsAt, timeZone }, link) =>
       link,
     },
   });
+  await refundItem(tx, id);
+}
 
 export async function cancelListing(tx, listing, link = `/listing/${listing.id}`) {
   await tx.db.run(sql`

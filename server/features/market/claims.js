@@ -13,6 +13,8 @@ export const REGISTRATIONS = {
   itemField: 'listingId',
   itemId: raw('listing_id'),
   taken: raw('taken_count'),
+  described: sql`(
+    select id, starts_at, title, time_zone, venue_label, '/listing/' || id as link from listings)`,
 };
 
 export const BOOKINGS = {
@@ -21,6 +23,9 @@ export const BOOKINGS = {
   itemField: 'slotId',
   itemId: raw('slot_id'),
   taken: raw('booked_count'),
+  described: sql`(
+    select s.id, s.starts_at, x.title, x.time_zone, x.venue_label, '/experience/' || x.id as link
+    from slots s join experiences x on x.id = s.experience_id)`,
 };
 
 /** The statuses in which a claim takes spots. */
@@ -57,7 +62,8 @@ export const freeSpots = ({ db, clock }, kind, itemId, condition, { refunded }) 
           and (select total_cents > 0 from payments where id = claim.payment_id)
           then 'refunded' else 'cancelled' end,
         hold_expires_at = case when status = 'pending_payment'
-          then least(hold_expires_at, ${clock.now()}) end
+          then least(hold_expires_at, ${clock.now()}) end,
+        remind_at = null
       where ${kind.itemId} = ${itemId} and status in ${LIVE} ${condition} returning *),
     counted as (
       update ${raw(kind.items)}

@@ -11,6 +11,7 @@ import { itemRoutes } from './itemRoutes.js';
 import { listingCard } from './listingCard.js';
 import * as listings from './listings.js';
 import * as plans from './plans.js';
+import { reminderJobs } from './reminders.js';
 import * as slots from './slots.js';
 
 const byTime = pageQuery(cursorInstant, id);
@@ -127,6 +128,6 @@ function planRoutes(app, ctx) {
 }
 
 export function market(app, ctx) {
-  ctx.dueWork.add(listings.deadlineJob);
+  for (const job of [listings.deadlineJob, ...reminderJobs]) ctx.dueWork.add(job);
   for (const add of [listingRoutes, experienceRoutes, slotRoutes, planRoutes]) add(app, ctx);
 }

@@ -7,9 +7,10 @@ import { authorize } from '../groups/access.js';
 import { announce, notify } from '../notifications/notify.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelListing } from './cancel.js';
-import { LIVE } from './claims.js';
+import { LIVE, REGISTRATIONS } from './claims.js';
 import { listingCardColumns, listingCardJoins, toListingCard } from './listingCard.js';
 import { addToGroup, demandFuture, manageItem, timeZoneOf } from './manage.js';
+import { planReminders } from './reminders.js';
 
 const EDITABLE = [
   ...['title', 'description', 'priceCents', 'capacity', 'status', 'venueLabel', 'lat', 'lng'],
@@ -154,6 +155,7 @@ export const editListing = (ctx, target, changes) =>
       await planOnSale(tx, before);
     }
     await tx.db.run(sql`${update('listings', EDITABLE, after)} where id = ${before.id}`);
+    if (after.startsAt !== before.startsAt) await planReminders(tx, REGISTRATIONS, before.id);
     await tellOfMove(tx, before, after);
     tx.publish('groupItems', before.groupId);
   });

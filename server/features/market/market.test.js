@@ -122,6 +122,27 @@ test('those registered hear once of a new time, and not of a new title', async (
   assert.equal((await ada.get(`/listings/${listing.id}`)).registrationDeadline, move.startsAt);
 });
 
+test('those who have a spot a day before the start are reminded once, also after a move', async () => {
+  const shop = await openShop(server);
+  const [ada, leaver, latecomer] = await server.people(3);
+  const listing = await shop.listing({ priceCents: 0 });
+  const slot = await shop.slot({}, { venueLabel: 'Court 2' });
+  await buy(ada, 'listing', listing);
+  await buy(ada, 'experience', slot);
+  await leaver.post(`/payments/${(await buy(leaver, 'listing', listing)).id}/cancel`);
+  await shop.owner.patch(`/listings/${listing.id}`, { startsAt: await server.inMinutes(2 * DAY) });
+  await server.advance(DAY - 1);
+  assert.deepEqual(await noticesOf(ada, 'reminder'), []);
+
+  await server.advance(2);
+  await buy(latecomer, 'listing', listing);
+  await server.advance(10 * DAY);
+  const [lesson, cup, ...more] = await noticesOf(ada, 'reminder');
+  assert.deepEqual([cup.link, more], [`/listing/${listing.id}`, []]);
+  assert.match(lesson.body, /Court 2/);
+  for (const other of [leaver, latecomer]) assert.deepEqual(await noticesOf(other, 'reminder'), []);
+});
+
 test('cancelling a listing, a slot or an experience refunds and tells everyone on it', async () => {
   const shop = await openShop(server);
   const [listing, slot, otherSlot] = [await shop.listing(), await shop.slot(), await shop.slot()];

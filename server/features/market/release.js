@@ -1,5 +1,5 @@
 import { raw, sql } from '#platform/sql.js';
-import { refundPayments, requestRefund } from '../payments/ledger.js';
+import { declineRequests, refundPayments, requestRefund } from '../payments/ledger.js';
 import { BOOKINGS, dropClaims, LIVE, REGISTRATIONS } from './claims.js';
 import { cancelListing, cancelSlot } from './cancel.js';
 
@@ -9,11 +9,6 @@ const WHY = {
   removed: 'The organizers removed you from the group.',
   private: 'The group is now for members only.',
 };
-
-const KINDS = [
-  [REGISTRATIONS, sql`item.title`],
-  [BOOKINGS, sql`(select title from experiences where id = item.experience_id)`],
-];
 
 const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
   db.all(sql`
@@ -27,10 +22,10 @@ const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
  * passes to the owner.
  */
 export async function releasePurchases(tx, { groupId, userIds, reason }) {
-  for (const [kind, title] of KINDS) {
+  for (const kind of [REGISTRATIONS, BOOKINGS]) {
     const items = await tx.db.all(sql`
-      select distinct item.id, ${title} as title
-      from ${raw(kind.claims)} claim join ${raw(kind.items)} item on item.id = claim.${kind.itemId}
+      select distinct item.id, item.title
+      from ${raw(kind.claims)} claim join ${kind.described} item on item.id = claim.${kind.itemId}
       where claim.group_id = ${groupId} and claim.user_id = any (${userIds}::uuid[])
         and claim.status in ${LIVE}
         and (item.starts_at > ${tx.clock.now()} or claim.status = 'pending_payment')`);
@@ -52,7 +47,10 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
   }
 }
 
-/** For deleting a group: cancels what is upcoming, and refunds that and running memberships. */
+/**
+ * For deleting a group, after its events are cancelled: cancels what is upcoming, and refunds that
+ * and running memberships. Requests about the past are closed, since nobody is left to answer.
+ */
 export async function cancelGroupMarket(tx, { groupId }) {
   const now = tx.clock.now();
   const [listings, slots] = await Promise.all([
@@ -71,4 +69,5 @@ export async function cancelGroupMarket(tx, { groupId }) {
 
   const paymentIds = (await runningMemberships(tx, groupId)).map(({ id }) => id);
   await refundPayments(tx, paymentIds, 'item_cancelled');
+  await declineRequests(tx, sql`group_id = ${groupId}`, 'The group has been deleted.');
 }

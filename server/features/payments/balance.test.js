@@ -110,7 +110,10 @@ async function assertBalanced({ shop, path, people, payments: started, taken }) 
       'money that is neither refunded nor asked back pays for exactly the spots that are going',
     );
     const mostOpen = rsvp?.status === 'pending_payment' ? 1 : 0;
-    assert.ok(mine.filter(({ isOpen }) => isOpen).length <= mostOpen, 'only a hold can be paid');
+    assert.ok(
+      mine.filter((p) => p.status === 'pending').length <= mostOpen,
+      'only a hold can be paid',
+    );
   }
 
   const charged = payments.filter(({ id }) => taken.has(id));

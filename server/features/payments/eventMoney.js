@@ -1,6 +1,6 @@
 import { coverRequests } from '#core/refundCover.js';
 import { sql } from '#platform/sql.js';
-import { markPaid, refundPayments, requestRefund, voidPayments } from './ledger.js';
+import { markPaid, refundItem, refundPayments, requestRefund, voidPayments } from './ledger.js';
 
 const standingPayments = ({ db }, eventId) =>
   db.all(sql`
@@ -43,10 +43,7 @@ export async function settleEventMoney(tx, event, effects) {
 
   if (ofType('void').length > 0) await voidPayments(tx, event.id, userIdsOf('void'));
   for (const { paymentId } of ofType('purchased')) await markPaid(tx, paymentId);
-  if (event.status === 'cancelled') {
-    const paymentIds = (await standingPayments(tx, event.id)).map(({ id }) => id);
-    return refundPayments(tx, paymentIds, 'item_cancelled');
-  }
+  if (event.status === 'cancelled') return refundItem(tx, event.id);
   for (const { paymentId, reason } of ofType('refund')) {
     await refundPayments(tx, [paymentId], reason);
   }

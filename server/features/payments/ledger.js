@@ -1,7 +1,7 @@
 import { sql } from '#platform/sql.js';
 import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
 import { notify } from '../notifications/notify.js';
-import { receiptNotice, refundNotice, requestNotice } from './notices.js';
+import { declinedNotice, receiptNotice, refundNotice, requestNotice } from './notices.js';
 import { queueRefunds } from './refundJob.js';
 
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
@@ -37,7 +37,7 @@ async function takeBackPeriod(tx, { id, groupId, userId }) {
   await revokePaidTime(tx, { groupId, userId, periodDays });
   await tx.db.run(sql`
     update payments set period_ends_at = period_ends_at - make_interval(days => ${periodDays})
-    where user_id = ${userId} and group_id = ${groupId} and period_ends_at >= ${periodEndsAt}`);
+    where user_id = ${userId} and group_id = ${groupId} and period_ends_at > ${periodEndsAt}`);
 }
 
 /** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
@@ -53,6 +53,14 @@ export async function refundPayments(tx, paymentIds, reason) {
   const charged = refunded.filter(({ totalCents }) => totalCents > 0);
   await queueRefunds(tx, charged);
   await notify(tx, charged.map(refundNotice));
+}
+
+/** For a cancelled item. It includes those who had already given up their spots. */
+export async function refundItem(tx, itemId) {
+  const payments = await tx.db.all(sql`
+    select id from payments where item_id = ${itemId} and status = 'succeeded'`);
+  const paymentIds = payments.map(({ id }) => id);
+  await refundPayments(tx, paymentIds, 'item_cancelled');
 }
 
 /** Asks the organizers to refund a payment, once. Where nothing was charged, it just ends. */
@@ -73,4 +81,12 @@ export async function requestRefund(tx, paymentId, note = null) {
     tx,
     readers.map((reader) => requestNotice(payment, reader)),
   );
+}
+
+/** Declines the open requests of the payments that meet the condition. */
+export async function declineRequests(tx, condition, answer) {
+  const declined = await tx.db.all(sql`
+    update payments set refund_request = 'declined', refund_answer = ${answer}
+    where ${condition} and refund_request = 'open' returning *`);
+  await notify(tx, declined.map(declinedNotice));
 }

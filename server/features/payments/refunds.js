@@ -1,9 +1,7 @@
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { authorize, getStanding } from '../groups/access.js';
-import { notify } from '../notifications/notify.js';
-import { refundPayments, requestRefund, voidPayments } from './ledger.js';
-import { declinedNotice } from './notices.js';
+import { declineRequests, refundPayments, requestRefund, voidPayments } from './ledger.js';
 import { getMyPayment } from './records.js';
 import { withPaymentLocked } from './sellers/index.js';
 
@@ -57,10 +55,8 @@ export const refundAsOrganizer = (ctx, target) =>
 
 export const declineRefund = (ctx, target, { note }) =>
   asOrganizer(ctx, target, async (tx, { id, refundRequest }) => {
-    if (refundRequest === 'declined') return;
-    if (refundRequest !== 'open') throw conflict('no_request', 'No refund request is open.');
-    const declined = await tx.db.one(sql`
-      update payments set refund_request = 'declined', refund_answer = ${note || null}
-      where id = ${id} returning *`);
-    await notify(tx, [declinedNotice(declined)]);
+    if (refundRequest === null || refundRequest === 'approved') {
+      throw conflict('no_request', 'No refund request is open.');
+    }
+    await declineRequests(tx, sql`id = ${id}`, note || null);
   });

@@ -158,7 +158,7 @@ async function regular(shop, { withPlan = true } = {}) {
   ];
   const fates = () => Promise.all(payments.map((payment) => fateOf(person, payment)));
   const spotsLeft = async () => (await shop.owner.get(`/listings/${listing.id}`)).spotsLeft;
-  return { person, fates, spotsLeft };
+  return { person, listing, payments, fates, spotsLeft };
 }
 
 test('removal refunds what is upcoming, and offers to refund the membership', async () => {
@@ -183,16 +183,21 @@ test('turning private refunds non-members, also one who was just buying a plan',
 
 test('deleting a group refunds what is upcoming or running, and nothing that has happened', async () => {
   const shop = await openShop(server);
-  const { fates } = await regular(shop);
+  const [content, asker] = [await regular(shop), await regular(shop)];
   await server.advance(6 * DAY);
+  await asker.person.post(`/payments/${asker.payments[1].id}/cancel`);
   await shop.owner.delete(`/groups/${shop.group.id}`);
-  assert.deepEqual(await fates(), ['refunded', 'kept', 'refunded']);
+  assert.deepEqual(await content.fates(), ['refunded', 'kept', 'refunded']);
+  assert.deepEqual(await asker.fates(), ['refunded', 'declined', 'refunded']);
 });
 
 test('deleting an account frees its spots, and leaves its payments to the organizers', async () => {
   const shop = await openShop(server);
-  const { person, spotsLeft } = await regular(shop, { withPlan: false });
+  const { person, listing, spotsLeft } = await regular(shop, { withPlan: false });
   await person.delete('/account');
   assert.equal(await spotsLeft(), 1);
   assert.equal((await shop.summary()).openRequests, 2);
+  assert.deepEqual(await noticesOf(shop.owner, 'booked'), []);
+  await shop.owner.delete(`/listings/${listing.id}`);
+  assert.equal((await shop.summary()).openRequests, 1);
 });

@@ -4,6 +4,7 @@ import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
 import { BOOKINGS, freeSpots, REGISTRATIONS, spotsLeft } from '../../market/claims.js';
 import { confirmSpots, holdSpots, lastClaim } from '../../market/holds.js';
+import { planReminders } from '../../market/reminders.js';
 import { notify } from '../../notifications/notify.js';
 import { markPaid } from '../ledger.js';
 import { lapsedNotice } from '../notices.js';
@@ -38,6 +39,7 @@ const spotSeller = (kind, { name, read, onConfirmed }) => ({
   async confirm(tx, payment) {
     if (!(await confirmSpots(tx, kind, payment))) return false;
     await markPaid(tx, payment.id);
+    await planReminders(tx, kind, payment.itemId, paidBy([payment]));
     await onConfirmed?.(tx, payment);
     return true;
   },

@@ -1,0 +1,42 @@
+import { DAY } from '#core/time.js';
+import { empty, raw, sql } from '#platform/sql.js';
+import { describeTime } from '#platform/timeZones.js';
+import { notify } from '../notifications/notify.js';
+import { BOOKINGS, REGISTRATIONS } from './claims.js';
+
+const BATCH = 500;
+
+/** Sets when an item's confirmed claims are reminded: never, if that time has passed. */
+export const planReminders = ({ db, clock }, kind, itemId, condition = empty) =>
+  db.run(sql`
+    update ${raw(kind.claims)} set remind_at = (
+      select due_at from ${raw(kind.items)},
+        lateral (select starts_at - make_interval(mins => ${DAY}) as due_at) reminder
+      where id = ${itemId} and due_at > ${clock.now()})
+    where ${kind.itemId} = ${itemId} and status = 'confirmed' ${condition}`);
+
+const toReminder = ({ userId, groupId, title, link, startsAt, timeZone, venueLabel }) => ({
+  userId,
+  groupId,
+  kind: 'reminder',
+  title: `Coming up: ${title}`,
+  body: `${[describeTime(startsAt, timeZone), venueLabel].filter(Boolean).join(' at ')}.`,
+  link,
+});
+
+export const reminderJobs = [REGISTRATIONS, BOOKINGS].map((kind) => ({
+  name: `reminders of ${kind.claims}`,
+  due: sql`select min(remind_at) from ${raw(kind.claims)}`,
+  run: (ctx) =>
+    ctx.transaction(async (tx) => {
+      const now = tx.clock.now();
+      const due = await tx.db.all(sql`
+        update ${raw(kind.claims)} claim set remind_at = null from ${kind.described} item
+        where item.id = claim.${kind.itemId} and claim.id = any (array(
+          select id from ${raw(kind.claims)} where remind_at <= ${now}
+          order by remind_at limit ${BATCH} for no key update skip locked))
+        returning claim.user_id, claim.group_id, item.*`);
+      await notify(tx, due.filter(({ startsAt }) => startsAt > now).map(toReminder));
+      return due.length;
+    }),
+}));
