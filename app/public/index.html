@@ -39,6 +39,10 @@
           rotate: 1turn;
         }
       }
+      /* Icons keep their size beside long text, as they do on phones. */
+      svg {
+        flex-shrink: 0;
+      }
       /* A slider's thumb cannot be styled inline. */
       [type='range']::-webkit-slider-thumb {
         appearance: none;

@@ -37,13 +37,15 @@ export function ActivityPicker({ label, value, onChange, error, single, first = 
       <SearchField label={t('activities.search')} value={search} onChange={setSearch} />
       <FormError message={error} />
       <View role={single ? 'radiogroup' : 'group'} aria-label={label} style={layout.wrap}>
-        {shown.map(({ id, ...look }) => (
+        {shown.map(({ id, label: name, icon, color }) => (
           <Chip
             key={id}
             role={single ? 'radio' : 'checkbox'}
             selected={chosen.includes(id)}
             onPress={() => toggle(id)}
-            {...look}
+            label={name}
+            icon={icon}
+            color={color}
           />
         ))}
       </View>

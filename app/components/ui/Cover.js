@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { serverUrl } from '../../config';
 import { activityOf } from '../../constants/activities';
+import { SCENES } from '../../constants/scenes';
 import { colors, layout, radius, tint } from '../../styles/theme';
 import { Gradient } from './Gradient';
 
@@ -11,9 +12,9 @@ export function Picture({ url, label = '', ...props }) {
   return <Image source={serverUrl(url)} accessibilityLabel={label} recyclingKey={url} {...props} />;
 }
 
-/** The markings of a pitch in the activity's colour, with its icon on the centre spot. */
+/** Where the activity happens, in its colour, with its icon in the middle. */
 function Drawing({ activityType, height }) {
-  const { icon: Icon, color } = activityOf(activityType);
+  const { icon: Icon, color, scene } = activityOf(activityType);
   const disc = height * 0.46;
   return (
     <Gradient
@@ -28,17 +29,14 @@ function Drawing({ activityType, height }) {
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
-        <G
+        <Path
+          d={SCENES[scene]}
           fill="none"
           stroke={color}
           strokeOpacity={0.3}
           strokeWidth={2}
-          rotation={-12}
-          origin="200, 90"
-        >
-          <Circle cx={200} cy={90} r={62} />
-          <Path d="M200 -60V28M200 152V240M-40 20H62V160H-40M440 20H338V160H440M62 58a40 40 0 0 1 0 64M338 58a40 40 0 0 0 0 64" />
-        </G>
+          transform="rotate(-12 200 90)"
+        />
       </Svg>
       <View style={[styles.spot, { width: disc, height: disc }]}>
         <Icon size={disc * 0.56} color={color} strokeWidth={1.75} />

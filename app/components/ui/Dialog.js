@@ -6,7 +6,7 @@ import { colors, glow, gradients, layout, radius, space } from '../../styles/the
 import { Button } from './Button';
 import { Gradient } from './Gradient';
 import { IconDisc } from './Tag';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 
 const DISC = 64;
 
@@ -35,11 +35,7 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, a
             <Text variant="heading" center>
               {title}
             </Text>
-            {body ? (
-              <Text variant="detail" color="muted" center>
-                {body}
-              </Text>
-            ) : null}
+            <Note center>{body}</Note>
             <Button
               kind={danger ? 'danger' : 'main'}
               label={confirmLabel ?? t('ok')}

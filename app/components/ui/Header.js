@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { goBack } from '../../services/navigation';
 import { layout, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 
 const LONG_TITLE = 16;
 
@@ -28,11 +28,9 @@ export function Header({ title, subtitle, close, onBack = goBack, children }) {
             {title}
           </Text>
         ) : null}
-        {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Note variant="small" numberOfLines={1}>
+          {subtitle}
+        </Note>
       </View>
       <View style={layout.row}>{children}</View>
     </View>

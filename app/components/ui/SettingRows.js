@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { Field } from './Field';
 import { IconDisc } from './Tag';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 
 function Caption({ icon, label, hint, tone }) {
   return (
@@ -19,11 +19,7 @@ function Caption({ icon, label, hint, tone }) {
         <Text variant="strong" color={tone}>
           {label}
         </Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <Note variant="small">{hint}</Note>
       </View>
     </>
   );

@@ -8,7 +8,7 @@ import { isWithdrawn } from '../../services/cache';
 import { enterAndReturn } from '../../services/links';
 import { colors, layout, space } from '../../styles/theme';
 import { Button } from './Button';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 
 export function Empty({ icon: Icon, title, body, action, children }) {
   return (
@@ -17,11 +17,7 @@ export function Empty({ icon: Icon, title, body, action, children }) {
       <Text variant="subheading" center>
         {title}
       </Text>
-      {body ? (
-        <Text variant="detail" color="muted" center>
-          {body}
-        </Text>
-      ) : null}
+      <Note center>{body}</Note>
       <View style={styles.actions}>
         {action && <Button {...action} />}
         {children}

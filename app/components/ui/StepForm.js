@@ -8,7 +8,7 @@ import { FormError } from './Field';
 import { Header } from './Header';
 import { Screen } from './Screen';
 import { IconDisc, ProgressBar } from './Tag';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 
 /** A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`. */
 export function StepForm({ title, form, steps, submitLabel, onClose }) {
@@ -59,11 +59,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
     <Screen key={index} header={header} footer={footer}>
       <View style={styles.question}>
         <Text variant="title">{question}</Text>
-        {hint ? (
-          <Text variant="detail" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <Note>{hint}</Note>
       </View>
       {typeof content === 'function' ? content(next) : content}
     </Screen>
@@ -79,11 +75,9 @@ export function Success({ icon = Check, title, body, children }) {
       <Text variant="title" center>
         {title}
       </Text>
-      {body ? (
-        <Text color="muted" center>
-          {body}
-        </Text>
-      ) : null}
+      <Note variant="body" center>
+        {body}
+      </Note>
       {children}
     </View>
   );

@@ -14,4 +14,8 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
   );
 }
 
+/** Muted text that explains what is above it, and takes no room when there is none. */
+export const Note = (props) =>
+  props.children ? <Text variant="detail" color="muted" {...props} /> : null;
+
 const styles = StyleSheet.create({ center: { textAlign: 'center', maxWidth: '100%' } });

@@ -23,7 +23,7 @@ export { StepForm, Success } from './StepForm';
 export { Tabs } from './Tabs';
 export { CountPill, IconDisc, ProgressBar, Tag } from './Tag';
 export { Tap } from './Tap';
-export { Text } from './Text';
+export { Note, Text } from './Text';
 export { SearchField, TextField } from './TextField';
 export { TopHeader } from './TopHeader';
 export { Logo } from './Wordmark';

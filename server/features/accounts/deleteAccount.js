@@ -1,5 +1,6 @@
 import { sql } from '#platform/sql.js';
 import { forgetPerson } from '../community/forget.js';
+import { lockPerson } from '../groups/access.js';
 import { leaveAllGroups } from '../groups/departure.js';
 import { forgetNotifications } from '../notifications/inbox.js';
 import { retract } from '../notifications/notify.js';
@@ -10,7 +11,7 @@ import { getUser } from './users.js';
 async function emptyProfile({ db, clock }, { id, email }) {
   await db.run(sql`
     update users
-    set email = null, display_name = '', folded_name = '', photo_url = null, interests = '{}',
+    set email = null, photo_url = null, interests = '{}',
       home_lat = null, home_lng = null, home_label = null, deleted_at = ${clock.now()}
     where id = ${id}`);
   await db.run(sql`
@@ -22,13 +23,16 @@ async function emptyProfile({ db, clock }, { id, email }) {
 /** Erases the person and frees their spots. Their payments and words stay, with no name on them. */
 export function deleteAccount(ctx, userId) {
   return ctx.transaction(async (tx) => {
-    // First, since it takes the person's lock, and refuses while they own a group.
+    await lockPerson(tx, userId);
+    // The name goes first, so that the refund requests which leaving makes do not repeat it.
+    await tx.db.run(sql`update users set display_name = '', folded_name = '' where id = ${userId}`);
+    await retract(tx, [userId]);
     await leaveAllGroups(tx, userId);
+    await tx.db.run(sql`
+      update payments set refund_note = null where user_id = ${userId} and refund_note is not null`);
     await forgetPerson(tx, userId);
     await forgetPictures(tx, userId);
     await forgetNotifications(tx, userId);
-    // What other people were told about them, such as a request to join.
-    await retract(tx, [userId]);
     await emptyProfile(tx, await getUser(tx, userId));
     await endAllSessions(tx, userId);
   });
