@@ -1,31 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatDay, formatWhen } from '../../utils/dates';
-import { formatDistance } from '../../utils/distance';
-import { money } from '../../utils/money';
+import { fullness } from '../events/describe';
 import { ListRow, Tile } from '../ui';
-
-function stateTag({ myRegistration, spotsLeft, priceCents, currency }, t) {
-  if (myRegistration?.status === 'confirmed')
-    return { label: t('row.registered'), tone: 'success' };
-  if (myRegistration) return { label: t('row.held'), tone: 'warning' };
-  if (spotsLeft === 0) return { label: t('row.full'), tone: 'muted' };
-  return { label: priceCents > 0 ? money(priceCents, currency) : t('row.free'), tone: 'accent' };
-}
+import { ITEM_ICONS, listingState, placeLine, priceOf } from './describe';
 
 /** A listing in any list. `tags` come before its own. */
 export function ListingRow({ listing, tags = [] }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const now = useNow();
-  const { venueLabel, distanceKm, registrationDeadline, deadlineUtcOffsetMinutes } = listing;
-  const place = [venueLabel, distanceKm != null && formatDistance(distanceKm)].filter(Boolean);
+  const { registrationDeadline, deadlineUtcOffsetMinutes, spotsLeft, planId } = listing;
   const day = formatDay(registrationDeadline, deadlineUtcOffsetMinutes, now);
+  const state = listingState(listing, now);
+  const offer = [{ label: priceOf(listing), tone: 'success' }, spotsLeft && fullness(listing)];
 
   return (
     <ListRow
@@ -33,14 +24,20 @@ export function ListingRow({ listing, tags = [] }) {
       title={listing.title}
       lines={[
         { icon: CalendarDays, text: formatWhen(listing, now) },
-        place.length > 0 && { icon: MapPin, text: place.join(' · ') },
-        registrationDeadline !== listing.startsAt && {
-          icon: Hourglass,
-          text: t('row.closes', { day }),
-        },
+        placeLine(listing),
+        !state &&
+          registrationDeadline !== listing.startsAt && {
+            icon: Hourglass,
+            text: t('listing.closes', { time: day }),
+          },
       ]}
-      tags={[...tags, stateTag(listing, t)]}
-      tile={<Tile activityType={listing.activityTypes[0]} icon={Trophy} />}
+      tags={[...tags, ...(state ? [state] : offer)]}
+      tile={
+        <Tile
+          activityType={listing.activityTypes[0]}
+          icon={planId ? ITEM_ICONS.membership : ITEM_ICONS.listing}
+        />
+      }
       mine={Boolean(listing.myRegistration)}
       onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
     />

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../hooks/useApi';
+import { money } from '../../utils/money';
+import { Band, Card, Divider, LinkRow, Section } from '../ui';
+import { ITEM_ICONS } from './describe';
+import { PayoutPrompt } from './PayoutPrompt';
+
+export function DashboardSelling({ group }) {
+  const { t } = useTranslation('market');
+  const navigation = useNavigation();
+  const { data: summary } = useApi(`/groups/${group.id}/payments/summary`);
+  const opens = (screen) => () => navigation.navigate(screen, { groupId: group.id });
+
+  return (
+    <Section title={t('selling.title')}>
+      <PayoutPrompt group={group} />
+      {summary?.openRequests > 0 && (
+        <Band
+          icon={Undo2}
+          text={t('selling.requests', { count: summary.openRequests })}
+          action={{ label: t('selling.review'), onPress: opens('Payments') }}
+        />
+      )}
+      <Card flush>
+        <LinkRow
+          icon={Wallet}
+          label={t('payments.title')}
+          hint={t('selling.paymentsHint')}
+          value={summary && money(summary.netCents, summary.currency)}
+          onPress={opens('Payments')}
+        />
+        <Divider />
+        <LinkRow
+          icon={ITEM_ICONS.membership}
+          label={t('plans.title')}
+          hint={t('selling.plansHint')}
+          onPress={opens('Plans')}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePaged } from '../../hooks/useApi';
+import { useRequireSignIn } from '../../hooks/useSession';
+import { layout, space } from '../../styles/theme';
+import { Button, Card, Failed, IconDisc, Section, Text } from '../ui';
+import { ITEM_ICONS, planTerms } from './describe';
+import { ExperienceRow } from './ExperienceRow';
+import { ListingRow } from './ListingRow';
+
+const AT_ONCE = 5;
+
+/** Most groups sell nothing, so a section appears only once it has something to show. */
+function Offers({ group, kind, style, children }) {
+  const { t } = useTranslation('market');
+  const query = usePaged(`/groups/${group.id}/${kind}`, { params: { limit: AT_ONCE } });
+  if (query.items.length === 0 && !query.isLoadingError) return null;
+  return (
+    <Section title={t(`offers.${kind}`)}>
+      {query.isLoadingError && <Failed error={query.error} onRetry={query.refetch} />}
+      <View style={style}>{query.items.map(children)}</View>
+      {query.hasNextPage && (
+        <Button
+          small
+          online
+          kind="quiet"
+          label={t('offers.more')}
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Section>
+  );
+}
+
+function PlanOffer({ plan, isRenewal }) {
+  const { t } = useTranslation('market');
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  const label = t(isRenewal ? 'plans.renew' : 'plans.buy');
+  const buy = () => navigation.navigate('Checkout', { itemType: 'membership', itemId: plan.id });
+  return (
+    <Card>
+      <View style={layout.between}>
+        <IconDisc icon={ITEM_ICONS.membership} tone="success" />
+        <View style={layout.fill}>
+          <Text variant="strong">{plan.name}</Text>
+          <Text variant="detail" color="muted">
+            {planTerms(plan)}
+          </Text>
+        </View>
+      </View>
+      <Button
+        small
+        online
+        kind="success"
+        label={label}
+        aria-label={`${label}: ${plan.name}`}
+        onPress={() => requireSignIn(buy)}
+      />
+    </Card>
+  );
+}
+
+export function GroupOffers({ group }) {
+  const { expiresAt, status } = group.myMembership ?? {};
+  return (
+    <>
+      <Offers group={group} kind="listings" style={styles.fullWidth}>
+        {(listing) => <ListingRow key={listing.id} listing={listing} />}
+      </Offers>
+      <Offers group={group} kind="experiences" style={styles.fullWidth}>
+        {(experience) => <ExperienceRow key={experience.id} experience={experience} />}
+      </Offers>
+      {status !== 'removed' && (
+        <Offers group={group} kind="plans" style={layout.stack}>
+          {(plan) => <PlanOffer key={plan.id} plan={plan} isRenewal={Boolean(expiresAt)} />}
+        </Offers>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -space.lg } });

@@ -1,0 +1,66 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { i18n } from '../../services/i18n';
+import { formatDistance } from '../../utils/distance';
+import { money } from '../../utils/money';
+import { formatDeadline } from '../events/describe';
+
+const t = (key, values) => i18n.t(`market:${key}`, values);
+
+export const ITEM_ICONS = {
+  event: CalendarDays,
+  listing: Trophy,
+  experience: GraduationCap,
+  membership: BadgeCheck,
+};
+
+export const priceOf = ({ priceCents, currency }) =>
+  priceCents > 0 ? money(priceCents, currency) : t('free');
+
+export function placeLine({ venueLabel, distanceKm }) {
+  const parts = [venueLabel, distanceKm != null && formatDistance(distanceKm)].filter(Boolean);
+  return parts.length > 0 && { icon: MapPin, text: parts.join(' · ') };
+}
+
+export const formatAndLength = ({ format, durationMin }) =>
+  `${t(`formats.${format}`)} · ${t('minutes', { count: durationMin })}`;
+
+/** A registration or booking as `{ label, tone }`. `confirmed` names its settled state. */
+export function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
+  if (status !== 'confirmed') {
+    return {
+      label: t('state.held', { time: formatDeadline(holdExpiresAt, now) }),
+      tone: 'warning',
+    };
+  }
+  const party = quantity > 1 ? ` +${quantity - 1}` : '';
+  return { label: t(`state.${confirmed}`) + party, tone: 'success' };
+}
+
+/** Where I stand on a listing, or why I cannot register, as `{ label, tone }`. Null if I can. */
+export function listingState({ status, myRegistration, registrationDeadline, spotsLeft }, now) {
+  if (status === 'cancelled') return { label: t('state.cancelled'), tone: 'danger' };
+  if (myRegistration) return claimState(myRegistration, 'registered', now);
+  if (status === 'closed' || now >= Date.parse(registrationDeadline)) {
+    return { label: t('state.closed'), tone: 'muted' };
+  }
+  return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
+}
+
+/** What became of a payment, as `{ label, tone }`. */
+export function paymentState({ status, paidAt, refundRequest, refundSent, totalCents }) {
+  const state = (name, tone) => ({ label: t(`payment.${name}`), tone });
+  if (status === 'refunded') {
+    if (totalCents === 0) return state('cancelled', 'muted');
+    return state(refundSent ? 'refunded' : 'refunding', 'muted');
+  }
+  if (!paidAt) return state('unpaid', 'muted');
+  if (refundRequest === 'open') return state('requested', 'warning');
+  return refundRequest === 'declined' ? state('declined', 'muted') : state('paid', 'success');
+}
+
+export const planTerms = (plan) =>
+  t('plans.terms', { price: priceOf(plan), count: plan.periodDays });
