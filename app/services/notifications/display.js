@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useInboxStore } from '../../stores/inbox';
 import { i18n } from '../i18n';
 import { logger } from '../logger';
+import { navigationRef } from '../navigation';
 import { wasRemindedLocally } from './reminders';
 import { storedList } from './storedList';
 import { systemTray } from './systemTray';
@@ -35,6 +36,12 @@ const summaryOf = (notifications) => ({
   link: '/inbox',
 });
 
+function showInApp(banner) {
+  // There it would only cover its own entry.
+  const isInboxOpen = navigationRef.isReady() && navigationRef.getCurrentRoute().name === 'Inbox';
+  if (!isInboxOpen) useInboxStore.setState({ banner });
+}
+
 /** Shows each notification once: through the system where that is allowed, or else in the app. */
 export async function displayNotifications(notifications) {
   const fresh = await dropShownBefore(notifications);
@@ -42,9 +49,8 @@ export async function displayNotifications(notifications) {
   // The app's own banner has room for one.
   const room = allowed ? MOST_AT_ONCE : 1;
   for (const notification of fresh.length > room ? [summaryOf(fresh)] : fresh) {
-    const showInApp = () => useInboxStore.setState({ banner: notification });
-    if (allowed) await systemTray.show(notification).catch(showInApp);
-    else showInApp();
+    if (allowed) await systemTray.show(notification).catch(() => showInApp(notification));
+    else showInApp(notification);
   }
 }
 

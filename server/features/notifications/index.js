@@ -23,7 +23,10 @@ export function notifications(app, ctx) {
 
   const push = createPush(ctx);
   ctx.subscribe('inbox', push);
-  ctx.sockets.onReady(({ userId }) => push([userId]));
+  // Not awaited: on a busy server the rounds go on and on, and the socket's own frames would wait.
+  ctx.sockets.onReady(({ userId }) => {
+    push([userId]).catch((error) => ctx.log.error({ err: error }, 'A socket could not catch up'));
+  });
   ctx.sockets.onFrame('ack', z.object({ id }), ({ userId }, frame) => markRead(ctx, userId, frame));
 
   app.register((scope) => unsubscribeRoutes(scope, ctx));

@@ -19,6 +19,8 @@ const STILL_TRUE = sql`case
   when n.kind in ('hold_lapsed', 'waitlist_ended', 'rsvp_removed') then r.status = 'cancelled'
   when n.kind = 'join_request' then exists (
     select from memberships where group_id = n.group_id and status = 'pending')
+  when n.kind = 'refund_requested' then exists (
+    select from payments where group_id = n.group_id and refund_request = 'open')
   when n.kind = 'join_approved' then coalesce(m.status in ('active', 'expired'), false)
   when n.kind = 'join_declined' then m.status not in ('active', 'expired')
   when n.kind = 'member_removed' then coalesce(m.status = 'removed', false)

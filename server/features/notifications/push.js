@@ -80,7 +80,7 @@ export function createPush(ctx) {
     }
   }
 
-  return function push(userIds) {
+  return async function push(userIds) {
     for (const userId of people.present(userIds)) waiting.add(userId);
     if (waiting.size > 0) running ??= drain();
     return running;
