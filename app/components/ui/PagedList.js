@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Failed, hasData, Loaded, Loading } from './States';
 
@@ -16,6 +17,8 @@ function ListEnd({ query }) {
 /** The rows of a `usePaged` query, fetching the next page as the end comes near. */
 export function PagedList({ query, items = query.items, header, empty, onRefresh, ...props }) {
   const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
+  // FlashList measures its rows again only when it is made to draw them again.
+  const { width } = useWindowDimensions();
 
   function loadMore() {
     // A page asked for during a refetch waits for it, rather than cancelling it.
@@ -27,6 +30,7 @@ export function PagedList({ query, items = query.items, header, empty, onRefresh
   return (
     <FlashList
       data={hasData(query) ? items : NO_ITEMS}
+      extraData={width}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
