@@ -48,6 +48,10 @@ async function charge({ taken }, payment) {
   return { status: await processor.report(server.url, { type: 'paid', paymentId: payment.id }) };
 }
 
+const buy = async (scene, ...rest) => charge(scene, (await checkOut(scene, ...rest)).body);
+
+const cancel = ({ path }, person) => person.try.delete(`${path}/rsvp`);
+
 const pick = ({ payments }, { number }) => payments.at(-1 - (number % (payments.length || 1)));
 
 const onPayment = (action) => (scene, person, step) =>
@@ -57,9 +61,10 @@ const onPayment = (action) => (scene, person, step) =>
 const ACTIONS = {
   rsvp: [5, ({ path }, who, { number }) => who.try.put(`${path}/rsvp`, { plusOnes: number % 2 })],
   checkOut: [3, checkOut],
-  buy: [10, async (scene, ...rest) => charge(scene, (await checkOut(scene, ...rest)).body)],
+  buy: [9, buy],
+  cancelAndBuy: [3, (...args) => cancel(...args).then(() => buy(...args))],
   chargeAnyPayment: [3, (scene, person, step) => charge(scene, pick(scene, step))],
-  cancel: [7, ({ path }, person) => person.try.delete(`${path}/rsvp`)],
+  cancel: [6, cancel],
   wait: [4, (scene, person, { number }) => server.advance([5, 16, 61, 13 * HOUR][number % 4])],
   remove: [1, ({ shop, path }, person) => shop.owner.try.delete(`${path}/rsvps/${person.id}`)],
   refund: [1, onPayment('refund')],
@@ -143,7 +148,7 @@ test('whatever happens in a paid event’s queue, the money balances', async () 
     await scene.shop.owner.delete(scene.path);
     assert.equal((await scene.shop.summary()).netCents, 0);
   });
-  await fc.assert(property, { seed: 5, numRuns: 12 });
+  await fc.assert(property, { seed: 5, numRuns: 16 });
 
   const seen = await server.db.all(sql`select distinct refund_reason as reason from payments`);
   for (const way of ['cancelled', 'covered', 'rebought', 'paid_late', 'organizer', 'removed']) {
