@@ -41,7 +41,7 @@ export function GroupEvents({ group }) {
           ) : (
             <View style={styles.fullWidth}>
               {shown.map((event) => (
-                <EventRow key={event.id} event={event} />
+                <EventRow key={event.id} event={{ ...event, groupName: null }} />
               ))}
             </View>
           )

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { CreateActions } from '../../components/groups/CreateActions';
 import { InviteLinks } from '../../components/groups/InviteLinks';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
+import { DashboardSelling } from '../../components/market/DashboardSelling';
 import {
   Band,
   Button,
@@ -84,6 +85,7 @@ function Dashboard({ group, navigation }) {
         />
       )}
       <CreateActions groupId={groupId} />
+      <DashboardSelling group={group} />
       <Card flush>
         <LinkRow
           icon={CalendarDays}

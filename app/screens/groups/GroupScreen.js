@@ -5,16 +5,18 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportButton } from '../../components/community/ReportButton';
+import { AddToCalendar } from '../../components/following/AddToCalendar';
 import { GroupAbout } from '../../components/groups/GroupAbout';
 import { GroupEvents } from '../../components/groups/GroupEvents';
 import { GroupIntro } from '../../components/groups/GroupIntro';
 import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/groups/OpenInApp';
-import { AddToCalendar } from '../../components/following/AddToCalendar';
+import { GroupOffers } from '../../components/market/GroupOffers';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useLeave } from '../../hooks/groups/useMembership';
+import { useFrame } from '../../hooks/useSocket';
 import { refresh } from '../../services/cache';
 import { shareLink } from '../../services/share';
 
@@ -46,6 +48,7 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       {isIn || isOpen ? (
         <>
           <GroupEvents group={group} />
+          <GroupOffers group={group} />
         </>
       ) : (
         <Empty icon={Lock} title={t('detail.closedTitle')} body={t('detail.closedBody')} />
@@ -71,6 +74,10 @@ export function GroupScreen({ route, navigation }) {
   const query = useGroup(groupId);
   // Kept here because signing in, on the way to asking, reloads the body.
   const [asking, setAsking] = useState(false);
+  useFrame('following', () => {
+    query.refetch();
+    refresh(`/groups/${groupId}/events`, `/groups/${groupId}/listings`);
+  });
 
   const header = (
     <Header>
