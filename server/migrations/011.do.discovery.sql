@@ -34,40 +34,8 @@ begin
 end $$;
 
 -- Everything that Discover may show, and when. An item is on the list of its kind, such as
--- "event", and on one for each of its activity types, such as "event soccer".
-create view discoverable as
-select concat_ws(' ', item.kind, activity_type) as list, latitude_band(item.lat) as band,
-  item.lng, item.lat, item.id, item.shown_from, item.shown_until, g.folded_name as group_name
-from (
-  select 'group' as kind, id, id as group_id, null::text as own_type, lat, lng,
-    '-infinity'::timestamptz as shown_from, 'infinity'::timestamptz as shown_until
-  from groups
-  union all
-  -- A date of a series appears when the one before it starts.
-  select 'event', id, group_id, activity_type, lat, lng,
-    coalesce((
-      select max(earlier.starts_at) from events earlier
-      where earlier.series_id = e.series_id and earlier.status <> 'cancelled'
-        and (earlier.starts_at, earlier.id) < (e.starts_at, e.id)), '-infinity'),
-    starts_at
-  from events e where status = 'scheduled' and deleted_at is null
-  union all
-  select 'listing', id, group_id, null, lat, lng, '-infinity', registration_deadline
-  from listings where status = 'open' and (capacity is null or taken_count < capacity)
-  union all
-  select 'experience', id, group_id, null, lat, lng, '-infinity', (
-    select max(starts_at) from slots
-    where experience_id = x.id and cancelled_at is null and booked_count < capacity)
-  from experiences x where ended_at is null
-) item
-join groups g on g.id = item.group_id
-cross join unnest(array_append(
-  case when item.own_type is null then g.activity_types else array[item.own_type] end,
-  null)) activity_type
-where g.visibility = 'public' and g.deleted_at is null
-  and item.lat is not null and item.lng is not null and item.shown_until is not null;
-
--- The stored copy of `discoverable`. Searches read only its second index.
+-- "event", and on one for each of its activity types, such as "event soccer". Searches read only
+-- the second index.
 create table discovery_entries (
   list text collate "C" not null,
   band int not null,
@@ -82,6 +50,46 @@ create table discovery_entries (
 create index on discovery_entries (list, band, lng)
   include (lat, id, shown_from, shown_until, group_name);
 create index on discovery_entries (shown_until) where shown_until < 'infinity';
+
+-- The entries that a group, event, listing or experience should have. `offset 0` keeps each read a
+-- look-up by key, also while a young database has no statistics to plan by.
+create function entries_for(item_id uuid) returns setof discovery_entries
+language sql stable as $$
+  select concat_ws(' ', item.kind, activity_type), latitude_band(item.lat), item.lng, item.lat,
+    item_id, item.shown_from, item.shown_until, g.folded_name
+  from (
+    select 'group' as kind, id as group_id, null::text as own_type, lat, lng,
+      '-infinity'::timestamptz as shown_from, 'infinity'::timestamptz as shown_until
+    from groups where id = item_id
+    union all
+    -- A date of a series appears when the one before it starts.
+    select 'event', group_id, activity_type, lat, lng,
+      coalesce((
+        select max(earlier.starts_at) from events earlier
+        where earlier.series_id = e.series_id and earlier.status <> 'cancelled'
+          and (earlier.starts_at, earlier.id) < (e.starts_at, e.id)), '-infinity'),
+      case when status = 'scheduled' and deleted_at is null then starts_at end
+    from events e where id = item_id
+    union all
+    select 'listing', group_id, null, lat, lng, '-infinity',
+      case when status = 'open' and (capacity is null or taken_count < capacity)
+        then registration_deadline end
+    from listings where id = item_id
+    union all
+    select 'experience', group_id, null, lat, lng, '-infinity', (
+      select max(starts_at) from slots
+      where experience_id = item_id and x.ended_at is null and cancelled_at is null
+        and booked_count < capacity)
+    from experiences x where id = item_id
+    offset 0
+  ) item,
+  lateral (select * from groups where id = item.group_id offset 0) g,
+  unnest(array_append(
+    case when item.own_type is null then g.activity_types else array[item.own_type] end,
+    null)) activity_type
+  where g.visibility = 'public' and g.deleted_at is null
+    and item.lat is not null and item.lng is not null and item.shown_until is not null
+$$;
 
 -- A list's entries round a position, with their distances. Some lie beyond the radius.
 -- `offset 0` keeps it one index scan for each strip, and the distance computed once.
@@ -166,6 +174,7 @@ $$;
 create function refresh_discovery() returns trigger language plpgsql as $$
 declare
   ids uuid[];
+  item_id uuid;
   changed_group uuid;
 begin
   if tg_table_name = 'groups' then changed_group := new.id; else changed_group := new.group_id; end if;
@@ -185,12 +194,14 @@ begin
     else ids := array[new.id];
   end case;
 
-  delete from discovery_entries where id = any (ids);
-  insert into discovery_entries select * from discoverable where id = any (ids);
+  for item_id in select distinct unnest(array_remove(ids, null)) loop
+    delete from discovery_entries where id = item_id;
+    insert into discovery_entries select * from entries_for(item_id);
+  end loop;
   return null;
 end $$;
 
--- Each table's trigger watches what `discoverable` reads of it, so counters do not fire it.
+-- Each table's trigger watches what `entries_for` reads of it, so counters do not fire it.
 do $$
 declare
   source record;

@@ -207,7 +207,11 @@ test('bad input names its field, and extreme input is answered', async () => {
 
 test('entries whose time has passed are swept away, and the rest match their sources', async () => {
   await server.advance(2 * HOUR);
-  const current = sql`select * from discoverable where shown_until > ${await server.now()}`;
+  const current = sql`
+    select entry.* from (
+      select id from groups union select id from events
+      union select id from listings union select id from experiences) item, entries_for(item.id) entry
+    where shown_until > ${await server.now()}`;
   const stored = sql`select * from discovery_entries`;
   assert.ok((await server.db.all(stored)).length > 20);
   assert.deepEqual(
