@@ -136,6 +136,10 @@ test('a declined card leaves the hold standing, and paying twice gives one recei
     [['You paid £40.00.', `/receipt/${payment.id}`]],
   );
   assert.equal((await shop.owner.try.get(`/payments/${payment.id}`)).status, 404);
+  await buy(ada, 'membership', await shop.plan());
+  assert.deepEqual(await ada.all(`/me/payments?itemId=${listing.id}`), [
+    await reread(ada, payment),
+  ]);
 });
 
 test('the card page is a plain form that shows the outcome, with the title as text', async () => {

@@ -45,7 +45,7 @@ function buyerRoutes(app, ctx) {
   app.get('/me/payments', {
     schema: {
       summary: 'My receipts, newest first',
-      querystring: newestFirst,
+      querystring: newestFirst.extend({ itemId: id.optional() }),
       response: { 200: pageOf(paymentReply) },
     },
     handler: ({ userId, query }) => records.listMyPayments(ctx, userId, query),

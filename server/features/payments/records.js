@@ -46,12 +46,13 @@ async function listSales({ db, clock }, condition, { limit, cursor }) {
   return toPage(payments, limit, ({ paidAt, id }) => [paidAt, id]);
 }
 
+const filter = (column, value) => (value ? sql`and ${column} = ${value}` : empty);
+
 export const listMyPayments = (ctx, userId, query) =>
-  listSales(ctx, sql`p.user_id = ${userId}`, query);
+  listSales(ctx, sql`p.user_id = ${userId} ${filter(sql`p.item_id`, query.itemId)}`, query);
 
 export async function listGroupPayments(ctx, { groupId, userId }, query) {
   await authorize(ctx, 'organizer', groupId, userId);
-  const filter = (column, value) => (value ? sql`and ${column} = ${value}` : empty);
   const condition = sql`p.group_id = ${groupId}
     ${filter(sql`p.refund_request`, query.refundRequest)}
     ${filter(sql`p.item_type`, query.itemType)} ${filter(sql`p.user_id`, query.userId)}`;
