@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../../utils/ids';
 import { socket } from '../socket';
 import { systemTray } from './systemTray';
 
 const DEVICE_TOKEN = 'push-token';
 
 async function register() {
-  const token = (await AsyncStorage.getItem(DEVICE_TOKEN)) ?? randomUUID();
+  const token = (await AsyncStorage.getItem(DEVICE_TOKEN)) ?? newId();
   await AsyncStorage.setItem(DEVICE_TOKEN, token);
   return token;
 }
