@@ -11,8 +11,8 @@ import { openSocket } from '#testing/socket.js';
 // For a longer hunt: BAD_INPUT_SEED=7 BAD_INPUT_RUNS=100 node --test server/badInput.test.js
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
 const RUNS_FOR_A_FIELD = Number(process.env.BAD_INPUT_RUNS ?? 6);
-// These take what a provider or processor signed, or a file, which has its own test below.
-const NEVER_ACCEPTED = /^\/(auth\/provider(\/callback)?|payments\/webhook|uploads)$/;
+// These take what a provider or processor signed, a sample game, or a file (tested below).
+const NEVER_ACCEPTED = /^\/(auth\/provider(\/callback)?|payments\/webhook|uploads|demo.*drop-out)$/;
 
 const logged = [];
 const server = await startTestServer((ctx) => {
