@@ -5,7 +5,9 @@ const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).cli
 
 /** The names that match in the list's rows, from top to bottom. The cards above it are left out. */
 async function expectRows(page, pattern, names) {
-  const rows = button(page, pattern).and(page.locator(':not([role=region] *)'));
+  const rows = page
+    .getByRole('button')
+    .and(page.locator(':not([role=region] *)', { hasText: pattern }));
   const read = () =>
     rows.evaluateAll((all) =>
       all
