@@ -1,7 +1,7 @@
 import { rsvp } from '#testing/events.js';
 import { postListing } from '#testing/following.js';
 import { buy, openShop } from '#testing/market.js';
-import { checkScreen, expect, test } from './support/index.js';
+import { checkScreen, expect, test as base } from './support/index.js';
 
 const LONG_NAME = 'Northside and Riverside Early Morning Runners Association';
 
@@ -10,24 +10,31 @@ const rowOf = (page, title) => page.getByRole('button', { name: new RegExp(`^[^:
 const tabOf = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 const footerOf = (page, name) => page.getByRole('navigation').getByText(name);
 
-async function clubWith({ server, account, spot }, member, fields) {
-  const { api: owner } = await account('Olga');
-  const group = await server.group(owner, { name: 'Sunday Five', ...spot.at(1), ...fields });
-  await member?.api.put(`/groups/${group.id}/membership`);
-  // Their news would only put banners over the list.
-  await member?.api.patch('/me/notification-prefs', { newEvents: false });
-  return { owner, group, post: (event) => server.event(owner, group, event) };
-}
+const test = base.extend({
+  async sam({ person }, use) {
+    const sam = await person('Sam');
+    // News would only put banners over the list.
+    await sam.api.patch('/me/notification-prefs', { newEvents: false });
+    await use(sam);
+  },
+
+  /** Makes a group nearby, with the `member` in it if one is given. */
+  clubWith: ({ server, account, spot }, use) =>
+    use(async (member, fields) => {
+      const { api: owner } = await account('Olga');
+      const group = await server.group(owner, { name: 'Sunday Five', ...spot.at(1), ...fields });
+      await member?.api.put(`/groups/${group.id}/membership`);
+      return { owner, group, post: (event) => server.event(owner, group, event) };
+    }),
+});
 
 test('a new event and a new listing appear live in Following, marked new until the next visit', async ({
   server,
-  account,
-  spot,
-  person,
+  sam,
+  clubWith,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { owner, group, post } = await clubWith({ server, account, spot }, sam);
+  const { owner, group, post } = await clubWith(sam);
   await post({ title: 'Old game', startsAt: await server.inHours(24 * 6) });
   await sam.api.post('/me/feed/seen');
   await page.goto('/');
@@ -54,18 +61,16 @@ test('a new event and a new listing appear live in Following, marked new until t
 
 test('Following filters by group and kind, takes an RSVP from the row, and leads to a series’ other dates', async ({
   server,
-  account,
-  spot,
-  person,
+  sam,
+  clubWith,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const five = await clubWith({ server, account, spot }, sam);
-  const runners = await clubWith({ server, account, spot }, sam, {
+  const five = await clubWith(sam);
+  const runners = await clubWith(sam, {
     name: LONG_NAME,
     activityTypes: ['running'],
   });
-  const yoga = await clubWith({ server, account, spot }, sam, {
+  const yoga = await clubWith(sam, {
     name: 'Park Yoga',
     activityTypes: ['yoga'],
   });
@@ -96,14 +101,11 @@ test('Following filters by group and kind, takes an RSVP from the row, and leads
 });
 
 test('with no groups Following suggests matched ones, and follows joining and leaving', async ({
-  server,
-  account,
-  spot,
-  person,
+  sam,
+  clubWith,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { group, post } = await clubWith({ server, account, spot });
+  const { group, post } = await clubWith();
   await post();
   await page.goto('/following');
   await expect(page.getByRole('button', { name: /Sunday Five/ })).toBeVisible();
@@ -116,14 +118,11 @@ test('with no groups Following suggests matched ones, and follows joining and le
 });
 
 test('acceptance 11: offline, My activities shows cached items under the banner, with RSVP buttons disabled', async ({
-  server,
-  account,
-  spot,
-  person,
+  sam,
+  clubWith,
 }) => {
-  const sam = await person('Sam');
   const { page, context } = sam;
-  const { post } = await clubWith({ server, account, spot }, sam);
+  const { post } = await clubWith(sam);
   await rsvp(sam.api, await post());
   await post({ title: 'Open game' });
   await page.goto('/following');

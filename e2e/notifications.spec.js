@@ -1,18 +1,22 @@
 import { cancelRsvp, rsvp } from '#testing/events.js';
-import { checkScreen, expect, signIn, test } from './support/index.js';
+import { checkScreen, expect, signIn, test as base } from './support/index.js';
 
 const bannerOf = (page) => page.getByRole('log', { name: 'New notification' });
 const bellOf = (page, name) => page.getByRole('button', { name, exact: true });
 const unreadOf = async ({ api }) => (await api.get('/me/notifications')).unreadCount;
 
-/** Puts Sam first in line for a full game. `promote()` frees its spot. */
-async function waitForSpot({ server, account, spot }, sam) {
-  const olga = await account('Olga');
-  const group = await server.group(olga.api, { name: 'Sunday Five', ...spot.at(1) });
-  const event = await server.event(olga.api, group, { capacity: 1 });
-  for (const { api } of [olga, sam]) await rsvp(api, event);
-  return { olga, group, event, promote: () => cancelRsvp(olga.api, event) };
-}
+const test = base.extend({
+  sam: async ({ person }, use) => use(await person('Sam')),
+
+  /** A full game, for which Sam is first in line. `promote()` frees its spot. */
+  async game({ server, account, spot, sam }, use) {
+    const olga = await account('Olga');
+    const group = await server.group(olga.api, { name: 'Sunday Five', ...spot.at(1) });
+    const event = await server.event(olga.api, group, { capacity: 1 });
+    for (const { api } of [olga, sam]) await rsvp(api, event);
+    await use({ olga, group, event, promote: () => cancelRsvp(olga.api, event) });
+  },
+});
 
 /** Opens the app, and waits until it has registered for notifications. */
 async function openApp({ page, api }, path = '/activities') {
@@ -40,14 +44,11 @@ const giveTray = ({ context }, permission) =>
 const trayOf = (page) => page.evaluate(() => window.tray.map(({ title }) => title));
 
 test('acceptance 10: a notification tapped after being signed out opens its event after sign-in', async ({
-  server,
-  account,
-  spot,
-  person,
+  sam,
+  game,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { event, promote } = await waitForSpot({ server, account, spot }, sam);
+  const { event, promote } = game;
   await giveTray(sam, 'granted');
   await openApp(sam);
   await promote();
@@ -65,14 +66,11 @@ test('acceptance 10: a notification tapped after being signed out opens its even
 });
 
 test('a promotion shows a banner and a badge, updates the list, and is read only when tapped', async ({
-  server,
-  account,
-  spot,
-  person,
+  sam,
+  game,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { event, promote } = await waitForSpot({ server, account, spot }, sam);
+  const { event, promote } = game;
   await openApp(sam);
   await expect(page.getByText('1st on the waitlist')).toBeVisible();
 
@@ -91,13 +89,11 @@ test('a promotion shows a banner and a badge, updates the list, and is read only
 
 test('what was missed while the app was closed is shown once, and opening its item reads it', async ({
   server,
-  account,
-  spot,
-  person,
+  sam,
+  game,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { event, promote } = await waitForSpot({ server, account, spot }, sam);
+  const { event, promote } = game;
   await giveTray(sam, 'granted');
   await promote();
   await openApp(sam);
@@ -114,13 +110,11 @@ test('what was missed while the app was closed is shown once, and opening its it
 
 test('opening the inbox reads what is in it, but not what arrives while it is left open', async ({
   server,
-  account,
-  spot,
-  person,
+  sam,
+  game,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
-  const { olga, group, event, promote } = await waitForSpot({ server, account, spot }, sam);
+  const { olga, group, event, promote } = game;
   await sam.api.put(`/groups/${group.id}/membership`);
   await server.event(olga.api, group, { title: 'Midweek floodlit seven-a-side for every level' });
   await olga.api.post(`/groups/${group.id}/posts`, { body: 'Bring a light and a dark shirt.' });
@@ -158,9 +152,8 @@ test('permission is asked at the first RSVP, and not before', async ({
 });
 
 test('a toggle saves at once, and one that cannot be saved goes back and says so', async ({
-  person,
+  sam,
 }) => {
-  const sam = await person('Sam');
   const { page } = sam;
   const toggle = (name) => page.getByRole('switch', { name });
   await giveTray(sam, 'default');
