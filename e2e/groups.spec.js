@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import { buy } from '#testing/market.js';
 import { checkScreen, expect, onboard, signIn, test } from './support/index.js';
 
 const ABOUT = 'Friendly five-a-side on Sunday mornings. All levels, bibs provided.';
@@ -190,6 +192,13 @@ test('an owner edits a group, keeping what was typed through a mistake, and dele
   await page.goto(`/group/${group.id}/dashboard`);
   await button(page, 'Edit group').click();
   await page.getByRole('textbox', { name: 'Group name' }).fill('Monday Six');
+  const photo = sharp({ create: { width: 900, height: 500, channels: 3, background: 'teal' } });
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (
+    await choosing
+  ).setFiles({ name: 'pitch.jpg', mimeType: 'image/jpeg', buffer: await photo.jpeg().toBuffer() });
+  await expect(button(page, 'Change photo')).toBeVisible();
   await checkScreen(page, 'edit-group');
   await page.getByRole('textbox', { name: 'Currency' }).fill('abc');
   await button(page, 'Save').click();
@@ -200,7 +209,12 @@ test('an owner edits a group, keeping what was typed through a mistake, and dele
   await button(page, 'Save').click();
   await inDialog(page, 'Make private').click();
   await expect(page).toHaveURL(/dashboard$/);
-  const saved = { name: 'Monday Six', currency: 'CHF', visibility: 'private' };
+  const saved = {
+    name: 'Monday Six',
+    currency: 'CHF',
+    visibility: 'private',
+    coverUrl: expect.stringMatching(/^\/uploads\//),
+  };
   expect(await olga.api.get(`/groups/${group.id}`)).toMatchObject(saved);
 
   await button(page, 'Delete group').click();
@@ -225,4 +239,28 @@ test('a shared link carries a preview, and opens the group for a visitor', async
   await signIn(page);
   await onboard(page);
   await expect(shown(page, 'You’re a member')).toBeVisible();
+});
+
+test('removing a paid member offers to refund them', async ({ person, server, spot }) => {
+  const [olga, sam] = [await person('Olga'), await person('Sam')];
+  const group = await startGroup(server, olga, spot);
+  await olga.api.post(`/groups/${group.id}/payout-account`);
+  const plan = await olga.api.post(`/groups/${group.id}/plans`, {
+    name: 'Season',
+    priceCents: 6000,
+    periodDays: 180,
+  });
+  await buy(sam.api, 'membership', plan);
+  await sam.page.goto(`/group/${group.id}`);
+  await expect(shown(sam.page, 'Paid membership until')).toBeVisible();
+  await checkScreen(sam.page, 'group-paid');
+
+  await olga.page.goto(`/group/${group.id}/members`);
+  await button(olga.page, 'Manage Sam').click();
+  await olga.page.getByRole('button', { name: 'Remove from group' }).click();
+  await inDialog(olga.page, 'Remove').click();
+  await inDialog(olga.page, 'Open Payments').click();
+  await expect(olga.page).toHaveURL(`/group/${group.id}/payments`);
+  await expect(shown(olga.page, 'Removed from the group with membership time left.')).toBeVisible();
+  await expect(shown(sam.page, 'The organizers have removed you')).toBeVisible();
 });
