@@ -85,23 +85,22 @@ function Dashboard({ group, navigation }) {
         />
       )}
       <CreateActions groupId={groupId} />
-      <DashboardSelling group={group} />
-      <Card flush>
-        <LinkRow
-          icon={CalendarDays}
-          label={t('dashboard.events')}
-          hint={t('dashboard.eventsHint')}
-          onPress={opens('EventDates')}
-        />
-      </Card>
       <InviteLinks group={group} />
-      <Section title={t('dashboard.people')}>
+      <DashboardSelling group={group} />
+      <Section title={t('dashboard.manage')}>
         <Card flush>
           <LinkRow
             icon={Users}
             label={t('members', { count: group.memberCount })}
             hint={t('dashboard.membersHint')}
             onPress={opens('Members')}
+          />
+          <Divider />
+          <LinkRow
+            icon={CalendarDays}
+            label={t('dashboard.events')}
+            hint={t('dashboard.eventsHint')}
+            onPress={opens('EventDates')}
           />
           <Divider />
           <LinkRow icon={Mail} label={t('dashboard.email')} onPress={opens('EmailMembers')} />
