@@ -192,6 +192,23 @@ describe('news of a group', () => {
     assert.equal((await muted.get('/me/feed')).items.length, 3, 'muting leaves it in Following');
   });
 
+  test('includes no comment on my own post once I have muted the group', async () => {
+    const {
+      owner,
+      at,
+      members: [sam],
+    } = await club(server, 'Sam');
+    const post = await sam.post(`${at}/posts`, { body: 'Who has a pump?' });
+    const comment = (body) => owner.post(`/posts/${post.id}/comments`, { body });
+    await comment('I do');
+    await sam.patch(`${at}/membership`, { muted: true });
+    await comment('And a ball');
+    assert.deepEqual(
+      (await inboxOf(server, sam)).map(({ body }) => body),
+      ['Olga: I do'],
+    );
+  });
+
   test('keeps one unread chat entry, with the last message that someone else wrote', async () => {
     const {
       owner,

@@ -9,7 +9,7 @@ const MAIL_AFTER_MINUTES = 1;
 
 /**
  * Stores `{ userId, kind, title, body, link, groupId?, eventId?, sourceId? }` notices in the caller's
- * transaction, but for those that a toggle silences. `link` is a path in the app.
+ * transaction, but for those that a toggle silences, or on a board a mute. `link` is an app path.
  */
 export async function notify(ctx, notices) {
   if (notices.length === 0) return;
@@ -22,6 +22,8 @@ export async function notify(ctx, notices) {
       select n.user_id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, n.source_id, ${now}
       from ${asRows('notifications', notices, FIELDS)} n
       where ${isWanted(sql`n.user_id`, sql`n.kind`)}
+        and not (n.kind = 'board' and exists (
+          select from memberships m where m.group_id = n.group_id and m.user_id = n.user_id and m.muted))
       returning id, user_id, kind)
     insert into notification_mail (id, user_id, due_at)
     select id, user_id, ${addMinutes(now, MAIL_AFTER_MINUTES)} from stored
