@@ -34,7 +34,8 @@ async function fingerprint() {
 async function exportApp(quick) {
   const flags = ['--platform', 'web', '--output-dir', DIST, ...(quick ? ['--no-minify'] : [])];
   const { exited } = expo(['export', ...flags], {
-    env: { CI: '1' },
+    // The web app talks to the server that serves it, whatever a phone build is pointed at.
+    env: { CI: '1', EXPO_PUBLIC_API_URL: '' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   if (!(await exited)) throw new Error('The web app could not be built.');

@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Radar from 'lucide-react-native/icons/radar';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccount } from '../../components/account/DeleteAccount';
@@ -30,6 +31,14 @@ export function ProfileScreen({ navigation }) {
     />
   );
 
+  const linkRow = (screen, icon) => (
+    <LinkRow
+      icon={icon}
+      label={t(`profile.links.${screen}`)}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+
   async function askToSignOut() {
     const question = { ...t('signOut', { returnObjects: true }), icon: LogOut };
     if (await confirm(question)) signOut();
@@ -46,17 +55,11 @@ export function ProfileScreen({ navigation }) {
         {editRow('radiusKm', Radar, t('common:within', { distance: me.radiusKm }))}
       </Card>
       <Card flush>
-        <LinkRow
-          icon={Bell}
-          label={t('profile.notifications')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        {linkRow('NotificationSettings', Bell)}
         <Divider />
-        <LinkRow
-          icon={Ban}
-          label={t('profile.blocked')}
-          onPress={() => navigation.navigate('Blocked')}
-        />
+        {linkRow('Receipts', ReceiptText)}
+        <Divider />
+        {linkRow('Blocked', Ban)}
       </Card>
       <Button
         kind="success"
