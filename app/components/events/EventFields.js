@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activityOf } from '../../constants/activities';
 import { formatDate } from '../../utils/dates';
+import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
 import { DateTimeField } from '../fields/DateTimeField';
 import { ActivityPicker, Card, ChipGroup, Stepper, TextField, Toggle } from '../ui';
-import { shiftWallClock, wallClockGap } from './formValues';
 
 const SUGGESTED_WEEKS = 12;
 export const SUGGESTED_OPENING = 6 * DAY;

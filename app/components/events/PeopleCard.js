@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRequireSignIn } from '../../hooks/useSession';
 import { layout } from '../../styles/theme';
-import { AvatarStack, Button, Card, ProgressBar, Tag, Text } from '../ui';
+import { SpotsCard } from '../items/SpotsCard';
+import { AvatarStack, Button, Text } from '../ui';
 import { fullness, listNames } from './describe';
 
 /** How full the event is, and who is going. */
@@ -18,18 +19,7 @@ export function PeopleCard({ event }) {
   });
 
   return (
-    <Card rim>
-      <View style={[layout.between, layout.wrap]}>
-        <Text variant="subheading">{taken}</Text>
-        {capacity !== null && <Tag {...fullness(event)} />}
-      </View>
-      {capacity !== null && (
-        <ProgressBar
-          value={rsvpCount / capacity}
-          tone={spotsLeft === 0 ? 'warning' : 'success'}
-          label={taken}
-        />
-      )}
+    <SpotsCard item={event} text={taken} taken={rsvpCount} tag={fullness(event)}>
       {spotsLeft > 0 && waitlistCount > 0 && (
         <Text variant="small" color="muted">
           {t('spots.partiesWaiting', { count: waitlistCount })}
@@ -59,6 +49,6 @@ export function PeopleCard({ event }) {
           onPress={() => requireSignIn(() => navigation.navigate('Roster', { eventId: event.id }))}
         />
       )}
-    </Card>
+    </SpotsCard>
   );
 }

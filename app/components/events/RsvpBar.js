@@ -2,20 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCancelRsvp } from '../../hooks/events/useRsvp';
 import { useRequireSignIn } from '../../hooks/useSession';
-import { colors, layout, radius, size, space, tint } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import { formatCountdown } from '../../utils/dates';
-import { Button, Text } from '../ui';
+import { StatePill } from '../items/StatePill';
+import { Button } from '../ui';
 import { myState, rsvpLabel, shutState, windowAt } from './describe';
-
-function StatePill({ label, tone }) {
-  return (
-    <View role="status" style={[styles.state, { backgroundColor: tint(colors[tone], 0.12) }]}>
-      <Text variant="strong" color={tone} center>
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 /** The pinned action, which always says where I stand. */
 export function RsvpBar({ event, now, rsvp, plusOnes }) {
@@ -60,14 +51,6 @@ export function RsvpBar({ event, now, rsvp, plusOnes }) {
 }
 
 const styles = StyleSheet.create({
-  state: {
-    ...layout.center,
-    flexGrow: 8,
-    maxWidth: '100%',
-    minHeight: size.button,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.pill,
-  },
   // Not dimmed like other disabled buttons, since it is there to be read.
   countdown: { opacity: 1 },
   leave: { flexGrow: 1, paddingHorizontal: space.md },

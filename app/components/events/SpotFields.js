@@ -1,19 +1,19 @@
 import { MAX_PLUS_ONES } from '@activity-group-events/core/queue/spots.js';
 import { capacity as capacitySchema } from '@activity-group-events/core/schemas/events.js';
 import { DAY, HOUR } from '@activity-group-events/core/time.js';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../hooks/useApi';
 import { useConfig } from '../../hooks/useConfig';
 import { readCount } from '../../utils/numbers';
-import { DateTimeField } from '../fields/DateTimeField';
+import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
+import { OptionalTimeField } from '../fields/OptionalTimeField';
 import { PriceField } from '../fields/PriceField';
-import { Band, Button, Card, ChipGroup, Stepper, Text, TextField, Toggle } from '../ui';
+import { PayoutPrompt } from '../market/PayoutPrompt';
+import { Band, Button, ChipGroup, Stepper, Text, TextField } from '../ui';
 import { listNames } from './describe';
 import { SUGGESTED_OPENING } from './EventFields';
-import { shiftWallClock, wallClockGap } from './formValues';
 
 const RARE_FIELDS = ['maxPlusOnes', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil'];
 export const SPOT_FIELDS = ['capacity', 'priceCents', 'venueFeeCents', ...RARE_FIELDS];
@@ -63,9 +63,7 @@ function CapacityEffect({ event, capacity }) {
 
 function RareFields({ form }) {
   const { t } = useTranslation('events');
-  const { startsAt, rsvpOpensAt, cost } = form.values;
-  const openLater = (on) =>
-    form.set('rsvpOpensAt', on ? shiftWallClock(startsAt, -SUGGESTED_OPENING) : null);
+  const { startsAt, cost } = form.values;
   return (
     <>
       <Stepper
@@ -74,18 +72,12 @@ function RareFields({ form }) {
         max={MAX_PLUS_ONES}
         {...form.field('maxPlusOnes')}
       />
-      <Card flush>
-        <Toggle
-          icon={Hourglass}
-          label={t('form.openLater')}
-          hint={t('form.openLaterHint')}
-          value={rsvpOpensAt !== null}
-          onChange={openLater}
-        />
-      </Card>
-      {rsvpOpensAt !== null && (
-        <DateTimeField label={t('form.opens')} {...form.field('rsvpOpensAt')} />
-      )}
+      <OptionalTimeField
+        toggle={{ label: t('form.openLater'), hint: t('form.openLaterHint') }}
+        label={t('form.opens')}
+        suggested={shiftWallClock(startsAt, -SUGGESTED_OPENING)}
+        {...form.field('rsvpOpensAt')}
+      />
       <BeforeStartField
         label={t('form.closes')}
         presets={[0, HOUR, 3 * HOUR, DAY]}
@@ -133,6 +125,7 @@ export function SpotFields({ form, group, event }) {
           {...form.field(cost === 'card' ? 'priceCents' : 'venueFeeCents')}
         />
       )}
+      {cost === 'card' && <PayoutPrompt group={group} form={form} />}
       {isUnfolded ? (
         <RareFields form={form} />
       ) : (

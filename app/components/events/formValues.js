@@ -1,16 +1,13 @@
-import { addMinutes, DAY, minutesBetween } from '@activity-group-events/core/time.js';
-import { dayKey, wallClock } from '../../utils/dates';
+import { DAY, minutesBetween } from '@activity-group-events/core/time.js';
+import { wallClock } from '../../utils/dates';
 import { readPrice, typedPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
+import { daysAhead, shiftWallClock } from '../../utils/wallClock';
 
 // In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
 
-export const shiftWallClock = (time, minutes) => addMinutes(`${time}Z`, minutes).slice(0, 16);
-
-export const wallClockGap = (from, to) => minutesBetween(`${from}Z`, `${to}Z`);
-
-export function blankValues(group, now) {
-  const startsAt = shiftWallClock(`${dayKey(now)}T19:00`, 7 * DAY);
+export function blankValues(group) {
+  const startsAt = daysAhead(7);
   return {
     title: '',
     description: '',

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { usePaged } from '../../hooks/useApi';
-import { useRequireSignIn } from '../../hooks/useSession';
 import { layout, space } from '../../styles/theme';
-import { Button, Card, Failed, IconDisc, Section, Text } from '../ui';
+import { Fact } from '../items/ItemIntro';
+import { Button, Card, Failed, Section } from '../ui';
 import { ITEM_ICONS, planTerms } from './describe';
 import { ExperienceRow } from './ExperienceRow';
 import { ListingRow } from './ListingRow';
@@ -36,28 +36,18 @@ function Offers({ group, kind, style, children }) {
 
 function PlanOffer({ plan, isRenewal }) {
   const { t } = useTranslation('market');
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
+  const checkOut = useGoToCheckout();
   const label = t(isRenewal ? 'plans.renew' : 'plans.buy');
-  const buy = () => navigation.navigate('Checkout', { itemType: 'membership', itemId: plan.id });
   return (
     <Card>
-      <View style={layout.between}>
-        <IconDisc icon={ITEM_ICONS.membership} tone="success" />
-        <View style={layout.fill}>
-          <Text variant="strong">{plan.name}</Text>
-          <Text variant="detail" color="muted">
-            {planTerms(plan)}
-          </Text>
-        </View>
-      </View>
+      <Fact icon={ITEM_ICONS.membership} tone="success" text={plan.name} detail={planTerms(plan)} />
       <Button
         small
         online
         kind="success"
         label={label}
         aria-label={`${label}: ${plan.name}`}
-        onPress={() => requireSignIn(buy)}
+        onPress={() => checkOut({ itemType: 'membership', itemId: plan.id })}
       />
     </Card>
   );

@@ -8,7 +8,7 @@ import { api } from '../../services/api';
 import { Band, toast } from '../ui';
 
 /** Says why the group cannot sell yet, and lets its owner mend that without leaving the screen. */
-export function PayoutPrompt({ group, onConnected }) {
+export function PayoutPrompt({ group, form }) {
   const { t } = useTranslation('market');
   const { selling } = useConfig();
   const connect = useAction(() => api.post(`/groups/${group.id}/payout-account`), {
@@ -16,7 +16,8 @@ export function PayoutPrompt({ group, onConnected }) {
     onSuccess({ connected }) {
       if (!connected) return;
       toast(t('payout.connected'));
-      onConnected?.();
+      // Clears the refusal that an earlier try left on the form.
+      form?.setMany({});
     },
   });
   const band = (text, action) => <Band icon={Wallet} text={t(`payout.${text}`)} action={action} />;

@@ -1,9 +1,16 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useApi';
+import { View } from 'react-native';
+import { useConfirmed } from '../../hooks/market/useConfirmed';
+import { useGoToCheckout } from '../../hooks/market/useOnSale';
+import { useApi } from '../../hooks/useApi';
+import { useNow } from '../../hooks/useNow';
 import { api } from '../../services/api';
+import { layout } from '../../styles/theme';
 import { money } from '../../utils/money';
-import { Button, confirm, toast } from '../ui';
+import { Button, Tag } from '../ui';
+import { paymentState } from './describe';
+import { NoteButton } from './NoteButton';
 
 /** What the buyer can still do about an entry of My activities: 'refund', 'cancel' or null. */
 export function wayOut(
@@ -18,29 +25,58 @@ export function wayOut(
 
 export function PurchaseActions({ activity, way }) {
   const { t } = useTranslation('market');
-  const { paymentId, title, totalCents, currency } = activity;
-  const { label, done, ...question } = t(`wayOut.${way}`, {
-    returnObjects: true,
-    amount: money(totalCents, currency),
-  });
-  const cancel = useAction(() => api.post(`/payments/${paymentId}/cancel`), {
-    refreshes: ['/me/activities', '/me/feed', '/payments', '/listings', '/experiences'],
-    onSuccess: () => toast(done),
-  });
-
-  async function ask() {
-    if (await confirm({ ...question, icon: Undo2, danger: way === 'cancel' })) cancel.mutate();
-  }
+  const navigation = useNavigation();
+  const checkOut = useGoToCheckout();
+  const { itemType, itemId, paymentId, paymentStatus, title, totalCents, currency } = activity;
+  const path = `/payments/${paymentId}/cancel`;
+  const cancel = useConfirmed('cancel', () => api.post(path), { of: title });
+  const named = (key) => ({ label: t(key), 'aria-label': `${t(key)}: ${title}` });
 
   return (
-    <Button
-      small
-      online
-      kind="quiet"
-      label={label}
-      aria-label={`${label}: ${title}`}
-      busy={cancel.isPending}
-      onPress={ask}
-    />
+    <>
+      {activity.status === 'pending_payment' && (
+        <Button
+          small
+          online
+          {...named('checkout.payNow')}
+          onPress={() => checkOut({ itemType, itemId, paymentId })}
+        />
+      )}
+      {totalCents > 0 && ['succeeded', 'refunded'].includes(paymentStatus) && (
+        <Button
+          small
+          kind="quiet"
+          {...named('receipt.title')}
+          onPress={() => navigation.navigate('Receipt', { paymentId })}
+        />
+      )}
+      {way === 'cancel' && <Button small kind="quiet" {...cancel} />}
+      {way === 'refund' && (
+        <NoteButton
+          name="request"
+          values={{ amount: money(totalCents, currency) }}
+          of={title}
+          path={path}
+        />
+      )}
+    </>
+  );
+}
+
+/** The same actions for my registration or booking, on its item's own screen. */
+export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
+  const now = useNow();
+  const { data: payment } = useApi(`/payments/${paymentId}`);
+  if (!payment) return null;
+  const activity = { ...payment, paymentId, paymentStatus: payment.status, status, startsAt };
+  return (
+    <View style={layout.wrap}>
+      <PurchaseActions activity={activity} way={wayOut(activity, now)} />
+      {payment.refundRequest && (
+        <View>
+          <Tag {...paymentState(payment)} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -4,6 +4,8 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { i18n } from '../../services/i18n';
+import { serverNow } from '../../stores/clock';
+import { formatDate } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { money } from '../../utils/money';
 import { formatDeadline } from '../events/describe';
@@ -29,7 +31,7 @@ export const formatAndLength = ({ format, durationMin }) =>
   `${t(`formats.${format}`)} · ${t('minutes', { count: durationMin })}`;
 
 /** A registration or booking as `{ label, tone }`. `confirmed` names its settled state. */
-export function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
+function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
   if (status !== 'confirmed') {
     return {
       label: t('state.held', { time: formatDeadline(holdExpiresAt, now) }),
@@ -64,3 +66,28 @@ export function paymentState({ status, paidAt, refundRequest, refundSent, totalC
 
 export const planTerms = (plan) =>
   t('plans.terms', { price: priceOf(plan), count: plan.periodDays });
+
+/** My booking of a slot, or that it is full, as `{ label, tone }`. Null if I can book it. */
+export function slotState({ myBooking, spotsLeft }, now) {
+  if (myBooking) return claimState(myBooking, 'booked', now);
+  return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
+}
+
+/** "Register · £40.00", and without a price just the verb. */
+export const buyLabel = (verb, item) =>
+  item.priceCents > 0 ? `${t(verb)} · ${priceOf(item)}` : t(verb);
+
+export function discountTerms({ percentOff, amountOffCents, validUntil, maxUses, ...discount }) {
+  const off = percentOff ? `${percentOff}%` : money(amountOffCents, discount.currency);
+  return [
+    t('discounts.off', { off }),
+    t(`types.${discount.appliesTo}`),
+    t(maxUses ? 'discounts.usedOf' : 'discounts.used', { used: discount.usedCount, maxUses }),
+    validUntil &&
+      t(Date.parse(validUntil) < serverNow() ? 'discounts.expired' : 'discounts.until', {
+        date: formatDate(validUntil, discount.utcOffsetMinutes),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -9,6 +9,7 @@ export const eventViews = ({ groupId }) => [
   `/groups/${groupId}/events`,
   '/me/feed',
   '/me/activities',
+  '/me/payments',
 ];
 
 /** What the socket keeps current. */

@@ -11,14 +11,13 @@ import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh, setCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
-import { serverNow } from '../../stores/clock';
 
 function NewEventForm({ group, navigation }) {
   const { t } = useTranslation('events');
   const form = useForm({
     guard: true,
     schema: newEvent,
-    initial: blankValues(group, serverNow()),
+    initial: blankValues(group),
     toInput: (values) => toEventInput(values, group.currency),
     async onSubmit(body) {
       const event = await api.post(`/groups/${group.id}/events`, body);

@@ -4,19 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScopeField, WhatFields, WhenFields } from '../../components/events/EventFields';
 import { toEventChanges, valuesOf } from '../../components/events/formValues';
 import { SpotFields } from '../../components/events/SpotFields';
+import { EditForm } from '../../components/fields/EditForm';
 import { VenueField } from '../../components/fields/VenueField';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import {
-  Button,
-  Divider,
-  FormError,
-  Header,
-  Loaded,
-  Screen,
-  TextField,
-  toast,
-} from '../../components/ui';
-import { hasData } from '../../components/ui/States';
+import { ItemGate } from '../../components/items/ItemScreen';
+import { Divider, TextField, toast } from '../../components/ui';
 import { eventViews, useEvent } from '../../hooks/events/useEvent';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
@@ -24,7 +16,7 @@ import { refresh, setCached } from '../../services/cache';
 
 const TOLD_OF = ['startsAt', 'endsAt', 'venueLabel', 'lat'];
 
-function EditForm({ event, group, navigation }) {
+function EventForm({ event, group, navigation }) {
   const { t } = useTranslation('events');
   const [initial] = useState(() => valuesOf(event));
   const toInput = (values) => toEventChanges(values, initial, group.currency);
@@ -43,22 +35,14 @@ function EditForm({ event, group, navigation }) {
   });
   const changes = toInput(form.values);
   const tellsPeople = TOLD_OF.some((name) => name in changes);
-  const [firstFault] = Object.values(form.errors);
 
-  const footer = (
-    <>
-      <FormError message={form.error ?? (firstFault && t('form.mend', { fault: firstFault }))} />
-      {event.seriesId ? <ScopeField form={form} /> : null}
-      <Button
-        online
-        label={t(tellsPeople ? 'form.saveAndTell' : 'common:save')}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </>
-  );
   return (
-    <Screen header={<Header close title={t('form.editTitle')} />} footer={footer}>
+    <EditForm
+      title={t('form.editTitle')}
+      form={form}
+      submitLabel={t(tellsPeople ? 'form.saveAndTell' : 'common:save')}
+      aboveSubmit={event.seriesId ? <ScopeField form={form} /> : null}
+    >
       <WhatFields form={form} group={group} />
       <Divider />
       <SpotFields form={form} group={group} event={event} />
@@ -68,23 +52,20 @@ function EditForm({ event, group, navigation }) {
       {tellsPeople && (
         <TextField label={t('form.note')} hint={t('form.noteHint')} {...form.field('note')} />
       )}
-    </Screen>
+    </EditForm>
   );
 }
 
 export function EditEventScreen({ route, navigation }) {
   const { t } = useTranslation('events');
-  const query = useEvent(route.params.eventId);
-  if (!hasData(query)) {
-    return (
-      <Screen header={<Header close title={t('form.editTitle')} />}>
-        <Loaded query={query} />
-      </Screen>
-    );
-  }
+  const title = t('form.editTitle');
   return (
-    <OrganizerGate groupId={query.data.groupId} title={t('form.editTitle')}>
-      {(group) => <EditForm event={query.data} group={group} navigation={navigation} />}
-    </OrganizerGate>
+    <ItemGate query={useEvent(route.params.eventId)} title={title}>
+      {(event) => (
+        <OrganizerGate groupId={event.groupId} title={title}>
+          {(group) => <EventForm event={event} group={group} navigation={navigation} />}
+        </OrganizerGate>
+      )}
+    </ItemGate>
   );
 }

@@ -1,9 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -17,25 +15,13 @@ import { MyRsvpCard } from '../../components/events/MyRsvpCard';
 import { PeopleCard } from '../../components/events/PeopleCard';
 import { RsvpBar } from '../../components/events/RsvpBar';
 import { VenueSection } from '../../components/events/VenueSection';
-import {
-  Band,
-  Card,
-  Header,
-  IconButton,
-  InfoLine,
-  LinkRow,
-  Loaded,
-  Screen,
-  Section,
-  Text,
-} from '../../components/ui';
-import { hasData } from '../../components/ui/States';
+import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
+import { MyReceipts } from '../../components/market/MyReceipts';
+import { Band, Card, InfoLine, LinkRow, Screen } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
-import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { useSignedIn } from '../../hooks/useSession';
-import { shareLink } from '../../services/share';
 import { wallClock } from '../../utils/dates';
 
 function Deadlines({ event, now }) {
@@ -72,22 +58,11 @@ function EventPage({ event, navigation, onRefresh }) {
   const canChange = event.isOrganizer && isScheduled;
   const mine = { event, now, rsvp, plusOnes };
 
-  const header = (
-    <Header>
-      {canChange && (
-        <IconButton
-          icon={Pencil}
-          label={t('form.editTitle')}
-          onPress={() => navigation.navigate('EditEvent', { eventId })}
-        />
-      )}
-      <IconButton
-        icon={Share2}
-        label={t('common:share')}
-        onPress={() => shareLink({ title, path: `/event/${eventId}` })}
-      />
-    </Header>
-  );
+  const edit = canChange && {
+    label: t('form.editTitle'),
+    onPress: () => navigation.navigate('EditEvent', { eventId }),
+  };
+  const header = <ItemHeader title={title} path={`/event/${eventId}`} edit={edit} />;
 
   return (
     <Screen header={header} footer={<RsvpBar {...mine} />} onRefresh={onRefresh}>
@@ -98,11 +73,8 @@ function EventPage({ event, navigation, onRefresh }) {
       {event.myRsvp && !event.isMember ? <JoinOffer groupId={groupId} /> : null}
       <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
       {isScheduled && <Deadlines event={event} now={now} />}
-      {event.description ? (
-        <Section title={t('about')}>
-          <Text selectable>{event.description}</Text>
-        </Section>
-      ) : null}
+      {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
+      <ItemAbout item={event} />
       <VenueSection item={event} />
       {signedIn || seriesId ? (
         <Card flush>
@@ -138,12 +110,9 @@ function EventPage({ event, navigation, onRefresh }) {
 
 export function EventScreen({ route, navigation }) {
   const query = useEvent(route.params.eventId);
-  useMembersOnlyRedirect(query);
-  if (hasData(query))
-    return <EventPage event={query.data} navigation={navigation} onRefresh={query.refetch} />;
   return (
-    <Screen header={<Header />}>
-      <Loaded query={query} />
-    </Screen>
+    <ItemGate query={query}>
+      {(event) => <EventPage event={event} navigation={navigation} onRefresh={query.refetch} />}
+    </ItemGate>
   );
 }

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, Header, Screen } from '../ui';
+
+/** A long `useForm` form on one screen. A fault is repeated by Save, as its field may be far off. */
+export function EditForm({ title, form, submitLabel, aboveSubmit, children }) {
+  const { t } = useTranslation('events');
+  const [fault] = Object.values(form.errors);
+  const footer = (
+    <>
+      <FormError message={form.error ?? (fault && t('form.mend', { fault }))} />
+      {aboveSubmit}
+      <Button
+        online
+        label={submitLabel ?? t('common:save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header close title={title} />} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

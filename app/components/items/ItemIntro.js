@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, space, tint } from '../../styles/theme';
+import { Avatar, Cover, IconDisc, Tag, Tap, Text } from '../ui';
+
+/** The top of an event's, listing's or experience's screen. `fact` is `{ icon, text, detail }`. */
+export function ItemIntro({ item, cover, cost, host, byline, fact }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Cover {...cover} height={120} style={styles.cover}>
+        <View style={styles.cost}>
+          <Tag label={cost} tone="success" />
+        </View>
+      </Cover>
+      <Text variant="title">{item.title}</Text>
+      <Tap
+        onPress={() => navigation.navigate('Group', { groupId: item.groupId })}
+        style={styles.host}
+      >
+        <Avatar ring size={44} person={host} />
+        <View style={layout.fill}>
+          <Text variant="label" color="accent">
+            {item.groupName}
+          </Text>
+          <Text variant="small" color="muted">
+            {byline}
+          </Text>
+        </View>
+      </Tap>
+      <View style={styles.capsule}>
+        <Fact {...fact} />
+      </View>
+    </>
+  );
+}
+
+export function Fact({ icon, tone, text, detail }) {
+  return (
+    <View style={layout.between}>
+      <IconDisc icon={icon} tone={tone} />
+      <View style={layout.fill}>
+        <Text variant="strong">{text}</Text>
+        <Text variant="detail" color="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { borderRadius: radius.lg },
+  host: { ...layout.row, gap: space.sm },
+  capsule: {
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.lg,
+    backgroundColor: tint(colors.orchid, 0.1),
+  },
+  cost: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    borderRadius: space.xs,
+    backgroundColor: colors.page,
+  },
+});

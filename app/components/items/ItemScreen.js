@@ -1,0 +1,41 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
+import { shareLink } from '../../services/share';
+import { OpenInApp } from '../groups/OpenInApp';
+import { Header, IconButton, Loaded, Screen, Section, Text } from '../ui';
+import { hasData } from '../ui/States';
+
+/** Draws `children(item)`, a whole screen, once the query has its item. */
+export function ItemGate({ query, title, children }) {
+  useMembersOnlyRedirect(query);
+  if (hasData(query)) return children(query.data);
+  return (
+    <Screen header={<Header title={title} />}>
+      <Loaded query={query} />
+    </Screen>
+  );
+}
+
+/** `edit` is `{ label, onPress }`, for someone who may. */
+export function ItemHeader({ title, path, edit }) {
+  const { t } = useTranslation();
+  return (
+    <Header>
+      <OpenInApp />
+      {edit ? <IconButton icon={Pencil} {...edit} /> : null}
+      <IconButton icon={Share2} label={t('share')} onPress={() => shareLink({ title, path })} />
+    </Header>
+  );
+}
+
+export function ItemAbout({ item: { description } }) {
+  const { t } = useTranslation('events');
+  if (!description) return null;
+  return (
+    <Section title={t('about')}>
+      <Text selectable>{description}</Text>
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConfirmed } from '../../hooks/market/useConfirmed';
+import { api } from '../../services/api';
+import { layout } from '../../styles/theme';
+import { formatDate } from '../../utils/dates';
+import { money } from '../../utils/money';
+import { Button } from '../ui';
+import { paymentState } from './describe';
+import { Entry } from './Entry';
+import { NoteButton } from './NoteButton';
+
+export function PaymentEntry({ payment }) {
+  const { t } = useTranslation('market');
+  const { id, title, quantity, code, refundNote } = payment;
+  const name = payment.buyerName || t('formerMember');
+  const values = { name, title, amount: money(payment.totalCents, payment.currency) };
+  const isRequested = payment.refundRequest === 'open';
+  const refund = useConfirmed(
+    isRequested ? 'approve' : 'refund',
+    () => api.post(`/payments/${id}/refund`),
+    { values, of: name, danger: !isRequested },
+  );
+
+  return (
+    <Entry
+      person={{ displayName: name }}
+      amount={values.amount}
+      lines={[
+        quantity > 1 ? `${quantity} × ${title}` : title,
+        [formatDate(payment.paidAt), code].filter(Boolean).join(' · '),
+        refundNote && t('quoted', { note: refundNote }),
+      ]}
+      tag={paymentState(payment)}
+    >
+      {payment.status === 'succeeded' && (
+        <View style={layout.wrap}>
+          <Button small kind={isRequested ? 'success' : 'quiet'} {...refund} />
+          {isRequested && (
+            <NoteButton
+              name="decline"
+              values={values}
+              of={name}
+              path={`/payments/${id}/decline-refund`}
+            />
+          )}
+        </View>
+      )}
+    </Entry>
+  );
+}

@@ -1,0 +1,77 @@
+import { isOrganizer } from '@activity-group-events/core/access.js';
+import {
+  EXPERIENCE_FORMATS,
+  experienceChanges,
+  newExperience,
+} from '@activity-group-events/core/schemas/market.js';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../hooks/useApi';
+import { readCount } from '../../utils/numbers';
+import { ChipGroup, TextField } from '../ui';
+import { OfferPriceField } from './OfferForm';
+
+function FormatField({ form }) {
+  const { t } = useTranslation('market');
+  return (
+    <ChipGroup
+      label={t('experience.format')}
+      options={EXPERIENCE_FORMATS.map((value) => ({ value, label: t(`formats.${value}`) }))}
+      {...form.field('format')}
+    />
+  );
+}
+
+function TermFields({ form, group }) {
+  const { t } = useTranslation('market');
+  // Organizers lead the list of members.
+  const members = useApi(`/groups/${group.id}/members`, { params: { limit: 50 } }).data?.items;
+  const hosts = (members ?? []).filter(isOrganizer);
+  return (
+    <>
+      <ChipGroup
+        label={t('experience.host')}
+        hint={t('experience.hostHint')}
+        options={hosts.map(({ userId, displayName }) => ({ value: userId, label: displayName }))}
+        {...form.field('hostId')}
+      />
+      <TextField
+        label={t('experience.duration')}
+        inputMode="numeric"
+        {...form.field('durationMin')}
+      />
+      <OfferPriceField form={form} group={group} />
+    </>
+  );
+}
+
+export const experienceForm = {
+  name: 'experience',
+  screen: 'Experience',
+  schemas: [newExperience, experienceChanges],
+
+  valuesOf: (experience, group) => ({
+    format: experience?.format ?? EXPERIENCE_FORMATS[0],
+    hostId: experience?.hostId ?? group.myMembership.userId,
+    durationMin: String(experience?.durationMin ?? 60),
+  }),
+
+  toInput: ({ durationMin }) => ({ durationMin: readCount(durationMin) }),
+
+  steps: ({ what, item, ...props }) => [
+    {
+      name: 'what',
+      fields: ['format', 'title', 'description'],
+      content: (
+        <>
+          {!item && <FormatField {...props} />}
+          {what}
+        </>
+      ),
+    },
+    {
+      name: 'terms',
+      fields: ['hostId', 'durationMin', 'priceCents'],
+      content: <TermFields {...props} />,
+    },
+  ],
+};

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { api } from '../../services/api';
+import { refresh } from '../../services/cache';
+import { haptics } from '../../services/haptics';
+import { useForm } from '../useForm';
+import { MARKET_VIEWS } from './views';
+
+// Times are wall-clock at the venue, so they are read anew when it moves.
+const WITH_POSITION = ['lat', 'lng', 'startsAt', 'registrationDeadline'];
+
+/** Only what was changed, so that two organizers do not undo each other's edits. */
+function changesOf(before, after) {
+  const hasMoved = after.lat !== before.lat || after.lng !== before.lng;
+  const isSent = ([name, value]) =>
+    value !== before[name] || (hasMoved && WITH_POSITION.includes(name));
+  return Object.fromEntries(Object.entries(after).filter(isSent));
+}
+
+/**
+ * A form that adds one of `kind` ("listings") under the path `parent`, or edits `item`. `schemas`
+ * are those for a new one and for changes.
+ */
+export function useOfferForm({ kind, parent, item, schemas, values, toInput, guard, onSaved }) {
+  const [initial] = useState(values);
+  return useForm({
+    guard,
+    initial,
+    schema: schemas[item ? 1 : 0],
+    toInput: item ? (typed) => changesOf(toInput(initial), toInput(typed)) : toInput,
+    async onSubmit(body) {
+      const saved = await (item
+        ? api.patch(`/${kind}/${item.id}`, body)
+        : api.post(`${parent}/${kind}`, body));
+      refresh(...MARKET_VIEWS);
+      haptics.success();
+      onSaved(saved);
+    },
+  });
+}

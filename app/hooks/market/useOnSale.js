@@ -1,0 +1,17 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useApi } from '../useApi';
+import { useRequireSignIn } from '../useSession';
+
+const RECOUNT_MS = 20_000;
+
+/** A listing or experience. No socket tells of its spots, so they are recounted while it shows. */
+export function useOnSale(path) {
+  return useApi(path, { refetchInterval: useIsFocused() && RECOUNT_MS });
+}
+
+/** Opens Checkout for `{ itemType, itemId }`, at the card page if given an open `paymentId`. */
+export function useGoToCheckout() {
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  return (params) => requireSignIn(() => navigation.navigate('Checkout', params));
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { OrderStep } from '../../components/checkout/OrderStep';
+import { PaymentStep } from '../../components/checkout/PaymentStep';
+import { ItemGate } from '../../components/items/ItemScreen';
+import { useOrder } from '../../hooks/market/useOrder';
+
+/** The payment's id is in the address, so that a reload comes back to its card page or result. */
+export function CheckoutScreen({ route, navigation }) {
+  const { t } = useTranslation('market');
+  const { itemType, itemId, paymentId } = route.params;
+  const show = (payment) => navigation.setParams({ paymentId: payment?.id });
+  const order = useOrder({ itemType, itemId }, show);
+
+  if (paymentId) return <PaymentStep paymentId={paymentId} onBack={() => show(null)} />;
+  return (
+    <ItemGate query={order.quote} title={t('checkout.title')}>
+      {() => <OrderStep itemType={itemType} order={order} />}
+    </ItemGate>
+  );
+}
