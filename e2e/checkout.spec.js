@@ -86,7 +86,7 @@ test('acceptance check 7: an abandoned registration gives its spots back after 1
   const listing = await shop.listing({ capacity: 8 });
   const { page } = await person('Sam');
   await page.goto(`/checkout/listing/${listing.id}`);
-  await button(page, /^More.*Spots/).click();
+  await button(page, 'Spots: one more').click();
   await button(page, 'Pay £80.00').click();
   await expect(page.getByRole('timer')).toContainText(/Spot held until.*1[45]:\d\d$/);
 
@@ -181,7 +181,7 @@ test('a paid waitlist goes from an offer to its payment', async ({
   await pay(page, '£10.00', 'You’re going');
   await button(page, 'Close').click();
   await expect(status(page, 'Going')).toBeVisible();
-  await button(page, /^Receipt/).click();
+  await button(page, /^Receipt Paid/).click();
   await expect(figure(page, 'Total £10.00')).toBeVisible();
   expect(await shop.summary()).toMatchObject({ netCents: 1000, refundedCents: 1000 });
 });
