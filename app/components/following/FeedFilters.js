@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ONLY_NEW } from '../../hooks/following/useFeed';
 import { colors } from '../../styles/theme';
 import { LinkRow, Tabs } from '../ui';
 
 /** What each filter asks the server for. */
 export const FILTERS = {
   all: {},
-  new: { isNew: true },
+  new: ONLY_NEW,
   event: { itemType: 'event' },
   listing: { itemType: 'listing' },
 };

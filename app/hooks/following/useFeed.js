@@ -7,6 +7,9 @@ import { usePaged } from '../useApi';
 
 const FEED = '/me/feed';
 
+/** A full page, since what is new is also counted from it. */
+export const ONLY_NEW = { isNew: true, limit: 100 };
+
 /**
  * A visit lasts while the app is in front and Following is the chosen tab, also beneath an item's
  * screen. Its `newSince` is when the visit before it ended, once the server has said.
@@ -44,7 +47,7 @@ export function useFeed(params) {
   const visit = useVisit();
   const focused = useIsFocused();
   const feed = useFeedPages(visit, params, focused);
-  const news = useFeedPages(visit, { isNew: true }, focused);
+  const news = useFeedPages(visit, ONLY_NEW, focused);
 
   const showsAllNews = !params.groupId && !params.itemType;
   const settled = feed.fetchStatus === 'idle' && news.fetchStatus === 'idle';

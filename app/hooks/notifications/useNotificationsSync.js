@@ -1,3 +1,4 @@
+import { NEWS_KINDS } from '@activity-group-events/core/notificationKinds.js';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../services/api';
@@ -38,6 +39,8 @@ onSignOut(stopBackgroundPoll);
 function pathsOutdatedBy({ kind, groupId }) {
   if (kind === 'chat' || kind === 'reminder') return [];
   if (kind === 'board') return [`/groups/${groupId}/posts`, '/posts'];
+  // A whole group gets these at once, and Following has a frame of its own.
+  if (NEWS_KINDS.includes(kind)) return [`/groups/${groupId}`];
   return [`/groups/${groupId}`, ...ITEMS, ...MY_STANDING];
 }
 
