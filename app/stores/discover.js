@@ -24,6 +24,7 @@ export const useDiscoverStore = create(
   }),
 );
 
-export const changeDiscover = (changes) => useDiscoverStore.setState(changes);
+// A persisted store answers with a promise, which an effect would take for its clean-up.
+export const changeDiscover = (changes) => void useDiscoverStore.setState(changes);
 
 onSignOut(() => changeDiscover(BLANK));
