@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anything, extremesLike, oneOf } from './values.js';
+import { anything, extremesLike, oneOf, unstorableLike } from './values.js';
 
 const withoutNull = (schema) => ({ ...schema, ...schema.anyOf?.[0] });
 
@@ -42,6 +42,16 @@ function validFields({ properties, required = [] }, world) {
   return fc
     .record(Object.fromEntries(values))
     .map((fields) => Object.fromEntries(Object.entries(fields).filter(([, v]) => v !== undefined)));
+}
+
+/** For each field and each unstorable value, the required fields with that one added. */
+function withUnstorable({ properties = {}, required = [] }, world) {
+  const valueOf = (name) =>
+    fc.sample(validValue(name, properties[name], world), { seed: 0, numRuns: 1 })[0];
+  const base = Object.fromEntries(required.map((name) => [name, valueOf(name)]));
+  return Object.keys(properties).flatMap((name) =>
+    unstorableLike(valueOf(name)).map((value) => fc.constant({ ...base, [name]: value })),
+  );
 }
 
 function querySchema({ parameters = [] }) {
@@ -96,6 +106,10 @@ export function requestsFor({ path, method, ...operation }, world) {
   return {
     fieldCount: Object.keys({ ...query.properties, ...body?.properties }).length,
     valid: request({}),
+    unstorable: [
+      ...withUnstorable(query, world).map((fields) => request({ query: fields })),
+      ...withUnstorable(body ?? {}, world).map((fields) => request({ body: fields })),
+    ],
     spoilt: fc.oneof(...kinds.map(([weight, , parts]) => ({ weight, arbitrary: request(parts) }))),
   };
 }

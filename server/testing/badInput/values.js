@@ -105,6 +105,13 @@ export const anything = fc.oneof(
 const UUID = /^[\da-f-]{36}$/;
 const TIME = /^\d{4}-\d\d-\d\dT/;
 
+/** What JSON can carry and a PostgreSQL column cannot. Every field gets these, whatever the seed. */
+export function unstorableLike(valid) {
+  if (typeof valid === 'number') return [0.5, 2 ** 31, 1e308];
+  if (TIME.test(valid)) return ['0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999-12:00'];
+  return ['abc\0', 'abc\ud800'].map((text) => (Array.isArray(valid) ? [text] : text));
+}
+
 /** Extreme values of the same kind as a valid one, which is what gets past validation. */
 export function extremesLike(valid, { minimum, maximum, maxLength }, realIds) {
   if (typeof valid === 'number') {
