@@ -33,7 +33,8 @@ export function connectPostgres(url) {
     keepAlive: true,
     types,
   };
-  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, pipeline: true });
+  // Idle connections are kept, since a new one has to prepare every statement again.
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 0, pipeline: true });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   let listener;
   let closed = false;
