@@ -53,7 +53,7 @@ test('it carries no tests, and brings in nothing that only builds the app', asyn
     recursive: true,
   });
   assert.deepEqual(
-    files.filter((file) => /\.test\.js$|^server.testing/.test(file)),
+    files.filter((file) => /\.test\.js$|^server.(testing|permissions)/.test(file)),
     [],
   );
   assert.ok(!(await readdir(join(folder, 'node_modules'))).includes('expo'));
