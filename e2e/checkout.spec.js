@@ -111,14 +111,18 @@ test('a declined card leaves the hold, which can be paid later from the listing'
   const shop = await shopAt(server, spot);
   const listing = await shop.listing({ capacity: 1 });
   const { page } = await person('Sam');
-  await page.goto(`/checkout/listing/${listing.id}`);
+  await page.goto(`/listing/${listing.id}`);
+  await button(page, 'Register · £40.00').click();
   await button(page, 'Pay £40.00').click();
   await enterCard(page, '4000');
   await expect(cardPage(page).getByText('The card was declined.')).toBeVisible();
   await expect(page.getByText(/Nothing was charged. You can try another card/)).toBeVisible();
   await checkScreen(page, 'checkout-declined');
 
-  await page.goto(`/listing/${listing.id}`);
+  await button(page, 'Back').click();
+  await expect(figure(page, 'Total £40.00')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page).toHaveURL(`/listing/${listing.id}`);
   await expect(status(page, 'Spot held until')).toBeVisible();
   await checkScreen(page, 'listing-held');
   await button(page, 'Pay now: Spring Cup').click();

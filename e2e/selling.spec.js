@@ -37,6 +37,44 @@ test('acceptance check 4: without a payout account, a paid listing prompts for o
   await expect(button(page, 'Register · £40.00')).toBeVisible();
 });
 
+test('an admin who prices an event is told that the owner must connect a payout account', async ({
+  server,
+  spot,
+  person,
+  account,
+}) => {
+  const [olga, { page, api, id }] = [await account('Olga'), await person('Adam')];
+  const group = await server.group(olga.api, spot.at(2));
+  await api.put(`/groups/${group.id}/membership`);
+  await olga.api.patch(`/groups/${group.id}/members/${id}`, { role: 'admin' });
+  const event = await server.event(olga.api, group);
+  await page.goto(`/event/${event.id}/edit`);
+  await page.getByRole('radio', { name: 'Pay by card' }).click();
+  await expect(status(page, 'until the group’s owner connects')).toBeVisible();
+  await expect(button(page, 'Connect')).toHaveCount(0);
+});
+
+test('a membership listing sells its plan', async ({ server, spot, person }) => {
+  const [olga, sam] = [await person('Olga'), await person('Sam')];
+  const shop = await shopAt(server, spot, olga);
+  await shop.plan();
+  const { page } = olga;
+  await page.goto(`/group/${shop.group.id}/new-listing`);
+  await page.getByRole('radio', { name: 'Membership' }).click();
+  await field(page, 'Title').fill('Spring intake');
+  await next(page);
+  await expect(page.getByText('Choose the plan that this listing sells.')).toBeVisible();
+  await page.getByRole('radio', { name: /^Monthly/ }).click();
+  await next(page, 3);
+  await button(page, 'Publish').click();
+  await expect(page).toHaveURL(/\/listing\//);
+
+  await sam.page.goto(page.url());
+  await button(sam.page, 'Register · £15.00').click();
+  await pay(sam.page, '£15.00', 'You’re registered');
+  await expect(sam.page.getByText(/Your membership runs until/)).toBeVisible();
+});
+
 test('a listing is posted, edited, closed and cancelled', async ({
   server,
   spot,

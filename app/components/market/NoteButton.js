@@ -30,7 +30,7 @@ function NoteSheet({ path, words, onClose }) {
 }
 
 /** Asks for a refund or declines one, with a note. Its words are under `ask.<name>`. */
-export function NoteButton({ name, values, of, path }) {
+export function NoteButton({ name, values, of, path, style }) {
   const { t } = useTranslation('market');
   const [isOpen, setOpen] = useState(false);
   const words = t(`ask.${name}`, { returnObjects: true, ...values });
@@ -43,6 +43,7 @@ export function NoteButton({ name, values, of, path }) {
         label={words.label}
         aria-label={`${words.label}: ${of}`}
         onPress={() => setOpen(true)}
+        style={style}
       />
       {isOpen && <NoteSheet path={path} words={words} onClose={() => setOpen(false)} />}
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useConfirmed } from '../../hooks/market/useConfirmed';
 import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { useApi } from '../../hooks/useApi';
@@ -23,14 +23,14 @@ export function wayOut(
   return status === 'confirmed' && now < Date.parse(startsAt) ? 'cancel' : null;
 }
 
-export function PurchaseActions({ activity, way }) {
+export function PurchaseActions({ activity, way, style }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const checkOut = useGoToCheckout();
   const { itemType, itemId, paymentId, paymentStatus, title, totalCents, currency } = activity;
   const path = `/payments/${paymentId}/cancel`;
   const cancel = useConfirmed('cancel', () => api.post(path), { of: title });
-  const named = (key) => ({ label: t(key), 'aria-label': `${t(key)}: ${title}` });
+  const named = (key) => ({ label: t(key), 'aria-label': `${t(key)}: ${title}`, style });
 
   return (
     <>
@@ -50,13 +50,14 @@ export function PurchaseActions({ activity, way }) {
           onPress={() => navigation.navigate('Receipt', { paymentId })}
         />
       )}
-      {way === 'cancel' && <Button small kind="quiet" {...cancel} />}
+      {way === 'cancel' && <Button small kind="quiet" style={style} {...cancel} />}
       {way === 'refund' && (
         <NoteButton
           name="request"
           values={{ amount: money(totalCents, currency) }}
           of={title}
           path={path}
+          style={style}
         />
       )}
     </>
@@ -71,7 +72,7 @@ export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
   const activity = { ...payment, paymentId, paymentStatus: payment.status, status, startsAt };
   return (
     <View style={layout.wrap}>
-      <PurchaseActions activity={activity} way={wayOut(activity, now)} />
+      <PurchaseActions activity={activity} way={wayOut(activity, now)} style={styles.wide} />
       {payment.refundRequest && (
         <View>
           <Tag {...paymentState(payment)} />
@@ -80,3 +81,5 @@ export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStep } from '../../components/checkout/OrderStep';
 import { PaymentStep } from '../../components/checkout/PaymentStep';
@@ -8,10 +9,12 @@ import { useOrder } from '../../hooks/market/useOrder';
 export function CheckoutScreen({ route, navigation }) {
   const { t } = useTranslation('market');
   const { itemType, itemId, paymentId } = route.params;
-  const show = (payment) => navigation.setParams({ paymentId: payment?.id });
-  const order = useOrder({ itemType, itemId }, show);
+  const [leftId, leave] = useState(null);
+  const order = useOrder({ itemType, itemId }, ({ id }) => navigation.setParams({ paymentId: id }));
 
-  if (paymentId) return <PaymentStep paymentId={paymentId} onBack={() => show(null)} />;
+  if (paymentId && paymentId !== leftId) {
+    return <PaymentStep paymentId={paymentId} onBack={() => leave(paymentId)} />;
+  }
   return (
     <ItemGate query={order.quote} title={t('checkout.title')}>
       {() => <OrderStep itemType={itemType} order={order} />}

@@ -83,7 +83,10 @@ function ListingPage({ listing, navigation }) {
           {listing.status === 'open' && beforeDeadline && (
             <InfoLine
               icon={Hourglass}
-              text={t('listing.closes', { time: formatWhen(deadline, now, registrationDeadline) })}
+              text={t(
+                registrationDeadline === startsAt ? 'listing.closesAtStart' : 'listing.closes',
+                { time: formatWhen(deadline, now, registrationDeadline) },
+              )}
             />
           )}
           {listing.canManage && (
