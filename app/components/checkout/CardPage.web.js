@@ -14,18 +14,24 @@ const firstLengths = new Map();
 function useHistoryUnwinding() {
   const navigation = useNavigation();
   const frame = useRef({ loads: 0 });
+
   useEffect(() => {
-    const { history } = globalThis;
     const seen = frame.current;
-    const { length, state } = history;
-    if (!firstLengths.has(state?.id)) firstLengths.set(state?.id, length);
     return () => {
-      const hasMoved = history.length !== length || seen.loads > 1;
-      const steps = history.length - firstLengths.get(state?.id);
+      const { history } = globalThis;
+      const hasMoved = seen.loads > 1 || history.length !== seen.length;
+      const steps = history.length - firstLengths.get(seen.entryId);
       if (hasMoved && steps > 0 && navigation.isFocused()) history.go(-steps);
     };
   }, [navigation]);
-  return () => void frame.current.loads++;
+
+  // Only by the first load has the navigator made this screen's own entry.
+  return function onLoad() {
+    if (frame.current.loads++ > 0) return;
+    const { length, state } = globalThis.history;
+    Object.assign(frame.current, { length, entryId: state.id });
+    if (!firstLengths.has(state.id)) firstLengths.set(state.id, length);
+  };
 }
 
 export function CardPage({ url }) {
