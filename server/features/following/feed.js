@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
 import { earliest } from '#core/time.js';
@@ -35,17 +36,26 @@ export const feedReply = pageOf(
   asOf: instant,
 });
 
-async function readListings({ db }, userId, ids) {
-  if (ids.length === 0) return new Map();
+/** The card of each `{ itemId, userId }`, as that person sees it, in the same order. */
+async function readListings({ db }, keys) {
   const rows = await db.all(sql`
-    select ${listingCardColumns(userId)}
-    from listings l join groups g on g.id = l.group_id ${listingCardJoins(userId)}
-    where l.id = any (${ids}::uuid[])`);
-  return new Map(rows.map((row) => [row.id, toListingCard(row)]));
+    select ${listingCardColumns()}
+    from unnest(${keys.map(({ itemId }) => itemId)}::uuid[], ${keys.map(({ userId }) => userId)}::uuid[])
+      with ordinality wanted (id, user_id, n)
+    join listings l on l.id = wanted.id join groups g on g.id = l.group_id
+    ${listingCardJoins(sql`wanted.user_id`)} order by wanted.n`);
+  return rows.map(toListingCard);
 }
 
+/** Feeds that are read at the same moment share one query for their listings. */
+export const createListingLoader = (ctx) =>
+  new DataLoader((keys) => readListings(ctx, keys), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
 /** The upcoming events and open listings of the person's groups, soonest first. */
-export async function listFeed(ctx, userId, query) {
+export async function listFeed(ctx, listingLoader, userId, query) {
   const asOf = ctx.clock.now();
   const rows = await ctx.db.all(sql`
     ${pageKeys(userId, asOf, query)}
@@ -62,16 +72,17 @@ export async function listFeed(ctx, userId, query) {
     order by page.starts_at, page.item_id`);
 
   const { items, next } = toPage(rows, query.limit, ({ sortedAt, itemId }) => [sortedAt, itemId]);
-  const listingIds = items
-    .filter(({ itemType }) => itemType === 'listing')
-    .map(({ itemId }) => itemId);
-  const listings = await readListings(ctx, userId, listingIds);
-  const toItem = (row) => {
-    if (row.itemType === 'event') return toEventCard(row);
-    const { itemType, itemId, isNew, laterDates } = row;
-    return Object.assign(listings.get(itemId), { itemType, itemId, isNew, laterDates });
-  };
-  return { items: items.map(toItem), next, newSince: rows[0]?.newSince ?? null, asOf };
+  const withListing = async ({ itemType, itemId, isNew, laterDates }) =>
+    Object.assign(await listingLoader.load({ itemId, userId }), {
+      itemType,
+      itemId,
+      isNew,
+      laterDates,
+    });
+  const cards = items.map((row) =>
+    row.itemType === 'event' ? toEventCard(row) : withListing(row),
+  );
+  return { items: await Promise.all(cards), next, newSince: rows[0]?.newSince ?? null, asOf };
 }
 
 /** What had arrived by `until` is no longer new. A late report from another device moves nothing back. */

@@ -5,6 +5,7 @@ import { addMinutes, DAY, HOUR } from '#core/time.js';
 import { club } from '#testing/community.js';
 import { rsvp } from '#testing/events.js';
 import { postListing, titles } from '#testing/following.js';
+import { buy } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -171,6 +172,16 @@ test('pages of any size hold exactly what a plain reading of the groups gives', 
       assert.deepEqual((await feedOf(owner, `limit=${limit}`)).map(key), expected);
     }
   }
+});
+
+test('feeds that are read together each show their own reader’s registration', async () => {
+  const { owner, group, members } = await club(server, 'Sam', 'Kim', 'Lee');
+  await buy(members[1], 'listing', await postListing(server, owner, group));
+  const feeds = await Promise.all([...members, ...members].map((member) => feedOf(member)));
+  assert.deepEqual(
+    feeds.map(([{ myRegistration }]) => myRegistration !== null),
+    [false, true, false, false, true, false],
+  );
 });
 
 test('a bad filter is refused, naming it', async () => {

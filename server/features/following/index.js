@@ -2,11 +2,12 @@ import * as z from 'zod';
 import { cursorInstant } from '#platform/http/paging.js';
 import { noContent } from '#platform/http/schemas.js';
 import { activitiesQuery, activitiesReply, listActivities } from './activities.js';
-import { feedQuery, feedReply, listFeed, markFeedSeen } from './feed.js';
+import { createListingLoader, feedQuery, feedReply, listFeed, markFeedSeen } from './feed.js';
 import { keepFollowingLive } from './live.js';
 
 export function following(app, ctx) {
   keepFollowingLive(ctx);
+  const listingLoader = createListingLoader(ctx);
 
   app.get('/me/feed', {
     schema: {
@@ -14,7 +15,7 @@ export function following(app, ctx) {
       querystring: feedQuery,
       response: { 200: feedReply },
     },
-    handler: ({ userId, query }) => listFeed(ctx, userId, query),
+    handler: ({ userId, query }) => listFeed(ctx, listingLoader, userId, query),
   });
 
   app.post('/me/feed/seen', {
