@@ -1,6 +1,6 @@
 import { say } from '#testing/community.js';
 import { plainPicture } from '#testing/pictures.js';
-import { checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, signIn, test } from './support/index.js';
 import { bubble, openChat, sendMessage, startClub } from './support/community.js';
 
 const unsentKeys = (page) =>
@@ -138,7 +138,9 @@ test('a refused message keeps its words and shows the cause, until signing out',
   await checkScreen(page, 'chat-refused');
   expect(await unsentKeys(page)).toHaveLength(1);
 
-  await ben.api.post('/auth/sign-out');
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect.poll(() => unsentKeys(page)).toEqual([]);
 });
 
@@ -162,4 +164,33 @@ test('a long chat opens at its newest message and pages back to its first', asyn
   }).toPass({ intervals: [100] });
   await sendMessage(ben.page, 'Caught up');
   await expect(bubble(ben.page, 'Caught up')).toBeInViewport();
+});
+
+test('an unsent message outlasts a session that runs out, and never goes as someone else', async ({
+  account,
+  person,
+  server,
+}) => {
+  const [olga, ben, cat] = [await account('Olga'), await person('Ben'), await person('Cat')];
+  const group = await startClub(server, olga, ben, cat);
+  for (const [writer, nextEmail] of [
+    [cat, olga.email],
+    [ben, ben.email],
+  ]) {
+    const { page, api, user } = writer;
+    let isDown = true;
+    await page.routeWebSocket('**/ws', (socket) =>
+      isDown ? socket.close() : socket.connectToServer(),
+    );
+    await openChat(page, group);
+    await sendMessage(page, `From ${user.displayName}`);
+    await expect.poll(() => unsentKeys(page)).toHaveLength(1);
+    await api.post('/auth/sign-out');
+    isDown = false;
+    await page.reload();
+    await signIn(page, nextEmail);
+    await expect.poll(() => unsentKeys(page)).toEqual([]);
+  }
+  const messages = await olga.api.all(`/groups/${group.id}/messages`);
+  expect(messages.map(({ body, senderId }) => [body, senderId])).toEqual([['From Ben', ben.id]]);
 });

@@ -17,7 +17,7 @@ async function expectRows(page, pattern, names) {
   await expect.poll(async () => (await read()).map((text) => pattern.exec(text)[0])).toEqual(names);
 }
 
-test('acceptance 1: a new user grants location, picks Soccer, and sees the groups within 25 km by distance', async ({
+test('acceptance check 1: a new user grants location, picks Soccer, and sees the groups within 25 km by distance', async ({
   page,
   account,
   server,
@@ -42,7 +42,7 @@ test('acceptance 1: a new user grants location, picks Soccer, and sees the group
   await checkScreen(page, 'discover-groups');
 });
 
-test('acceptance 2: with a radius of 15 km, an event 800 km away does not appear', async ({
+test('acceptance check 2: with a radius of 15 km, an event 800 km away does not appear', async ({
   person,
   server,
   spot,

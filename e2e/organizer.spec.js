@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const field = (page, name) => page.getByRole('textbox', { name, exact: typeof name === 'string' });
 
 test('an organizer posts a weekly series, moves its later dates and cancels one', async ({

@@ -1,6 +1,5 @@
-import { checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const myState = (page) =>
   page.getByRole('status').filter({ hasText: /^(Going|\d+\w\w on the|Cancelled)/ });
 

@@ -8,7 +8,7 @@ import { tokenVault } from './tokenVault';
 
 const cleanUps = [];
 
-/** Registers something to remove from the device when its owner's session ends. */
+/** Registers something to remove from the device when a session ends: by choice, or `refused`. */
 export const onSignOut = (cleanUp) => void cleanUps.push(cleanUp);
 
 export async function restoreSession() {
@@ -25,15 +25,19 @@ export async function startSession({ token, user }) {
   await continueEntry();
 }
 
-async function forgetPerson() {
+async function forgetPerson({ refused }) {
   useSessionStore.setState({ token: null, refused: false });
-  const tasks = [tokenVault.clear, clearCache, ...cleanUps];
+  const tasks = [
+    tokenVault.clear,
+    clearCache,
+    ...cleanUps.map((cleanUp) => () => cleanUp({ refused })),
+  ];
   await Promise.all(tasks.map((task) => Promise.resolve().then(task).catch(logger.error)));
 }
 
 async function leave() {
   await forgetDestination();
-  await forgetPerson();
+  await forgetPerson({ refused: false });
   goHome();
 }
 
@@ -49,6 +53,6 @@ export async function deleteAccount() {
 }
 
 export async function endRefusedSession() {
-  await forgetPerson();
+  await forgetPerson({ refused: true });
   await enterAndReturn();
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { getCached } from '../services/cache';
 import { logger } from '../services/logger';
 import { onSignOut } from '../services/session';
 import { socket } from '../services/socket';
@@ -32,7 +33,7 @@ const transmit = ({ groupId, body, imageUrl, clientId }) =>
 /** Sends now or on the next connection. The server stores a `clientId` once, however often it comes. */
 export function enqueue({ groupId, body, imageUrl, clientId = newId() }) {
   const place = Math.max(Date.now(), (unsent().at(-1)?.place ?? 0) + 1);
-  const message = { groupId, body, imageUrl, clientId, place };
+  const message = { senderId: getCached('/me').id, groupId, body, imageUrl, clientId, place };
   keep(message);
   transmit(message);
 }
@@ -53,14 +54,22 @@ export const sendQueue = () =>
     .filter(({ refusal }) => !refusal)
     .forEach(transmit);
 
-export async function restoreQueue() {
+const erase = (keys) => Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+
+/** Sends what this person left unsent, and erases what anyone else did. */
+export async function restoreQueue(senderId) {
   const entries = await AsyncStorage.multiGet(await storedKeys());
   const stored = entries.map(([, json]) => JSON.parse(json)).filter(Boolean);
-  show([...new Map([...stored, ...unsent()].map((one) => [one.clientId, one])).values()]);
+  const isMine = (message) => message.senderId === senderId;
+  show([
+    ...new Map([...stored, ...unsent()].filter(isMine).map((one) => [one.clientId, one])).values(),
+  ]);
   sendQueue();
+  await erase(stored.filter((one) => !isMine(one)).map(({ clientId }) => PREFIX + clientId));
 }
 
-onSignOut(async () => {
+// Someone whose session merely ran out gets their messages back when they sign in again.
+onSignOut(async ({ refused }) => {
   show([]);
-  await Promise.all((await storedKeys()).map((key) => AsyncStorage.removeItem(key)));
+  if (!refused) await erase(await storedKeys());
 });

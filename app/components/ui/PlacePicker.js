@@ -3,12 +3,12 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useAction, useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { api } from '../../services/api';
 import { locate } from '../../services/location';
-import { colors, layout, size } from '../../styles/theme';
+import { colors, layout, size, space } from '../../styles/theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Field, FormError } from './Field';
@@ -45,6 +45,9 @@ function Matches({ search, onChoose }) {
                 onPress={() => onChoose(place)}
               />
             ))}
+            <Text variant="caption" color="muted" center style={styles.credit}>
+              {t('place.credit')}
+            </Text>
           </Card>
         )
       }
@@ -105,3 +108,5 @@ export function PlacePicker({ label, value, onChange, error }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ credit: { paddingBottom: space.xs } });

@@ -2,12 +2,16 @@ import { useEffect } from 'react';
 import { refresh } from '../../services/cache';
 import { logger } from '../../services/logger';
 import { dequeue, markUnsendable, restoreQueue, sendQueue } from '../../stores/chatQueue';
+import { useMe } from '../useSession';
 import { useFrame } from '../useSocket';
 import { addToHistory, dropFromHistory } from './chatHistory';
 
 /** Sends the queue and keeps chats and boards up to date, whichever screen is open. */
 export function useCommunitySync() {
-  useEffect(() => void restoreQueue().catch(logger.error), []);
+  const myId = useMe()?.id;
+  useEffect(() => {
+    if (myId) restoreQueue(myId).catch(logger.error);
+  }, [myId]);
   useFrame('ready', sendQueue);
   useFrame('message', (message) => {
     addToHistory(message);
