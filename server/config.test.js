@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { liveEnvironment } from '#testing/live.js';
+import { runProgram } from '#testing/runProgram.js';
 import { readConfig, SETTINGS } from './config.js';
 
 const env = liveEnvironment('postgres://127.0.0.1/clubs', { url: 'smtp://127.0.0.1' });
@@ -69,4 +72,18 @@ test('values are taken as people paste them, and the defaults are the safe ones'
 test('the manual lists every setting', async () => {
   const manual = await readFile(new URL('../docs/running.md', import.meta.url), 'utf8');
   for (const name of Object.keys(SETTINGS)) assert.ok(manual.includes(`\`${name}\``), name);
+});
+
+test('a payment module that is missing or incomplete is refused at the start', async (t) => {
+  const folder = await mkdtemp(join(tmpdir(), 'payment-module-'));
+  t.after(() => rm(folder, { recursive: true }));
+  const PAYMENT_MODULE = join(folder, 'cards.mjs');
+  const start = () => runProgram(['serve'], { ...env, PAYMENT_MODULE });
+
+  assert.match((await start()).output, /^PAYMENT_MODULE could not be loaded/);
+  await writeFile(PAYMENT_MODULE, 'export default () => ({ startPayment() {}, cardForm() {} });');
+  assert.deepEqual(await start(), {
+    code: 1,
+    output: 'The processor of PAYMENT_MODULE lacks connectAccount, refund, readWebhook.\n',
+  });
 });

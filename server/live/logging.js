@@ -1,11 +1,13 @@
 import { LogController } from 'fastify';
 
-const EMAIL_ADDRESS = /[^\s@/<>()"']+@[^\s@/<>()"']+/g;
+const EMAIL_ADDRESS = /[^\s@/<>()"']{1,64}@[^\s@/<>()"']+/g;
+
+const withoutAddresses = (text) => String(text).replace(EMAIL_ADDRESS, '[address]');
 
 /** Errors carry more, such as the row that PostgreSQL refused, and that may be someone's data. */
 function describeError(error) {
-  const text = String(error?.stack ?? error).replace(EMAIL_ADDRESS, '[address]');
-  return { code: error?.code, stack: text, cause: error?.cause && describeError(error.cause) };
+  const stack = withoutAddresses(error?.stack ?? error);
+  return { code: error?.code, stack, cause: error?.cause && describeError(error.cause) };
 }
 
 /** A request is logged by its route's pattern: its address may hold a secret or a position. */
@@ -34,7 +36,7 @@ export const loggingOptions = (level) => ({
   logger: {
     level,
     formatters: { level: (label) => ({ level: label }) },
-    serializers: { err: describeError, req: describeRequest },
+    serializers: { err: describeError, req: describeRequest, reason: withoutAddresses },
   },
   logController: new RouteLog({ disableRequestLogging: true }),
 });
