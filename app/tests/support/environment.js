@@ -1,0 +1,16 @@
+const PhoneEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** Hands the tests what only Node itself can load or do: the server's helpers, and real I/O. */
+module.exports = class extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    const { createScene } = await import('../../../server/testing/client.js');
+    this.global.outside = {
+      server: createScene(process.env.EXPO_PUBLIC_API_URL),
+      market: await import('../../../server/testing/market.js'),
+      fetch,
+      sharp: require('sharp'),
+      WebSocket: require('ws'),
+    };
+  }
+};

@@ -1,0 +1,46 @@
+// Node has these, and Hermes or React Native may not.
+const MISSING = [
+  [Intl, 'DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter'],
+  [Intl.NumberFormat.prototype, 'formatToParts'],
+  [Intl.DateTimeFormat.prototype, 'formatRange'],
+  [Array.prototype, 'toSorted'],
+  [global, 'crypto MessageEvent'],
+];
+for (const [owner, names] of MISSING) for (const name of names.split(' ')) delete owner[name];
+
+Object.assign(global.navigator ?? (global.navigator = {}), { product: 'ReactNative' });
+
+// Replies and frames come when they come, outside any `act`.
+global.IS_REACT_ACT_ENVIRONMENT = false;
+
+// Views that only the native side can draw or measure.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measure = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measure(800),
+    measureFirstChildLayout: measure(800),
+    measureItemLayout: measure(80),
+  };
+});
+require('react-native-gesture-handler/jestSetup');
+
+const { setTimeout, setInterval } = global;
+
+/** Forgets every loaded module, as a new process would. Its timers end when `signal` aborts. */
+export function newProcess(signal) {
+  jest.resetModules();
+  const timers = [];
+  for (const [name, start] of Object.entries({ setTimeout, setInterval })) {
+    global[name] = (...args) => {
+      timers.push(start(...args));
+      return timers.at(-1);
+    };
+  }
+  signal.addEventListener('abort', () => timers.forEach(clearTimeout));
+}
