@@ -101,7 +101,11 @@ export function ActivityRow({ activity }) {
           icon={itemType === 'membership' ? BadgeCheck : undefined}
         />
       }
-      action={way && <PurchaseActions key={id} activity={activity} way={way} />}
+      action={
+        (way || activity.totalCents > 0) && (
+          <PurchaseActions key={id} activity={activity} way={way} />
+        )
+      }
       onPress={() => goTo(activity.link)}
     />
   );
