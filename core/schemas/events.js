@@ -15,15 +15,15 @@ import {
 export const MAX_CAPACITY = 100_000;
 export const MAX_WEEKS = 52;
 
+const ZONE_MESSAGE = 'Choose a time zone, such as Europe/London.';
+
 function knownTimeZone(timeZone, { issues }) {
   try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    const known = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    // Only its letter case is taken, since Intl would also turn Kyiv back into Kiev.
+    return known.toLowerCase() === timeZone.toLowerCase() ? known : timeZone;
   } catch {
-    issues.push({
-      code: 'custom',
-      message: 'Choose a time zone, such as Europe/London.',
-      input: timeZone,
-    });
+    issues.push({ code: 'custom', message: ZONE_MESSAGE, input: timeZone });
     return z.NEVER;
   }
 }
@@ -40,7 +40,7 @@ const eventFields = z.object({
   activityType,
   startsAt: when,
   endsAt: when,
-  timeZone: z.string().trim().transform(knownTimeZone).optional(),
+  timeZone: z.string(ZONE_MESSAGE).trim().transform(knownTimeZone).optional(),
   venueLabel: line('the venue’s name', { min: 1, max: 120 }),
   lat: latitude.nullish(),
   lng: longitude.nullish(),

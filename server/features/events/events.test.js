@@ -44,6 +44,12 @@ test('a time that a clock change skips moves forward, and one that it repeats is
   assert.equal(await startOf('2097-10-27'), '2097-10-27T00:30:00.000Z');
 });
 
+test('a zone keeps the name that it was given, whatever older name it also has', async () => {
+  const zoneOf = async (timeZone) => (await game({ timeZone })).event.timeZone;
+  assert.equal(await zoneOf('Europe/Kyiv'), 'Europe/Kyiv');
+  assert.equal(await zoneOf(' europe/london'), 'Europe/London');
+});
+
 test('bad input names its field and makes nothing', async () => {
   const { owner, group, event } = await game();
   const { title, activityType, startsAt, endsAt, venueLabel, lat, lng } = event;
