@@ -14,11 +14,13 @@ export function checkCurrency(currency) {
   }
 }
 
-/** Prices are stored as bare amounts, so once a group has any, its currency stays. */
+/** Prices, holds and takings are bare amounts, so once a group has any, its currency stays. */
 export async function hasSold({ db }, groupId) {
   const { sold } = await db.one(sql`
     select exists (
-      select from events where group_id = ${groupId} and price_cents > 0 and deleted_at is null
+      select from events
+      where group_id = ${groupId} and (price_cents > 0 or held_count > 0) and deleted_at is null
+      union all select from payments where group_id = ${groupId} and subtotal_cents > 0
       union all select from listings where group_id = ${groupId} and price_cents > 0
       union all select from experiences where group_id = ${groupId} and price_cents > 0
       union all select from plans where group_id = ${groupId} and price_cents > 0) as sold`);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { LONDON } from '#testing/client.js';
 import { kindsInInbox, spotOf } from '#testing/groups.js';
-import { openShop, refusalOf } from '#testing/market.js';
+import { buy, openShop, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -66,6 +66,18 @@ test('the currency is fixed once the group sells', async () => {
   await server.event(olga, group, { priceCents: 500 });
   assert.equal(refusalOf(await olga.try.patch(path, { currency: 'JPY' })), '409 currency_fixed');
   assert.equal((await olga.patch(path, { currency: 'EUR' })).currencyFixed, true);
+});
+
+test('the currency stays after a price is dropped, while a spot is held at it or was paid', async () => {
+  const { owner: olga, group, event: post } = await openShop(server);
+  const [event, ada] = [await post(), await server.person()];
+  const change = async () =>
+    refusalOf(await olga.try.patch(`/groups/${group.id}`, { currency: 'JPY' }));
+  await ada.put(`/events/${event.id}/rsvp`);
+  await olga.patch(`/events/${event.id}`, { priceCents: 0 });
+  assert.equal(await change(), '409 currency_fixed');
+  await buy(ada, 'event', event);
+  assert.equal(await change(), '409 currency_fixed');
 });
 
 test('someone outside a private group sees only its outline', async () => {
