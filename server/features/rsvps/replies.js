@@ -23,6 +23,8 @@ const forOrganizers = myRsvp
   .partial();
 
 export const rosterEntry = z.object({
+  id: z.string(),
+  eventId: z.string(),
   personId: z.string().describe('The user’s id, or a guest’s own'),
   userId: z.string().nullable(),
   displayName: z.string().optional(),

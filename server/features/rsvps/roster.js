@@ -34,15 +34,13 @@ async function readRoster({ db }, eventId, { sections, after: [section, place], 
   return rows;
 }
 
-const forEveryone = ({ personId, userId, displayName, photoUrl, status, position, plusOnes }) => ({
-  personId,
-  userId,
-  displayName,
-  photoUrl,
-  status,
-  position,
-  plusOnes,
-});
+const SHOWN_TO_EVERYONE = [
+  ...['id', 'eventId', 'personId', 'userId', 'displayName', 'photoUrl'],
+  ...['status', 'position', 'plusOnes'],
+];
+
+const forEveryone = (rsvp) =>
+  Object.fromEntries(SHOWN_TO_EVERYONE.map((name) => [name, rsvp[name]]));
 
 /** Organizers see everyone, with times and ticks; others see who is going. */
 export async function listRoster(ctx, event, { limit, cursor = FROM_THE_TOP }) {

@@ -21,6 +21,8 @@ test('organizers see the queue, others who is going, and visitors only counts', 
     [going.displayName, going.paid, going.createdAt, others],
     ['Player 1', undefined, undefined, []],
   );
+  const { myRsvp } = await players[0].get(path);
+  assert.deepEqual([going.id, going.eventId], [myRsvp.id, myRsvp.eventId]);
 
   assert.equal((await server.visitor.try.get(`${path}/rsvps`)).status, 401);
   const seen = await server.visitor.get(path);
