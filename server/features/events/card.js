@@ -47,12 +47,11 @@ export const rsvpJson = (position) => sql`json_build_object(
 
 /** The first few going to the event `e`, or null. */
 export const GOING = sql`case when e.rsvp_count > 0 then (
-  select json_agg(json_build_object(
-    'displayName', coalesce(r.guest_name, u.display_name), 'photoUrl', u.photo_url) order by r.place)
-  from (
-    select user_id, guest_name, place from rsvps
-    where event_id = e.id and status = 'going' order by place limit ${raw(String(FACES))}) r
-  left join users u on u.id = r.user_id) end`;
+  select json_agg(face) from (
+    select coalesce(r.guest_name, u.display_name) as "displayName", u.photo_url as "photoUrl"
+    from rsvps r left join users u on u.id = r.user_id
+    where r.event_id = e.id and r.status = 'going'
+    order by r.place limit ${raw(String(FACES))}) face) end`;
 
 const COLUMNS = sql`
   e.id, e.group_id, g.name as group_name, e.series_id, e.title, e.activity_type, e.starts_at,
