@@ -1,9 +1,10 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, glow, gradients, layout, radius, space } from '../../styles/theme';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { Gradient } from './Gradient';
 import { IconDisc } from './Tag';
 import { Note, Text } from './Text';
@@ -14,13 +15,7 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, a
   const { t } = useTranslation();
   const decline = () => answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={decline}
-    >
+    <DialogLayer label={title} onClose={decline}>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog}>
           <Gradient diagonal colors={gradients.action} style={styles.band} />
@@ -46,7 +41,7 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, a
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 
