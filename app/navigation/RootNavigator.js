@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { API_URL } from '../config';
 import { useMe } from '../hooks/useSession';
@@ -32,6 +33,8 @@ pathConfig.screens = {
 const linking = {
   prefixes: [createURL('/'), API_URL],
   config: pathConfig,
+  // By default a link is dropped when a slow cold start takes over 150 ms to report it.
+  getInitialURL: () => Linking.getInitialURL(),
   // The provider's answer belongs to the sign-in that is waiting for it.
   filter: (url) => !url.includes('provider-return'),
 };
