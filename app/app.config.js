@@ -1,10 +1,20 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const PAGE = '#201925';
 const APP_ID = process.env.APP_ID ?? 'com.example.activitygroupevents';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const SHARED_PATHS = ['/group/', '/event/', '/listing/', '/experience/', '/invite/'];
 
 const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : null;
 // Share links open in the app only when they are HTTPS links to the app's own server.
 const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
+// The notifications library asks for remote push, which we do not use and a free Apple ID cannot sign.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitled) => {
+    delete entitled.modResults['aps-environment'];
+    return entitled;
+  });
 
 module.exports = {
   name: 'Activity Group Events',
@@ -17,23 +27,29 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: PAGE,
     },
-    // The system's photo picker needs no access to storage.
+    // Saved lists and unsent messages stay out of Google's backups.
+    allowBackup: false,
+    // Libraries ask for these. The system's photo picker needs no access to storage.
     blockedPermissions: [
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -43,6 +59,8 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
   plugins: [
+    // Listed first, so that it has the last word.
+    withoutRemotePush,
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 120, backgroundColor: PAGE }],
     [
       'expo-location',
