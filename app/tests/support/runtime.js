@@ -10,7 +10,6 @@ for (const [owner, names] of MISSING) for (const name of names.split(' ')) delet
 
 Object.assign(global.navigator ?? (global.navigator = {}), { product: 'ReactNative' });
 
-// Replies and frames come when they come, outside any `act`.
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
 // Views that only the native side can draw or measure.
@@ -35,9 +34,12 @@ const { setTimeout, setInterval } = global;
 /** Forgets every loaded module, as a new process would. Its timers end when `signal` aborts. */
 export function newProcess(signal) {
   jest.resetModules();
+  // Compiled for Jest, a worklet holds this whole module, and Reanimated searches plain objects.
+  Object.setPrototypeOf(require('react-native'), null);
   const timers = [];
   for (const [name, start] of Object.entries({ setTimeout, setInterval })) {
     global[name] = (...args) => {
+      if (signal.aborted) return undefined;
       timers.push(start(...args));
       return timers.at(-1);
     };

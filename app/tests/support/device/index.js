@@ -3,6 +3,16 @@ import { notificationModules } from './notifications';
 import { photoModules } from './photos';
 import { storageModule, systemModules } from './system';
 
+// Their libraries only need them to exist.
+const NEVER_CALLED = [
+  'RNMapsAirModule',
+  'RNCWebViewModule',
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+];
+
 const undecided = (answer) => ({ status: 'undetermined', asked: 0, answer });
 
 /** All that a phone keeps while the app is closed. `answers` are what its owner tells a prompt. */
@@ -58,10 +68,9 @@ export function installDevice(device, signal) {
 
   const { fetch, ...network } = networkModules(device, { emit, signal });
   const modules = {
+    ...Object.fromEntries(NEVER_CALLED.map((name) => [name, {}])),
     ...network,
     RNCAsyncStorage: storageModule(device),
-    RNMapsAirModule: {},
-    RNCWebViewModule: {},
   };
   for (const [name, members] of Object.entries(modules)) {
     const value = { addListener() {}, removeListeners() {}, ...members };

@@ -61,7 +61,13 @@ export function networkModules(device, { emit, signal }) {
 
   return {
     // NetInfo's check of the server.
-    fetch: (url, { method }) => fetch(allowed(url), { method }),
+    fetch: (url, { method }) =>
+      new Promise((resolve, reject) => {
+        fetch(allowed(url), { method, signal }).then(
+          resolve,
+          (error) => signal.aborted || reject(error),
+        );
+      }),
     Networking: { sendRequest, abortRequest() {} },
     WebSocketModule: {
       connect,

@@ -24,6 +24,9 @@ export function notificationModules(device, { emitFrom }) {
     ExpoNotificationChannelManager: {
       setNotificationChannelAsync: async (id, channel) => void device.channels.set(id, channel),
     },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoTopicSubscriptionModule: {},
+    ExpoPushTokenManager: {},
     ExpoNotificationScheduler: {
       async scheduleNotificationAsync(identifier, { data, ...text }, trigger) {
         if (isAndroid && !device.channels.has(trigger?.channelId)) {

@@ -1,5 +1,5 @@
 import { randomFillSync } from 'node:crypto';
-import appConfig from '../../../app.config';
+
 import { permission } from './permissions';
 
 function locationModule(device) {
@@ -20,8 +20,7 @@ function locationModule(device) {
 export const systemModules = (device) => ({
   // An installed build, not Expo Go.
   ExpoGo: null,
-  ExpoPushTokenManager: {},
-  ExponentConstants: { executionEnvironment: 'bare', manifest: appConfig },
+  ExponentConstants: { executionEnvironment: 'bare', manifest: global.outside.appConfig },
   ExpoCrypto: { getRandomValues: (array) => void randomFillSync(array) },
   ExpoLocation: locationModule(device),
   ExpoSecureStore: {

@@ -1,0 +1,44 @@
+import { format } from 'node:util';
+
+const FRAME = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } }, persist() {} };
+
+function textsOf(node, parent) {
+  if (typeof node === 'string') return [{ text: node, isBare: !/Text|TSpan/.test(parent.type) }];
+  const children = Array.isArray(node) ? node : (node?.children ?? []);
+  return children.flatMap((child) => textsOf(child, node));
+}
+
+/** Draws the app on React's own schedule, since replies and frames come when they come. */
+export function createView(App, faults) {
+  const { within } = require('@testing-library/react-native/pure');
+  const renderer = require('react-test-renderer').create(require('react').createElement(App), {
+    unstable_isConcurrent: true,
+  });
+  const laidOut = new WeakSet();
+  const natives = (test) =>
+    renderer.toJSON() ? renderer.root.findAll((n) => typeof n.type === 'string' && test(n)) : [];
+
+  return {
+    natives,
+    unmount: () => renderer.unmount(),
+    text: () => textsOf(renderer.toJSON()).map(({ text }) => text),
+
+    /** The native side's part: it tells each new view its size, and refuses text outside a `Text`. */
+    layOut() {
+      for (const view of natives((node) => node.props.onLayout && !laidOut.has(node))) {
+        laidOut.add(view);
+        view.props.onLayout(FRAME);
+      }
+      for (const { text, isBare } of textsOf(renderer.toJSON())) {
+        if (isBare) faults.push(`Text outside a <Text>: "${text}"`);
+      }
+    },
+
+    /** The last match that is not hidden, which is the one on top. */
+    find(by, ...query) {
+      const found = within(renderer.root)[`queryAllBy${by}`](...query);
+      if (found.length === 0) throw new Error(format('Nothing matches by %s:', by, ...query));
+      return found.at(-1);
+    },
+  };
+}
