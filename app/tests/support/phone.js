@@ -76,7 +76,11 @@ export function createPhone(options = {}) {
       const control = await find('Role', role, { name, disabled: false, busy: false });
       control.props.onClick({ nativeEvent: {} });
     },
-    type: async (label, text) => (await find('LabelText', label)).props.onChangeText(text),
+    labelled: (label) => find('LabelText', label),
+
+    async type(label, text) {
+      (await phone.labelled(label)).props.onChangeText(text);
+    },
     openLink: (url) => running.emit('url', { url }),
     pressBack: () => running.emit('hardwareBackPress', {}),
 

@@ -1,3 +1,4 @@
+import { browserModule, pickerModules } from './dialogs';
 import { networkModules } from './network';
 import { notificationModules } from './notifications';
 import { photoModules } from './photos';
@@ -7,8 +8,6 @@ import { storageModule, systemModules } from './system';
 const NEVER_CALLED = [
   'RNMapsAirModule',
   'RNCWebViewModule',
-  'RNCDatePicker',
-  'RNCTimePicker',
   'RNCMaterialDatePicker',
   'RNCMaterialTimePicker',
 ];
@@ -27,6 +26,8 @@ export const createDevice = ({ position, answers }) => ({
   keychain: new Map(),
   files: new Map(),
   photosToPick: [],
+  datesToPick: [],
+  inBrowser: null,
   channels: new Map(),
   tray: new Map(),
   planned: new Map(),
@@ -63,6 +64,7 @@ export function installDevice(device, signal) {
   const expoModules = installExpoModules({
     ...systemModules(device),
     ...photoModules(device),
+    ExpoWebBrowser: browserModule(device, { emit }),
     ...notificationModules(device, { emitFrom }),
   });
 
@@ -70,6 +72,7 @@ export function installDevice(device, signal) {
   const modules = {
     ...Object.fromEntries(NEVER_CALLED.map((name) => [name, {}])),
     ...network,
+    ...pickerModules(device),
     RNCAsyncStorage: storageModule(device),
   };
   for (const [name, members] of Object.entries(modules)) {

@@ -1,0 +1,86 @@
+import { createPhone, market, phoneOf, server } from './support';
+
+// What a browser never runs: the system's pickers, web view and browser sheet.
+
+const { fetch } = global.outside;
+
+const viewOf = (phone, type) =>
+  phone.until(() => {
+    expect(phone.views(type).length).toBeGreaterThan(0);
+    return phone.views(type)[0];
+  });
+
+async function pickStart(phone, mode, date) {
+  const label = `Starts: ${mode}`;
+  if (phone.device.platform === 'android') {
+    phone.device.datesToPick.push(date);
+    await phone.tap(new RegExp(`^${label}`));
+  } else {
+    const { props } = await phone.labelled(label);
+    props.onChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
+  }
+}
+
+test('an event posted with the system’s pickers starts at that time on the venue’s clock', async () => {
+  const olga = await server.person('Olga');
+  const group = await server.group(olga, { city: 'Tokyo', lat: 35.68, lng: 139.69 });
+  const year = new Date().getFullYear() + 1;
+  const phone = await phoneOf(olga, `/group/${group.id}/new-event`);
+  const isIos = phone.device.platform === 'ios';
+  const showing = (mode, text, date) =>
+    isIos
+      ? phone.until(async () =>
+          expect((await phone.labelled(`Starts: ${mode}`)).props.date).toBe(+date),
+        )
+      : phone.see(text);
+
+  await phone.type('Title', 'Evening futsal');
+  await phone.tap('Next');
+  const [day, time] = [new Date(year, 0, 2, 12), new Date(2001, 0, 15, 20, 45)];
+  await pickStart(phone, 'date', day);
+  await showing('date', `Jan 2, ${year}`, day);
+  await pickStart(phone, 'time', time);
+  await showing('time', /^8:45\sPM$/, time);
+  await phone.tap('Next');
+  await phone.type('Venue', 'Rooftop court');
+  await phone.tap('Next');
+  await phone.tap('Post event');
+
+  await phone.until(() => expect(phone.route().name).toBe('Event'));
+  const event = await olga.get(`/events/${phone.route().params.eventId}`);
+  expect(event.startsAt).toBe(`${year}-01-02T11:45:00.000Z`);
+});
+
+test('the card page opens without the session, and the app learns of the payment from the server', async () => {
+  const listing = await (await market.openShop(server)).listing();
+  const sam = await server.person('Sam');
+  const phone = await phoneOf(sam, `/checkout/listing/${listing.id}`);
+  await phone.tap(/^Pay /);
+
+  const { uri, headers } = (await viewOf(phone, 'RNCWebView')).props.newSource;
+  const [token] = phone.device.keychain.values();
+  expect(JSON.stringify([uri, headers])).not.toContain(token);
+  expect((await fetch(uri)).status).toBe(200);
+
+  await market.tryCard(
+    server.visitor,
+    await sam.get(`/payments/${phone.route().params.paymentId}`),
+  );
+  await phone.see('You’re registered');
+});
+
+test('the provider’s answer comes back through the app’s scheme, and signs the person in', async () => {
+  const phone = createPhone();
+  phone.device.inBrowser = async (url) => {
+    const page = await (await fetch(url)).text();
+    const action = /action="(.+?)"/.exec(page)[1].replaceAll('&#x2F;', '/');
+    const answer = `state=${new URL(url).searchParams.get('state')}&code=000000`;
+    const reply = await fetch(`${server.url}${action}?${answer}`, { redirect: 'manual' });
+    return reply.headers.get('location');
+  };
+  phone.launch('activitygroupevents://sign-in');
+
+  await phone.tap('Continue with Demo ID');
+  await phone.see('What should people call you?');
+  expect(phone.device.keychain.size).toBe(1);
+});
