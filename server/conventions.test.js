@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from '#platform/sql.js';
 import { createClient } from '#testing/client.js';
 import { openSocket } from '#testing/socket.js';
 import { startTestServer } from '#testing/server.js';
@@ -59,6 +60,50 @@ test('simultaneous requests with one Idempotency-Key make one record', async () 
     [201, 201, 201, 201],
   );
   assert.equal(new Set(answers.map(({ body }) => body.id)).size, 2);
+});
+
+test('an Idempotency-Key whose record was deleted does not make it again', async () => {
+  const owner = await server.person();
+  const group = await server.group(owner);
+  const create = () => owner.try.post('/groups', group, { 'idempotency-key': 'once' });
+  await owner.delete(`/groups/${(await create()).body.id}`);
+  const { status, body } = await create();
+  assert.deepEqual([status, body.code], [409, 'key_used']);
+});
+
+test('null and an empty query value count as left out, but for a change', async () => {
+  const owner = await server.person();
+  const group = await server.group(owner, { currency: null });
+  const event = await server.event(owner, group, { description: null, priceCents: null });
+  assert.deepEqual([event.currency, event.description, event.priceCents], ['GBP', '', 0]);
+  assert.equal((await owner.get(`/groups/${group.id}/events?cursor=&limit=`)).items.length, 1);
+
+  const faultsOf = async (answer) => Object.keys((await answer).body.fields);
+  assert.deepEqual(await faultsOf(owner.try.post('/groups', { ...group, name: null })), ['name']);
+  assert.deepEqual(await faultsOf(owner.try.get('/groups?lat=&lng=0')), ['lat']);
+  assert.deepEqual(await faultsOf(owner.try.patch('/me', { radiusKm: null })), ['radiusKm']);
+});
+
+test('a time with an offset needs no seconds', async () => {
+  const owner = await server.person();
+  const times = { startsAt: '2097-03-10T19:00+02:00', endsAt: '2097-03-10T19:00Z' };
+  const { startsAt, endsAt } = await server.event(owner, await server.group(owner), times);
+  assert.deepEqual([startsAt, endsAt], ['2097-03-10T17:00:00.000Z', '2097-03-10T19:00:00.000Z']);
+});
+
+test('input of the wrong type is refused in plain words', async () => {
+  const { body } = await visitor.try.post('/auth/verify', []);
+  assert.equal(body.message, 'This is missing or not valid.');
+});
+
+test('a deadlock is tried again, also when other statements were sent behind it', async () => {
+  const deadlock = sql`do $$ begin raise using errcode = '40P01'; end $$`;
+  let tries = 0;
+  await server.db.transaction((db) => {
+    const locks = Promise.all([db.run(++tries === 1 ? deadlock : sql`select 1`)]);
+    return Promise.all([locks, db.run(sql`select 2`)]);
+  });
+  assert.equal(tries, 2);
 });
 
 test('the demo clock moves the time that replies carry', async () => {

@@ -65,8 +65,11 @@ export const uploadUrl = z
 const WHEN_MESSAGE = 'Enter a date and time, such as 2027-03-10T19:00.';
 
 /** An instant, or without an offset the wall-clock time at the item's venue. */
-export const when = z.iso
-  .datetime({ local: true, offset: true, error: WHEN_MESSAGE })
+export const when = z
+  .string(WHEN_MESSAGE)
+  // zod wants seconds before an offset, which ISO 8601 does not.
+  .overwrite((value) => value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ local: true, offset: true, error: WHEN_MESSAGE }))
   .refine((value) => value >= '2000' && value < '2200', 'Choose a year from 2000 to 2199.');
 
 /** One message for each field at fault, as forms show them and the API returns them. */

@@ -41,10 +41,14 @@ export function connectPostgres(url) {
 
   async function transaction(work) {
     const client = await pool.connect();
+    // Statements sent behind a failed one fail too, and `work` may hear of theirs first.
+    let firstFailure;
+    const query = (statement) =>
+      client.query(statement).catch((error) => Promise.reject((firstFailure ??= error)));
     try {
       // Pipelined: the first statements follow BEGIN without waiting for its answer.
-      client.query('begin').catch(ignore);
-      const result = await work(session(client));
+      query('begin').catch(ignore);
+      const result = await work(session({ query }));
       const { command } = await client.query('commit');
       if (command !== 'COMMIT') throw new Error('A failed statement undid the transaction.');
       client.release();

@@ -6,12 +6,29 @@ import { isOutage, UNAVAILABLE } from '../database/outage.js';
 
 const CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_many_requests' };
 
-function validatorCompiler({ schema, httpPart }) {
-  return (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
-    if (!error) return { value: data };
+const PLAIN_WORDS = { error: () => 'This is missing or not valid.' };
+
+/**
+ * Many clients write "not given" as an empty query value or as null, so a field that refuses those
+ * is taken as left out. Not in a PATCH, where null asks to clear the field.
+ */
+function withoutBlanks(input, issues, { method, httpPart }) {
+  const blank = httpPart === 'body' ? null : '';
+  const blanks = issues.map(({ path }) => path[0]).filter((name) => input[name] === blank);
+  if (blanks.length === 0 || (method === 'PATCH' && httpPart === 'body')) return input;
+  return Object.fromEntries(Object.entries(input).filter(([name]) => !blanks.includes(name)));
+}
+
+function validatorCompiler(route) {
+  const { schema, httpPart } = route;
+  return (given) => {
+    const input = given ?? {};
+    const asGiven = schema.safeParse(input);
+    if (asGiven.success) return { value: asGiven.data };
     if (httpPart === 'params') return { error: notFound('item') };
-    return { error: badInput(fieldMessages(error.issues)) };
+    const rest = withoutBlanks(input, asGiven.error.issues, route);
+    const { data, error } = schema.safeParse(rest, PLAIN_WORDS);
+    return error ? { error: badInput(fieldMessages(error.issues)) } : { value: data };
   };
 }
 

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { conflict } from '#core/refusal.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -26,8 +27,11 @@ export async function createOnce(request, reply, { create, read }) {
     try {
       await create(id);
     } catch (error) {
-      const mayBeRepeat = error.code === UNIQUE_VIOLATION || error.status === 409;
-      if (!(mayBeRepeat && (await readEarlier()))) throw error;
+      const isRepeat = key && error.code === UNIQUE_VIOLATION;
+      const earlier = (isRepeat || error.status === 409) && (await readEarlier());
+      if (earlier) return reply.code(201).send(earlier);
+      if (isRepeat) throw conflict('key_used', 'This was made before, and has since been deleted.');
+      throw error;
     }
     record = await read(id);
   }
