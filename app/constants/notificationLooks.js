@@ -30,6 +30,7 @@ const LOOKS = {
   receipt: [Receipt, 'success'],
   join_request: [UserPlus, 'warning'],
   join_approved: [UserCheck, 'success'],
+  role_changed: [UserCheck, 'accent'],
   join_declined: [UserX, 'muted'],
   member_removed: [UserX, 'danger'],
   membership_expired: [Hourglass, 'warning'],

@@ -24,11 +24,15 @@ export function fromWallClock(wallClock, timeZone) {
   return !isRight(before) && isRight(after) ? after : before;
 }
 
-/** The instant meant by a time as the API takes it: with an offset, or wall-clock at the venue. */
+/** The wall-clock time meant by a time as the API takes it: with an offset, or at the venue. */
+export const readWallClock = (time, timeZone) =>
+  HAS_OFFSET.test(time) ? toWallClock(time, timeZone) : new Date(`${time}Z`).toISOString();
+
+/** The instant meant by such a time. */
 export const toInstant = (time, timeZone) =>
   HAS_OFFSET.test(time)
     ? new Date(time).toISOString()
-    : fromWallClock(new Date(`${time}Z`).toISOString(), timeZone);
+    : fromWallClock(readWallClock(time), timeZone);
 
 /** "Wed 10 Mar, 19:00 (London time)". The reader's zone is unknown here, so the venue's is named. */
 export function describeTime(instant, timeZone) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes, DAY } from '#core/time.js';
 import { insert, sql } from '#platform/sql.js';
-import { fromWallClock, timeZoneAt, toInstant, toWallClock } from '#platform/timeZones.js';
+import { fromWallClock, readWallClock, timeZoneAt, toInstant } from '#platform/timeZones.js';
 import { authorize, shareStanding } from '../groups/access.js';
 import { announce } from '../notifications/notify.js';
 import { demandSelling } from '../payments/selling.js';
@@ -20,10 +20,12 @@ async function venueTimeZone({ db }, groupId, venue) {
   return lat === null ? 'UTC' : timeZoneAt(lat, lng);
 }
 
-function weeklyStarts(first, weeks, timeZone) {
-  const wallClock = toWallClock(first, timeZone);
+function weeklyStarts(startsAt, weeks, timeZone) {
+  const wallClock = readWallClock(startsAt, timeZone);
   return Array.from({ length: weeks }, (_, week) =>
-    week === 0 ? first : fromWallClock(addMinutes(wallClock, week * 7 * DAY), timeZone),
+    week === 0
+      ? toInstant(startsAt, timeZone)
+      : fromWallClock(addMinutes(wallClock, week * 7 * DAY), timeZone),
   );
 }
 
@@ -48,13 +50,12 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
     checkPlainFields(fields);
 
     const timeZone = fields.timeZone ?? (await venueTimeZone(tx, groupId, fields));
-    const first = toInstant(fields.startsAt, timeZone);
-    const starts = weeklyStarts(first, fields.repeatWeeks ?? 1, timeZone);
+    const starts = weeklyStarts(fields.startsAt, fields.repeatWeeks ?? 1, timeZone);
     // A series may be entered after it has begun.
     demandFuture(starts.at(-1), now);
     const distances = {
       ...DEFAULT_DISTANCES,
-      ...distancesIn(fields, { startsAt: first, timeZone }),
+      ...distancesIn(fields, { startsAt: starts[0], timeZone }),
     };
     const events = starts.map((startsAt, week) => ({
       ...DEFAULTS,

@@ -1,7 +1,6 @@
 import { rsvpWindow } from '#core/queue/spots.js';
 import { conflict } from '#core/refusal.js';
 import { sql, update } from '#platform/sql.js';
-import { describeTime } from '#platform/timeZones.js';
 import { authorize, shareStanding } from '../groups/access.js';
 import { demandSelling } from '../payments/selling.js';
 import { applyToQueue } from '../rsvps/door.js';
@@ -12,24 +11,9 @@ import { EDITABLE_COLUMNS, PLAIN_FIELDS } from './fields.js';
 import { announceOpening } from './milestones.js';
 import { planRevision } from './revise.js';
 import { TIME_FIELDS } from './schedule.js';
-import { aboutEvent, andLaterDates, startOf, withNote } from './wording.js';
+import { aboutEvent, andLaterDates, describeMove, withNote } from './wording.js';
 
 const differs = ({ before, after }, ...names) => names.some((name) => before[name] !== after[name]);
-
-/** What those on the event need to hear of an edit, with old and new values; else nothing. */
-function describeEdit(edit) {
-  const { before, after } = edit;
-  const endOf = (event) => describeTime(event.endsAt, event.timeZone);
-  const lines = [];
-  if (differs(edit, 'startsAt')) lines.push(`Now ${startOf(after)}. It was ${startOf(before)}.`);
-  else if (differs(edit, 'endsAt'))
-    lines.push(`Now ends ${endOf(after)}. It was ${endOf(before)}.`);
-  if (differs(edit, 'venueLabel'))
-    lines.push(`Now at ${after.venueLabel}. It was at ${before.venueLabel}.`);
-  else if (differs(edit, 'lat', 'lng'))
-    lines.push(`${after.venueLabel} has a new position on the map.`);
-  return lines.join(' ');
-}
 
 async function store(tx, edit, { note, actorId }) {
   const { before, after } = edit;
@@ -73,7 +57,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
     const edits = events
       .map((before) => ({ before, after: revise(before) }))
       .filter((edit) => differs(edit, ...PLAIN_FIELDS, ...TIME_FIELDS, 'startsAt', 'timeZone'))
-      .map((edit) => ({ ...edit, news: describeEdit(edit) }));
+      .map((edit) => ({ ...edit, news: describeMove(edit.before, edit.after) }));
     if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
       await demandSelling(tx, await authorize(tx, 'organizer', found.groupId, userId));
     }

@@ -50,6 +50,15 @@ test('a zone keeps the name that it was given, whatever older name it also has',
   assert.equal(await zoneOf(' europe/london'), 'Europe/London');
 });
 
+test('a series whose first date falls in a skipped hour keeps the time asked for', async () => {
+  const { owner, group } = await game({
+    startsAt: '2097-03-31T01:30',
+    endsAt: '2097-03-31T05:00',
+    repeatWeeks: 2,
+  });
+  assert.equal((await datesOf(owner, group))[1].startsAt, '2097-04-07T00:30:00.000Z');
+});
+
 test('bad input names its field and makes nothing', async () => {
   const { owner, group, event } = await game();
   const { title, activityType, startsAt, endsAt, venueLabel, lat, lng } = event;

@@ -46,8 +46,19 @@ async function setRole(tx, groupId, userId, role) {
   tx.publish('memberships', userId);
 }
 
-async function changeRole(tx, { groupId, userId, actorId }, member, role) {
+const ROLE_NEWS = {
+  owner: [
+    'now the owner of',
+    'To sell anything, connect your own payout account on the dashboard.',
+  ],
+  admin: ['now an admin of', 'You can post events and manage members from its dashboard.'],
+  member: ['no longer an admin of', 'You are still a member.'],
+};
+
+async function changeRole(tx, target, member, role) {
+  const { groupId, userId, actorId, groupName } = target;
   if (!isMember(member)) throw conflict('not_a_member', 'Only a member can be given a role.');
+  if (role === member.role) return;
   if (role === 'owner') {
     // The payout account is the old owner's own, so it does not go with the group.
     await tx.db.run(sql`
@@ -56,6 +67,8 @@ async function changeRole(tx, { groupId, userId, actorId }, member, role) {
     tx.publish('groups', groupId);
   }
   await setRole(tx, groupId, userId, role);
+  const [standing, body] = ROLE_NEWS[role];
+  await tell(tx, target, 'role_changed', `You are ${standing} ${groupName}`, body);
 }
 
 /** An organizer's change to someone's `role` or `status`. Resolves to the membership after it. */

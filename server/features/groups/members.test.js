@@ -149,3 +149,16 @@ test('any history keeps the count exact, one owner, and the removed off events',
   );
   assert.deepEqual(world.succeeded, new Set(MOVE_NAMES));
 });
+
+test('a person is told once of each new role', async () => {
+  const [owner, sam] = await server.people(2);
+  const { id, name } = await server.group(owner);
+  await sam.put(`/groups/${id}/membership`);
+  for (const role of ['admin', 'admin', 'owner']) {
+    await owner.patch(`/groups/${id}/members/${sam.id}`, { role });
+  }
+  assert.deepEqual(
+    (await sam.all('/me/notifications')).map(({ title }) => title),
+    [`You are now the owner of ${name}`, `You are now an admin of ${name}`],
+  );
+});

@@ -44,7 +44,7 @@ export const myClaimJson = sql`
   case when claim.id is not null then json_build_object(
     'id', claim.id, 'status', claim.status, 'quantity', claim.quantity,
     'paymentId', claim.payment_id,
-    'holdExpiresAt', to_char(claim.hold_expires_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) end`;
+    'holdExpiresAt', iso(claim.hold_expires_at)) end`;
 
 export const myClaimJoin = (kind, itemId, userId) => sql`
   left join ${raw(kind.claims)} claim

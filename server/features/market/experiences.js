@@ -6,8 +6,10 @@ import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize, getStanding } from '../groups/access.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelSlot } from './cancel.js';
+import { BOOKINGS } from './claims.js';
 import { experienceCardColumns, experienceCardJoins, toExperienceCard } from './experienceCard.js';
 import { addToGroup, manageItem, timeZoneOf } from './manage.js';
+import { tellOfMove } from './moves.js';
 import { upcomingSlots } from './slots.js';
 
 const EDITABLE = [
@@ -82,6 +84,13 @@ export const editExperience = (ctx, target, changes) =>
       update slots
       set utc_offset_minutes = edited.utc_offset_minutes, revision = slots.revision + 1
       from ${asRows('slots', slots, ['id', 'utcOffsetMinutes'])} edited where slots.id = edited.id`);
+    const link = `/experience/${before.id}`;
+    await tellOfMove(
+      tx,
+      BOOKINGS,
+      slots.map(({ id }) => id),
+      { before, after, link },
+    );
   });
 
 export const endExperience = (ctx, target) =>

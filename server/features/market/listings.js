@@ -4,12 +4,14 @@ import { toPage } from '#platform/http/paging.js';
 import { empty, insert, sql, update } from '#platform/sql.js';
 import { describeTime, toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
-import { announce, notify } from '../notifications/notify.js';
+import { announce } from '../notifications/notify.js';
+import { shortenPayments } from '../payments/ledger.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelListing } from './cancel.js';
-import { LIVE, REGISTRATIONS } from './claims.js';
+import { REGISTRATIONS } from './claims.js';
 import { listingCardColumns, listingCardJoins, toListingCard } from './listingCard.js';
 import { addToGroup, demandFuture, manageItem, timeZoneOf } from './manage.js';
+import { tellOfMove } from './moves.js';
 import { planReminders } from './reminders.js';
 
 const EDITABLE = [
@@ -112,31 +114,12 @@ function statusAfter(now, before, { status, registrationDeadline }) {
   return status ?? (isExtended ? 'open' : before.status);
 }
 
-async function tellOfMove(tx, before, after) {
-  const timeOf = ({ startsAt, timeZone }) => describeTime(startsAt, timeZone);
-  const lines = [];
-  if (before.startsAt !== after.startsAt) {
-    lines.push(`It now starts on ${timeOf(after)}, not ${timeOf(before)}.`);
-  }
-  if (['venueLabel', 'lat', 'lng'].some((field) => before[field] !== after[field])) {
-    lines.push(
-      after.venueLabel ? `The venue is now ${after.venueLabel}.` : 'The venue has changed.',
-    );
-  }
-  if (lines.length === 0) return;
-
-  const registered = await tx.db.all(sql`
-    select user_id, group_id from registrations where listing_id = ${after.id} and status in ${LIVE}`);
-  const notice = {
-    kind: 'event_changed',
-    title: `Changed: ${after.title}`,
-    body: lines.join(' '),
-    link: `/listing/${after.id}`,
-  };
-  await notify(
-    tx,
-    registered.map((person) => ({ ...person, ...notice })),
-  );
+/** No hold outlasts the start. */
+async function shortenRegistrationHolds(tx, { id, startsAt }) {
+  await tx.db.run(sql`
+    update registrations set hold_expires_at = ${startsAt}
+    where listing_id = ${id} and status = 'pending_payment' and hold_expires_at > ${startsAt}`);
+  await shortenPayments(tx, id, startsAt);
 }
 
 export const editListing = (ctx, target, changes) =>
@@ -156,7 +139,12 @@ export const editListing = (ctx, target, changes) =>
     }
     await tx.db.run(sql`${update('listings', EDITABLE, after)} where id = ${before.id}`);
     if (after.startsAt !== before.startsAt) await planReminders(tx, REGISTRATIONS, before.id);
-    await tellOfMove(tx, before, after);
+    if (after.startsAt < before.startsAt) await shortenRegistrationHolds(tx, after);
+    await tellOfMove(tx, REGISTRATIONS, [after.id], {
+      before,
+      after,
+      link: `/listing/${after.id}`,
+    });
     tx.publish('groupItems', before.groupId);
   });
 

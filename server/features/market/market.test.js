@@ -122,6 +122,28 @@ test('those registered hear once of a new time, and not of a new title', async (
   assert.equal((await ada.get(`/listings/${listing.id}`)).registrationDeadline, move.startsAt);
 });
 
+test('those booked hear of an experience’s new venue', async () => {
+  const shop = await openShop(server);
+  const ada = await server.person();
+  const slot = await shop.slot();
+  await buy(ada, 'experience', slot);
+  await shop.owner.patch(`/experiences/${slot.experienceId}`, { venueLabel: 'Court 2' });
+  const [notice, ...more] = await noticesOf(ada, 'event_changed');
+  assert.deepEqual([notice.body, more], ['Now at Court 2.', []]);
+});
+
+test('a hold ends when its listing starts, also after the start is moved', async () => {
+  const shop = await openShop(server);
+  const ada = await server.person();
+  const listing = await shop.listing();
+  const payment = await checkOut(ada, 'listing', listing);
+  const startsAt = await server.inMinutes(5);
+  await shop.owner.patch(`/listings/${listing.id}`, { startsAt });
+  assert.equal((await reread(ada, payment)).holdExpiresAt, startsAt);
+  await server.advance(5);
+  assert.equal((await tryCard(visitor, payment)).status, 409);
+});
+
 test('those who have a spot a day before the start are reminded once, also after a move', async () => {
   const shop = await openShop(server);
   const [ada, leaver, latecomer] = await server.people(3);

@@ -90,3 +90,9 @@ export async function declineRequests(tx, condition, answer) {
     where ${condition} and refund_request = 'open' returning *`);
   await notify(tx, declined.map(declinedNotice));
 }
+
+/** For an item whose holds were cut short. */
+export const shortenPayments = ({ db }, itemId, until) =>
+  db.run(sql`
+    update payments set hold_expires_at = ${until}
+    where item_id = ${itemId} and ${OPEN} and hold_expires_at > ${until}`);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PLUS_ONES } from '#core/queue/spots.js';
 import { insert, sql } from '#platform/sql.js';
-import { OPEN } from '../payments/ledger.js';
+import { shortenPayments } from '../payments/ledger.js';
 import { POSITION } from './position.js';
 
 const RSVP_FIELDS = [
@@ -101,13 +101,12 @@ export async function countPositions({ db }, eventId, rsvps) {
 }
 
 /** After the start has moved: no hold outlasts it. */
-export const shortenHolds = ({ db }, { id, startsAt }) =>
-  db.run(sql`
-    with payments_too as (
-      update payments set hold_expires_at = ${startsAt}
-      where item_id = ${id} and ${OPEN} and hold_expires_at > ${startsAt})
+export async function shortenHolds(tx, { id, startsAt }) {
+  await tx.db.run(sql`
     update rsvps set hold_expires_at = ${startsAt}, due_at = ${startsAt}
     where event_id = ${id} and status = 'pending_payment' and hold_expires_at > ${startsAt}`);
+  await shortenPayments(tx, id, startsAt);
+}
 
 export const readRsvp = ({ db }, eventId, personId) =>
   db.one(sql`
