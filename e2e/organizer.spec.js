@@ -87,7 +87,10 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
 }) => {
   const olga = await person('Olga');
   const group = await server.group(olga.api, spot.at(2));
-  const event = await server.event(olga.api, group, { capacity: 2 });
+  const event = await server.event(olga.api, group, {
+    capacity: 2,
+    rsvpOpensAt: await server.inMinutes(-5),
+  });
   for (const name of ['Ana', 'Bartholomew Featherstonehaugh-Cholmondeley', 'Cat', 'Zoë']) {
     await (await account(name)).api.put(`/events/${event.id}/rsvp`);
   }
@@ -110,6 +113,7 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
   await expect
     .poll(async () => (await olga.api.get(`/events/${event.id}/rsvps`)).items[1].paid)
     .toBe(true);
+  await expect(page.getByText('1 here · 1 paid')).toBeVisible();
   await checkScreen(page, 'roster');
 
   const [download] = await Promise.all([
@@ -127,6 +131,14 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
   await checkScreen(page, 'edit-capacity');
   await button(page, 'Save').click();
   await expect(page.getByText('4 of 4 spots taken')).toBeVisible();
+
+  // Putting the game off does not shut RSVPs that have opened.
+  await button(page, 'Edit event').click();
+  await page.getByLabel('Starts: date').fill((await server.inHours(240)).slice(0, 10));
+  await button(page, 'Save and tell everyone').click();
+  await expect(page.getByRole('heading', { name: 'Edit event' })).toHaveCount(0);
+  const putOff = await olga.api.get(`/events/${event.id}`);
+  expect(putOff.startsAt > event.startsAt && putOff.rsvpOpensAt <= event.rsvpOpensAt).toBe(true);
 
   await button(page, 'History').click();
   await expect(page.getByText('Cat moved in from the waitlist')).toBeVisible();

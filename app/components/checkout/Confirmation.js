@@ -6,6 +6,7 @@ import { goTo } from '../../services/navigation';
 import { askForNotifications } from '../../services/notifications';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
+import { paidForDate } from '../market/describe';
 import { Button, Header, Screen, Success } from '../ui';
 
 export function Confirmation({ payment }) {
@@ -14,6 +15,7 @@ export function Confirmation({ payment }) {
   const { id, itemType, title, groupName, totalCents, currency, periodEndsAt } = payment;
   const lines = [
     `${title} · ${groupName}`,
+    paidForDate(payment),
     periodEndsAt && t('receipt.runsUntil', { date: formatDate(periodEndsAt) }),
     totalCents > 0 && t('confirmation.paid', { amount: money(totalCents, currency) }),
   ];

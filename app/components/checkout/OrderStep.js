@@ -4,6 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
 import { formatWhen } from '../../utils/dates';
 import { money } from '../../utils/money';
+import { formatDeadline } from '../events/describe';
 import { Fact } from '../items/ItemIntro';
 import { ITEM_ICONS } from '../market/describe';
 import { Button, Card, Divider, FormError, Header, Screen, Stepper, Text, TextField } from '../ui';
@@ -50,6 +51,21 @@ function ItemCard({ itemType, quote, onQuantity }) {
         </>
       )}
     </Card>
+  );
+}
+
+/** Only an event has a refund deadline. */
+function RefundTerms({ item: { refundUntil } }) {
+  const { t } = useTranslation('market');
+  const now = useNow();
+  const eventTerms = () =>
+    Date.parse(refundUntil) > now
+      ? t('checkout.refunds.event', { time: formatDeadline(refundUntil, now) })
+      : t('events:deadline.refundOver');
+  return (
+    <Text variant="small" color="muted">
+      {refundUntil ? eventTerms() : t('checkout.refunds.other')}
+    </Text>
   );
 }
 
@@ -102,11 +118,7 @@ export function OrderStep({ itemType, order }) {
         />
       )}
       <Totals of={quote} />
-      {totalCents > 0 && (
-        <Text variant="small" color="muted">
-          {t(`checkout.refunds.${itemType === 'event' ? 'event' : 'other'}`)}
-        </Text>
-      )}
+      {totalCents > 0 && <RefundTerms item={quote.item} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh } from '../../services/cache';
 import { goBack } from '../../services/navigation';
-import { Button, FormError, Sheet, Text, TextField, toast } from '../ui';
+import { Button, FormError, Note, Sheet, TextField, toast } from '../ui';
 import { ScopeField } from './EventFields';
 
 export function DeleteEventSheet({ event, onClose }) {
@@ -22,6 +22,13 @@ export function DeleteEventSheet({ event, onClose }) {
       toast(t('delete.done', { title: event.title }));
     },
   });
+  const withLater = form.values.scope === 'following';
+  const effects = [
+    withLater ? 'later' : hasPeople ? 'withPeople' : 'empty',
+    (withLater || hasPeople) && event.priceCents > 0 && 'refunds',
+    event.seriesId && 'members',
+    'final',
+  ];
   const footer = (
     <>
       <FormError message={form.error} />
@@ -37,10 +44,12 @@ export function DeleteEventSheet({ event, onClose }) {
 
   return (
     <Sheet open title={t('delete.title')} onClose={onClose} footer={footer}>
-      <Text variant="detail" color="muted">
-        {t(hasPeople ? 'delete.withPeople' : 'delete.empty')}
-        {hasPeople && event.priceCents > 0 ? ` ${t('delete.refunds')}` : ''}
-      </Text>
+      <Note>
+        {effects
+          .filter(Boolean)
+          .map((name) => t(`delete.${name}`))
+          .join(' ')}
+      </Note>
       {event.seriesId ? <ScopeField form={form} /> : null}
       {hasPeople || event.seriesId ? (
         <TextField label={t('form.note')} {...form.field('note')} />

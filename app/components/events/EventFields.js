@@ -41,12 +41,17 @@ export function WhatFields({ form, group }) {
   );
 }
 
-export function WhenFields({ form }) {
+/** The other times follow the start. `keepsOpening` is for RSVPs that are open, and must not shut. */
+export function WhenFields({ form, keepsOpening }) {
   const { t } = useTranslation('events');
   const { startsAt, endsAt, rsvpOpensAt } = form.values;
   function moveStart(moved) {
     const follow = (time) => time && shiftWallClock(time, wallClockGap(startsAt, moved));
-    form.setMany({ startsAt: moved, endsAt: follow(endsAt), rsvpOpensAt: follow(rsvpOpensAt) });
+    form.setMany({
+      startsAt: moved,
+      endsAt: follow(endsAt),
+      rsvpOpensAt: keepsOpening ? rsvpOpensAt : follow(rsvpOpensAt),
+    });
   }
   return (
     <>

@@ -4,27 +4,31 @@ import { View } from 'react-native';
 import { useRequireSignIn } from '../../hooks/useSession';
 import { layout } from '../../styles/theme';
 import { SpotsCard } from '../items/SpotsCard';
-import { AvatarStack, Button, Text } from '../ui';
-import { fullness, listNames } from './describe';
+import { AvatarStack, Button, Note, Text } from '../ui';
+import { fullness, listNames, windowAt } from './describe';
+
+function queueNote({ spotsLeft, waitlistCount, priceCents, myRsvp, isOrganizer }, t) {
+  if (spotsLeft > 0)
+    return waitlistCount > 0 && t('spots.partiesWaiting', { count: waitlistCount });
+  const mayWait = myRsvp ? myRsvp.status === 'waitlist' : !isOrganizer;
+  return spotsLeft === 0 && priceCents > 0 && mayWait && t('spots.waitingIsFree');
+}
 
 /** How full the event is, and who is going. */
-export function PeopleCard({ event }) {
+export function PeopleCard({ event, now }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const { capacity, rsvpCount, waitlistCount, spotsLeft, going } = event;
+  const { capacity, rsvpCount, going } = event;
+  const hasStarted = windowAt(event, now) === 'started';
   const taken = t(capacity === null ? 'spots.going' : 'spots.taken', {
     count: rsvpCount,
     capacity,
   });
 
   return (
-    <SpotsCard item={event} text={taken} taken={rsvpCount} tag={fullness(event)}>
-      {spotsLeft > 0 && waitlistCount > 0 && (
-        <Text variant="small" color="muted">
-          {t('spots.partiesWaiting', { count: waitlistCount })}
-        </Text>
-      )}
+    <SpotsCard item={event} text={taken} taken={rsvpCount} tag={!hasStarted && fullness(event)}>
+      {!hasStarted && <Note>{queueNote(event, t)}</Note>}
       {going.length > 0 && (
         <View style={layout.row}>
           <AvatarStack people={going} />
@@ -36,11 +40,7 @@ export function PeopleCard({ event }) {
           </Text>
         </View>
       )}
-      {rsvpCount === 0 && (
-        <Text variant="detail" color="muted">
-          {t('spots.nobody')}
-        </Text>
-      )}
+      {rsvpCount === 0 && <Note>{t('spots.nobody')}</Note>}
       {(rsvpCount > 0 || event.isOrganizer) && (
         <Button
           small

@@ -1,5 +1,4 @@
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import Check from 'lucide-react-native/icons/check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,9 @@ import { eventViews } from '../../hooks/events/useEvent';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
 import { colors, layout, space } from '../../styles/theme';
-import { Avatar, Chip, confirm, IconButton, Text } from '../ui';
-import { formatDeadline } from './describe';
+import { Avatar, confirm, IconButton, Text } from '../ui';
+import { formatDeadline, withParty } from './describe';
+import { Tick } from './Tick';
 
 function useDetails(entry, now) {
   const { t } = useTranslation('events');
@@ -56,15 +56,11 @@ function Controls({ event, entry }) {
   function tick(field) {
     const isTicked = (mark.isPending ? mark.variables[field] : undefined) ?? entry[field];
     return (
-      <Chip
-        online
-        role="checkbox"
-        icon={Check}
-        color={colors.success}
-        label={t(`roster.${field}`)}
-        aria-label={`${t(`roster.${field}`)}: ${name}`}
-        selected={isTicked}
-        onPress={() => mark.mutate({ [field]: !isTicked })}
+      <Tick
+        caption={t(`roster.${field}`)}
+        name={name}
+        value={isTicked}
+        onChange={(ticked) => mark.mutate({ [field]: ticked })}
       />
     );
   }
@@ -103,9 +99,9 @@ export function RosterRow({ event, entry, now }) {
             {position}
           </Text>
         ) : null}
-        <Avatar person={entry} size={40} />
+        <Avatar person={entry} size={32} />
         <View style={layout.fill}>
-          <Text variant="strong">{plusOnes > 0 ? `${displayName} +${plusOnes}` : displayName}</Text>
+          <Text variant="strong">{withParty(displayName, plusOnes)}</Text>
           {details ? (
             <Text variant="small" color="muted">
               {details}
@@ -126,6 +122,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  person: { ...layout.row, flexGrow: 1, flexBasis: 170, gap: space.sm },
-  controls: { ...layout.row, marginLeft: 'auto' },
+  person: { ...layout.row, flexGrow: 1, flexBasis: 130 },
+  controls: { ...layout.row, gap: space.xxs, marginLeft: 'auto' },
 });

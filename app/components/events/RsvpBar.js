@@ -24,34 +24,38 @@ export function RsvpBar({ event, now, rsvp, plusOnes }) {
   }
   if (!state && window === 'not_open') {
     const countdown = formatCountdown(Date.parse(event.rsvpOpensAt) - now);
-    const label = t('action.opensIn', { countdown });
-    return <Button disabled kind="warning" label={label} style={styles.countdown} />;
+    return <StatePill role="timer" tone="warning" label={t('action.opensIn', { countdown })} />;
   }
   if (!state) return <StatePill {...shutState(event, now)} />;
 
   const status = window !== 'started' && event.myRsvp?.status;
-  return (
-    <>
+  const leave = status ? (
+    <Button
+      online
+      kind="quiet"
+      label={t(`action.leave.${status}`)}
+      busy={leaving.busy}
+      onPress={leaving.cancel}
+      style={styles.action}
+    />
+  ) : null;
+  if (status !== 'pending_payment') {
+    return (
       <View style={layout.wrap}>
         <StatePill {...state} />
-        {status ? (
-          <Button
-            online
-            kind="quiet"
-            label={t(`action.leave.${status}`)}
-            busy={leaving.busy}
-            onPress={leaving.cancel}
-            style={styles.leave}
-          />
-        ) : null}
+        {leave}
       </View>
-      {status === 'pending_payment' && <Button online label={t('action.pay')} onPress={rsvp.pay} />}
+    );
+  }
+  return (
+    <>
+      <StatePill {...state} />
+      <View style={layout.wrap}>
+        {leave}
+        <Button online label={t('action.pay')} onPress={rsvp.pay} style={styles.action} />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  // Not dimmed like other disabled buttons, since it is there to be read.
-  countdown: { opacity: 1 },
-  leave: { flexGrow: 1, paddingHorizontal: space.md },
-});
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: space.md } });

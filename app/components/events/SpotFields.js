@@ -12,7 +12,7 @@ import { OptionalTimeField } from '../fields/OptionalTimeField';
 import { PriceField } from '../fields/PriceField';
 import { PayoutPrompt } from '../market/PayoutPrompt';
 import { Band, Button, ChipGroup, Stepper, Text, TextField } from '../ui';
-import { listNames } from './describe';
+import { listNames, withParty } from './describe';
 import { SUGGESTED_OPENING } from './EventFields';
 
 const RARE_FIELDS = ['maxPlusOnes', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil'];
@@ -49,9 +49,7 @@ function CapacityEffect({ event, capacity }) {
   if (capacity !== null && capacity < event.rsvpCount)
     return <Band text={t('form.nobodyBumped', { count: event.rsvpCount })} />;
   if (!preview?.count) return null;
-  const names = preview.first.map(({ displayName, plusOnes }) =>
-    plusOnes ? `${displayName} +${plusOnes}` : displayName,
-  );
+  const names = preview.first.map(({ displayName, plusOnes }) => withParty(displayName, plusOnes));
   return (
     <Band
       text={t(event.priceCents > 0 ? 'form.willBeOffered' : 'form.willGetIn', {

@@ -1,3 +1,4 @@
+import { refundGround } from '@activity-group-events/core/queue/playerCommands.js';
 import { rsvpWindow } from '@activity-group-events/core/queue/spots.js';
 import { i18n } from '../../services/i18n';
 import { dayKey, formatDay, formatTime } from '../../utils/dates';
@@ -13,6 +14,18 @@ function ordinal(position) {
 
 export const windowAt = (event, now) => rsvpWindow(event, new Date(now).toISOString());
 
+/** Whether cancelling now would refund my spot at once. */
+export const isRefundable = (event, now) =>
+  event.myRsvp?.status === 'going' &&
+  Boolean(refundGround(event, event.myRsvp.updatedAt, new Date(now).toISOString()));
+
+/** "Ana", or with plus-ones "Ana +2". */
+export const withParty = (text, plusOnes) => (plusOnes > 0 ? `${text} +${plusOnes}` : text);
+
+/** Tells one date of a series from the others. */
+export const titleWithDay = (event, now) =>
+  `${formatDay(event.startsAt, event.utcOffsetMinutes, now)} · ${event.title}`;
+
 /** A deadline, on the reader's own clock: "18:40", or "Tomorrow, 09:00". */
 export const formatDeadline = (time, now) =>
   dayKey(time) === dayKey(now)
@@ -24,12 +37,9 @@ export function myState(event, now) {
   const { myRsvp } = event;
   if (event.status === 'cancelled') return { label: t('state.cancelled'), tone: 'danger' };
   if (!myRsvp) return null;
-  const party = myRsvp.plusOnes > 0 ? ` +${myRsvp.plusOnes}` : '';
   if (myRsvp.status === 'going') {
-    return {
-      label: t(now < Date.parse(event.endsAt) ? 'state.going' : 'state.went') + party,
-      tone: 'success',
-    };
+    const label = t(now < Date.parse(event.endsAt) ? 'state.going' : 'state.went');
+    return { label: withParty(label, myRsvp.plusOnes), tone: 'success' };
   }
   if (windowAt(event, now) === 'started') return { label: t('state.missed'), tone: 'muted' };
   const label =

@@ -5,7 +5,7 @@ const STYLE = {
   boxSizing: 'border-box',
   width: '100%',
   minHeight: 54,
-  paddingInline: space.sm,
+  paddingInline: `${space.sm}px ${space.xxs}px`,
   border: `1px solid ${colors.border}`,
   borderRadius: radius.md,
   background: colors.faint,

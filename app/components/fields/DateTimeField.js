@@ -33,6 +33,6 @@ export function DateTimeField({ label, value, onChange, error, hint }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 150 },
-  time: { flexGrow: 2, flexBasis: 120 },
+  date: { flexGrow: 3, flexBasis: 142 },
+  time: { flexGrow: 2, flexBasis: 130 },
 });

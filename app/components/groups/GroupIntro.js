@@ -17,7 +17,9 @@ export function GroupIntro({ group }) {
       <Cover url={coverUrl} activityType={activityTypes[0]} height={160} style={styles.cover} />
       <Text variant="title">{group.name}</Text>
       <View style={styles.facts}>
-        <InfoLine icon={MapPin} text={group.city} />
+        <View style={styles.city}>
+          <InfoLine icon={MapPin} text={group.city} />
+        </View>
         <InfoLine icon={Users} text={t('members', { count: group.memberCount })} />
         <InfoLine
           icon={visibility === 'private' ? Lock : Globe}
@@ -35,5 +37,6 @@ export function GroupIntro({ group }) {
 
 const styles = StyleSheet.create({
   cover: { borderRadius: radius.lg },
+  city: { maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xxs },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space, tint } from '../../styles/theme';
-import { Avatar, Cover, IconDisc, Tag, Tap, Text } from '../ui';
+import { Avatar, Cover, IconDisc, Note, Tag, Tap, Text } from '../ui';
 
 /** The top of an event's, listing's or experience's screen. `fact` is `{ icon, text, detail }`. */
 export function ItemIntro({ item, cover, cost, host, byline, fact }) {
@@ -41,9 +41,7 @@ export function Fact({ icon, tone, text, detail }) {
       <IconDisc icon={icon} tone={tone} />
       <View style={layout.fill}>
         <Text variant="strong">{text}</Text>
-        <Text variant="detail" color="muted">
-          {detail}
-        </Text>
+        <Note>{detail}</Note>
       </View>
     </View>
   );

@@ -8,7 +8,7 @@ export function SpotsCard({ text, tag, taken, item: { capacity, spotsLeft }, chi
     <Card rim>
       <View style={[layout.between, layout.wrap]}>
         <Text variant="subheading">{text}</Text>
-        {capacity !== null && <Tag {...tag} />}
+        {capacity !== null && tag ? <Tag {...tag} /> : null}
       </View>
       {capacity !== null && (
         <ProgressBar

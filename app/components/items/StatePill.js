@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
 import { Text } from '../ui';
 
-/** Where I stand, in the place of a screen's main button. */
-export function StatePill({ label, tone }) {
+/** Where I stand, in the place of a screen's main button. A `timer` is not read out as it ticks. */
+export function StatePill({ label, tone, role = 'status' }) {
   return (
-    <View role="status" style={[styles.state, { backgroundColor: tint(colors[tone], 0.12) }]}>
+    <View role={role} style={[styles.state, { backgroundColor: tint(colors[tone], 0.12) }]}>
       <Text variant="strong" color={tone} center>
         {label}
       </Text>

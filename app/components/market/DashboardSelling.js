@@ -8,22 +8,25 @@ import { Band, Card, Divider, LinkRow, Section } from '../ui';
 import { ITEM_ICONS } from './describe';
 import { PayoutPrompt } from './PayoutPrompt';
 
+const useSummary = (group) => useApi(`/groups/${group.id}/payments/summary`).data;
+
+export function RefundsWaiting({ group, onReview }) {
+  const { t } = useTranslation('market');
+  const count = useSummary(group)?.openRequests;
+  if (!count) return null;
+  const action = { label: t('selling.review'), onPress: onReview };
+  return <Band icon={Undo2} text={t('selling.requests', { count })} action={action} />;
+}
+
 export function DashboardSelling({ group }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const { data: summary } = useApi(`/groups/${group.id}/payments/summary`);
+  const summary = useSummary(group);
   const opens = (screen) => () => navigation.navigate(screen, { groupId: group.id });
 
   return (
     <Section title={t('selling.title')}>
       <PayoutPrompt group={group} />
-      {summary?.openRequests > 0 && (
-        <Band
-          icon={Undo2}
-          text={t('selling.requests', { count: summary.openRequests })}
-          action={{ label: t('selling.review'), onPress: opens('Payments') }}
-        />
-      )}
       <Card flush>
         <LinkRow
           icon={Wallet}

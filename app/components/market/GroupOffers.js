@@ -53,8 +53,17 @@ function PlanOffer({ plan, isRenewal }) {
   );
 }
 
-export function GroupOffers({ group }) {
+export function GroupPlans({ group }) {
   const { expiresAt, status } = group.myMembership ?? {};
+  if (status === 'removed') return null;
+  return (
+    <Offers group={group} kind="plans" style={layout.stack}>
+      {(plan) => <PlanOffer key={plan.id} plan={plan} isRenewal={Boolean(expiresAt)} />}
+    </Offers>
+  );
+}
+
+export function GroupOffers({ group }) {
   return (
     <>
       <Offers group={group} kind="listings" style={styles.fullWidth}>
@@ -63,11 +72,6 @@ export function GroupOffers({ group }) {
       <Offers group={group} kind="experiences" style={styles.fullWidth}>
         {(experience) => <ExperienceRow key={experience.id} experience={experience} />}
       </Offers>
-      {status !== 'removed' && (
-        <Offers group={group} kind="plans" style={layout.stack}>
-          {(plan) => <PlanOffer key={plan.id} plan={plan} isRenewal={Boolean(expiresAt)} />}
-        </Offers>
-      )}
     </>
   );
 }

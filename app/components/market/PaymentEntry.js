@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConfirmed } from '../../hooks/market/useConfirmed';
 import { api } from '../../services/api';
+import { serverNow } from '../../stores/clock';
 import { layout } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
 import { Button } from '../ui';
-import { paymentState } from './describe';
+import { paidForDate, paymentState } from './describe';
 import { Entry } from './Entry';
 import { NoteButton } from './NoteButton';
 
@@ -16,6 +17,7 @@ export function PaymentEntry({ payment }) {
   const name = payment.buyerName || t('formerMember');
   const values = { name, title, amount: money(payment.totalCents, payment.currency) };
   const isRequested = payment.refundRequest === 'open';
+  const isToCome = Date.parse(payment.startsAt) > serverNow();
   const refund = useConfirmed(
     isRequested ? 'approve' : 'refund',
     () => api.post(`/payments/${id}/refund`),
@@ -28,7 +30,11 @@ export function PaymentEntry({ payment }) {
       amount={values.amount}
       lines={[
         quantity > 1 ? `${quantity} × ${title}` : title,
-        [formatDate(payment.paidAt), code].filter(Boolean).join(' · '),
+        paidForDate(payment),
+        [t('payment.paidOn', { date: formatDate(payment.paidAt) }), code]
+          .filter(Boolean)
+          .join(' · '),
+        isRequested && isToCome && t('payment.settlesItself'),
         refundNote && t('quoted', { note: refundNote }),
       ]}
       tag={paymentState(payment)}

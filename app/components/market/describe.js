@@ -5,10 +5,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { i18n } from '../../services/i18n';
 import { serverNow } from '../../stores/clock';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatWhen } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { money } from '../../utils/money';
-import { formatDeadline } from '../events/describe';
+import { formatDeadline, withParty } from '../events/describe';
 
 const t = (key, values) => i18n.t(`market:${key}`, values);
 
@@ -38,8 +38,7 @@ function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
       tone: 'warning',
     };
   }
-  const party = quantity > 1 ? ` +${quantity - 1}` : '';
-  return { label: t(`state.${confirmed}`) + party, tone: 'success' };
+  return { label: withParty(t(`state.${confirmed}`), quantity - 1), tone: 'success' };
 }
 
 /** Where I stand on a listing, or why I cannot register, as `{ label, tone }`. Null if I can. */
@@ -51,6 +50,9 @@ export function listingState({ status, myRegistration, registrationDeadline, spo
   }
   return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
 }
+
+/** When the event that a payment was for takes place, since a series' dates share a title. */
+export const paidForDate = (payment) => payment.startsAt && formatWhen(payment, serverNow());
 
 /** What became of a payment, as `{ label, tone }`. */
 export function paymentState({ status, paidAt, refundRequest, refundSent, totalCents }) {

@@ -1,7 +1,7 @@
-import { refundGround } from '@activity-group-events/core/queue/playerCommands.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
+import { isRefundable } from '../../components/events/describe';
 import { api } from '../../services/api';
 import { patchCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
@@ -53,7 +53,7 @@ export function useCancelRsvp(event) {
     () => patchCached(event.id, { myRsvp: null }),
   );
 
-  function consequences({ status, priceCents, updatedAt }) {
+  function consequences({ status, priceCents }) {
     if (status === 'waitlist') return [t('cancel.backOfLine')];
     const lines = [
       t(event.waitlistCount > 0 ? 'cancel.othersWaiting' : 'cancel.nobodyWaiting', {
@@ -61,8 +61,7 @@ export function useCancelRsvp(event) {
       }),
     ];
     if (status === 'going' && priceCents > 0) {
-      const refunded = refundGround(event, updatedAt, new Date(serverNow()).toISOString());
-      lines.push(t(refunded ? 'cancel.refunded' : 'cancel.refundAsked'));
+      lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
     }
     return lines;
   }

@@ -13,13 +13,16 @@ import { eventViews, useEvent } from '../../hooks/events/useEvent';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh, setCached } from '../../services/cache';
+import { serverNow } from '../../stores/clock';
 
 const TOLD_OF = ['startsAt', 'endsAt', 'venueLabel', 'lat'];
 
 function EventForm({ event, group, navigation }) {
   const { t } = useTranslation('events');
   const [initial] = useState(() => valuesOf(event));
-  const toInput = (values) => toEventChanges(values, initial, group.currency);
+  const [hasOpened] = useState(() => Date.parse(event.rsvpOpensAt) <= serverNow());
+  const toInput = (values) =>
+    toEventChanges(values, initial, { currency: group.currency, hasOpened });
   const form = useForm({
     guard: true,
     schema: eventChanges,
@@ -45,9 +48,10 @@ function EventForm({ event, group, navigation }) {
     >
       <WhatFields form={form} group={group} />
       <Divider />
+      <WhenFields form={form} keepsOpening={hasOpened} />
+      <Divider />
       <SpotFields form={form} group={group} event={event} />
       <Divider />
-      <WhenFields form={form} />
       <VenueField form={form} group={group} />
       {tellsPeople && (
         <TextField label={t('form.note')} hint={t('form.noteHint')} {...form.field('note')} />

@@ -1,14 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
-import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropOutButton } from '../../components/demo/DropOutButton';
+import { Deadlines } from '../../components/events/Deadlines';
 import { DeleteEventSheet } from '../../components/events/DeleteEventSheet';
-import { formatDeadline } from '../../components/events/describe';
 import { EventIntro } from '../../components/events/EventIntro';
 import { JoinOffer } from '../../components/events/JoinOffer';
 import { MyRsvpCard } from '../../components/events/MyRsvpCard';
@@ -17,34 +15,11 @@ import { RsvpBar } from '../../components/events/RsvpBar';
 import { VenueSection } from '../../components/events/VenueSection';
 import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
 import { MyReceipts } from '../../components/market/MyReceipts';
-import { Band, Card, InfoLine, LinkRow, Screen } from '../../components/ui';
+import { Band, Card, LinkRow, Screen } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
 import { useSignedIn } from '../../hooks/useSession';
-import { wallClock } from '../../utils/dates';
-
-function Deadlines({ event, now }) {
-  const { t } = useTranslation('events');
-  const isAway = wallClock(event.startsAt) !== wallClock(event.startsAt, event.utcOffsetMinutes);
-  function line(icon, key, deadline) {
-    if (!(Date.parse(deadline) > now)) return null;
-    const time = formatDeadline(deadline, now);
-    return (
-      <InfoLine icon={icon} text={t(key, { time: isAway ? t('yourTime', { time }) : time })} />
-    );
-  }
-  return (
-    <>
-      {line(Info, 'deadline.opens', event.rsvpOpensAt)}
-      {event.rsvpClosesAt < event.startsAt && line(Lock, 'deadline.closes', event.rsvpClosesAt)}
-      {event.priceCents > 0 &&
-        (line(Undo2, 'deadline.refund', event.refundUntil) || (
-          <InfoLine icon={Undo2} text={t('deadline.refundOver')} />
-        ))}
-    </>
-  );
-}
 
 function EventPage({ event, navigation, onRefresh }) {
   const { t } = useTranslation('events');
@@ -69,7 +44,7 @@ function EventPage({ event, navigation, onRefresh }) {
       <EventIntro event={event} now={now} />
       {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
       {isScheduled && <DropOutButton event={event} />}
-      {event.status !== 'cancelled' && <PeopleCard event={event} />}
+      {event.status !== 'cancelled' && <PeopleCard event={event} now={now} />}
       {event.myRsvp && !event.isMember ? <JoinOffer groupId={groupId} /> : null}
       <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
       {isScheduled && <Deadlines event={event} now={now} />}

@@ -1,6 +1,7 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { titleWithDay, withParty } from '../../components/events/describe';
 import { Empty, Header, PagedList, Screen, Text } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { usePaged } from '../../hooks/useApi';
@@ -11,7 +12,7 @@ import { formatDate, formatDay } from '../../utils/dates';
 function HistoryLine({ line, now }) {
   const { t } = useTranslation('events');
   const { action, amount, reason, at, actorId, actorName, userId } = line;
-  const party = amount > 0 && action !== 'plus_ones' ? ` +${amount}` : '';
+  const name = withParty(line.displayName, action === 'plus_ones' ? 0 : amount);
   const key = action === 'capacity' && amount === null ? 'unlimited' : action;
   const details = [
     // Seconds show who came first in a rush.
@@ -24,9 +25,7 @@ function HistoryLine({ line, now }) {
   ];
   return (
     <View style={styles.line}>
-      <Text variant="label">
-        {t(`history.action.${key}`, { name: line.displayName + party, count: amount ?? 0 })}
-      </Text>
+      <Text variant="label">{t(`history.action.${key}`, { name, count: amount ?? 0 })}</Text>
       <Text variant="small" color="muted">
         {details.filter(Boolean).join(' · ')}
       </Text>
@@ -43,7 +42,7 @@ export function HistoryScreen({ route }) {
   const header = (
     <Header
       title={t(event?.isOrganizer ? 'history.title' : 'history.mine')}
-      subtitle={event?.title}
+      subtitle={event && titleWithDay(event, now)}
     />
   );
   return (

@@ -1,10 +1,12 @@
+import { partySize } from '@activity-group-events/core/queue/spots.js';
 import Download from 'lucide-react-native/icons/download';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AddPersonSheet } from '../../components/events/AddPersonSheet';
+import { titleWithDay } from '../../components/events/describe';
 import { RosterRow } from '../../components/events/RosterRow';
 import { Empty, Header, IconButton, Loaded, PagedList, Screen, Text } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
@@ -12,7 +14,7 @@ import { useAction, usePaged } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useNow';
 import { api } from '../../services/api';
 import { saveCsv } from '../../services/saveFile';
-import { space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import { dayKey } from '../../utils/dates';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -22,6 +24,29 @@ const withHeadings = (entries) =>
     const row = { key: entry.personId, entry };
     return entry.status === entries[index - 1]?.status ? [row] : [{ key: entry.status }, row];
   });
+
+const countSpots = (entries) => entries.reduce((spots, entry) => spots + partySize(entry), 0);
+
+function Heading({ status, event, roster }) {
+  const { t } = useTranslation('events');
+  const entries = roster.items.filter((entry) => entry.status === status);
+  // Until its last page is here, a section's sums would be too low.
+  const isWhole = !roster.hasNextPage || roster.items.at(-1).status !== status;
+  const count = status === 'waitlist' ? event.waitlistCount : isWhole && countSpots(entries);
+  const ticked = (field) => countSpots(entries.filter((entry) => entry[field]));
+  return (
+    <View style={styles.heading}>
+      <Text variant="tag" color="muted" role="heading" aria-level={2}>
+        {[t(`roster.section.${status}`), count].filter(Boolean).join(' · ')}
+      </Text>
+      {status === 'going' && event.isOrganizer && isWhole && (
+        <Text variant="tag" color="success">
+          {t('roster.ticked', { here: ticked('here'), paid: ticked('paid') })}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 export function RosterScreen({ route }) {
   const { t } = useTranslation('events');
@@ -45,15 +70,13 @@ export function RosterScreen({ route }) {
     entry ? (
       <RosterRow event={event} entry={entry} now={now} />
     ) : (
-      <Text variant="tag" color="muted" role="heading" aria-level={2} style={styles.heading}>
-        {t(`roster.section.${key}`, { count: event.waitlistCount })}
-      </Text>
+      <Heading status={key} event={event} roster={roster} />
     );
 
   const header = (
     <Header
       title={t(event?.isOrganizer ? 'roster.title' : 'roster.whoIsGoing')}
-      subtitle={event?.title}
+      subtitle={event && titleWithDay(event, now)}
     >
       {event?.isOrganizer && (
         <>
@@ -95,5 +118,11 @@ export function RosterScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xxs },
+  heading: {
+    ...layout.between,
+    flexWrap: 'wrap',
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xxs,
+  },
 });

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { CreateActions } from '../../components/groups/CreateActions';
 import { InviteLinks } from '../../components/groups/InviteLinks';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import { DashboardSelling } from '../../components/market/DashboardSelling';
+import { DashboardSelling, RefundsWaiting } from '../../components/market/DashboardSelling';
 import {
   Band,
   Button,
@@ -84,6 +84,7 @@ function Dashboard({ group, navigation }) {
           }}
         />
       )}
+      <RefundsWaiting group={group} onReview={opens('Payments')} />
       <CreateActions groupId={groupId} />
       <InviteLinks group={group} />
       <DashboardSelling group={group} />

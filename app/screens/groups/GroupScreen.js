@@ -12,7 +12,7 @@ import { GroupIntro } from '../../components/groups/GroupIntro';
 import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/groups/OpenInApp';
-import { GroupOffers } from '../../components/market/GroupOffers';
+import { GroupOffers, GroupPlans } from '../../components/market/GroupOffers';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useLeave } from '../../hooks/groups/useMembership';
@@ -43,8 +43,9 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       {isIn && (
         <MemberTabs onOpen={(screen) => navigation.navigate(screen, { groupId: group.id })} />
       )}
-      {/* A newcomer first wants to know what the group is, and a member what is on. */}
+      {/* A newcomer first wants to know what the group is and costs, and a member what is on. */}
       {!isIn && <GroupAbout group={group} />}
+      {!isIn && isOpen && <GroupPlans group={group} />}
       {isIn || isOpen ? (
         <>
           <GroupEvents group={group} />
@@ -53,6 +54,7 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       ) : (
         <Empty icon={Lock} title={t('detail.closedTitle')} body={t('detail.closedBody')} />
       )}
+      {isIn && <GroupPlans group={group} />}
       {isIn && <GroupAbout group={group} />}
       <AddToCalendar group={group} />
       <ReportButton targetType="group" targetId={group.id} />

@@ -65,7 +65,7 @@ function ListingPage({ listing, navigation }) {
       intro={{
         host: { displayName: listing.groupName },
         byline: t(`listing.bylines.${listing.kind}`),
-        fact: { icon: CalendarDays, text: formatWhen(listing, now), detail: t('listing.starts') },
+        fact: { icon: CalendarDays, text: formatWhen(listing, now), detail: listing.venueLabel },
       }}
       footer={footer}
       manage={manage}

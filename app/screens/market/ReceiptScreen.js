@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Figure, Totals } from '../../components/checkout/Totals';
 import { StatePill } from '../../components/items/StatePill';
-import { ITEM_ICONS, paymentState } from '../../components/market/describe';
+import { ITEM_ICONS, paidForDate, paymentState } from '../../components/market/describe';
 import { Card, Header, LinkRow, Loaded, Screen, Text } from '../../components/ui';
 import { useApi } from '../../hooks/useApi';
 import { goTo } from '../../services/navigation';
@@ -19,7 +19,7 @@ function Receipt({ payment }) {
         <LinkRow
           icon={ITEM_ICONS[payment.itemType]}
           label={payment.title}
-          hint={payment.groupName}
+          hint={[payment.groupName, paidForDate(payment)].filter(Boolean).join('\n')}
           onPress={() => goTo(payment.link)}
         />
       </Card>

@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { ITEM_ICONS, paymentState } from '../../components/market/describe';
+import { ITEM_ICONS, paidForDate, paymentState } from '../../components/market/describe';
 import { Divider, Empty, Header, LinkRow, PagedList, Screen } from '../../components/ui';
 import { usePaged } from '../../hooks/useApi';
 import { formatDate } from '../../utils/dates';
@@ -18,7 +18,7 @@ export function ReceiptsScreen({ navigation }) {
           <LinkRow
             icon={ITEM_ICONS[item.itemType]}
             label={item.title}
-            hint={`${item.groupName}\n${formatDate(item.paidAt)} · ${paymentState(item).label}`}
+            hint={`${item.groupName}\n${paidForDate(item) ?? formatDate(item.paidAt)} · ${paymentState(item).label}`}
             value={money(item.totalCents, item.currency)}
             onPress={() => navigation.navigate('Receipt', { paymentId: item.id })}
           />

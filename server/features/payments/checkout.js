@@ -23,7 +23,7 @@ export async function quote(ctx, order) {
   const quantity = quantityOf(item, order);
   const discount = await checkCode(ctx, order, item);
   const unitCents = (item.held ?? item).priceCents;
-  const blanks = { startsAt: null, utcOffsetMinutes: null, timeZone: null };
+  const blanks = { startsAt: null, utcOffsetMinutes: null, timeZone: null, refundUntil: null };
   return {
     ...priceOrder(unitCents, quantity, discount),
     currency,

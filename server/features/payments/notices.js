@@ -42,13 +42,22 @@ export const declinedNotice = (payment) =>
     body: `The organizers declined to refund ${amountOf(payment)}. ${payment.refundAnswer ?? ''}`.trim(),
   });
 
+const LATE_CANCELLATION =
+  'A late cancellation is refunded by itself if someone else pays for the spot.';
+
 export const requestNotice = (payment, { organizerId, buyerName }) =>
   noticeOf(payment, {
     userId: organizerId,
     sourceId: payment.userId,
     kind: 'refund_requested',
     title: `Refund request: ${payment.title}`,
-    body: `${buyerName || 'Someone'} paid ${amountOf(payment)}. Approve or decline the refund.`,
+    body: [
+      `${buyerName || 'Someone'} asks for ${amountOf(payment)} back.`,
+      payment.itemType === 'event' && LATE_CANCELLATION,
+      'You can approve or decline it now.',
+    ]
+      .filter(Boolean)
+      .join(' '),
     link: `/group/${payment.groupId}/payments`,
   });
 

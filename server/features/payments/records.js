@@ -5,9 +5,11 @@ import { authorize } from '../groups/access.js';
 
 const PAYMENTS = sql`
   select p.*, g.name as group_name, u.display_name as buyer_name, d.code,
+    e.starts_at, e.utc_offset_minutes, e.time_zone,
     r.id is not null and r.due_at is null as refund_sent
   from payments p join groups g on g.id = p.group_id join users u on u.id = p.user_id
-    left join discounts d on d.id = p.discount_id left join refunds r on r.id = p.id`;
+    left join discounts d on d.id = p.discount_id left join refunds r on r.id = p.id
+    left join events e on e.id = p.item_id`;
 
 // Free registrations and bookings have a payment too, but it is of no interest as money.
 const IS_SALE = sql`p.paid_at is not null and p.subtotal_cents > 0`;

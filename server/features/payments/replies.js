@@ -19,14 +19,15 @@ const item = z.object({
   link: z.string(),
   groupId: z.string(),
   groupName: z.string(),
+  startsAt: instant.nullable(),
+  utcOffsetMinutes: optionalInt,
+  timeZone: optionalText,
 });
 
 export const quoteReply = amounts.extend({
   unitCents: z.int(),
   item: item.extend({
-    startsAt: instant.nullable(),
-    utcOffsetMinutes: optionalInt,
-    timeZone: optionalText,
+    refundUntil: instant.nullable(),
     periodDays: optionalInt,
     spotsLeft: optionalInt,
     minQuantity: z.int(),

@@ -1,0 +1,30 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { haptics } from '../../services/haptics';
+import { colors, layout, size } from '../../styles/theme';
+import { Tap, Text } from '../ui';
+
+/** A captioned checkbox, narrow enough for two to sit beside a person's name. */
+export function Tick({ caption, name, value, onChange }) {
+  const Box = value ? SquareCheck : Square;
+  const tone = value ? 'success' : 'muted';
+  function toggle() {
+    haptics.tap();
+    onChange(!value);
+  }
+  return (
+    <Tap
+      online
+      role="checkbox"
+      aria-checked={Boolean(value)}
+      label={`${caption}: ${name}`}
+      onPress={toggle}
+      style={layout.center}
+    >
+      <Box size={size.icon} color={colors[tone]} />
+      <Text variant="small" color={tone}>
+        {caption}
+      </Text>
+    </Tap>
+  );
+}
