@@ -117,7 +117,7 @@ test('with no groups Following suggests matched ones, and follows joining and le
   await expect(page.getByText('Follow your first group')).toBeVisible();
 });
 
-test('acceptance 11: offline, My activities shows cached items under the banner, with RSVP buttons disabled', async ({
+test('acceptance check 11: offline, My activities shows cached items under the banner, with RSVP buttons disabled', async ({
   sam,
   clubWith,
 }) => {

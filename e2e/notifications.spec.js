@@ -43,7 +43,7 @@ const giveTray = ({ context }, permission) =>
 
 const trayOf = (page) => page.evaluate(() => window.tray.map(({ title }) => title));
 
-test('acceptance 10: a notification tapped after being signed out opens its event after sign-in', async ({
+test('acceptance check 10: a notification tapped after being signed out opens its event after sign-in', async ({
   sam,
   game,
 }) => {

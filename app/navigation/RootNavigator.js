@@ -14,6 +14,7 @@ import { navigationRef, pathConfig } from '../services/navigation';
 import { endRefusedSession } from '../services/session';
 import { useSessionStore } from '../stores/session';
 import { colors } from '../styles/theme';
+import { moveFocus } from './focus';
 import { SignedInGate } from './gates';
 import { routes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -67,6 +68,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      onStateChange={moveFocus}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

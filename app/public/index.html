@@ -39,6 +39,15 @@
           rotate: 1turn;
         }
       }
+      /* Text fields show their focus on their own border. */
+      :where(:not(input, textarea)):focus-visible {
+        outline: 2px solid #fff;
+        outline-offset: -2px;
+      }
+      /* A screen takes the focus only so that Tab starts from its top. */
+      main:focus-visible {
+        outline: none;
+      }
       /* Icons keep their size beside long text, as they do on phones. */
       svg {
         flex-shrink: 0;

@@ -56,8 +56,10 @@ function useHighlights(tab, params) {
     },
     wantsPopular && { title: t('popular.title'), Card: PopularCard, items: popular.data?.items },
   ];
+  const withAtLeast = (count) => rows.find((row) => row && row.items?.length >= count);
   return {
-    row: rows.find((row) => row && row.items?.length > 0),
+    // A lone card looks lost, so a fuller row goes before it.
+    row: withAtLeast(2) ?? withAtLeast(1),
     isLoading: matched.isLoading || popular.isLoading,
   };
 }

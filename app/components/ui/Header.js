@@ -24,6 +24,7 @@ export function Header({ title, subtitle, close, onBack = goBack, children }) {
           <Text
             variant={subtitle || title.length > LONG_TITLE ? 'heading' : 'title'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
           >
             {title}
           </Text>

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   main: { ...layout.between, minHeight: 120, padding: INSET },
   aboveAction: { minHeight: size.target, paddingBottom: space.sm },
   text: { flex: 1, gap: space.xxs },
-  line: { ...layout.row, gap: 6 },
+  line: { ...layout.row, gap: 6, maxWidth: '100%' },
   status: { ...layout.wrap, marginTop: space.xxs },
   action: { ...layout.wrap, paddingHorizontal: INSET, paddingBottom: space.md },
   tile: { ...layout.center, width: 60, height: 60, borderWidth: 1, borderRadius: radius.md },

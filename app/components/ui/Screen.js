@@ -20,7 +20,12 @@ export function Screen({
   const refreshControl = usePullToRefresh(onRefresh);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frameTop} style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={frameTop}
+      style={styles.page}
+    >
       {header}
       {scroll ? (
         <ScrollView

@@ -15,13 +15,15 @@ import { useMeQuery } from '../../hooks/useSession';
 import { continueEntry } from '../../services/links';
 import { homeOf, saveProfile, toProfileChanges } from '../../services/profile';
 import { signOut } from '../../services/session';
+import { useDiscoverStore } from '../../stores/discover';
 
 function Questions({ me }) {
   const { t } = useTranslation('account');
   const { displayName, interests, radiusKm } = me;
+  const browsedPlace = useDiscoverStore((state) => state.chosenPlace);
   const form = useForm({
     schema: profileChanges,
-    initial: { displayName, interests, radiusKm, home: homeOf(me) },
+    initial: { displayName, interests, radiusKm, home: homeOf(me) ?? browsedPlace },
     toInput: toProfileChanges,
     async onSubmit(changes) {
       await saveProfile(changes);

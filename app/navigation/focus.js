@@ -1,0 +1,2 @@
+/** Phones move the focus to a new screen by themselves. */
+export const moveFocus = undefined;
