@@ -91,11 +91,11 @@ export function ResultList({ tab, params }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.md, marginHorizontal: space.md + 2 },
+  heading: { marginTop: space.md, marginBottom: space.xs, marginHorizontal: space.md + 2 },
   cards: {
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
+    paddingTop: space.xxs,
     paddingBottom: space.xxs,
   },
 });
