@@ -1,3 +1,4 @@
+const { LINK_SCHEME, PRODUCT_NAME } = require('@activity-group-events/core/product.js');
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
 const PAGE = '#201925';
@@ -17,9 +18,9 @@ const withoutRemotePush = (config) =>
   });
 
 module.exports = {
-  name: 'Activity Group Events',
+  name: PRODUCT_NAME,
   slug: 'activity-group-events',
-  scheme: 'activitygroupevents',
+  scheme: LINK_SCHEME,
   version: require('./package.json').version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { LINK_SCHEME } from '#core/product.js';
 import { badInput, conflict, forbidden, Refusal } from '#core/refusal.js';
 import { email } from '#core/schemas/accounts.js';
 import { signInByEmail } from './users.js';
 
 export const CALLBACK_PATH = '/auth/provider/callback';
 
-const RETURN_ADDRESSES = ['/sign-in', 'activitygroupevents://provider-return'];
+const RETURN_ADDRESSES = ['/sign-in', `${LINK_SCHEME}://provider-return`];
 const EXPO_GO_RETURN = /^exp:\/\/[\w.:-]+\/--\/provider-return$/;
 
 const randomText = () => randomBytes(32).toString('base64url');

@@ -1,10 +1,7 @@
 import escapeHtml from 'escape-html';
-import { PRODUCT_NAME } from '#core/product.js';
+import { LINK_SCHEME, PRODUCT_NAME } from '#core/product.js';
 import { PICTURE_PATH } from './picture.js';
 import { findPreview } from './previews.js';
-
-/** The `scheme` of app/app.config.js. */
-const APP_SCHEME = 'activitygroupevents';
 
 const UNDISCLOSED = { title: PRODUCT_NAME, summary: 'Open the link to take a look.' };
 
@@ -17,7 +14,7 @@ export async function shareHead(ctx, kind, key) {
   const preview = await findPreview(ctx, kind, key);
   const { title, summary, coverUrl } = preview ?? UNDISCLOSED;
   const path = `${kind}/${encodeURIComponent(key)}`;
-  const inApp = `${APP_SCHEME}://${path}`;
+  const inApp = `${LINK_SCHEME}://${path}`;
   const tags = {
     'og:type': 'website',
     'og:site_name': PRODUCT_NAME,
