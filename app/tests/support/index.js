@@ -12,6 +12,7 @@ export async function signIn(phone, email) {
 }
 
 export async function signOut(phone) {
+  await phone.until(() => expect(phone.route().name).not.toBe('Home'));
   phone.openLink(`${server.url}/profile`);
   await phone.tap('Sign out');
   await phone.see('Sign out?');

@@ -84,7 +84,7 @@ export function createPhone(options = {}) {
     openLink: (url) => running.emit('url', { url }),
     pressBack: () => running.emit('hardwareBackPress', {}),
 
-    route: () => navigation().navigationRef.getCurrentRoute(),
+    route: () => navigation().navigationRef.current?.getCurrentRoute(),
     goHome: () => navigation().goHome(),
     isLoading: () => require('../../services/cache').queryClient.isFetching() > 0,
 
