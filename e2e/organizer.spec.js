@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { button, checkScreen, expect, test } from './support/index.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: typeof name === 'string' });
+import { field } from './support/market.js';
 
 test('an organizer posts a weekly series, moves its later dates and cancels one', async ({
   server,

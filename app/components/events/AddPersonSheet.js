@@ -5,7 +5,7 @@ import { eventViews } from '../../hooks/events/useEvent';
 import { useAction, useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { api } from '../../services/api';
-import { Avatar, Card, FormError, LinkRow, SearchField, Sheet, Stepper, toast } from '../ui';
+import { Avatar, Card, FormError, LinkRow, Note, SearchField, Sheet, Stepper, toast } from '../ui';
 
 /** Adds a member, or whoever is typed as a guest, through the same queue as everyone else. */
 export function AddPersonSheet({ event, roster, onClose }) {
@@ -59,6 +59,7 @@ export function AddPersonSheet({ event, roster, onClose }) {
           onChange={setPlusOnes}
         />
       )}
+      {event.priceCents > 0 && <Note>{t('roster.add.unpaid')}</Note>}
       <FormError message={(add.error ?? members.error)?.message} />
       <Card flush>
         {absent.slice(0, 8).map((member) => (

@@ -1,12 +1,12 @@
+import { rsvpChanges } from '@activity-group-events/core/schemas/events.js';
 import { addMinutes, HOUR, latest } from '@activity-group-events/core/time.js';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
-import { rsvpChanges } from '@activity-group-events/core/schemas/events.js';
 import { wallClock } from '../../utils/dates';
 import { DateTimeField } from '../fields/DateTimeField';
-import { Button, Card, LinkRow, Sheet, Stepper, Text } from '../ui';
+import { Button, Card, LinkRow, Note, Sheet, Stepper } from '../ui';
 import { formatDeadline, windowAt } from './describe';
 
 const SUGGESTED_NOTICE = 2 * HOUR;
@@ -42,9 +42,7 @@ function CutOffSheet({ event, now, rsvp, onClose }) {
   );
   return (
     <Sheet open title={t('cutOff.title')} onClose={onClose} footer={footer}>
-      <Text variant="detail" color="muted">
-        {t('cutOff.body')}
-      </Text>
+      <Note>{t('cutOff.body')}</Note>
       <DateTimeField label={t('cutOff.label')} {...form.field('promoteUntil')} />
     </Sheet>
   );

@@ -95,7 +95,7 @@ export function RosterRow({ event, entry, now }) {
     <View style={styles.row}>
       <View style={styles.person}>
         {position ? (
-          <Text variant="strong" color="warning">
+          <Text variant="strong" color="warning" center style={styles.position}>
             {position}
           </Text>
         ) : null}
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   person: { ...layout.row, flexGrow: 1, flexBasis: 130 },
+  position: { minWidth: space.xl },
   controls: { ...layout.row, gap: space.xxs, marginLeft: 'auto' },
 });

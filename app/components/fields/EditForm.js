@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormError, Header, Screen } from '../ui';
 
 /** A long `useForm` form on one screen. A fault is repeated by Save, as its field may be far off. */
-export function EditForm({ title, form, submitLabel, aboveSubmit, children }) {
+export function EditForm({ title, subtitle, form, submitLabel, onSubmit, aboveSubmit, children }) {
   const { t } = useTranslation('events');
   const [fault] = Object.values(form.errors);
   const footer = (
@@ -13,12 +13,12 @@ export function EditForm({ title, form, submitLabel, aboveSubmit, children }) {
         online
         label={submitLabel ?? t('common:save')}
         busy={form.busy}
-        onPress={form.submit}
+        onPress={onSubmit ?? form.submit}
       />
     </>
   );
   return (
-    <Screen header={<Header close title={title} />} footer={footer}>
+    <Screen header={<Header close title={title} subtitle={subtitle} />} footer={footer}>
       {children}
     </Screen>
   );

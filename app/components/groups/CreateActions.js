@@ -12,7 +12,7 @@ const ACTIONS = [
   { screen: 'CreateEvent', icon: CalendarPlus, tone: 'accent' },
   { screen: 'CreateListing', icon: Trophy, tone: 'warning' },
   { screen: 'CreateExperience', icon: GraduationCap, tone: 'success' },
-  { screen: 'Discounts', icon: BadgePercent, tone: 'danger' },
+  { screen: 'Discounts', icon: BadgePercent, tone: 'danger', params: { add: 'new' } },
 ];
 
 export function CreateActions({ groupId }) {
@@ -20,11 +20,11 @@ export function CreateActions({ groupId }) {
   const navigation = useNavigation();
   return (
     <View style={styles.grid}>
-      {ACTIONS.map(({ screen, ...disc }) => (
+      {ACTIONS.map(({ screen, params, ...disc }) => (
         <Tap
           key={screen}
           online
-          onPress={() => navigation.navigate(screen, { groupId })}
+          onPress={() => navigation.navigate(screen, { groupId, ...params })}
           style={styles.action}
         >
           <IconDisc {...disc} />

@@ -9,7 +9,7 @@ import { api } from '../../services/api';
 import { shareLink } from '../../services/share';
 import { layout } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { Button, Card, confirm, IconButton, Loaded, Section, Text } from '../ui';
+import { Button, Card, confirm, IconButton, Loaded, Note, Section, Text } from '../ui';
 
 function InviteCard({ invite, onShare, onRevoke }) {
   const { t } = useTranslation('groups');
@@ -59,9 +59,7 @@ export function InviteLinks({ group }) {
 
   return (
     <Section title={t('invite.links')}>
-      <Text variant="detail" color="muted">
-        {t('invite.linksHint')}
-      </Text>
+      <Note>{t('invite.linksHint')}</Note>
       <Loaded query={invites}>
         {() =>
           invites.items.map((invite) => (

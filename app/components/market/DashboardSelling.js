@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +43,8 @@ export function DashboardSelling({ group }) {
           hint={t('selling.plansHint')}
           onPress={opens('Plans')}
         />
+        <Divider />
+        <LinkRow icon={BadgePercent} label={t('discounts.title')} onPress={opens('Discounts')} />
       </Card>
     </Section>
   );

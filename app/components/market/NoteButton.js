@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh } from '../../services/cache';
 import { FormSheet } from '../fields/FormSheet';
-import { Button, Text, TextField, toast } from '../ui';
+import { Button, Note, TextField, toast } from '../ui';
 
 function NoteSheet({ path, words, onClose }) {
   const form = useForm({
@@ -21,9 +21,7 @@ function NoteSheet({ path, words, onClose }) {
   });
   return (
     <FormSheet title={words.title} form={form} submitLabel={words.confirmLabel} onClose={onClose}>
-      <Text variant="detail" color="muted">
-        {words.body}
-      </Text>
+      <Note>{words.body}</Note>
       <TextField multiline label={words.note} {...form.field('note')} />
     </FormSheet>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatWhen } from '../../utils/dates';
 import { fullness } from '../events/describe';
-import { Button, IconButton, Section, Tag, Tap, Text } from '../ui';
+import { Button, IconButton, Note, Section, Tag, Tap, Text } from '../ui';
 import { slotState } from './describe';
 import { SlotSheet } from './SlotSheet';
 
@@ -52,9 +52,7 @@ export function SlotList({ experience, chosen, onChoose, now }) {
   return (
     <Section title={t('slots.title')} action={add}>
       {slots.length === 0 ? (
-        <Text variant="detail" color="muted">
-          {t(canManage ? 'slots.noneOrganizer' : 'slots.none')}
-        </Text>
+        <Note>{t(canManage ? 'slots.noneOrganizer' : 'slots.none')}</Note>
       ) : (
         <View role="radiogroup" aria-label={t('slots.title')} style={layout.stack}>
           {shown.map(row)}

@@ -1,6 +1,7 @@
 import { eventChanges } from '@activity-group-events/core/schemas/events.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { titleWithDay } from '../../components/events/describe';
 import { ScopeField, WhatFields, WhenFields } from '../../components/events/EventFields';
 import { toEventChanges, valuesOf } from '../../components/events/formValues';
 import { SpotFields } from '../../components/events/SpotFields';
@@ -42,16 +43,16 @@ function EventForm({ event, group, navigation }) {
   return (
     <EditForm
       title={t('form.editTitle')}
+      subtitle={titleWithDay(event, serverNow())}
       form={form}
       submitLabel={t(tellsPeople ? 'form.saveAndTell' : 'common:save')}
       aboveSubmit={event.seriesId ? <ScopeField form={form} /> : null}
     >
       <WhatFields form={form} group={group} />
       <Divider />
-      <WhenFields form={form} keepsOpening={hasOpened} />
-      <Divider />
       <SpotFields form={form} group={group} event={event} />
       <Divider />
+      <WhenFields form={form} keepsOpening={hasOpened} />
       <VenueField form={form} group={group} />
       {tellsPeople && (
         <TextField label={t('form.note')} hint={t('form.noteHint')} {...form.field('note')} />

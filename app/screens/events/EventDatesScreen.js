@@ -18,7 +18,7 @@ export function EventDatesScreen({ route }) {
       <PagedList
         query={events}
         renderItem={({ item }) => <EventRow event={item} />}
-        empty={<Empty icon={CalendarDays} title={t(`dates.empty.${when}`)} />}
+        empty={<Empty icon={CalendarDays} {...t(`dates.empty.${when}`, { returnObjects: true })} />}
       />
     </Screen>
   );

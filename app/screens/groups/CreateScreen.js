@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Loaded, OptionCard, Screen, Text } from '../../components/ui';
+import { Button, Header, Loaded, Note, OptionCard, Screen } from '../../components/ui';
 import { usePaged } from '../../hooks/useApi';
 
 export function CreateScreen({ navigation }) {
@@ -20,9 +20,7 @@ export function CreateScreen({ navigation }) {
       <Loaded query={groups}>
         {() =>
           groups.items.length === 0 ? (
-            <Text variant="detail" color="muted">
-              {t('create.noGroups')}
-            </Text>
+            <Note>{t('create.noGroups')}</Note>
           ) : (
             groups.items.map(({ id, name }) => (
               <OptionCard

@@ -3,6 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditForm } from '../../components/fields/EditForm';
 import {
   CoverField,
   NameFields,
@@ -10,18 +11,7 @@ import {
   VisibilityField,
 } from '../../components/groups/GroupFields';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import {
-  ActivityPicker,
-  Button,
-  confirm,
-  Field,
-  FormError,
-  Header,
-  PlacePicker,
-  Screen,
-  TextField,
-  toast,
-} from '../../components/ui';
+import { ActivityPicker, confirm, Field, PlacePicker, TextField, toast } from '../../components/ui';
 import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
@@ -42,7 +32,7 @@ const valuesOf = (group) => ({
   currency: group.currency,
 });
 
-function EditForm({ group, navigation }) {
+function GroupForm({ group, navigation }) {
   const { t } = useTranslation('groups');
   const [initial] = useState(valuesOf(group));
   const form = useForm({
@@ -72,17 +62,8 @@ function EditForm({ group, navigation }) {
     form.submit();
   }
 
-  // The field at fault may be scrolled out of sight.
-  const footer = (
-    <>
-      <FormError
-        message={form.error ?? (Object.keys(form.errors).length > 0 && t('form.faulty'))}
-      />
-      <Button online label={t('common:save')} busy={form.busy} onPress={save} />
-    </>
-  );
   return (
-    <Screen header={<Header title={t('form.editTitle')} />} footer={footer}>
+    <EditForm title={t('form.editTitle')} form={form} onSubmit={save}>
       <CoverField form={form} />
       <NameFields form={form} />
       <ActivityPicker label={t('form.activities')} {...form.field('activityTypes')} />
@@ -100,7 +81,7 @@ function EditForm({ group, navigation }) {
         autoCorrect={false}
         {...form.field('currency')}
       />
-    </Screen>
+    </EditForm>
   );
 }
 
@@ -108,7 +89,7 @@ export function EditGroupScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   return (
     <OrganizerGate groupId={route.params.groupId} title={t('form.editTitle')}>
-      {(group) => <EditForm group={group} navigation={navigation} />}
+      {(group) => <GroupForm group={group} navigation={navigation} />}
     </OrganizerGate>
   );
 }

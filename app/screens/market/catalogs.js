@@ -9,10 +9,10 @@ import { PlanSheet } from '../../components/market/PlanSheet';
 import { Button, Divider, Empty, Header, LinkRow, PagedList, Screen } from '../../components/ui';
 import { usePaged } from '../../hooks/useApi';
 
-function Catalog({ group, kind, icon, rowOf, Editor }) {
+function Catalog({ group, kind, icon, rowOf, Editor, startsAdding }) {
   const { t } = useTranslation('market');
   const query = usePaged(`/groups/${group.id}/${kind}`);
-  const [editing, setEditing] = useState(null);
+  const [editing, setEditing] = useState(startsAdding ? {} : null);
   return (
     <Screen
       scroll={false}
@@ -38,7 +38,7 @@ const catalogScreen = (catalog) =>
     const { t } = useTranslation('market');
     return (
       <OrganizerGate groupId={route.params.groupId} title={t(`${catalog.kind}.title`)}>
-        {(group) => <Catalog group={group} {...catalog} />}
+        {(group) => <Catalog group={group} startsAdding={Boolean(route.params.add)} {...catalog} />}
       </OrganizerGate>
     );
   };
