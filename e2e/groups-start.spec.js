@@ -1,7 +1,6 @@
-import { checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, test } from './support/index.js';
+import { field } from './support/market.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 test('acceptance check 12: a new group, and its event’s posting, edit and deletion, show in Discover', async ({

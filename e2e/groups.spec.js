@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 import { buy } from '#testing/market.js';
-import { checkScreen, expect, onboard, signIn, test } from './support/index.js';
+import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
 
 const ABOUT = 'Friendly five-a-side on Sunday mornings. All levels, bibs provided.';
 const LONG_NAME = 'Wolverhampton & Dudley Over-Forties Walking Football Society';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
@@ -202,7 +201,7 @@ test('an owner edits a group, keeping what was typed through a mistake, and dele
   await checkScreen(page, 'edit-group');
   await page.getByRole('textbox', { name: 'Currency' }).fill('abc');
   await button(page, 'Save').click();
-  await expect(shown(page, 'ABC is not a currency in use')).toBeVisible();
+  await expect(shown(page, 'Not saved. ABC is not a currency in use')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Currency' }).fill('chf');
   await page.getByRole('radio', { name: 'Private' }).click();

@@ -101,7 +101,9 @@ export function RosterRow({ event, entry, now }) {
         ) : null}
         <Avatar person={entry} size={32} />
         <View style={layout.fill}>
-          <Text variant="strong">{withParty(displayName, plusOnes)}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {withParty(displayName, plusOnes)}
+          </Text>
           {details ? (
             <Text variant="small" color="muted">
               {details}
