@@ -11,8 +11,9 @@ export function useReminders(signedIn) {
   const enabled = signedIn && systemTray.planner !== null;
   const permission = useInboxStore((inbox) => inbox.permission);
   const wanted = useApi('/me/notification-prefs', { enabled }).data?.reminders;
-  const { data, items } = useMyActivities('upcoming', { enabled });
-  const activities = data && items;
+  const { isSuccess, isFetchedAfterMount, items } = useMyActivities('upcoming', { enabled });
+  // The saved list may be older than reminders that are already planned, and would withdraw them.
+  const activities = isSuccess && isFetchedAfterMount && items;
 
   useEffect(() => {
     if (!enabled || !activities || wanted === undefined) return;
