@@ -3,8 +3,10 @@ import { forbidden } from './refusal.js';
 // A standing is a person's relation to a group: { groupId, visibility, role, status }.
 // Role and status are null for someone without a membership.
 
-export const isMember = (standing) =>
-  standing?.status === 'active' || standing?.status === 'expired';
+/** 'expired' is a member whose paid time has ended. */
+export const MEMBER_STATUSES = ['active', 'expired'];
+
+export const isMember = (standing) => MEMBER_STATUSES.includes(standing?.status);
 
 export const isOwner = (standing) => isMember(standing) && standing.role === 'owner';
 

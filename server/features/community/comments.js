@@ -1,16 +1,11 @@
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
+import { AS_MEMBER, authorizeAndHold } from '../groups/access.js';
 import { notBlocked } from '../moderation/blocks.js';
 import { notify } from '../notifications/notify.js';
 import { authorColumns, authoredReply, getPost, postLink } from './board.js';
-import {
-  authorizeDeleting,
-  authorizeWriting,
-  clearTraces,
-  pageByTime,
-  preview,
-} from './writing.js';
+import { authorizeDeleting, clearTraces, pageByTime, preview } from './writing.js';
 
 export const commentReply = authoredReply.extend({ postId: z.string() });
 
@@ -34,7 +29,7 @@ export async function getComment({ db }, id) {
 const followersOf = ({ db }, post, writerId) =>
   db.all(sql`
     select m.user_id from memberships m
-    where m.group_id = ${post.groupId} and m.status in ('active', 'expired')
+    where m.group_id = ${post.groupId} and m.status in ${AS_MEMBER}
       and m.user_id in (
         select author_id from comments where post_id = ${post.id} union select ${post.authorId}::uuid)
       and m.user_id <> ${writerId}
@@ -43,7 +38,7 @@ const followersOf = ({ db }, post, writerId) =>
 export const createComment = (ctx, id, postId, authorId, { body }) =>
   ctx.transaction(async (tx) => {
     const post = await getPost(tx, postId, authorId);
-    const { groupId, groupName } = await authorizeWriting(tx, 'member', post.groupId, authorId);
+    const { groupId, groupName } = await authorizeAndHold(tx, 'member', post.groupId, authorId);
     const author = await tx.db.one(sql`
       insert into comments (id, post_id, group_id, author_id, body, created_at)
       select ${id}, id, group_id, ${authorId}, ${body}, ${tx.clock.now()}

@@ -2,6 +2,7 @@ import { leaseDue } from '#platform/lease.js';
 import { composeMail } from '#platform/mail/layout.js';
 import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
 import { notBlocked } from '../moderation/blocks.js';
 import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notifications/unsubscribe.js';
 
@@ -12,7 +13,7 @@ const MAX_ATTEMPTS = 10;
 /** Each email `b` with the members `m` whom it may reach. It ends in a WHERE clause. */
 export const recipients = sql`
   email_blasts b join memberships m on m.group_id = b.group_id
-  where m.status in ('active', 'expired') and ${TAKES_GROUP_MAIL}
+  where m.status in ${AS_MEMBER} and ${TAKES_GROUP_MAIL}
     and ${notBlocked(sql`m.user_id`, sql`b.sender_id`)}`;
 
 async function send(ctx, { to, subject, body, groupId, groupName, userId }) {

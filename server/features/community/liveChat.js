@@ -1,7 +1,7 @@
 import { newMessage } from '#core/schemas/community.js';
 import { addMinutes, latest } from '#core/time.js';
 import { sql } from '#platform/sql.js';
-import { authorize } from '../groups/access.js';
+import { AS_MEMBER, authorize } from '../groups/access.js';
 import { selectMessages, sendMessage } from './messages.js';
 
 // Longer than a message takes to commit, and than the processes' clocks differ.
@@ -19,7 +19,7 @@ async function connectedMembers({ db, sockets }, groupId) {
     memberCount > present.length ? sql`m.user_id = any (${present}::uuid[])` : sql`true`;
   const members = await db.all(sql`
     select m.user_id from memberships m join groups g on g.id = m.group_id
-    where m.group_id = ${groupId} and m.status in ('active', 'expired')
+    where m.group_id = ${groupId} and m.status in ${AS_MEMBER}
       and g.deleted_at is null and ${candidates}`);
   return sockets.people.present(members.map(({ userId }) => userId));
 }

@@ -2,7 +2,7 @@ import { demand } from '#core/access.js';
 import { id } from '#core/schemas/fields.js';
 import { cursorInstant, pageQuery, toPage } from '#platform/http/paging.js';
 import { empty, raw, sql } from '#platform/sql.js';
-import { authorize, getStanding, shareStanding } from '../groups/access.js';
+import { getStanding } from '../groups/access.js';
 import { retract } from '../notifications/notify.js';
 
 // What messages, posts and comments have in common.
@@ -18,15 +18,6 @@ export function preview(text) {
   const line = text.replace(/\s+/g, ' ');
   const [start] = PREVIEW.exec(line) ?? [line];
   return start === line ? line : `${start}…`;
-}
-
-/** Checks the standing, and keeps it from being lowered until the transaction ends. */
-export async function authorizeWriting(tx, level, groupId, userId) {
-  const [, standing] = await Promise.all([
-    shareStanding(tx, groupId, [userId]),
-    authorize(tx, level, groupId, userId),
-  ]);
-  return standing;
 }
 
 /** People may delete their own words, even after leaving, and organizers anyone's. */

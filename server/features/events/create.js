@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes, DAY } from '#core/time.js';
 import { insert, sql } from '#platform/sql.js';
 import { fromWallClock, readWallClock, timeZoneAt, toInstant } from '#platform/timeZones.js';
-import { authorize, shareStanding } from '../groups/access.js';
+import { authorizeAndHold } from '../groups/access.js';
 import { announce } from '../notifications/notify.js';
 import { demandSelling } from '../payments/selling.js';
 import { checkPlainFields, EDITABLE_COLUMNS } from './fields.js';
@@ -44,8 +44,7 @@ function announceNew(tx, { groupName }, upcoming) {
 /** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
 export function createEvent(ctx, { id, groupId, userId, fields }) {
   return ctx.transaction(async (tx) => {
-    await shareStanding(tx, groupId, [userId]);
-    const standing = await authorize(tx, 'organizer', groupId, userId);
+    const standing = await authorizeAndHold(tx, 'organizer', groupId, userId);
     const now = tx.clock.now();
     checkPlainFields(fields);
 

@@ -1,4 +1,5 @@
 import { sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
 
 const FRAME = JSON.stringify({ type: 'following' });
 
@@ -19,7 +20,7 @@ export function keepFollowingLive(ctx) {
     const members = await ctx.db.all(sql`
       select distinct user_id from memberships
       where group_id = any (${groupIds}::uuid[]) and user_id = any (${connected}::uuid[])
-        and status in ('active', 'expired')`);
+        and status in ${AS_MEMBER}`);
     tell(members.map(({ userId }) => userId));
   }
 

@@ -1,6 +1,9 @@
-import { demand } from '#core/access.js';
+import { demand, MEMBER_STATUSES } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
-import { sql } from '#platform/sql.js';
+import { raw, sql } from '#platform/sql.js';
+
+/** For `status in ${AS_MEMBER}`. Literals, so that a generic plan can use their statistics. */
+export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
 
 /** The person's standing in a group (see core/access.js), with the group's name and currency. */
 export async function getStanding({ db }, groupId, userId) {
@@ -38,6 +41,15 @@ export const shareStanding = (tx, groupId, userIds) => share(tx, sql`(${groupId}
 
 export const shareStandings = (tx, groupIds, userIds) =>
   share(tx, sql`unnest(${groupIds}::uuid[])`, userIds);
+
+/** `authorize`, and keeps the standing from being lowered until the transaction ends. */
+export async function authorizeAndHold(tx, level, groupId, userId) {
+  const [, standing] = await Promise.all([
+    shareStanding(tx, groupId, [userId]),
+    authorize(tx, level, groupId, userId),
+  ]);
+  return standing;
+}
 
 /** For leaving, removal, turning private and deleting. Nothing else in the group gives meanwhile. */
 export const lockGroup = ({ db }, groupId) =>

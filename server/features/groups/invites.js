@@ -4,7 +4,7 @@ import { Refusal } from '#core/refusal.js';
 import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
-import { authorize, shareStanding } from './access.js';
+import { authorize, authorizeAndHold } from './access.js';
 import { groupCardColumns, groupCardJoins, toGroupCard } from './card.js';
 
 const CODE_BYTES = 12;
@@ -26,8 +26,7 @@ const selectInvites = ({ config }) => sql`
 
 export const createInvite = (ctx, { id, groupId, userId }) =>
   ctx.transaction(async (tx) => {
-    await shareStanding(tx, groupId, [userId]);
-    await authorize(tx, 'organizer', groupId, userId);
+    await authorizeAndHold(tx, 'organizer', groupId, userId);
     const code = randomBytes(CODE_BYTES).toString('hex');
     await tx.db.run(sql`
       insert into invites (id, group_id, code, author_id, created_at)

@@ -5,7 +5,7 @@ import { foldText } from '#core/text.js';
 import { insert, sql, update } from '#platform/sql.js';
 import { cancelGroupEvents } from '../events/cancel.js';
 import { cancelGroupMarket } from '../market/release.js';
-import { withGroupLocked } from './access.js';
+import { AS_MEMBER, withGroupLocked } from './access.js';
 import { checkCurrency, hasSold, localCurrency } from './currency.js';
 import { holdings, releaseHoldings } from './holdings.js';
 import { holdNewcomer } from './join.js';
@@ -40,7 +40,7 @@ async function shutOutNonMembers(tx, { groupId, actorId }) {
   const outsiders = await tx.db.all(sql`
     select user_id from ${holdings(tx.clock.now())} held where group_id = ${groupId}
     except select user_id from memberships
-    where group_id = ${groupId} and status in ('active', 'expired')`);
+    where group_id = ${groupId} and status in ${AS_MEMBER}`);
   const userIds = outsiders.map(({ userId }) => userId);
   await releaseHoldings(tx, { groupId, userIds, reason: 'private', actorId });
 }

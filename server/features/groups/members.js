@@ -4,7 +4,7 @@ import { notFound } from '#core/refusal.js';
 import { foldText } from '#core/text.js';
 import { toPage } from '#platform/http/paging.js';
 import { containing, empty, sql } from '#platform/sql.js';
-import { authorize, shareStanding } from './access.js';
+import { authorize, authorizeAndHold } from './access.js';
 import { membershipReply } from './card.js';
 
 /** The range of `memberships.section` in which each list lies. */
@@ -49,8 +49,7 @@ export async function listMembers(ctx, { groupId, userId }, { status, q, limit, 
 
 export function setMuted(ctx, { groupId, userId }, muted) {
   return ctx.transaction(async (tx) => {
-    await shareStanding(tx, groupId, [userId]);
-    await authorize(tx, 'member', groupId, userId);
+    await authorizeAndHold(tx, 'member', groupId, userId);
     tx.publish('memberships', userId);
     return tx.db.one(sql`
       update memberships set muted = ${muted}

@@ -3,6 +3,7 @@ import { isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
+import { AS_MEMBER } from './access.js';
 import { groupCard, groupCardColumns, groupCardJoins, groupOutline, toGroupCard } from './card.js';
 import { hasSold } from './currency.js';
 
@@ -61,7 +62,7 @@ export async function getGroup(ctx, groupId, viewerId) {
 export async function listMyGroups({ db }, userId, { role, limit, cursor }) {
   const rows = await db.all(sql`
     select ${groupCardColumns()}, g.folded_name from groups g ${groupCardJoins(userId)}
-    where mine.status in ('active', 'expired') and g.deleted_at is null
+    where mine.status in ${AS_MEMBER} and g.deleted_at is null
       ${role ? sql`and mine.role <> 'member'` : empty}
       ${cursor ? sql`and (g.folded_name, g.id) > (${cursor[0]}, ${cursor[1]})` : empty}
     order by g.folded_name, g.id limit ${limit + 1}`);

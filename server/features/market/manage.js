@@ -1,7 +1,7 @@
 import { badInput, notFound } from '#core/refusal.js';
 import { raw, sql } from '#platform/sql.js';
 import { timeZoneAt } from '#platform/timeZones.js';
-import { authorize, shareStanding } from '../groups/access.js';
+import { authorize, authorizeAndHold, shareStanding } from '../groups/access.js';
 
 /** Locks a row of one of a group's tables, after the person's standing there, and returns it. */
 export async function lockItem(tx, table, id, userId) {
@@ -24,8 +24,7 @@ export const manageItem = (ctx, table, { id, userId }, work) =>
 /** Runs an organizer's `work(tx, standing)`, which adds something to the group. */
 export const addToGroup = (ctx, { groupId, userId }, work) =>
   ctx.transaction(async (tx) => {
-    await shareStanding(tx, groupId, [userId]);
-    return work(tx, await authorize(tx, 'organizer', groupId, userId));
+    return work(tx, await authorizeAndHold(tx, 'organizer', groupId, userId));
   });
 
 /** The time zone of an item's venue, or of its group where it has no position. */

@@ -1,6 +1,7 @@
 import { NEWS_KINDS } from '#core/notificationKinds.js';
 import { addMinutes } from '#core/time.js';
 import { empty, sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
 import { isWanted } from './prefs.js';
 
 const MEMBERS_PER_BATCH = 5000;
@@ -13,7 +14,7 @@ const REPLACE_UNREAD_CHAT = sql`
   where notifications.created_at <= excluded.created_at`;
 
 /** SQL over `memberships m`: whether the group's news, chat and board reach this person. */
-export const LISTENS = sql`m.status in ('active', 'expired') and not m.muted`;
+export const LISTENS = sql`m.status in ${AS_MEMBER} and not m.muted`;
 
 /**
  * A chat entry shows only the last message, so in a busy chat an earlier one is needed only by

@@ -4,6 +4,7 @@ import { composeMail } from '#platform/mail/layout.js';
 import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
+import { AS_MEMBER } from '../groups/access.js';
 import { isWanted } from './prefs.js';
 
 const BATCH = 20;
@@ -21,8 +22,8 @@ const STILL_TRUE = sql`case
     select from memberships where group_id = n.group_id and status = 'pending')
   when n.kind = 'refund_requested' then exists (
     select from payments where group_id = n.group_id and refund_request = 'open')
-  when n.kind = 'join_approved' then coalesce(m.status in ('active', 'expired'), false)
-  when n.kind = 'join_declined' then m.status not in ('active', 'expired')
+  when n.kind = 'join_approved' then coalesce(m.status in ${AS_MEMBER}, false)
+  when n.kind = 'join_declined' then m.status not in ${AS_MEMBER}
   when n.kind = 'member_removed' then coalesce(m.status = 'removed', false)
   when n.kind = 'membership_expired' then coalesce(m.status = 'expired', false)
   end is not false`;

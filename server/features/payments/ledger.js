@@ -1,4 +1,5 @@
 import { sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
 import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
 import { notify } from '../notifications/notify.js';
 import { declinedNotice, receiptNotice, refundNotice, requestNotice } from './notices.js';
@@ -76,7 +77,7 @@ export async function requestRefund(tx, paymentId, note = null) {
     select m.user_id as organizer_id, buyer.display_name as buyer_name
     from memberships m, users buyer
     where m.group_id = ${payment.groupId} and m.role <> 'member'
-      and m.status in ('active', 'expired') and buyer.id = ${payment.userId}`);
+      and m.status in ${AS_MEMBER} and buyer.id = ${payment.userId}`);
   await notify(
     tx,
     readers.map((reader) => requestNotice(payment, reader)),
