@@ -11,6 +11,10 @@ export class Refusal extends Error {
 export const badInput = (fields, code = 'bad_input') =>
   new Refusal(400, code, Object.values(fields)[0], { fields });
 
+export function demandFuture(field, instant, now) {
+  if (instant <= now) throw badInput({ [field]: 'Choose a time that is still to come.' });
+}
+
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue.');
 
 export const forbidden = (code, message, details) => new Refusal(403, code, message, details);

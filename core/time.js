@@ -3,7 +3,7 @@
 export const HOUR = 60;
 export const DAY = 24 * HOUR;
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 export const addMinutes = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();

@@ -1,4 +1,4 @@
-import { badInput, conflict } from '../refusal.js';
+import { conflict, demandFuture } from '../refusal.js';
 import { arrive, demandOpen, demandPartyAllowed } from './arrival.js';
 import { freeSpots, isOn } from './spots.js';
 
@@ -11,9 +11,7 @@ export function refundGround({ refundUntil, movedAt }, paidAt, now) {
 function readCutOff({ venue, now }, promoteUntil, current = null) {
   if (promoteUntil === undefined) return current;
   const cutOff = promoteUntil && venue.toInstant(promoteUntil);
-  if (cutOff && cutOff !== current && cutOff <= now) {
-    throw badInput({ promoteUntil: 'Choose a time that is still to come.' });
-  }
+  if (cutOff && cutOff !== current) demandFuture('promoteUntil', cutOff, now);
   return cutOff;
 }
 

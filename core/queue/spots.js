@@ -9,8 +9,9 @@ export const takesSpots = (rsvp) => rsvp.status === 'going' || rsvp.status === '
 /** Negative when the capacity was lowered below those already in. */
 export const freeSpots = ({ capacity, rsvpCount }) => (capacity ?? Infinity) - rsvpCount;
 
-export const spotsLeft = (event) =>
-  event.capacity === null ? null : Math.max(freeSpots(event), 0);
+/** Null without a limit. A listing or a slot passes its own count of `taken` spots. */
+export const spotsLeft = ({ capacity, rsvpCount }, taken = rsvpCount) =>
+  capacity === null ? null : Math.max(capacity - taken, 0);
 
 /** Who gets the free spots: the first in line that fit. A party that does not is passed over. */
 export function firstThatFit(waiting, free) {

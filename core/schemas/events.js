@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_PLUS_ONES } from '../queue/spots.js';
 import {
   activityType,
+  capacity,
   id,
   latitude,
   line,
@@ -12,7 +13,6 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const MAX_CAPACITY = 100_000;
 export const MAX_WEEKS = 52;
 
 const ZONE_MESSAGE = 'Choose a time zone, such as Europe/London.';
@@ -29,8 +29,6 @@ function knownTimeZone(timeZone, { issues }) {
 }
 
 const plusOnes = wholeNumber(0, MAX_PLUS_ONES);
-
-export const capacity = wholeNumber(1, MAX_CAPACITY);
 
 export const cancellation = z.object({ note: text('a note', { max: 500 }).nullish() });
 

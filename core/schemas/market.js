@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  capacity,
   id,
   latitude,
   line,
@@ -19,7 +20,6 @@ export const MAX_QUANTITY = 10;
 
 const title = line('a title', { min: 1, max: 100 });
 const description = text('a description', { max: 2000 });
-const capacity = wholeNumber(1, 100_000);
 const amountCents = z
   .int('Enter an amount.')
   .min(1, 'Enter an amount above zero.')
@@ -78,10 +78,12 @@ export const newSlot = z.object({ startsAt: when, capacity: capacity.optional() 
 
 export const slotChanges = newSlot.partial();
 
+export const periodDays = wholeNumber(1, 3660);
+
 const planFields = z.object({
   name: line('a name', { min: 1, max: 60 }),
   priceCents: amountCents,
-  periodDays: wholeNumber(1, 3660),
+  periodDays,
 });
 
 export const newPlan = planFields.extend({

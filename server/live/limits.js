@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { tooMany } from '#core/refusal.js';
+import { MINUTE_MS } from '#core/time.js';
 
-const MINUTE_MS = 60_000;
 // Visitors, pictures and the web app's files are counted by network, which a whole club may share.
 const PEOPLE_ON_A_NETWORK = 10;
 const CALLERS_REMEMBERED = 100_000;

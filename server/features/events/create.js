@@ -1,24 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { demandFuture } from '#core/refusal.js';
 import { addMinutes, DAY } from '#core/time.js';
-import { insert, sql } from '#platform/sql.js';
-import { fromWallClock, readWallClock, timeZoneAt, toInstant } from '#platform/timeZones.js';
+import { insert } from '#platform/sql.js';
+import { fromWallClock, readWallClock, toInstant } from '#platform/timeZones.js';
 import { authorizeAndHold } from '../groups/access.js';
+import { timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notifications/notify.js';
 import { demandSelling } from '../payments/selling.js';
 import { checkPlainFields, EDITABLE_COLUMNS } from './fields.js';
-import { DEFAULT_DISTANCES, demandFuture, distancesIn, layOut } from './schedule.js';
+import { DEFAULT_DISTANCES, distancesIn, layOut } from './schedule.js';
 import { aboutEvent, whenAndWhere } from './wording.js';
 
 const COLUMNS = [...EDITABLE_COLUMNS, 'id', 'groupId', 'seriesId', 'authorId', 'createdAt'];
 const DEFAULTS = { description: '', maxPlusOnes: 0, priceCents: 0 };
-
-async function venueTimeZone({ db }, groupId, venue) {
-  const { lat, lng } =
-    venue.lat == null
-      ? await db.one(sql`select lat, lng from groups where id = ${groupId}`)
-      : venue;
-  return lat === null ? 'UTC' : timeZoneAt(lat, lng);
-}
 
 function weeklyStarts(startsAt, weeks, timeZone) {
   const wallClock = readWallClock(startsAt, timeZone);
@@ -48,10 +42,10 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
     const now = tx.clock.now();
     checkPlainFields(fields);
 
-    const timeZone = fields.timeZone ?? (await venueTimeZone(tx, groupId, fields));
+    const timeZone = fields.timeZone ?? (await timeZoneOf(tx, { ...fields, groupId }));
     const starts = weeklyStarts(fields.startsAt, fields.repeatWeeks ?? 1, timeZone);
     // A series may be entered after it has begun.
-    demandFuture(starts.at(-1), now);
+    demandFuture('startsAt', starts.at(-1), now);
     const distances = {
       ...DEFAULT_DISTANCES,
       ...distancesIn(fields, { startsAt: starts[0], timeZone }),

@@ -1,7 +1,8 @@
+import { demandFuture } from '#core/refusal.js';
 import { addMinutes, minutesBetween } from '#core/time.js';
 import { fromWallClock, timeZoneAt, toInstant, toWallClock } from '#platform/timeZones.js';
 import { checkPlainFields, PLAIN_FIELDS } from './fields.js';
-import { demandFuture, distancesIn, layOut } from './schedule.js';
+import { distancesIn, layOut } from './schedule.js';
 
 /** A zone that was the venue's own follows the venue; one that was chosen stays. */
 function zoneAfter(event, { timeZone, lat, lng }) {
@@ -44,7 +45,7 @@ export function planRevision(chosen, changes, now) {
   return (event) => {
     const timeZone = zoneAfter(event, changes);
     const startsAt = startOf(event, timeZone);
-    if (startsAt !== event.startsAt) demandFuture(startsAt, now);
+    if (startsAt !== event.startsAt) demandFuture('startsAt', startsAt, now);
     // A milestone that an edit moves into the past is dropped; one that is already due is kept.
     const handledUntil = event.dueAt > now ? now : event.handledUntil;
     const revised = {

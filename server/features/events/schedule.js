@@ -6,7 +6,7 @@ import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 // it through edits and through the weeks of a series.
 
 export const LONGEST_EVENT = 31 * DAY;
-const REMINDER_BEFORE = DAY;
+export const REMINDER_BEFORE = DAY;
 
 export const DEFAULT_DISTANCES = { rsvpOpensAt: null, rsvpClosesAt: 0, refundUntil: -DAY };
 export const TIME_FIELDS = ['endsAt', ...Object.keys(DEFAULT_DISTANCES)];
@@ -52,8 +52,4 @@ export function layOut({ startsAt, timeZone, distances, handledUntil }) {
     endUtcOffsetMinutes: utcOffsetMinutes(times.endsAt, timeZone),
     dueAt: nextMilestone(times, handledUntil),
   };
-}
-
-export function demandFuture(startsAt, now) {
-  if (startsAt <= now) throw badInput({ startsAt: 'Choose a start that is still to come.' });
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
+import { ITEM_TYPES } from '#core/schemas/market.js';
 import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
@@ -15,7 +16,7 @@ export const activitiesQuery = pageQuery(cursorInstant, id).extend({
 export const activitiesReply = pageOf(
   z.object({
     id: z.string().describe('Of the RSVP, registration or booking, or of a membership’s payment'),
-    itemType: z.enum(['event', 'listing', 'experience', 'membership']),
+    itemType: z.enum(ITEM_TYPES),
     itemId: z.string().describe('An event, a listing, a slot or a plan'),
     link: z.string().describe('A path in the app'),
     groupId: z.string(),

@@ -50,11 +50,8 @@ export const myClaimJoin = (kind, itemId, userId) => sql`
   left join ${raw(kind.claims)} claim
     on claim.${kind.itemId} = ${itemId} and claim.user_id = ${userId} and claim.status in ${LIVE}`;
 
-export const spotsLeft = (capacity, taken) =>
-  capacity === null ? null : Math.max(0, capacity - taken);
-
 /** Ends the item's live claims that meet `condition`, and frees their spots. */
-export const freeSpots = ({ db, clock }, kind, itemId, condition, { refunded }) =>
+export const endClaims = ({ db, clock }, kind, itemId, condition, { refunded }) =>
   db.all(sql`
     with ended as (
       update ${raw(kind.claims)} claim
@@ -77,7 +74,7 @@ export const freeSpots = ({ db, clock }, kind, itemId, condition, { refunded }) 
  */
 export async function dropClaims(tx, kind, itemId, { userIds, reason, notice }) {
   const condition = userIds ? sql`and user_id = any (${userIds}::uuid[])` : empty;
-  const ended = await freeSpots(tx, kind, itemId, condition, { refunded: Boolean(notice) });
+  const ended = await endClaims(tx, kind, itemId, condition, { refunded: Boolean(notice) });
   const paymentIds = ended.map(({ paymentId }) => paymentId);
   const droppedIds = ended.map(({ userId }) => userId);
   await voidPayments(tx, itemId, droppedIds);

@@ -4,11 +4,12 @@ import { toPage } from '#platform/http/paging.js';
 import { asRows, empty, insert, sql, update } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize, getStanding } from '../groups/access.js';
+import { timeZoneOf } from '../groups/timeZone.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelSlot } from './cancel.js';
 import { BOOKINGS } from './claims.js';
 import { experienceCardColumns, experienceCardJoins, toExperienceCard } from './experienceCard.js';
-import { addToGroup, manageItem, timeZoneOf } from './manage.js';
+import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
 import { upcomingSlots } from './slots.js';
 

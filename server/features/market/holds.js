@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { checkUnpaidHolds, holdExpiry } from '#core/holds.js';
+import { spotsLeft } from '#core/queue/spots.js';
 import { conflict } from '#core/refusal.js';
 import { insert, raw, sql } from '#platform/sql.js';
-import { spotsLeft } from './claims.js';
 
 /** The person's live claim on an item, or else their last. */
 export const lastClaim = ({ db }, kind, itemId, userId) =>
@@ -12,7 +12,7 @@ export const lastClaim = ({ db }, kind, itemId, userId) =>
 
 function demandRoom(item, spots) {
   if (item.closed) throw conflict('closed', item.closed);
-  const left = spotsLeft(item.capacity, item.takenCount);
+  const left = spotsLeft(item, item.takenCount);
   if (left !== null && left < spots) {
     throw conflict('full', left === 0 ? 'There are no spots left.' : `Spots left: only ${left}.`);
   }

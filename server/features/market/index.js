@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, wholeNumber } from '#core/schemas/fields.js';
+import { id } from '#core/schemas/fields.js';
 import * as input from '#core/schemas/market.js';
 import { cursorInstant, pageQuery } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
@@ -112,7 +112,7 @@ function slotRoutes(app, ctx) {
 
 function planRoutes(app, ctx) {
   const routes = itemRoutes(app, ctx, { reply: plan, read: plans.getPlan });
-  const querystring = pageQuery(wholeNumber(1, 3660), id);
+  const querystring = pageQuery(input.periodDays, id);
   routes.list(
     '/groups/:id/plans',
     { summary: 'Membership plans on sale', auth: 'optional', querystring },

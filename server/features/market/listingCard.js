@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { spotsLeft } from '#core/queue/spots.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
-import { myClaim, myClaimJoin, myClaimJson, REGISTRATIONS, spotsLeft } from './claims.js';
+import { myClaim, myClaimJoin, myClaimJson, REGISTRATIONS } from './claims.js';
 
 export const listingCard = z.object({
   id: z.string(),
@@ -41,5 +42,5 @@ export const listingCardJoins = (viewerId) => myClaimJoin(REGISTRATIONS, sql`l.i
 
 export const toListingCard = (row) => ({
   ...row,
-  spotsLeft: spotsLeft(row.capacity, row.takenCount),
+  spotsLeft: spotsLeft(row, row.takenCount),
 });

@@ -1,16 +1,17 @@
-import { badInput, conflict, notFound } from '#core/refusal.js';
+import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { demand, isOrganizer } from '#core/access.js';
 import { toPage } from '#platform/http/paging.js';
 import { empty, insert, sql, update } from '#platform/sql.js';
 import { describeTime, toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
+import { timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notifications/notify.js';
 import { shortenPayments } from '../payments/ledger.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelListing } from './cancel.js';
 import { REGISTRATIONS } from './claims.js';
 import { listingCardColumns, listingCardJoins, toListingCard } from './listingCard.js';
-import { addToGroup, demandFuture, manageItem, timeZoneOf } from './manage.js';
+import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
 import { planReminders } from './reminders.js';
 
@@ -55,7 +56,7 @@ async function timesAfter(tx, before, changes) {
     (before.registrationDeadline === before.startsAt ? startsAt : before.registrationDeadline);
 
   for (const [field, time] of Object.entries({ startsAt, registrationDeadline })) {
-    if (time !== before[field]) demandFuture(tx, field, time);
+    if (time !== before[field]) demandFuture(field, time, tx.clock.now());
   }
   if (registrationDeadline > startsAt) {
     throw badInput({ registrationDeadline: 'Registration must close by the start.' });

@@ -1,6 +1,5 @@
-import { badInput, notFound } from '#core/refusal.js';
+import { notFound } from '#core/refusal.js';
 import { raw, sql } from '#platform/sql.js';
-import { timeZoneAt } from '#platform/timeZones.js';
 import { authorize, authorizeAndHold, shareStanding } from '../groups/access.js';
 
 /** Locks a row of one of a group's tables, after the person's standing there, and returns it. */
@@ -26,14 +25,3 @@ export const addToGroup = (ctx, { groupId, userId }, work) =>
   ctx.transaction(async (tx) => {
     return work(tx, await authorizeAndHold(tx, 'organizer', groupId, userId));
   });
-
-/** The time zone of an item's venue, or of its group where it has no position. */
-export async function timeZoneOf({ db }, { groupId, lat, lng }) {
-  if (lat != null) return timeZoneAt(lat, lng);
-  const group = await db.one(sql`select lat, lng from groups where id = ${groupId}`);
-  return group.lat === null ? 'UTC' : timeZoneAt(group.lat, group.lng);
-}
-
-export function demandFuture({ clock }, field, instant) {
-  if (instant <= clock.now()) throw badInput({ [field]: 'Choose a time in the future.' });
-}

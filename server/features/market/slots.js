@@ -1,9 +1,10 @@
-import { badInput, conflict, notFound } from '#core/refusal.js';
+import { spotsLeft } from '#core/queue/spots.js';
+import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { cancelSlot } from './cancel.js';
-import { BOOKINGS, myClaimJoin, myClaimJson, spotsLeft } from './claims.js';
-import { demandFuture, manageItem } from './manage.js';
+import { BOOKINGS, myClaimJoin, myClaimJson } from './claims.js';
+import { manageItem } from './manage.js';
 
 const MAX_UPCOMING = 200;
 const EDITABLE = ['startsAt', 'utcOffsetMinutes', 'capacity', 'revision'];
@@ -13,7 +14,7 @@ async function readSlots({ db }, viewerId, condition) {
     select s.*, ${myClaimJson} as my_booking
     from slots s ${myClaimJoin(BOOKINGS, sql`s.id`, viewerId)}
     where ${condition} order by s.starts_at`);
-  return slots.map((slot) => ({ ...slot, spotsLeft: spotsLeft(slot.capacity, slot.bookedCount) }));
+  return slots.map((slot) => ({ ...slot, spotsLeft: spotsLeft(slot, slot.bookedCount) }));
 }
 
 export const upcomingSlots = (ctx, experienceId, viewerId) =>
@@ -41,7 +42,7 @@ function capacityOf({ format }, capacity) {
 
 async function newStart(tx, { id, timeZone }, time) {
   const startsAt = toInstant(time, timeZone);
-  demandFuture(tx, 'startsAt', startsAt);
+  demandFuture('startsAt', startsAt, tx.clock.now());
   const others = await upcomingSlots(tx, id, null);
   if (others.some((slot) => slot.startsAt === startsAt)) {
     const message = 'There is already a slot at this time.';

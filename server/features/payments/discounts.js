@@ -4,7 +4,8 @@ import { toPage } from '#platform/http/paging.js';
 import { empty, insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
-import { addToGroup, manageItem, timeZoneOf } from '../market/manage.js';
+import { timeZoneOf } from '../groups/timeZone.js';
+import { addToGroup, manageItem } from '../market/manage.js';
 import { OPEN } from './ledger.js';
 
 const uses = (discountId) => sql`

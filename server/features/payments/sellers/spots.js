@@ -1,8 +1,9 @@
+import { spotsLeft } from '#core/queue/spots.js';
 import { notFound } from '#core/refusal.js';
 import { MAX_QUANTITY } from '#core/schemas/market.js';
 import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
-import { BOOKINGS, freeSpots, REGISTRATIONS, spotsLeft } from '../../market/claims.js';
+import { BOOKINGS, endClaims, REGISTRATIONS } from '../../market/claims.js';
 import { confirmSpots, holdSpots, lastClaim } from '../../market/holds.js';
 import { planReminders } from '../../market/reminders.js';
 import { notify } from '../../notifications/notify.js';
@@ -19,7 +20,7 @@ const spotSeller = (kind, { name, read, onConfirmed }) => ({
     if (!item) throw notFound(name);
     return {
       ...item,
-      spotsLeft: spotsLeft(item.capacity, item.takenCount),
+      spotsLeft: spotsLeft(item, item.takenCount),
       minQuantity: 1,
       maxQuantity: item.isSingle ? 1 : MAX_QUANTITY,
       claim,
@@ -30,7 +31,7 @@ const spotSeller = (kind, { name, read, onConfirmed }) => ({
   async lock(tx, target) {
     const lapsed = await lockAndLapse(tx, kind.items, target);
     if (lapsed.length === 0) return;
-    await freeSpots(tx, kind, target.itemId, paidBy(lapsed), { refunded: false });
+    await endClaims(tx, kind, target.itemId, paidBy(lapsed), { refunded: false });
     await notify(tx, lapsed.map(lapsedNotice));
   },
 
@@ -45,7 +46,7 @@ const spotSeller = (kind, { name, read, onConfirmed }) => ({
   },
 
   release: (tx, payment) =>
-    freeSpots(tx, kind, payment.itemId, paidBy([payment]), { refunded: true }),
+    endClaims(tx, kind, payment.itemId, paidBy([payment]), { refunded: true }),
 });
 
 export const listingSeller = spotSeller(REGISTRATIONS, {
