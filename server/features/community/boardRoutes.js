@@ -12,7 +12,7 @@ import {
   getComment,
   listComments,
 } from './comments.js';
-import { timePageQuery } from './writing.js';
+import { timePageQuery } from './timePages.js';
 
 const params = ids('id');
 

@@ -5,7 +5,8 @@ import { AS_MEMBER, authorizeAndHold } from '../groups/access.js';
 import { notBlocked } from '../moderation/blocks.js';
 import { notify } from '../notifications/notify.js';
 import { authorColumns, authoredReply, getPost, postLink } from './board.js';
-import { authorizeDeleting, clearTraces, pageByTime, preview } from './writing.js';
+import { pageByTime } from './timePages.js';
+import { authorizeDeleting, clearTraces, preview } from './writing.js';
 
 export const commentReply = authoredReply.extend({ postId: z.string() });
 

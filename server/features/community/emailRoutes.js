@@ -3,7 +3,7 @@ import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
 import { createEmail, emailReply, getEmail, listEmails } from './emails.js';
-import { timePageQuery } from './writing.js';
+import { timePageQuery } from './timePages.js';
 
 export function emailRoutes(app, ctx) {
   app.post('/groups/:id/emails', {

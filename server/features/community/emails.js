@@ -6,7 +6,8 @@ import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
 import { authorize, authorizeAndHold } from '../groups/access.js';
 import { deliveriesJob, recipients } from './emailDeliveries.js';
-import { authorName, pageByTime } from './writing.js';
+import { pageByTime } from './timePages.js';
+import { authorName } from './writing.js';
 
 export const emailReply = z.object({
   id: z.string(),

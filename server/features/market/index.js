@@ -5,6 +5,7 @@ import { cursorInstant, pageQuery } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { booking, listBookings, listRegistrations, registration } from './attendees.js';
 import { myClaim } from './claims.js';
+import { deadlineJob } from './deadlineJob.js';
 import { experienceCard } from './experienceCard.js';
 import * as experiences from './experiences.js';
 import { itemRoutes } from './itemRoutes.js';
@@ -128,6 +129,6 @@ function planRoutes(app, ctx) {
 }
 
 export function market(app, ctx) {
-  for (const job of [listings.deadlineJob, ...reminderJobs]) ctx.dueWork.add(job);
+  for (const job of [deadlineJob, ...reminderJobs]) ctx.dueWork.add(job);
   for (const add of [listingRoutes, experienceRoutes, slotRoutes, planRoutes]) add(app, ctx);
 }

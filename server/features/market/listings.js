@@ -157,20 +157,3 @@ export const deleteListing = (ctx, target) =>
     }
     await cancelListing(tx, listing);
   });
-
-export const deadlineJob = {
-  name: 'listing deadlines',
-  due: sql`select min(registration_deadline) from listings where status = 'open'`,
-  async run(ctx) {
-    const closed = await ctx.db.all(sql`
-      update listings set status = 'closed' where id = any (array(
-        select id from listings where status = 'open' and registration_deadline <= ${ctx.clock.now()}
-        order by registration_deadline limit 500 for no key update skip locked))
-      returning group_id`);
-    ctx.publish(
-      'groupItems',
-      closed.map(({ groupId }) => groupId),
-    );
-    return closed.length;
-  },
-};

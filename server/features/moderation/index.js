@@ -3,7 +3,8 @@ import { id, text } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent } from '#platform/http/schemas.js';
-import { retractWritings, timePageQuery } from '../community/writing.js';
+import { timePageQuery } from '../community/timePages.js';
+import { retractWritings } from '../community/writing.js';
 import { addBlock, blockReply, listBlocks, removeBlock } from './blocks.js';
 import {
   createReport,

@@ -5,7 +5,8 @@ import { REPORT_REASONS, REPORT_TARGETS } from '#core/schemas/community.js';
 import { instant } from '#platform/http/schemas.js';
 import { queueMail } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
-import { authorName, pageByTime } from '../community/writing.js';
+import { pageByTime } from '../community/timePages.js';
+import { authorName } from '../community/writing.js';
 import { authorize, getStanding } from '../groups/access.js';
 
 export const reportReply = z.object({

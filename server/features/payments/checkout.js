@@ -4,7 +4,7 @@ import { badInput } from '#core/refusal.js';
 import { insert, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { checkCode } from './discounts.js';
-import { OPEN, voidPayments } from './ledger.js';
+import { voidPayments } from './ledger.js';
 import { callProcessor, toCharge } from './processor.js';
 import { SELLERS } from './sellers/index.js';
 import { authorizeBuyer, demandSelling } from './selling.js';
@@ -81,20 +81,3 @@ export async function startAtProcessor(ctx, payment) {
   await ctx.db.run(sql`update payments set provider_ref = ${providerRef} where id = ${payment.id}`);
   return { ...payment, providerRef };
 }
-
-// An event's holds lapse through its queue.
-const LAPSING = sql`from payments where ${OPEN} and item_type <> 'event'`;
-
-export const lapseJob = {
-  name: 'holds',
-  due: sql`select min(hold_expires_at) ${LAPSING}`,
-  async run(ctx) {
-    const due = await ctx.db.all(sql`
-      select distinct on (item_id) * from (
-        select item_type, item_id, user_id ${LAPSING} and hold_expires_at <= ${ctx.clock.now()}
-        order by hold_expires_at limit 100) due`);
-    // Taking an item's lock lapses what is due on it.
-    for (const held of due) await ctx.transaction((tx) => SELLERS[held.itemType].lock(tx, held));
-    return due.length;
-  },
-};

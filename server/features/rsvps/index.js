@@ -8,8 +8,8 @@ import { fromQuery, ids, noContent } from '#platform/http/schemas.js';
 import { authorizeEvent } from '../events/access.js';
 import { createDoor } from './door.js';
 import { listHistory } from './history.js';
+import { queueJob } from './queueJob.js';
 import { readRsvp } from './queueStore.js';
-import { queueJob } from './release.js';
 import { capacityPreview, historyLine, myRsvp, rosterEntry } from './replies.js';
 import { listRoster, previewCapacity, rosterAsCsv } from './roster.js';
 

@@ -22,16 +22,3 @@ export async function moveGroupQueues(tx, groupId) {
     order by id`);
   for (const { id } of events) await applyToQueue(tx, id, []);
 }
-
-/** Lapses holds and passes cut-offs, through the door. */
-export const queueJob = {
-  name: 'queues',
-  due: sql`select min(due_at) from rsvps`,
-  async run(ctx) {
-    const events = await ctx.db.all(sql`
-      select distinct event_id from (
-        select event_id from rsvps where due_at <= ${ctx.clock.now()} order by due_at limit 100) due`);
-    for (const { eventId } of events) await ctx.transaction((tx) => applyToQueue(tx, eventId, []));
-    return events.length;
-  },
-};
