@@ -4,7 +4,7 @@ const NO_MINOR_UNIT = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF X
 const THOUSANDTHS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 /** The currency's decimals by ISO 4217. Intl's differ for some, and from one phone to the next. */
-export function minorDigits(currency) {
+function minorDigits(currency) {
   if (NO_MINOR_UNIT.includes(currency)) return 0;
   return THOUSANDTHS.includes(currency) ? 3 : 2;
 }

@@ -5,7 +5,7 @@ import { delimiter, dirname, join } from 'node:path';
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
 /** The full path of the first of the programs that is on the PATH, or undefined. */
-export const findOnPath = (...names) =>
+const findOnPath = (...names) =>
   names
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find((path) => existsSync(path));

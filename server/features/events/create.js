@@ -61,7 +61,7 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
       createdAt: now,
       updatedAt: now,
     }));
-    if (fields.priceCents > 0) await demandSelling(tx, standing);
+    if (fields.priceCents > 0) demandSelling(tx, standing);
 
     await tx.db.run(insert('events', COLUMNS, events));
     await announceNew(

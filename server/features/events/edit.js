@@ -59,7 +59,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
       .filter((edit) => differs(edit, ...PLAIN_FIELDS, ...TIME_FIELDS, 'startsAt', 'timeZone'))
       .map((edit) => ({ ...edit, news: describeMove(edit.before, edit.after) }));
     if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
-      await demandSelling(tx, await authorize(tx, 'organizer', found.groupId, userId));
+      demandSelling(tx, await authorize(tx, 'organizer', found.groupId, userId));
     }
 
     for (const edit of edits) await store(tx, edit, { note: changes.note, actorId: userId });

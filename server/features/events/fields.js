@@ -3,15 +3,28 @@ import { TIME_FIELDS } from './schedule.js';
 
 /** What an organizer sets, apart from the times. */
 export const PLAIN_FIELDS = [
-  ...['title', 'description', 'activityType', 'venueLabel', 'lat', 'lng'],
-  ...['capacity', 'maxPlusOnes', 'priceCents', 'venueFeeCents'],
+  'title',
+  'description',
+  'activityType',
+  'venueLabel',
+  'lat',
+  'lng',
+  'capacity',
+  'maxPlusOnes',
+  'priceCents',
+  'venueFeeCents',
 ];
 
 export const EDITABLE_COLUMNS = [
   ...PLAIN_FIELDS,
   ...TIME_FIELDS,
-  ...['startsAt', 'timeZone', 'utcOffsetMinutes', 'endUtcOffsetMinutes'],
-  ...['dueAt', 'handledUntil', 'updatedAt'],
+  'startsAt',
+  'timeZone',
+  'utcOffsetMinutes',
+  'endUtcOffsetMinutes',
+  'dueAt',
+  'handledUntil',
+  'updatedAt',
 ];
 
 export function checkPlainFields({ lat, lng, priceCents, venueFeeCents }) {

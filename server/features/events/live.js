@@ -92,7 +92,8 @@ export function streamEvents(ctx) {
 
   ctx.subscribe('events', async (eventIds) => {
     const watched = watchers.present(eventIds);
-    for (const eventId of eventIds || watched.length === 0 ? watched : await behind(watched))
-      refresh(eventId);
+    if (watched.length === 0) return;
+    const changed = eventIds ? watched : await behind(watched);
+    for (const eventId of changed) refresh(eventId);
   });
 }

@@ -6,6 +6,7 @@ import { notify } from '../notifications/notify.js';
 import { getStanding, shareStanding, shareStandings } from './access.js';
 import { inviteEnded } from './invites.js';
 import { admit, getMembership } from './roll.js';
+import { ORGANIZERS } from './sections.js';
 
 const MAX_BATCH = 100;
 
@@ -39,7 +40,7 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
     where m.status = 'none'`);
   if (!isNew) return;
   const organizers = await tx.db.all(sql`
-    select user_id from memberships where group_id = ${groupId} and section <= 1`);
+    select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`);
   await notify(
     tx,
     organizers.map((organizer) => ({
@@ -56,7 +57,7 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
 }
 
 /** Joins a public group or follows an invite; otherwise asks the organizers. */
-export const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
+const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
   ctx.transaction(async (tx) => {
     const { displayName } = await holdNewcomer(tx, groupId, userId);
     const standing = await getStanding(tx, groupId, userId);

@@ -67,7 +67,7 @@ export const editGroup = (ctx, { groupId, userId }, changes) =>
 /** Cancels and refunds all that is upcoming, and hides the group for good. Under `lockGroup`. */
 export async function dissolveGroup(tx, { groupId, actorId }) {
   await cancelGroupEvents(tx, { groupId, actorId });
-  await cancelGroupMarket(tx, { groupId, actorId });
+  await cancelGroupMarket(tx, groupId);
   await tx.db.run(sql`update groups set deleted_at = ${tx.clock.now()} where id = ${groupId}`);
   tx.publish('groups', groupId);
   tx.publish('groupItems', groupId);

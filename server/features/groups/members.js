@@ -6,9 +6,7 @@ import { toPage } from '#platform/http/paging.js';
 import { containing, empty, sql } from '#platform/sql.js';
 import { authorize, authorizeAndHold } from './access.js';
 import { membershipReply } from './card.js';
-
-/** The range of `memberships.section` in which each list lies. */
-const SECTIONS = { active: [0, 2], expired: [0, 2], pending: [3, 3], removed: [4, 4] };
+import { SECTIONS } from './sections.js';
 
 export const LISTED_STATUSES = Object.keys(SECTIONS);
 

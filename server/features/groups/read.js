@@ -6,6 +6,7 @@ import { empty, sql } from '#platform/sql.js';
 import { AS_MEMBER } from './access.js';
 import { groupCard, groupCardColumns, groupCardJoins, groupOutline, toGroupCard } from './card.js';
 import { hasSold } from './currency.js';
+import { MEMBERS, REQUESTS } from './sections.js';
 
 const FACES = 4;
 
@@ -25,14 +26,14 @@ export const groupDetail = groupCard
 const facesOf = ({ db }, groupId) =>
   db.all(sql`
     select u.display_name, u.photo_url from memberships m join users u on u.id = m.user_id
-    where m.group_id = ${groupId} and m.section <= 2
+    where m.group_id = ${groupId} and ${MEMBERS}
     order by m.section, m.joined_at, m.user_id limit ${FACES}`);
 
 async function organizerFacts(ctx, groupId) {
   const [facts, currencyFixed] = await Promise.all([
     ctx.db.one(sql`
       select payout_account_id,
-        (select count(*) from memberships where group_id = g.id and section = 3) as request_count
+        (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count
       from groups g where id = ${groupId}`),
     hasSold(ctx, groupId),
   ]);

@@ -14,8 +14,15 @@ import { tellOfMove } from './moves.js';
 import { upcomingSlots } from './slots.js';
 
 const EDITABLE = [
-  ...['title', 'description', 'hostId', 'priceCents', 'durationMin'],
-  ...['venueLabel', 'lat', 'lng', 'timeZone'],
+  'title',
+  'description',
+  'hostId',
+  'priceCents',
+  'durationMin',
+  'venueLabel',
+  'lat',
+  'lng',
+  'timeZone',
 ];
 const STORED = [...EDITABLE, 'id', 'groupId', 'format', 'createdAt'];
 

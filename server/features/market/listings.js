@@ -16,9 +16,21 @@ import { tellOfMove } from './moves.js';
 import { planReminders } from './reminders.js';
 
 const EDITABLE = [
-  ...['title', 'description', 'priceCents', 'capacity', 'status', 'venueLabel', 'lat', 'lng'],
-  ...['startsAt', 'registrationDeadline', 'timeZone', 'utcOffsetMinutes'],
-  ...['deadlineUtcOffsetMinutes', 'revision', 'updatedAt'],
+  'title',
+  'description',
+  'priceCents',
+  'capacity',
+  'status',
+  'venueLabel',
+  'lat',
+  'lng',
+  'startsAt',
+  'registrationDeadline',
+  'timeZone',
+  'utcOffsetMinutes',
+  'deadlineUtcOffsetMinutes',
+  'revision',
+  'updatedAt',
 ];
 const STORED = [...EDITABLE, 'id', 'groupId', 'authorId', 'kind', 'planId', 'createdAt'];
 const DEFAULTS = { description: '', priceCents: 0, status: 'open', revision: 0 };

@@ -51,7 +51,7 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
  * For deleting a group, after its events are cancelled: cancels what is upcoming, and refunds that
  * and running memberships. Requests about the past are closed, since nobody is left to answer.
  */
-export async function cancelGroupMarket(tx, { groupId }) {
+export async function cancelGroupMarket(tx, groupId) {
   const now = tx.clock.now();
   const [listings, slots] = await Promise.all([
     tx.db.all(sql`

@@ -13,8 +13,7 @@ const GIVE_UP_AFTER = 3 * DAY;
 // Over the event `e`, the person's RSVP `r` and their membership `m`. A kind that is not listed,
 // or that is not about an event, stays true.
 const STILL_TRUE = sql`case
-  when n.kind = 'promoted' then r.status = 'going' and e.status = 'scheduled'
-  when n.kind = 'reminder' then r.status = 'going' and e.status = 'scheduled'
+  when n.kind in ('promoted', 'reminder') then r.status = 'going' and e.status = 'scheduled'
   when n.kind = 'offer' then r.status = 'pending_payment'
   when n.kind in ('rsvp_added', 'event_changed') then r.status <> 'cancelled' and e.status = 'scheduled'
   when n.kind in ('hold_lapsed', 'waitlist_ended', 'rsvp_removed') then r.status = 'cancelled'

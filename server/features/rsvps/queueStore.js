@@ -5,9 +5,26 @@ import { shortenPayments } from '../payments/ledger.js';
 import { POSITION } from './position.js';
 
 const RSVP_FIELDS = [
-  ...['eventId', 'personId', 'id', 'groupId', 'userId', 'guestName', 'status', 'plusOnes', 'place'],
-  ...['promoteUntil', 'holdExpiresAt', 'dueAt', 'added', 'priceCents', 'paymentId', 'unpaidHolds'],
-  ...['here', 'paid', 'createdAt', 'updatedAt'],
+  'eventId',
+  'personId',
+  'id',
+  'groupId',
+  'userId',
+  'guestName',
+  'status',
+  'plusOnes',
+  'place',
+  'promoteUntil',
+  'holdExpiresAt',
+  'dueAt',
+  'added',
+  'priceCents',
+  'paymentId',
+  'unpaidHolds',
+  'here',
+  'paid',
+  'createdAt',
+  'updatedAt',
 ];
 const HISTORY_FIELDS = [
   'eventId',

@@ -9,6 +9,7 @@ import { readFirstWaiters } from './queueStore.js';
 
 const SECTIONS = ['going', 'pending_payment', 'waitlist'];
 const FROM_THE_TOP = [1, Number.MIN_SAFE_INTEGER];
+const NAMED_IN_PREVIEW = 20;
 const STATUS_LABELS = { going: 'Going', pending_payment: 'Spot held', waitlist: 'Waiting' };
 
 /** One statement, so that the positions agree with the rows. A null limit reads everyone. */
@@ -35,8 +36,15 @@ async function readRoster({ db }, eventId, { sections, after: [section, place], 
 }
 
 const SHOWN_TO_EVERYONE = [
-  ...['id', 'eventId', 'personId', 'userId', 'displayName', 'photoUrl'],
-  ...['status', 'position', 'plusOnes'],
+  'id',
+  'eventId',
+  'personId',
+  'userId',
+  'displayName',
+  'photoUrl',
+  'status',
+  'position',
+  'plusOnes',
 ];
 
 const forEveryone = (rsvp) =>
@@ -86,7 +94,7 @@ export async function previewCapacity(ctx, event, capacity = null) {
   const spots = now < event.startsAt ? freeSpots({ ...event, capacity }) : 0;
   const waiters = spots > 0 ? await readFirstWaiters(ctx, event.id, { spots, now }) : [];
   const admitted = firstThatFit(waiters, spots);
-  const named = admitted.slice(0, 20);
+  const named = admitted.slice(0, NAMED_IN_PREVIEW);
   const users = await ctx.db.all(sql`
     select id, display_name from users where id = any (${named.map(({ personId }) => personId)}::uuid[])`);
   const names = new Map(users.map(({ id, displayName }) => [id, displayName]));

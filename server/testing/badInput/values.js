@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const EXTREME_NUMBERS = [
+const EXTREME_NUMBERS = [
   0,
   -1,
   1,
@@ -21,7 +21,7 @@ export const EXTREME_NUMBERS = [
   -1e308,
 ];
 
-export const EXTREME_TIMES = [
+const EXTREME_TIMES = [
   '0000-01-01T00:00:00.000Z',
   '0001-01-01T00:00',
   '1883-11-18T12:00',
@@ -41,7 +41,7 @@ export const EXTREME_TIMES = [
   'infinity',
 ];
 
-export const EXTREME_TEXTS = [
+const EXTREME_TEXTS = [
   '',
   ' ',
   '\t\r\n',
