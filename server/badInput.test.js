@@ -14,6 +14,9 @@ const RUNS_FOR_A_FIELD = Number(process.env.BAD_INPUT_RUNS ?? 4);
 // These take what a provider or processor signed, a sample game, or a file (tested below).
 const NEVER_ACCEPTED = /^\/(auth\/provider(\/callback)?|payments\/webhook|uploads|demo.*drop-out)$/;
 
+// A share link makes its preview first, and only then finds that there is no page to put it in.
+const NO_WEB_APP = /^The web app has not been built/;
+
 const logged = [];
 const server = await startTestServer((ctx) => {
   ctx.config.appLinks = { appleAppId: 'a.b', androidPackage: 'a.b', androidFingerprints: ['AB'] };
@@ -126,7 +129,7 @@ for (const operation of operations) {
 
     async function attempt(person, request, headers) {
       const { status, body } = await send(person, method, request, headers);
-      accepted ||= status < 400;
+      accepted ||= status < 400 || NO_WEB_APP.test(body.message);
       if (!body?.next || cursorSeen) return;
       cursorSeen = true;
       await spoilCursor(person, request, body.next, world);

@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { createClient } from '#testing/client.js';
-import { startDemoProcess } from '#testing/process.js';
-import { runProgram } from '#testing/runProgram.js';
+import { runProgram, startDemoProcess } from '#testing/process.js';
 import { startTestServer } from '#testing/server.js';
 
 test('a data folder keeps every acknowledged RSVP and sign-in through kill -9, and takes one server', async (t) => {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { liveEnvironment } from '#testing/live.js';
-import { runProgram } from '#testing/runProgram.js';
+import { runProgram } from '#testing/process.js';
 import { readConfig, SETTINGS } from './config.js';
 
 const env = liveEnvironment('postgres://127.0.0.1/clubs', { url: 'smtp://127.0.0.1' });

@@ -11,9 +11,8 @@ import { eventually } from '#testing/eventually.js';
 import { liveEnvironment, startLiveProcess } from '#testing/live.js';
 import { doMainJob } from '#testing/mainJob.js';
 import { startCluster } from '#testing/postgresCluster.js';
-import { startDemoProcess } from '#testing/process.js';
+import { runProgram, startDemoProcess } from '#testing/process.js';
 import { findPostgres } from '#testing/programs.js';
-import { runProgram } from '#testing/runProgram.js';
 import { startSmtpServer } from '#testing/smtpServer.js';
 
 const asModule = (code) => `data:text/javascript,${encodeURIComponent(code)}`;

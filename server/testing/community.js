@@ -20,10 +20,3 @@ export const heard = (socket) =>
   socket.frames.filter(({ type }) => type === 'message').map(({ body }) => body);
 
 export const bodies = async (person, path) => (await person.all(path)).map(({ body }) => body);
-
-/** The bodies of the person's chat or board notifications, once all due work is done. */
-export async function told(server, person, kind) {
-  await server.advance(0);
-  const inbox = await person.all('/me/notifications');
-  return inbox.filter((entry) => entry.kind === kind).map(({ body }) => body);
-}

@@ -1,10 +1,8 @@
+import { noticesOf } from './inbox.js';
+
 export const rsvp = (person, event, body) => person.put(`/events/${event.id}/rsvp`, body);
 
 export const cancelRsvp = (person, event) => person.delete(`/events/${event.id}/rsvp`);
-
-/** The person's notifications of one kind, newest first. */
-export const noticesOf = async (person, kind) =>
-  (await person.all('/me/notifications?limit=100')).filter((notice) => notice.kind === kind);
 
 /** A new group's event, to which `count` new people have RSVPed in order. */
 export async function setUpGame(server, fields, count = 0) {

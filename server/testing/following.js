@@ -9,12 +9,6 @@ export const postListing = async (server, organizer, group, fields) =>
     ...fields,
   });
 
-/** The person's inbox, newest first, once all due work is done. */
-export async function inboxOf(server, person) {
-  await server.advance(0);
-  return person.all('/me/notifications?limit=100');
-}
-
 export const subjectsFor = async (server, person) =>
   (await server.mail(person.email)).map(({ subject }) => subject);
 

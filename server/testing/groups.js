@@ -2,10 +2,6 @@ import { openShop } from './market.js';
 
 export const twice = (request) => request().then(request);
 
-/** Oldest first. */
-export const kindsInInbox = async (person) =>
-  (await person.all('/me/notifications')).map(({ kind }) => kind).reverse();
-
 export const spotOf = async (person, event) =>
   (await person.get(`/events/${event.id}`)).myRsvp?.status ?? null;
 

@@ -66,8 +66,5 @@ export async function buy(person, ...order) {
 
 export const reread = (person, { id }) => person.get(`/payments/${id}`);
 
-export const noticesOf = async (person, kind) =>
-  (await person.all('/me/notifications')).filter((notice) => notice.kind === kind);
-
 /** The status and code of a reply, to compare at once. */
 export const refusalOf = ({ status, body }) => `${status} ${body.code}`;

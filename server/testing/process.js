@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { createScene } from './client.js';
@@ -34,3 +34,12 @@ export async function startProcess(args, { env, nodeArgs = [] } = {}) {
 
 export const startDemoProcess = (...flags) =>
   startProcess(['demo', '--port', '0', '--empty', ...flags]);
+
+/** Runs a command that ends by itself, and resolves to its exit `code` and `output`. */
+export const runProgram = (args, env) =>
+  new Promise((resolve) => {
+    const options = { env: { ...process.env, ...env } };
+    execFile(process.execPath, [CLI, ...args], options, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+    );
+  });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { raw, sql } from '#platform/sql.js';
 import { bodies, club, say } from '#testing/community.js';
-import { buy, noticesOf, openShop } from '#testing/market.js';
+import { noticesOf } from '#testing/inbox.js';
+import { buy, openShop } from '#testing/market.js';
 import { uploadPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bodies, club, told } from '#testing/community.js';
+import { bodies, club } from '#testing/community.js';
+import { told } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes, DAY, HOUR, minutesBetween } from '#core/time.js';
-import { noticesOf, rsvp, setUpGame } from '#testing/events.js';
+import { rsvp, setUpGame } from '#testing/events.js';
+import { noticesOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();

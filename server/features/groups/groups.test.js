@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { LONDON } from '#testing/client.js';
-import { kindsInInbox, spotOf } from '#testing/groups.js';
+import { spotOf } from '#testing/groups.js';
+import { kindsInInbox } from '#testing/inbox.js';
 import { buy, openShop, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core/time.js';
-import { clubOf, kindsInInbox, spotOf, twice } from '#testing/groups.js';
+import { clubOf, spotOf, twice } from '#testing/groups.js';
+import { kindsInInbox } from '#testing/inbox.js';
 import { buy, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 

@@ -6,7 +6,8 @@ import { club } from '#testing/community.js';
 import { createPostgresDatabase } from '#testing/databases.js';
 import { cancelRsvp, setUpGame } from '#testing/events.js';
 import { eventually } from '#testing/eventually.js';
-import { inboxOf, subjectsFor } from '#testing/following.js';
+import { subjectsFor } from '#testing/following.js';
+import { inboxOf } from '#testing/inbox.js';
 import { startDemoProcess } from '#testing/process.js';
 
 const database = await createPostgresDatabase();

@@ -5,7 +5,8 @@ import { sql } from '#platform/sql.js';
 import { createClient } from '#testing/client.js';
 import { club, say } from '#testing/community.js';
 import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
-import { inboxOf, postListing, titles } from '#testing/following.js';
+import { postListing, titles } from '#testing/following.js';
+import { inboxOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 import { notify } from './notify.js';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '#core/time.js';
+import { noticesOf } from '#testing/inbox.js';
 import {
   buy,
   checkOut,
-  noticesOf,
   openShop,
   refusalOf,
   reread,

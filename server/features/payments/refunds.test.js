@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core/time.js';
-import { buy, checkOut, noticesOf, openShop, refusalOf, reread, tryCard } from '#testing/market.js';
+import { noticesOf } from '#testing/inbox.js';
+import { buy, checkOut, openShop, refusalOf, reread, tryCard } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, HOUR } from '#core/time.js';
-import { cancelRsvp, noticesOf, rsvp, setUpGame } from '#testing/events.js';
+import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
+import { noticesOf } from '#testing/inbox.js';
 import {
   anyCapacity,
   anySteps,
