@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { MAX_PLUS_ONES } from '../queue/spots.js';
 import {
   activityType,
-  capacity,
   id,
   latitude,
   line,
@@ -29,6 +28,8 @@ function knownTimeZone(timeZone, { issues }) {
 }
 
 const plusOnes = wholeNumber(0, MAX_PLUS_ONES);
+
+export const capacity = wholeNumber(1, 100_000);
 
 export const cancellation = z.object({ note: text('a note', { max: 500 }).nullish() });
 

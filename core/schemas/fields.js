@@ -42,8 +42,6 @@ const coordinate = (name, limit) => {
 export const latitude = coordinate('latitude', 90);
 export const longitude = coordinate('longitude', 180);
 
-export const capacity = wholeNumber(1, 100_000);
-
 export const priceCents = wholeNumber(0, MAX_PRICE_CENTS);
 
 export const activityType = z

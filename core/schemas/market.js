@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { capacity } from './events.js';
 import {
-  capacity,
   id,
   latitude,
   line,

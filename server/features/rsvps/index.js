@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
-import { rosterAddition, rosterMarks, rsvpChanges } from '#core/schemas/events.js';
-import { capacity } from '#core/schemas/fields.js';
+import { capacity, rosterAddition, rosterMarks, rsvpChanges } from '#core/schemas/events.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { fromQuery, ids, noContent } from '#platform/http/schemas.js';
