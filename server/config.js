@@ -37,7 +37,7 @@ export const SETTINGS = {
     text.refine((value) => email.safeParse(addressparser(value)[0]?.address).success),
     'the sender of mail, such as "Town Sports <hello@example.com>"',
   ],
-  OPERATOR_EMAIL: [email, 'the email address that gets reports of groups'],
+  OPERATOR_EMAIL: [email, 'the email address that gets reports'],
   HOST: [ipAddress.default('127.0.0.1'), 'an IP address of this machine, or 0.0.0.0 for all'],
   PORT: [integer(0, 65535).default(3000), 'a number from 0 to 65535'],
   TRUST_PROXY: [
