@@ -90,7 +90,7 @@ test('no table or picture keeps a trace of a deleted person, while payments and 
 
   const ids = (records) => records.map(({ id }) => id).sort();
   assert.deepEqual(ids(await shop.payments()), ids(payments));
-  assert.match((await noticesOf(shop.owner, 'refund_requested'))[0].body, /^Someone paid/);
+  assert.match((await noticesOf(shop.owner, 'refund_requested'))[0].body, /^Someone asks for/);
   const at = `/groups/${shop.group.id}`;
   const [message] = await shop.owner.all(`${at}/messages`);
   assert.deepEqual([message.body, message.senderName], ['See you Sunday', 'Deleted account']);

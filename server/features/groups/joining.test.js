@@ -40,7 +40,7 @@ test('asking to join tells each organizer once, and approval tells the person', 
   const sam = await server.person('Sam');
   await twice(() => sam.put(club.membership, { note: 'Ada sent me' }));
   assert.deepEqual(await kindsInInbox(club.owner), ['join_request']);
-  assert.deepEqual(await kindsInInbox(admin), ['join_request']);
+  assert.deepEqual(await kindsInInbox(admin), ['role_changed', 'join_request']);
   assert.deepEqual(await kindsInInbox(member), []);
   const [request] = await admin.all(`${club.path}/members?status=pending`);
   assert.deepEqual([request.displayName, request.note], ['Sam', 'Ada sent me']);
