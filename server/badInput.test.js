@@ -18,17 +18,20 @@ const NEVER_ACCEPTED = /^\/(auth\/provider(\/callback)?|payments\/webhook|upload
 const NO_WEB_APP = /^The web app has not been built/;
 
 const logged = [];
-const server = await startTestServer((ctx) => {
+
+function adjust(ctx) {
   ctx.config.appLinks = { appleAppId: 'a.b', androidPackage: 'a.b', androidFingerprints: ['AB'] };
   ctx.log.error = ({ err }, message) => logged.push(`${message}: ${err?.stack}`);
-});
+}
+
+const server = await startTestServer(adjust);
+// The clock may move centuries, through all the due work that the other tests leave behind.
+const clockServer = await startTestServer(adjust);
+
 const { paths } = await server.visitor.get('/openapi.json');
-const operations = Object.entries(paths)
-  .flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, operation]) => ({ ...operation, path, method })),
-  )
-  // The clock goes last, since it may end up centuries ahead.
-  .sort((a, b) => (a.path === '/demo/clock') - (b.path === '/demo/clock'));
+const operations = Object.entries(paths).flatMap(([path, methods]) =>
+  Object.entries(methods).map(([method, operation]) => ({ ...operation, path, method })),
+);
 const reads = operations.filter(({ method }) => method === 'get');
 
 let samplesTaken = 0;
@@ -112,7 +115,8 @@ test('an upload with damaged bytes is taken or refused', async () => {
 for (const operation of operations) {
   const { method, path } = operation;
   test(`${method} ${path} answers malformed and extreme input without a 5xx`, async () => {
-    const world = method === 'get' ? sharedWorld : await createWorld(server);
+    const target = path === '/demo/clock' ? clockServer : server;
+    const world = method === 'get' ? sharedWorld : await createWorld(target);
     const { organizer, member, stranger } = world;
     const { valid, spoilt, unstorable, fieldCount } = requestsFor(operation, world);
     const people = oneOf([
@@ -122,7 +126,7 @@ for (const operation of operations) {
       member,
       member,
       stranger,
-      server.visitor,
+      target.visitor,
     ]);
     let accepted = NEVER_ACCEPTED.test(path);
     let cursorSeen = false;

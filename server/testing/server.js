@@ -4,7 +4,7 @@ import { createScene } from './client.js';
 import { openTestEngine } from './databases.js';
 
 /**
- * A real demo server on a new database, which stops when the file's tests end. Call it once, at
+ * A real demo server on a new database, which stops when the file's tests end. Call it at
  * the top of a file. `adjust(ctx)` may replace a stand-in, such as `ctx.mailer`.
  */
 export async function startTestServer(adjust) {
