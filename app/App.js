@@ -1,4 +1,4 @@
-import { useIsRestoring } from '@tanstack/react-query';
+import { notifyManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
@@ -20,6 +20,9 @@ import { socket } from './services/socket';
 import { useSessionStore } from './stores/session';
 import { fontFiles } from './styles/fontFiles';
 import { layout } from './styles/theme';
+
+// By default changes wait for a timer, and a tap on RSVP or Join would miss the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Work that goes on whichever screen is open. */
 function Background() {
