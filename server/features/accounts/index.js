@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { codeEntry, codeRequest, profileChanges } from '#core/schemas/accounts.js';
-import { noContent } from '#platform/http/schemas.js';
+import { noContent, withNoContent } from '#platform/http/schemas.js';
 import { deleteAccount } from './deleteAccount.js';
 import { clearExpiredCodes, redeemCode, sendCode } from './emailCodes.js';
 import { createOidcProvider } from './oidc.js';
@@ -26,10 +26,7 @@ export function accounts(app, ctx) {
   app.post('/auth/email-code', {
     config: { auth: 'none' },
     schema: { summary: 'Mail a sign-in code', body: codeRequest, response: { 204: noContent } },
-    async handler({ body }, reply) {
-      await sendCode(ctx, body.email);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ body }) => sendCode(ctx, body.email)),
   });
 
   app.post('/auth/verify', {
@@ -79,10 +76,7 @@ export function accounts(app, ctx) {
 
   app.post('/auth/sign-out', {
     schema: { summary: 'End this session', response: { 204: noContent } },
-    async handler(request, reply) {
-      await endSession(ctx, request);
-      return reply.code(204).send();
-    },
+    handler: withNoContent((request) => endSession(ctx, request)),
   });
 
   app.get('/me', {
@@ -97,9 +91,6 @@ export function accounts(app, ctx) {
 
   app.delete('/account', {
     schema: { summary: 'Delete my account', response: { 204: noContent } },
-    async handler({ userId }, reply) {
-      await deleteAccount(ctx, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ userId }) => deleteAccount(ctx, userId)),
   });
 }

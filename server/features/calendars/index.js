@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import {
   getCalendarAddress,
   readGroupCalendar,
@@ -19,10 +19,7 @@ export function calendars(app, ctx) {
 
   app.delete('/me/calendar', {
     schema: { summary: 'Revoke that address; the next is a new one', response: { 204: noContent } },
-    async handler({ userId }, reply) {
-      await revokeCalendarAddress(ctx, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ userId }) => revokeCalendarAddress(ctx, userId)),
   });
 
   app.get('/calendars/:secret.ics', {

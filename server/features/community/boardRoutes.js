@@ -3,7 +3,7 @@ import { newComment, newPost, postChanges } from '#core/schemas/community.js';
 import { id } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { createPost, deletePost, getPost, listPosts, pinPost, postReply } from './board.js';
 import {
   commentReply,
@@ -54,10 +54,7 @@ export function boardRoutes(app, ctx) {
 
   app.delete('/posts/:id', {
     schema: { summary: 'Delete a post and its comments', params, response: { 204: noContent } },
-    async handler({ params, userId }, reply) {
-      await deletePost(ctx, params.id, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => deletePost(ctx, params.id, userId)),
   });
 
   app.get('/posts/:id/comments', {
@@ -87,9 +84,6 @@ export function boardRoutes(app, ctx) {
 
   app.delete('/comments/:id', {
     schema: { summary: 'Delete a comment', params, response: { 204: noContent } },
-    async handler({ params, userId }, reply) {
-      await deleteComment(ctx, params.id, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => deleteComment(ctx, params.id, userId)),
   });
 }

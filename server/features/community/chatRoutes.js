@@ -1,6 +1,6 @@
 import { wholeNumber } from '#core/schemas/fields.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
-import { fromQuery, ids, noContent } from '#platform/http/schemas.js';
+import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { deleteMessage, listMessages, MAX_SEQ, messageReply } from './messages.js';
 
 const seq = wholeNumber(0, MAX_SEQ);
@@ -18,9 +18,6 @@ export function chatRoutes(app, ctx) {
 
   app.delete('/messages/:id', {
     schema: { summary: 'Delete a chat message', params: ids('id'), response: { 204: noContent } },
-    async handler({ params, userId }, reply) {
-      await deleteMessage(ctx, params.id, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => deleteMessage(ctx, params.id, userId)),
   });
 }

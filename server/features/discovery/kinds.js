@@ -1,15 +1,15 @@
 import { sql } from '#platform/sql.js';
 import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
-import { groupCard, groupCardColumns, groupCardJoins, toGroupCard } from '../groups/card.js';
+import { groupCard, GROUP_CARD_COLUMNS, groupCardJoins, toGroupCard } from '../groups/card.js';
 import {
   experienceCard,
-  experienceCardColumns,
+  EXPERIENCE_CARD_COLUMNS,
   experienceCardJoins,
   toExperienceCard,
 } from '../market/experienceCard.js';
 import {
   listingCard,
-  listingCardColumns,
+  LISTING_CARD_COLUMNS,
   listingCardJoins,
   toListingCard,
 } from '../market/listingCard.js';
@@ -19,7 +19,7 @@ import {
 export const GROUP = {
   name: 'group',
   card: groupCard,
-  columns: groupCardColumns,
+  columns: () => GROUP_CARD_COLUMNS,
   joins: (viewerId) => sql`join groups g on g.id = found.id ${groupCardJoins(viewerId)}`,
   toCard: toGroupCard,
 };
@@ -35,7 +35,7 @@ export const EVENT = {
 export const LISTING = {
   name: 'listing',
   card: listingCard,
-  columns: listingCardColumns,
+  columns: () => LISTING_CARD_COLUMNS,
   joins: (viewerId) => sql`
     join listings l on l.id = found.id join groups g on g.id = l.group_id
     ${listingCardJoins(viewerId)}`,
@@ -45,7 +45,7 @@ export const LISTING = {
 export const EXPERIENCE = {
   name: 'experience',
   card: experienceCard,
-  columns: experienceCardColumns,
+  columns: () => EXPERIENCE_CARD_COLUMNS,
   joins: (_viewerId, now) => sql`
     join experiences x on x.id = found.id join groups g on g.id = x.group_id
     ${experienceCardJoins(now)}`,

@@ -3,7 +3,7 @@ import { cancellation, eventChanges, newEvent } from '#core/schemas/events.js';
 import { id } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { authorize } from '../groups/access.js';
 import { cancelEvent } from './cancel.js';
 import { eventCard } from './card.js';
@@ -92,9 +92,8 @@ export function events(app, ctx) {
       body: cancellation,
       response: { 204: noContent },
     },
-    async handler({ params, userId, query, body }, reply) {
-      await cancelEvent(ctx, { eventId: params.id, userId, scope: query.scope, note: body.note });
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId, query, body }) =>
+      cancelEvent(ctx, { eventId: params.id, userId, scope: query.scope, note: body.note }),
+    ),
   });
 }

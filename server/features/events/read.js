@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { demand, isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { addMinutes } from '#core/time.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
-import { empty, sql } from '#platform/sql.js';
+import { empty, raw, sql } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
@@ -56,20 +56,16 @@ export async function listGroupEvents(
   { when, seriesId, limit, cursor },
 ) {
   const now = clock.now();
-  const [period, beyond, order] =
+  const [period, order] =
     when === 'past'
-      ? [sql`e.ends_at <= ${now} and e.starts_at < ${now}`, sql`<`, sql`desc`]
-      : [
-          sql`e.ends_at > ${now} and e.starts_at > ${addMinutes(now, -LONGEST_EVENT)}`,
-          sql`>`,
-          sql`asc`,
-        ];
+      ? [sql`e.ends_at <= ${now} and e.starts_at < ${now}`, 'desc']
+      : [sql`e.ends_at > ${now} and e.starts_at > ${addMinutes(now, -LONGEST_EVENT)}`, 'asc'];
   const rows = await db.all(sql`
     select ${eventCardColumns(viewerId)} from events e join groups g on g.id = e.group_id
     where e.group_id = ${groupId} and e.status <> 'cancelled' and ${period}
       ${seriesId ? sql`and e.series_id = ${seriesId}` : empty}
-      ${cursor ? sql`and (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
-    order by e.starts_at ${order}, e.id ${order} limit ${limit + 1}`);
+      ${afterCursor(cursor, sql`e.starts_at, e.id`, order)}
+    order by e.starts_at ${raw(order)}, e.id ${raw(order)} limit ${limit + 1}`);
   return toPage(rows.map(toEventCard), limit, ({ startsAt, id }) => [startsAt, id]);
 }
 

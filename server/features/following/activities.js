@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
 import { ITEM_TYPES } from '#core/schemas/market.js';
-import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { afterCursor, cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
-import { empty, sql } from '#platform/sql.js';
+import { raw, sql } from '#platform/sql.js';
 import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
 import { commitmentsOf, STANDS } from './commitments.js';
 
@@ -62,14 +62,10 @@ async function readEvents({ db }, userId, activities) {
 export async function listActivities(ctx, userId, { when, limit, cursor }) {
   const now = ctx.clock.now();
   const isUpcoming = sql`${STANDS} and c.over_at > ${now}`;
-  const [period, beyond, order] =
+  const [period, order] =
     when === 'upcoming'
-      ? [isUpcoming, sql`>`, sql`asc`]
-      : [
-          sql`not (${isUpcoming}) and (${STANDS} or c.called_off or ${WAS_CHARGED})`,
-          sql`<`,
-          sql`desc`,
-        ];
+      ? [isUpcoming, 'asc']
+      : [sql`not (${isUpcoming}) and (${STANDS} or c.called_off or ${WAS_CHARGED})`, 'desc'];
 
   const rows = await ctx.db.all(sql`
     select c.id, c.item_type, c.item_id, c.link, c.group_id, g.name as group_name, c.title,
@@ -83,8 +79,8 @@ export async function listActivities(ctx, userId, { when, limit, cursor }) {
       select case when c.item_type = 'membership' then c.ends_at else c.starts_at end as sorted_at) sort
     join groups g on g.id = c.group_id
     left join payments p on p.id = c.payment_id
-    where ${period} ${cursor ? sql`and (sorted_at, c.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
-    order by sorted_at ${order}, c.id ${order} limit ${limit + 1}`);
+    where ${period} ${afterCursor(cursor, sql`sorted_at, c.id`, order)}
+    order by sorted_at ${raw(order)}, c.id ${raw(order)} limit ${limit + 1}`);
 
   const page = toPage(rows, limit, (row) => [row.sortedAt, row.id]);
   const events = await readEvents(ctx, userId, when === 'upcoming' ? page.items : []);

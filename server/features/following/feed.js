@@ -8,7 +8,7 @@ import { sql } from '#platform/sql.js';
 import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
 import {
   listingCard,
-  listingCardColumns,
+  LISTING_CARD_COLUMNS,
   listingCardJoins,
   toListingCard,
 } from '../market/listingCard.js';
@@ -39,7 +39,7 @@ export const feedReply = pageOf(
 /** The card of each `{ itemId, userId }`, as that person sees it, in the same order. */
 async function readListings({ db }, keys) {
   const rows = await db.all(sql`
-    select ${listingCardColumns()}
+    select ${LISTING_CARD_COLUMNS}
     from unnest(${keys.map(({ itemId }) => itemId)}::uuid[], ${keys.map(({ userId }) => userId)}::uuid[])
       with ordinality wanted (id, user_id, n)
     join listings l on l.id = wanted.id join groups g on g.id = l.group_id

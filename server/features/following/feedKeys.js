@@ -1,5 +1,7 @@
 import { join } from 'sql-template-tag';
+import { afterCursor } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
 
 const DATES_PER_SERIES = sql`2`;
 const NEVER = sql`'1970-01-01'::timestamptz`;
@@ -16,7 +18,7 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
   // Joining makes a group's items new to me. My own never are.
   const isNewToMe = sql`(greatest(created_at, joined_at) > (select since from visit) and author_id <> ${userId})`;
   const wanted = sql`
-    ${cursor ? sql`and (starts_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ${afterCursor(cursor, sql`starts_at, id`)}
     ${isNew ? sql`and ${isNewToMe}` : empty}`;
   const upcoming = sql`status = 'scheduled' and starts_at > ${now}`;
 
@@ -46,7 +48,7 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
     with recursive visit as materialized (select ${since} as since),
     mine as (
       select group_id, joined_at from memberships
-      where user_id = ${userId} and status in ('active', 'expired')
+      where user_id = ${userId} and status in ${AS_MEMBER}
         ${groupId ? sql`and group_id = ${groupId}` : empty}),
     series as (
       select group_id, joined_at, ${NO_ID} as series_id from mine

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { cursorInstant } from '#platform/http/paging.js';
-import { noContent } from '#platform/http/schemas.js';
+import { noContent, withNoContent } from '#platform/http/schemas.js';
 import { activitiesQuery, activitiesReply, listActivities } from './activities.js';
 import { createListingLoader, feedQuery, feedReply, listFeed, markFeedSeen } from './feed.js';
 import { keepFollowingLive } from './live.js';
@@ -24,10 +24,7 @@ export function following(app, ctx) {
       body: z.object({ until: cursorInstant.optional().describe('The feed’s `asOf`') }),
       response: { 204: noContent },
     },
-    async handler({ userId, body }, reply) {
-      await markFeedSeen(ctx, userId, body);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ userId, body }) => markFeedSeen(ctx, userId, body)),
   });
 
   app.get('/me/activities', {

@@ -35,8 +35,8 @@ export const groupCard = groupOutline.extend({
   createdAt: instant,
 });
 
-/** For `select ${groupCardColumns()} from groups g ${groupCardJoins(viewerId)}`. */
-export const groupCardColumns = () => sql`
+/** For `select ${GROUP_CARD_COLUMNS} from groups g ${groupCardJoins(viewerId)}`. */
+export const GROUP_CARD_COLUMNS = sql`
   g.id, g.owner_id, g.name, g.description, g.activity_types, g.lat, g.lng, g.city, g.cover_url,
   g.visibility, g.currency, g.member_count, g.created_at,
   mine.id as my_id, mine.user_id as my_user_id, mine.role as my_role, mine.tier as my_tier,

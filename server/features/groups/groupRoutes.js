@@ -3,7 +3,7 @@ import { id, text } from '#core/schemas/fields.js';
 import { groupChanges, newGroup } from '#core/schemas/groups.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { groupCard } from './card.js';
 import { createGroup, deleteGroup, editGroup } from './lifecycle.js';
 import { getGroup, groupDetail, listMyGroups } from './read.js';
@@ -41,10 +41,9 @@ export function groupRoutes(app, ctx) {
       params,
       response: { 204: noContent },
     },
-    async handler({ params, userId }, reply) {
-      await deleteGroup(ctx, { groupId: params.id, userId });
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) =>
+      deleteGroup(ctx, { groupId: params.id, userId }),
+    ),
   });
 
   app.get('/me/groups', {

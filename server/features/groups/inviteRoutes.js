@@ -3,7 +3,7 @@ import { id } from '#core/schemas/fields.js';
 import { inviteCode } from '#core/schemas/groups.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { groupOutline } from './card.js';
 import {
   createInvite,
@@ -43,10 +43,9 @@ export function inviteRoutes(app, ctx) {
       params: params.extend({ code: inviteCode }),
       response: { 204: noContent },
     },
-    async handler({ params, userId }, reply) {
-      await revokeInvite(ctx, { groupId: params.id, userId }, params.code);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) =>
+      revokeInvite(ctx, { groupId: params.id, userId }, params.code),
+    ),
   });
 
   app.get('/invites/:code', {

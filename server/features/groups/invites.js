@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
 import { Refusal } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
-import { empty, sql } from '#platform/sql.js';
+import { sql } from '#platform/sql.js';
 import { authorize, authorizeAndHold } from './access.js';
-import { groupCardColumns, groupCardJoins, toGroupCard } from './card.js';
+import { GROUP_CARD_COLUMNS, groupCardJoins, toGroupCard } from './card.js';
 
 const CODE_BYTES = 12;
 
@@ -44,7 +44,7 @@ export async function listInvites(ctx, { groupId, userId }, { limit, cursor }) {
   await authorize(ctx, 'organizer', groupId, userId);
   const invites = await ctx.db.all(sql`
     ${selectInvites(ctx)} where i.group_id = ${groupId} and i.revoked_at is null
-      ${cursor ? sql`and (i.created_at, i.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`i.created_at, i.id`, 'desc')}
     order by i.created_at desc, i.id desc limit ${limit + 1}`);
   return toPage(invites, limit, (invite) => [invite.createdAt, invite.id]);
 }
@@ -59,7 +59,7 @@ export async function revokeInvite(ctx, { groupId, userId }, code) {
 /** The group that a working link leads to. */
 export async function previewInvite({ db }, code, viewerId) {
   const row = await db.one(sql`
-    select ${groupCardColumns()}
+    select ${GROUP_CARD_COLUMNS}
     from invites i join groups g on g.id = i.group_id ${groupCardJoins(viewerId)}
     where i.code = ${code} and i.revoked_at is null and g.deleted_at is null`);
   if (!row) throw inviteEnded();

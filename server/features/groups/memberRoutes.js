@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id, line, wholeNumber } from '#core/schemas/fields.js';
 import { joinRequest, memberChanges, membershipChanges } from '#core/schemas/groups.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { membershipReply } from './card.js';
 import { leaveGroup } from './departure.js';
 import { createJoiner } from './join.js';
@@ -46,10 +46,7 @@ export function memberRoutes(app, ctx) {
       params,
       response: { 204: noContent },
     },
-    async handler({ params, userId }, reply) {
-      await leaveGroup(ctx, { groupId: params.id, userId });
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => leaveGroup(ctx, { groupId: params.id, userId })),
   });
 
   app.get('/groups/:id/members', {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { foldText } from '#core/text.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { containing, empty, sql } from '#platform/sql.js';
 import { authorize, authorizeAndHold } from './access.js';
 import { membershipReply } from './card.js';
@@ -39,7 +39,7 @@ export async function listMembers(ctx, { groupId, userId }, { status, q, limit, 
     where m.group_id = ${groupId} and m.section between ${first} and ${last}
       ${status ? sql`and m.status = ${status}` : empty}
       ${q ? sql`and u.folded_name like ${containing(foldText(q))}` : empty}
-      ${cursor ? sql`and (${key}) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
+      ${afterCursor(cursor, key)}
     order by ${key} limit ${limit + 1}`);
   const items = isOrganizer(viewer) ? rows : rows.map(({ note, ...member }) => member);
   return toPage(items, limit, (member) => [member.section, member.joinedAt, member.userId]);

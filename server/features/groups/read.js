@@ -1,10 +1,16 @@
 import * as z from 'zod';
 import { isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
 import { AS_MEMBER } from './access.js';
-import { groupCard, groupCardColumns, groupCardJoins, groupOutline, toGroupCard } from './card.js';
+import {
+  groupCard,
+  GROUP_CARD_COLUMNS,
+  groupCardJoins,
+  groupOutline,
+  toGroupCard,
+} from './card.js';
 import { hasSold } from './currency.js';
 import { MEMBERS, REQUESTS } from './sections.js';
 
@@ -43,7 +49,7 @@ async function organizerFacts(ctx, groupId) {
 /** As much of the group as the viewer may see. */
 export async function getGroup(ctx, groupId, viewerId) {
   const row = await ctx.db.one(sql`
-    select ${groupCardColumns()}, owner.display_name, owner.photo_url
+    select ${GROUP_CARD_COLUMNS}, owner.display_name, owner.photo_url
     from groups g join users owner on owner.id = g.owner_id ${groupCardJoins(viewerId)}
     where g.id = ${groupId} and g.deleted_at is null`);
   if (!row) throw notFound('group');
@@ -62,10 +68,10 @@ export async function getGroup(ctx, groupId, viewerId) {
 /** The groups that the person is a member of, by name. */
 export async function listMyGroups({ db }, userId, { role, limit, cursor }) {
   const rows = await db.all(sql`
-    select ${groupCardColumns()}, g.folded_name from groups g ${groupCardJoins(userId)}
+    select ${GROUP_CARD_COLUMNS}, g.folded_name from groups g ${groupCardJoins(userId)}
     where mine.status in ${AS_MEMBER} and g.deleted_at is null
       ${role ? sql`and mine.role <> 'member'` : empty}
-      ${cursor ? sql`and (g.folded_name, g.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`g.folded_name, g.id`)}
     order by g.folded_name, g.id limit ${limit + 1}`);
   return toPage(rows.map(toGroupCard), limit, (group) => [group.foldedName, group.id]);
 }

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
-import { empty, raw, sql } from '#platform/sql.js';
+import { raw, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { LIVE, myClaim } from './claims.js';
 
@@ -32,7 +32,7 @@ export async function listRegistrations(ctx, target, { limit, cursor }) {
   const rows = await ctx.db.all(sql`
     select r.*, u.display_name, u.photo_url from registrations r join users u on u.id = r.user_id
     where r.listing_id = ${target.id} and r.status in ${LIVE}
-      ${cursor ? sql`and (r.created_at, r.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`r.created_at, r.id`)}
     order by r.created_at, r.id limit ${limit + 1}`);
   return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
@@ -45,7 +45,7 @@ export async function listBookings(ctx, target, { limit, cursor }) {
     from slots s join bookings b on b.slot_id = s.id join users u on u.id = b.user_id
     where s.experience_id = ${target.id} and b.status in ${LIVE}
       and s.starts_at > ${ctx.clock.now()}::timestamptz - make_interval(mins => ${durationMin})
-      ${cursor ? sql`and (s.starts_at, b.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`s.starts_at, b.id`)}
     order by s.starts_at, b.id limit ${limit + 1}`);
   return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
 }

@@ -25,7 +25,7 @@ export const experienceCard = z.object({
 });
 
 /** For `select ${columns} from experiences x join groups g on g.id = x.group_id ${joins}`. */
-export const experienceCardColumns = () => sql`
+export const EXPERIENCE_CARD_COLUMNS = sql`
   x.id, x.group_id, g.name as group_name, g.activity_types, x.host_id,
   host.display_name as host_name, host.photo_url as host_photo_url, x.title, x.description,
   x.format, x.price_cents, g.currency, x.duration_min, x.time_zone, x.venue_label, x.lat, x.lng,

@@ -1,14 +1,18 @@
 import { isOrganizer } from '#core/access.js';
 import { badInput, conflict, notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
-import { asRows, empty, insert, sql, update } from '#platform/sql.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
+import { asRows, insert, sql, update } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize, getStanding } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelSlot } from './cancel.js';
 import { BOOKINGS } from './claims.js';
-import { experienceCardColumns, experienceCardJoins, toExperienceCard } from './experienceCard.js';
+import {
+  EXPERIENCE_CARD_COLUMNS,
+  experienceCardJoins,
+  toExperienceCard,
+} from './experienceCard.js';
 import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
 import { upcomingSlots } from './slots.js';
@@ -27,7 +31,7 @@ const EDITABLE = [
 const STORED = [...EDITABLE, 'id', 'groupId', 'format', 'createdAt'];
 
 const cards = (now) => sql`
-  select ${experienceCardColumns()}
+  select ${EXPERIENCE_CARD_COLUMNS}
   from experiences x join groups g on g.id = x.group_id ${experienceCardJoins(now)}`;
 
 export async function getExperience(ctx, id, viewerId) {
@@ -48,7 +52,7 @@ export async function listGroupExperiences(ctx, { groupId, userId }, { limit, cu
   const key = sql`coalesce(next_slot.starts_at, ${NO_SLOT}), x.id`;
   const rows = await ctx.db.all(sql`
     ${cards(ctx.clock.now())} where x.group_id = ${groupId} and x.ended_at is null
-      ${cursor ? sql`and (${key}) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, key)}
     order by ${key} limit ${limit + 1}`);
   const keyOf = ({ nextSlot, id }) => [nextSlot?.startsAt ?? NO_SLOT, id];
   return toPage(rows.map(toExperienceCard), limit, keyOf);

@@ -32,7 +32,7 @@ export const listingCard = z.object({
 });
 
 /** For `select ${columns} from listings l join groups g on g.id = l.group_id ${joins}`. */
-export const listingCardColumns = () => sql`
+export const LISTING_CARD_COLUMNS = sql`
   l.id, l.group_id, g.name as group_name, g.activity_types, l.kind, l.plan_id, l.title,
   l.description, l.price_cents, g.currency, l.capacity, l.taken_count, l.registration_deadline,
   l.deadline_utc_offset_minutes, l.starts_at, l.time_zone, l.utc_offset_minutes, l.venue_label,

@@ -1,7 +1,7 @@
 import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { demand, isOrganizer } from '#core/access.js';
-import { toPage } from '#platform/http/paging.js';
-import { empty, insert, sql, update } from '#platform/sql.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
+import { insert, sql, update } from '#platform/sql.js';
 import { describeTime, toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
@@ -10,7 +10,7 @@ import { shortenPayments } from '../payments/ledger.js';
 import { demandSelling } from '../payments/selling.js';
 import { cancelListing } from './cancel.js';
 import { REGISTRATIONS } from './claims.js';
-import { listingCardColumns, listingCardJoins, toListingCard } from './listingCard.js';
+import { LISTING_CARD_COLUMNS, listingCardJoins, toListingCard } from './listingCard.js';
 import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
 import { planReminders } from './reminders.js';
@@ -37,7 +37,7 @@ const DEFAULTS = { description: '', priceCents: 0, status: 'open', revision: 0 }
 
 export async function getListing({ db }, id, viewerId) {
   const row = await db.one(sql`
-    select ${listingCardColumns()}, g.visibility, m.role, m.status as member_status
+    select ${LISTING_CARD_COLUMNS}, g.visibility, m.role, m.status as member_status
     from listings l join groups g on g.id = l.group_id ${listingCardJoins(viewerId)}
       left join memberships m on m.group_id = g.id and m.user_id = ${viewerId}
     where l.id = ${id} and g.deleted_at is null`);
@@ -50,10 +50,10 @@ export async function getListing({ db }, id, viewerId) {
 export async function listGroupListings(ctx, { groupId, userId }, { limit, cursor }) {
   await authorize(ctx, 'view', groupId, userId);
   const rows = await ctx.db.all(sql`
-    select ${listingCardColumns()}
+    select ${LISTING_CARD_COLUMNS}
     from listings l join groups g on g.id = l.group_id ${listingCardJoins(userId)}
     where l.group_id = ${groupId} and l.starts_at > ${ctx.clock.now()} and l.status <> 'cancelled'
-      ${cursor ? sql`and (l.starts_at, l.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`l.starts_at, l.id`)}
     order by l.starts_at, l.id limit ${limit + 1}`);
   return toPage(rows.map(toListingCard), limit, ({ startsAt, id }) => [startsAt, id]);
 }

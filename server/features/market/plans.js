@@ -1,6 +1,6 @@
 import { badInput, conflict, notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
-import { empty, insert, sql, update } from '#platform/sql.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
+import { insert, sql, update } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { demandSelling } from '../payments/selling.js';
 import { addToGroup, manageItem } from './manage.js';
@@ -20,7 +20,7 @@ export async function listPlans(ctx, { groupId, userId }, { limit, cursor }) {
   await authorize(ctx, 'view', groupId, userId);
   const plans = await ctx.db.all(sql`
     ${PLANS} where p.group_id = ${groupId} and p.ended_at is null
-      ${cursor ? sql`and (p.period_days, p.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`p.period_days, p.id`)}
     order by p.period_days, p.id limit ${limit + 1}`);
   return toPage(plans, limit, ({ periodDays, id }) => [periodDays, id]);
 }

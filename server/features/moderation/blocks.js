@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { badInput, notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { sql } from '#platform/sql.js';
 
 export const blockReply = z.object({
@@ -33,11 +33,10 @@ export const removeBlock = ({ db }, blockerId, blockedId) =>
   db.run(sql`delete from blocks where blocker_id = ${blockerId} and blocked_id = ${blockedId}`);
 
 export async function listBlocks({ db }, blockerId, { limit, cursor }) {
-  const after = cursor ? sql`(u.display_name, u.id) > (${cursor[0]}, ${cursor[1]})` : sql`true`;
   const people = await db.all(sql`
     select u.id as user_id, u.display_name, u.photo_url
     from blocks b join users u on u.id = b.blocked_id
-    where b.blocker_id = ${blockerId} and ${after}
+    where b.blocker_id = ${blockerId} ${afterCursor(cursor, sql`u.display_name, u.id`)}
     order by u.display_name, u.id limit ${limit + 1}`);
   return toPage(people, limit, ({ displayName, userId }) => [displayName, userId]);
 }

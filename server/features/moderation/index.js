@@ -2,7 +2,7 @@ import { newReport } from '#core/schemas/community.js';
 import { id, text } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { timePageQuery } from '../community/timePages.js';
 import { retractWritings } from '../community/writing.js';
 import { addBlock, blockReply, listBlocks, removeBlock } from './blocks.js';
@@ -41,10 +41,7 @@ export function moderation(app, ctx) {
 
   app.delete('/reports/:id', {
     schema: { summary: 'Dismiss a report', params: ids('id'), response: { 204: noContent } },
-    async handler({ params, userId }, reply) {
-      await dismissReport(ctx, params.id, userId);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => dismissReport(ctx, params.id, userId)),
   });
 
   app.get('/me/blocks', {
@@ -68,9 +65,6 @@ export function moderation(app, ctx) {
 
   app.delete('/me/blocks/:id', {
     schema: { summary: 'Unblock a person', params: ids('id'), response: { 204: noContent } },
-    async handler({ userId, params }, reply) {
-      await removeBlock(ctx, userId, params.id);
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ userId, params }) => removeBlock(ctx, userId, params.id)),
   });
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id, line } from '#core/schemas/fields.js';
 import { addMinutes, DAY } from '#core/time.js';
-import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { afterCursor, cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
 
@@ -45,7 +45,7 @@ export async function listInbox(ctx, userId, { limit, cursor }) {
     ctx.db.all(sql`
       select ${NOTIFICATION_COLUMNS}, n.seq from notifications n
       where user_id = ${userId}
-        ${cursor ? sql`and (created_at, seq) < (${cursor[0]}, ${cursor[1]})` : empty}
+        ${afterCursor(cursor, sql`created_at, seq`, 'desc')}
       order by created_at desc, seq desc limit ${limit + 1}`),
     countUnread(ctx, userId),
   ]);

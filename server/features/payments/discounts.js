@@ -1,6 +1,6 @@
 import { badInput, conflict, notFound } from '#core/refusal.js';
 import { discountCode } from '#core/schemas/market.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
@@ -25,7 +25,7 @@ export async function listDiscounts(ctx, { groupId, userId }, { limit, cursor })
   await authorize(ctx, 'organizer', groupId, userId);
   const discounts = await ctx.db.all(sql`
     ${DISCOUNTS} where d.group_id = ${groupId} and d.ended_at is null
-      ${cursor ? sql`and d.code > ${cursor[0]}` : empty}
+      ${afterCursor(cursor, sql`d.code`)}
     order by d.code limit ${limit + 1}`);
   return toPage(discounts, limit, ({ code }) => [code]);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { formatMoney } from '#core/money.js';
 import { securePages, sendPage } from '#platform/http/pages.js';
-import { noContent } from '#platform/http/schemas.js';
+import { noContent, withNoContent } from '#platform/http/schemas.js';
 import { startAtProcessor } from './checkout.js';
 import { callProcessor, toCharge } from './processor.js';
 import { getPaymentBySecret } from './records.js';
@@ -53,9 +53,8 @@ export async function processorRoutes(app, ctx) {
   app.post('/payments/webhook', {
     config: { auth: 'none' },
     schema: { summary: 'Where the processor reports payments', response: { 204: noContent } },
-    async handler({ headers, body = Buffer.alloc(0) }, reply) {
-      await receiveWebhook(ctx, { headers, body });
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ headers, body = Buffer.alloc(0) }) =>
+      receiveWebhook(ctx, { headers, body }),
+    ),
   });
 }

@@ -1,5 +1,5 @@
 import { notFound } from '#core/refusal.js';
-import { toPage } from '#platform/http/paging.js';
+import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 
@@ -42,7 +42,7 @@ export const getPaymentBySecret = (ctx, clientSecret) =>
 async function listSales({ db, clock }, condition, { limit, cursor }) {
   const rows = await db.all(sql`
     ${PAYMENTS} where ${condition} and ${IS_SALE}
-      ${cursor ? sql`and (p.paid_at, p.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+      ${afterCursor(cursor, sql`p.paid_at, p.id`, 'desc')}
     order by p.paid_at desc, p.id desc limit ${limit + 1}`);
   const payments = rows.map((row) => toPayment(row, clock.now()));
   return toPage(payments, limit, ({ paidAt, id }) => [paidAt, id]);

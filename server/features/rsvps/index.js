@@ -3,7 +3,7 @@ import { notFound } from '#core/refusal.js';
 import { capacity, rosterAddition, rosterMarks, rsvpChanges } from '#core/schemas/events.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
-import { fromQuery, ids, noContent } from '#platform/http/schemas.js';
+import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { authorizeEvent } from '../events/access.js';
 import { createDoor } from './door.js';
 import { listHistory } from './history.js';
@@ -33,10 +33,7 @@ export function rsvps(app, ctx) {
 
   app.delete('/events/:id/rsvp', {
     schema: { summary: 'Cancel my RSVP', params, response: { 204: noContent } },
-    async handler({ params, userId }, reply) {
-      await door(params.id, { type: 'cancel', userId });
-      return reply.code(204).send();
-    },
+    handler: withNoContent(({ params, userId }) => door(params.id, { type: 'cancel', userId })),
   });
 
   app.get('/events/:id/rsvps', {
@@ -99,12 +96,11 @@ export function rsvps(app, ctx) {
       params: personParams,
       response: { 204: noContent },
     },
-    async handler(request, reply) {
+    handler: withNoContent(async (request) => {
       const { id } = await eventFor('organizer', request);
       const personIds = [request.params.userId];
       await door(id, { type: 'remove', personIds, reason: 'organizer', actorId: request.userId });
-      return reply.code(204).send();
-    },
+    }),
   });
 
   app.get('/events/:id/capacity-preview', {

@@ -1,5 +1,7 @@
+import { join } from 'sql-template-tag';
 import * as z from 'zod';
 import { wholeNumber } from '#core/schemas/fields.js';
+import { empty, raw, sql } from '../sql.js';
 import { fromQuery } from './schemas.js';
 
 const CURSOR_MESSAGE = 'This cursor is not valid. Start again from the first page.';
@@ -28,6 +30,10 @@ export const pageQuery = (...keySchemas) =>
     limit: fromQuery(wholeNumber(1, 100)).default(20),
     cursor: cursorOf(keySchemas).optional(),
   });
+
+/** A WHERE clause's ending, for the rows that follow the cursor when sorted by the columns `key`. */
+export const afterCursor = (cursor, key, order = 'asc') =>
+  cursor ? sql`and (${key}) ${raw(order === 'asc' ? '>' : '<')} (${join(cursor)})` : empty;
 
 export const pageOf = (item) => z.object({ items: z.array(item), next: z.string().nullable() });
 

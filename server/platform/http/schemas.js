@@ -15,3 +15,9 @@ export const fromQuery = (schema) =>
 export const instant = z.string().describe('UTC, ISO 8601');
 
 export const noContent = z.null().describe('Done');
+
+/** The handler of a route that does `action(request)` and answers 204. */
+export const withNoContent = (action) => async (request, reply) => {
+  await action(request);
+  return reply.code(204).send();
+};
