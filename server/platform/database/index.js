@@ -1,29 +1,35 @@
 const DEADLOCK = '40P01';
 const TRIES = 3;
 
-const camelNames = new Map();
-function camelName({ name }) {
-  let camel = camelNames.get(name);
-  if (!camel) camelNames.set(name, (camel = name.replace(/_(.)/g, (_, c) => c.toUpperCase())));
-  return camel;
+const toCamel = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** By statement: its columns' names, and a blank record whose copies are fast to fill and read. */
+const shapes = new Map();
+
+function shapeOf(text, fields) {
+  if (!shapes.has(text)) {
+    const names = fields.map(({ name }) => toCamel(name));
+    shapes.set(text, { names, blank: Object.fromEntries(names.map((name) => [name, null])) });
+  }
+  return shapes.get(text);
 }
 
-function toRecords({ rows, fields }) {
-  if (rows.length === 0) return rows;
-  const names = fields.map(camelName);
-  // Copies of one blank record share its shape, which keeps wide rows fast to fill and read.
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
+async function readRecords(session, { text, values }) {
+  const { rows, fields } = await session.query(text, values);
+  const { names, blank } = shapeOf(text, fields);
   return rows.map((row) => {
     const record = { ...blank };
-    for (let column = 0; column < names.length; column++) record[names[column]] = row[column];
+    for (let column = 0; column < names.length; column++) {
+      if (row[column] !== null) record[names[column]] = row[column];
+    }
     return record;
   });
 }
 
 const queries = (session) => ({
   /** Rows as records: names in camelCase, instants as ISO strings, counts as numbers. */
-  all: async ({ text, values }) => toRecords(await session.query(text, values)),
-  one: async ({ text, values }) => toRecords(await session.query(text, values))[0],
+  all: (statement) => readRecords(session, statement),
+  one: async (statement) => (await readRecords(session, statement))[0],
   /** Resolves to the number of rows changed. */
   run: async ({ text, values }) => (await session.query(text, values)).rowCount,
   /** Several statements without parameters. */
