@@ -33,6 +33,8 @@ const RULES = {
     (!isOwner(standing) && forbidden('owner_only', 'Only the group’s owner can do this.')),
 };
 
+export const can = (level, standing) => !RULES[level](standing);
+
 /** Throws unless the standing has the level: view, takePart, member, organizer or owner. */
 export function demand(level, standing) {
   const refusal = RULES[level](standing);

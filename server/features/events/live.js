@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { demand } from '#core/access.js';
+import { can } from '#core/access.js';
 import { spotsLeft } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
 import { authorizeEvent, standingOf } from './access.js';
@@ -21,15 +21,6 @@ const readForWatchers = ({ db }, eventId, userIds) =>
           from rsvps where event_id = e.id and status <> 'cancelled') r
         join unnest(${userIds}::uuid[]) watcher (id) on watcher.id = r.user_id) as rsvps
     from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
-
-function mayView(event, membership) {
-  try {
-    demand('view', standingOf({ ...event, ...membership }));
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 /** Keeps open event screens current with throttled frames, so that nobody has to refetch. */
 export function streamEvents(ctx) {
@@ -59,7 +50,8 @@ export function streamEvents(ctx) {
     };
     for (const connection of connections) {
       const seen = connection.watched.get(`event:${eventId}`);
-      if (!mayView({ groupId, visibility }, memberships?.[connection.userId])) {
+      const standing = standingOf({ groupId, visibility, ...memberships?.[connection.userId] });
+      if (!can('view', standing)) {
         watchers.remove(eventId, connection);
       } else if (seen?.version < event.version) {
         seen.version = event.version;

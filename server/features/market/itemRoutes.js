@@ -1,6 +1,6 @@
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf } from '#platform/http/paging.js';
-import { ids, noContent } from '#platform/http/schemas.js';
+import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 
 const params = ids('id');
 
@@ -49,10 +49,7 @@ export function itemRoutes(app, ctx, { reply: record, read }) {
     end: (url, { summary }, end) =>
       app.delete(url, {
         schema: { summary, params, response: { 204: noContent } },
-        async handler({ params: { id }, userId }, reply) {
-          await end(ctx, { id, userId });
-          return reply.code(204).send();
-        },
+        handler: withNoContent(({ params: { id }, userId }) => end(ctx, { id, userId })),
       }),
   };
 }
