@@ -15,7 +15,8 @@ test('a visitor who taps Join has joined once they are through sign-in and onboa
 
   await expect(page).toHaveURL(`/group/${group.id}`);
   await expect(page.getByText('2 members').first()).toBeVisible();
-  expect((await olga.api.get(`/groups/${group.id}`)).memberCount).toBe(2);
+  // The screen shows a join before the server has it.
+  await expect.poll(() => olga.api.get(`/groups/${group.id}`)).toMatchObject({ memberCount: 2 });
 });
 
 test('a link opened with a token that has run out is reached after signing in', async ({
