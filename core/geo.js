@@ -12,6 +12,13 @@ export function distanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** The items within `radiusKm` of the area's centre, each with its `distanceKm` from there. */
+export const withinRadius = (items, area) =>
+  items
+    .filter(({ lat, lng }) => Number.isFinite(lat) && Number.isFinite(lng))
+    .map((item) => ({ ...item, distanceKm: distanceKm(area, item) }))
+    .filter((item) => item.distanceKm <= area.radiusKm);
+
 /** How well a group suits someone: a point for each shared activity, and up to one for being near. */
 export const matchScore = (group, interests, radiusKm) =>
   group.activityTypes.filter((type) => interests.includes(type)).length +

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { distanceKm, matchScore } from './geo.js';
+import { distanceKm, matchScore, withinRadius } from './geo.js';
 
 const km = (from, to) =>
   Math.round(distanceKm({ lat: from[0], lng: from[1] }, { lat: to[0], lng: to[1] }));
@@ -10,6 +10,15 @@ test('distances are those on a sphere of 6,371 km', () => {
   assert.equal(km([0, 179.5], [0, -179.5]), 111);
   assert.equal(km([90, 0], [90, 120]), 0);
   assert.equal(km([30, 10], [-30, -170]), 20015);
+});
+
+test('what is beyond the radius, or has no position, is left out', () => {
+  const items = [0.1, 0.2, null].map((lat) => ({ lat, lng: 0, distanceKm: 0 }));
+  const kept = withinRadius(items, { lat: 0, lng: 0, radiusKm: 15 });
+  assert.deepEqual(
+    kept.map((item) => [item.lat, Math.round(item.distanceKm)]),
+    [[0.1, 11]],
+  );
 });
 
 test('the score is the shared activities plus a bonus for being near', () => {

@@ -66,6 +66,22 @@ test('acceptance check 2: with a radius of 15 km, an event 800 km away does not 
   await expectRows(page, /\w+ match/, ['Home match']);
 });
 
+test('the app leaves out what is beyond the radius, whatever the server sends', async ({
+  page,
+  account,
+  server,
+  spot,
+}) => {
+  const { api } = await account('Olga');
+  await server.group(api, { name: 'Near Club', ...spot.at(3) });
+  await server.group(api, { name: 'Far Club', ...spot.at(60) });
+  const wider = await api.get(`/groups?lat=${spot.lat}&lng=${spot.lng}&radiusKm=100`);
+  expect(wider.items).toHaveLength(2);
+  await page.route('**/groups?*', (route) => route.fulfill({ json: wider }));
+  await page.goto('/discover');
+  await expectRows(page, /\w+ Club/, ['Near Club']);
+});
+
 test('a search finds groups and their events, whatever the case and accents', async ({
   page,
   account,

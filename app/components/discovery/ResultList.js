@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useApi, usePaged } from '../../hooks/useApi';
+import { useNearby, useNearbyPages } from '../../hooks/discovery/useNearby';
 import { useMe } from '../../hooks/useSession';
 import { refresh } from '../../services/cache';
 import { space } from '../../styles/theme';
@@ -44,8 +44,8 @@ function useHighlights(tab, params) {
   const wantsMatches = isBrowsingGroups && interests.length > 0;
   const wantsPopular = isBrowsingGroups || (tab === 'events' && !params.q);
   const top = { ...params, limit: CARDS };
-  const matched = useApi('/groups/matched', { params: top, enabled: wantsMatches });
-  const popular = useApi('/events/popular', { params: top, enabled: wantsPopular });
+  const matched = useNearby('/groups/matched', { params: top, enabled: wantsMatches });
+  const popular = useNearby('/events/popular', { params: top, enabled: wantsPopular });
 
   const sharesInterest = ({ activityTypes }) => activityTypes.some((id) => interests.includes(id));
   const rows = [
@@ -66,7 +66,7 @@ function useHighlights(tab, params) {
 
 export function ResultList({ tab, params }) {
   const { t } = useTranslation('discovery');
-  const query = usePaged(`/${tab}`, { params });
+  const query = useNearbyPages(`/${tab}`, params);
   const { row, isLoading } = useHighlights(tab, params);
 
   // Cards that came later would push the rows away from under a thumb.

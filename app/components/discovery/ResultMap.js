@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useApi } from '../../hooks/useApi';
+import { useNearby } from '../../hooks/discovery/useNearby';
 import { colors, layout, size, space } from '../../styles/theme';
 import { ItemMap } from '../map/ItemMap';
 import { IconButton, Loaded, Text } from '../ui';
@@ -59,7 +59,7 @@ function PinnedItems({ tab, center, page: { items, next } }) {
 }
 
 export function ResultMap({ tab, params }) {
-  const query = useApi(`/${tab}`, { params: { ...params, limit: MOST_PINS } });
+  const query = useNearby(`/${tab}`, { params: { ...params, limit: MOST_PINS } });
   return (
     <Loaded query={query}>
       {(page) =>
