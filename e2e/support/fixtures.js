@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { DAY, MINUTE_MS } from '#core/time.js';
 import { createPostgresDatabase } from '#testing/databases.js';
 import { startDemoProcess } from '#testing/process.js';
 
@@ -12,6 +13,12 @@ function nextSpot() {
   const lat = 40 - (Math.floor(taken / GRID.columns) % GRID.rows) * GRID.latStep;
   const lng = -4 + (taken % GRID.columns) * GRID.lngStep;
   return { lat, lng, at: (kmNorth) => ({ lat: lat + kmNorth / KM_PER_DEGREE, lng }) };
+}
+
+/** Every run starts at 09:00 UTC on the server's clock, and so meets midnight at the same points. */
+function minutesToMorning(now) {
+  const minuteOfDay = (Date.parse(now) / MINUTE_MS) % DAY;
+  return (9 * 60 - minuteOfDay + DAY) % DAY;
 }
 
 /** Notes in `faults` every uncaught error, crashed screen and request to another host. */
@@ -37,6 +44,7 @@ export const test = base.extend({
       const server = await startDemoProcess(
         ...(database ? ['--database', database.url] : ['--memory']),
       );
+      await server.advance(minutesToMorning(await server.now()));
       await use({
         ...server,
         api: server.visitor,
