@@ -18,6 +18,7 @@ export function createDueWork(ctx) {
   let choresDueAt = '';
   let timer;
   let stopped = false;
+  let paused = false;
 
   /** Each job has its own lane, so that slow mail never delays a lapsing hold. */
   function run(job) {
@@ -65,12 +66,19 @@ export function createDueWork(ctx) {
   const poller = {
     name: 'poll',
     async run() {
+      if (paused) return 0;
       const now = ctx.clock.now();
       for (const { name, dueAt } of await schedule()) if (dueAt <= now) runLogged(jobs.get(name));
       runChores();
       return 0;
     },
   };
+
+  /** Resolves once nothing is running, including the work that other work has started. */
+  async function idle() {
+    while (running.size > 0)
+      await Promise.allSettled([...running.values()].map(({ done }) => done));
+  }
 
   return {
     add: (job) => jobs.set(job.name, job),
@@ -80,14 +88,19 @@ export function createDueWork(ctx) {
     runChores: () => Promise.all(runChores()),
     /** Starts a job now, without waiting for the next poll. */
     wake: (name) => void runLogged(jobs.get(name)),
-    idle: () => Promise.allSettled([...running.values()].map((lane) => lane.done)),
+    idle,
+    /** For the demo's clock, which starts each job itself and must know when it is done. */
+    async withoutPolling(work) {
+      paused = true;
+      await work().finally(() => (paused = false));
+    },
     start() {
       timer = setInterval(runLogged, POLL_MS, poller);
     },
     stop() {
       stopped = true;
       clearInterval(timer);
-      return this.idle();
+      return idle();
     },
   };
 }
