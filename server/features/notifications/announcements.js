@@ -35,7 +35,7 @@ async function tellNextMembers(tx, announcement) {
   const digestAt = NEWS_KINDS.includes(kind) ? addMinutes(createdAt, DIGEST_AFTER_MINUTES) : null;
   return tx.db.one(sql`
     with batch as (
-      select user_id, status, muted from memberships
+      select user_id, status, muted, joined_at from memberships
       where group_id = ${groupId} and user_id > ${announcement.lastUserId}
         ${await unlessOvertaken(tx, announcement)}
       order by user_id limit ${MEMBERS_PER_BATCH}),
@@ -45,7 +45,7 @@ async function tellNextMembers(tx, announcement) {
       select user_id, ${kind}, ${title}, ${body}, ${link}, ${groupId}, ${eventId}, ${sourceId},
         ${createdAt}, ${digestAt}
       from batch m
-      where ${LISTENS} and user_id <> all (${exceptIds}::uuid[])
+      where ${LISTENS} and joined_at <= ${createdAt} and user_id <> all (${exceptIds}::uuid[])
         and ${isWanted(sql`m.user_id`, sql`${kind}::text`)}
       ${kind === 'chat' ? REPLACE_UNREAD_CHAT : empty}
       returning user_id)

@@ -8,7 +8,7 @@ import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
 import { postListing, titles } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
-import { notify } from './notify.js';
+import { announce, notify } from './notify.js';
 
 const server = await startTestServer();
 const PREFS = '/me/notification-prefs';
@@ -86,6 +86,8 @@ describe('the socket', () => {
   test('brings a promotion to every device once, and an ack clears the badge on all', async () => {
     const { event, players } = await setUpGame(server, { capacity: 1 }, 2);
     const devices = [await players[1].socket(), await players[1].socket()];
+    // What arrives before a socket has caught up counts as missed.
+    for (const socket of devices) await socket.next('inbox');
     await cancelRsvp(players[0], event);
     const [first, second] = await Promise.all(devices.map((socket) => socket.next('notification')));
     assert.deepEqual(first, second);
@@ -191,6 +193,17 @@ describe('news of a group', () => {
       [],
     ]);
     assert.equal((await muted.get('/me/feed')).items.length, 3, 'muting leaves it in Following');
+  });
+
+  test('does not reach someone who joined while it was waiting to go out', async () => {
+    const { group, at, members } = await club(server, 'Sam');
+    const news = { groupId: group.id, kind: 'board', title: 'Old news', body: '', link: '/' };
+    const newcomer = await server.person();
+    const wasDue = await server.now();
+    await server.advance(1);
+    await newcomer.put(`${at}/membership`);
+    await announce({ ...server.ctx, clock: { now: () => wasDue } }, news);
+    assert.deepEqual([await kindsFor(members[0]), await kindsFor(newcomer)], [['board'], []]);
   });
 
   test('includes no comment on my own post once I have muted the group', async () => {
