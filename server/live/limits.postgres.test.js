@@ -46,6 +46,15 @@ test('visitors are counted by the network that the proxy names, and not by their
   assert.equal((await ping('192.0.2.2')).status, 204);
 });
 
+test('a bad token counts against its network, but not against those signed in there', async () => {
+  const network = from('192.0.2.3');
+  const ask = (token) => createClient(strict.url, token).try.get('/me', undefined, network);
+  const answers = await times(53, (n) => ask(`made-up-${n}`));
+  assert.equal(answers.filter(({ status }) => status === 401).length, 50);
+  assert.equal(refused(answers).length, 3);
+  assert.equal((await ask((await server.person()).token)).status, 200);
+});
+
 test('sign-in codes are counted for each address, over all processes, by the quarter hour and the day', async () => {
   const askEightTimes = () =>
     times(8, (n) =>

@@ -5,6 +5,11 @@ import { findSessions, hashSecret } from './sessions.js';
 const BEARER = /^bearer +(\S+)$/i;
 const SECURITY = { required: [{ bearer: [] }], optional: [{}, { bearer: [] }], none: [] };
 
+const refuseUnknown = (auth) => (request, reply, body, done) => {
+  const isVisitor = auth === 'optional' && !request.headers.authorization;
+  done(request.userId || isVisitor ? null : unauthorized());
+};
+
 /**
  * Sets `request.userId` and `request.tokenHash`. A route needs sign-in unless its `config.auth`
  * is 'optional' (visitors get a null userId) or 'none' (the header is not read).
@@ -16,15 +21,13 @@ export function authenticateRequests(app, ctx) {
     batchScheduleFn: setImmediate,
   });
 
-  const signIn = (auth) => async (request) => {
-    const { authorization } = request.headers;
-    if (!authorization && auth === 'optional') return;
-    const token = BEARER.exec(authorization)?.[1];
+  async function identify(request) {
+    const token = BEARER.exec(request.headers.authorization)?.[1];
     const session = token && (await sessions.load(hashSecret(token)));
-    if (!session) throw unauthorized();
+    if (!session) return;
     request.userId = session.userId;
     request.tokenHash = session.tokenHash;
-  };
+  }
 
   app.decorateRequest('userId', null);
   app.decorateRequest('tokenHash', null);
@@ -32,6 +35,9 @@ export function authenticateRequests(app, ctx) {
     // The web app's files are the one wildcard.
     const auth = route.url.endsWith('*') ? 'none' : (route.config?.auth ?? 'required');
     route.schema = { ...route.schema, security: SECURITY[auth] };
-    if (auth !== 'none') route.onRequest = [signIn(auth), route.onRequest ?? []].flat();
+    if (auth === 'none') return;
+    route.onRequest = [identify, route.onRequest ?? []].flat();
+    // A step later, so that the rate limit has counted the request by then.
+    route.preParsing = [refuseUnknown(auth), route.preParsing ?? []].flat();
   });
 }
