@@ -1,6 +1,7 @@
 import { isMember, isOwner } from '#core/access.js';
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
+import { releaseUnpaidClaims } from '../market/release.js';
 import { releaseRsvps } from '../rsvps/release.js';
 import { getStanding, lockGroup, lockPerson } from './access.js';
 import { holdings, releaseHoldings } from './holdings.js';
@@ -21,6 +22,7 @@ export async function leaveGroup(ctx, { groupId, userId }) {
     await dismiss(tx, { groupId, userId }, 'none');
     if (standing.visibility === 'private') {
       await releaseRsvps(tx, { groupId, userIds: [userId], reason: 'left', actorId: userId });
+      await releaseUnpaidClaims(tx, { groupId, userId });
     }
   });
 }

@@ -47,6 +47,16 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
   }
 }
 
+/** For leaving a private group, which sells to members only. What the person has paid for stays. */
+export async function releaseUnpaidClaims(tx, { groupId, userId }) {
+  for (const kind of [REGISTRATIONS, BOOKINGS]) {
+    const held = await tx.db.all(sql`
+      select ${kind.itemId} as item_id from ${raw(kind.claims)}
+      where group_id = ${groupId} and user_id = ${userId} and status = 'pending_payment'`);
+    for (const { itemId } of held) await dropClaims(tx, kind, itemId, { userIds: [userId] });
+  }
+}
+
 /**
  * For deleting a group, after its events are cancelled: cancels what is upcoming, and refunds that
  * and running memberships. Requests about the past are closed, since nobody is left to answer.
