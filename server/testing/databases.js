@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { hash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
@@ -10,9 +11,6 @@ import { connectPostgres } from '#platform/database/postgres.js';
 
 const SERVER_URL = process.env.TEST_DATABASE_URL;
 
-/** Options for a test that needs a PostgreSQL server. The PGlite run leaves it to the other run. */
-export const needsPostgres = { skip: !SERVER_URL && 'needs PostgreSQL' };
-
 async function administer(statement) {
   const client = new pg.Client(SERVER_URL);
   await client.connect();
@@ -21,6 +19,7 @@ async function administer(statement) {
 
 /** A new, empty database on the tests' PostgreSQL server. */
 export async function createPostgresDatabase() {
+  assert.ok(SERVER_URL, 'This test needs PostgreSQL. Set TEST_DATABASE_URL to its address.');
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   const url = Object.assign(new URL(SERVER_URL), { pathname: name }).href;

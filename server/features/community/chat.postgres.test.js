@@ -2,23 +2,20 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { createClient } from '#testing/client.js';
 import { club, say } from '#testing/community.js';
-import { createPostgresDatabase } from '#testing/databases.js';
 import { eventually } from '#testing/eventually.js';
-import { startDemoProcess } from '#testing/process.js';
+import { on, startTwoProcesses } from '#testing/twoProcesses.js';
 
 const MESSAGES_EACH = 40;
 
-const database = await createPostgresDatabase();
-const first = await startDemoProcess('--database', database.url);
-const second = await startDemoProcess('--database', database.url);
-after(() => Promise.all([first.stop(), second.stop()]).then(database.drop));
+const { first, second, stop } = await startTwoProcesses();
+after(stop);
 
 const messagesOn = (socket) => socket.frames.filter(({ type }) => type === 'message');
 
 /** Sends every message, starting over with those not yet echoed each time its socket is cut. */
-async function sendThroughCuts(client, { id: senderId, name }, groupId, lifetimes) {
+async function sendThroughCuts(client, groupId, lifetimes) {
+  const { id: senderId, name } = client;
   let unsent = Array.from({ length: MESSAGES_EACH }, (_, n) => `${name} ${n}`);
   const send = (socket, body) => socket.send({ type: 'send', groupId, body, clientId: body });
   function dropEchoed(socket) {
@@ -65,12 +62,11 @@ for (const seed of [1, 2, 3]) {
     const { owner, group, members, at } = await club(first, 'Ann', 'Bo');
     const cuts = fc.array(fc.nat(40), { minLength: 15, maxLength: 15 });
     const lifetimes = fc.sample(cuts, { seed, numRuns: 3 });
-    const on = (server, person) => createClient(server.url, person.token);
 
     const [log] = await Promise.all([
       readThroughCuts(on(second, owner), group.id, lifetimes[0], 2 * MESSAGES_EACH),
-      sendThroughCuts(on(first, members[0]), members[0], group.id, lifetimes[1]),
-      sendThroughCuts(on(second, members[1]), members[1], group.id, lifetimes[2]),
+      sendThroughCuts(on(first, members[0]), group.id, lifetimes[1]),
+      sendThroughCuts(on(second, members[1]), group.id, lifetimes[2]),
     ]);
 
     const read = log.map(({ body }) => body);
@@ -87,9 +83,7 @@ for (const seed of [1, 2, 3]) {
 
 test('a removal on one process ends chat on the other at once', async () => {
   const { owner, group, members, at } = await club(first, 'Removed', 'Stays');
-  const [removed, stays] = await Promise.all(
-    members.map(({ token }) => createClient(second.url, token).socket()),
-  );
+  const [removed, stays] = await Promise.all(members.map((member) => on(second, member).socket()));
   await owner.patch(`${at}/members/${members[0].id}`, { status: 'removed' });
   await say(await owner.socket(), group, 'Members only');
   await stays.next('message');

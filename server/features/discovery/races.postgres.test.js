@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from '#platform/sql.js';
-import { eventually } from '#testing/eventually.js';
 import { startTestServer } from '#testing/server.js';
+import { untilBlocked } from '#testing/twoProcesses.js';
 import { recountJob } from './popular.js';
 
 const server = await startTestServer();
@@ -20,12 +20,7 @@ test('an event that moves while its group turns private does not stay listed', a
     // Runs the trigger now, so that the other change arrives between it and the commit.
     await tx.script('set constraints all immediate');
     hiding = server.db.run(sql`update groups set visibility = 'private' where id = ${group.id}`);
-    await eventually(async () => {
-      const waiting = await server.db.all(sql`
-        select pid from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`);
-      assert.equal(waiting.length, 1);
-    });
+    await untilBlocked(server.db, 1);
   });
   await hiding;
   assert.deepEqual(await shownAt('/events', 20), []);

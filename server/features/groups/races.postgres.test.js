@@ -1,28 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { createDatabase } from '#platform/database/index.js';
-import { connectPostgres } from '#platform/database/postgres.js';
 import { sql } from '#platform/sql.js';
-import { createClient } from '#testing/client.js';
-import { createPostgresDatabase } from '#testing/databases.js';
-import { eventually } from '#testing/eventually.js';
 import { clubOf } from '#testing/groups.js';
 import { histories, MOVE_NAMES, PEOPLE, playHistory } from '#testing/membershipHistories.js';
-import { startDemoProcess } from '#testing/process.js';
+import { on, startTwoProcesses, untilBlocked } from '#testing/twoProcesses.js';
 import { lockGroup } from './access.js';
 
-const database = await createPostgresDatabase();
-const first = await startDemoProcess('--database', database.url);
-const second = await startDemoProcess('--database', database.url);
-const engine = connectPostgres(database.url);
-const db = createDatabase(engine);
-after(async () => {
-  await Promise.all([first.stop(), second.stop(), engine.close()]);
-  await database.drop();
-});
+const { first, second, db, stop } = await startTwoProcesses();
+after(stop);
 
-const atSecond = ({ id, token }) => ({ id, ...createClient(second.url, token) });
+const atSecond = (person) => on(second, person);
 
 test('a join that arrives while the group is turning private becomes a request', async () => {
   const club = await clubOf(first);
@@ -31,12 +19,7 @@ test('a join that arrives while the group is turning private becomes a request',
   await db.transaction(async (held) => {
     await lockGroup({ db: held }, club.group.id);
     join = sam.put(club.membership);
-    await eventually(async () => {
-      const waiting = await db.all(sql`
-        select pid from pg_stat_activity
-        where datname = current_database() and wait_event = 'advisory'`);
-      assert.equal(waiting.length, 1);
-    });
+    await untilBlocked(db, 1);
     await held.run(sql`update groups set visibility = 'private' where id = ${club.group.id}`);
   });
   assert.equal((await join).status, 'pending');

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import pg from 'pg';
-import { createClient } from '#testing/client.js';
 import { club } from '#testing/community.js';
 import { createPostgresDatabase } from '#testing/databases.js';
 import { cancelRsvp, setUpGame } from '#testing/events.js';
@@ -9,6 +8,7 @@ import { eventually } from '#testing/eventually.js';
 import { subjectsFor } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startDemoProcess } from '#testing/process.js';
+import { on } from '#testing/twoProcesses.js';
 
 const database = await createPostgresDatabase();
 const db = new pg.Client(database.url);
@@ -20,8 +20,6 @@ async function start(t) {
   t.after(() => server.stop());
   return server;
 }
-
-const on = (server, person) => ({ ...person, ...createClient(server.url, person.token) });
 
 test('a server killed between a promotion and its delivery delivers it after a restart, once', async (t) => {
   const doomed = await start(t);

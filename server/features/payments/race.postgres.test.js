@@ -1,22 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createClient } from '#testing/client.js';
-import { needsPostgres } from '#testing/databases.js';
 import { checkOut, openShop, refusalOf, reread, tryCard, tryCheckOut } from '#testing/market.js';
-import { startDemoProcess } from '#testing/process.js';
-import { startTestServer } from '#testing/server.js';
+import { on, startTwoProcesses } from '#testing/twoProcesses.js';
 
-const server = await startTestServer();
-const second = server.databaseUrl && (await startDemoProcess('--database', server.databaseUrl));
-after(() => second?.stop());
+const { first: server, second, stop } = await startTwoProcesses();
+after(stop);
 
 const crowd = await server.people(30);
 
 /** Everyone at once, half of them through each server process. */
 const rush = (act) =>
-  Promise.all(
-    crowd.map(({ token }, n) => act(createClient((n % 2 ? second : server).url, token), n)),
-  );
+  Promise.all(crowd.map((person, n) => act(on(n % 2 ? second : server, person), n)));
 
 function tally(replies) {
   const counts = {};
@@ -32,28 +26,22 @@ for (const [itemType, make] of [
   ['listing', 'listing'],
   ['experience', 'slot'],
 ]) {
-  test(`30 checkouts at once sell the 5 spots of one ${make}`, needsPostgres, async () => {
+  test(`30 checkouts at once sell the 5 spots of one ${make}`, async () => {
     const item = await (await openShop(server))[make]({ capacity: 5 });
     const replies = await rush((person) => tryCheckOut(person, itemType, item));
     assert.deepEqual(tally(replies), { ok: 5, '409 full': 25 });
   });
 }
 
-test(
-  '30 checkouts of different items use a code for 3 exactly 3 times',
-  needsPostgres,
-  async () => {
-    const shop = await openShop(server);
-    const listings = await Promise.all(crowd.map(() => shop.listing()));
-    const { code } = await shop.discount({ maxUses: 3 });
-    const replies = await rush((person, n) =>
-      tryCheckOut(person, 'listing', listings[n], { code }),
-    );
-    assert.deepEqual(tally(replies), { ok: 3, '400 code_used_up': 27 });
-  },
-);
+test('30 checkouts of different items use a code for 3 exactly 3 times', async () => {
+  const shop = await openShop(server);
+  const listings = await Promise.all(crowd.map(() => shop.listing()));
+  const { code } = await shop.discount({ maxUses: 3 });
+  const replies = await rush((person, n) => tryCheckOut(person, 'listing', listings[n], { code }));
+  assert.deepEqual(tally(replies), { ok: 3, '400 code_used_up': 27 });
+});
 
-test('one person’s simultaneous checkouts share a hold and buy once', needsPostgres, async () => {
+test('one person’s simultaneous checkouts share a hold and buy once', async () => {
   const shop = await openShop(server);
   const listing = await shop.listing({ capacity: 9 });
   const [ada] = crowd;
@@ -65,7 +53,7 @@ test('one person’s simultaneous checkouts share a hold and buy once', needsPos
   assert.equal((await shop.summary()).grossCents, 4000);
 });
 
-test('payments that race a cancellation or a removal keep no money', needsPostgres, async () => {
+test('payments that race a cancellation or a removal keep no money', async () => {
   const shop = await openShop(server);
   const [listing, slot] = [await shop.listing(), await shop.slot({ capacity: 30 })];
   const remove = ({ id }) =>

@@ -17,13 +17,13 @@ const tagsOf = async (kind, key) =>
 
 test('a public event’s preview has its title, local time, venue and group', async () => {
   const group = await server.group(olga, { name: 'Sunday Five' });
-  const times = { startsAt: '2031-07-09T19:00', endsAt: '2031-07-09T20:00' };
+  const times = { startsAt: '2097-07-10T19:00', endsAt: '2097-07-10T20:00' };
   const event = await server.event(olga, group, times);
   const tags = await tagsOf('event', event.id);
   assert.equal(tags['og:title'], 'Five-a-side');
   assert.equal(
     tags['og:description'],
-    'Wed 9 Jul, 19:00 (London time) · Sample Park · Sunday Five',
+    'Wed 10 Jul, 19:00 (London time) · Sample Park · Sunday Five',
   );
   assert.equal(tags['og:url'], `${server.url}/event/${event.id}`);
 });
