@@ -6,14 +6,16 @@ import { raw, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { LIVE, myClaim } from './claims.js';
 
-export const registration = myClaim.extend({
+const attendee = myClaim.extend({
   userId: z.string(),
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   createdAt: instant,
 });
 
-export const booking = registration.extend({
+export const registration = attendee.extend({ listingId: z.string() });
+
+export const booking = attendee.extend({
   slotId: z.string(),
   startsAt: instant,
   utcOffsetMinutes: z.int(),

@@ -107,6 +107,7 @@ test('registration closes at capacity and at the deadline, and a later one reope
       [bo.id, 1, 'confirmed'],
     ],
   );
+  assert.equal(registered[0].listingId, listing.id);
 });
 
 test('those registered hear once of a new time, and not of a new title', async () => {
