@@ -14,7 +14,7 @@ import { NoteButton } from './NoteButton';
 export function PaymentEntry({ payment }) {
   const { t } = useTranslation('market');
   const { id, title, quantity, code, refundNote } = payment;
-  const name = payment.buyerName || t('formerMember');
+  const name = payment.buyerName || t('deletedAccount');
   const values = { name, title, amount: money(payment.totalCents, payment.currency) };
   const isRequested = payment.refundRequest === 'open';
   const isToCome = Date.parse(payment.startsAt) > serverNow();

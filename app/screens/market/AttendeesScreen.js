@@ -12,7 +12,7 @@ function Attendee({ attendee, timeZone }) {
   const { t } = useTranslation('market');
   const now = useNow();
   const { paymentId, quantity, startsAt } = attendee;
-  const name = attendee.displayName || t('formerMember');
+  const name = attendee.displayName || t('deletedAccount');
   const isConfirmed = attendee.status === 'confirmed';
   const remove = useConfirmed('remove', () => api.post(`/payments/${paymentId}/refund`), {
     values: { name },
