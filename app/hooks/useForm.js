@@ -1,5 +1,6 @@
 import { fieldMessages } from '@activity-group-events/core/schemas/fields.js';
 import { useRef, useState } from 'react';
+import { useFieldPending } from './useFieldAction';
 import { useLeaveGuard } from './useLeaveGuard';
 
 const keepFields = (record, keep) =>
@@ -22,6 +23,7 @@ export function useForm({
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
+  const isFieldPending = useFieldPending();
   const dirty = JSON.stringify(values) !== JSON.stringify(saved);
 
   useLeaveGuard(guard && dirty, () => submitting.current);
@@ -53,7 +55,7 @@ export function useForm({
 
   /** Resolves to whether the form was saved. */
   async function submitWith(changes) {
-    if (submitting.current) return false;
+    if (submitting.current || isFieldPending) return false;
     const entered = { ...values, ...changes };
     setMany(changes);
     const parsed = schema.safeParse(toInput(entered));
@@ -86,7 +88,7 @@ export function useForm({
     values,
     errors,
     error,
-    busy,
+    busy: busy || isFieldPending,
     dirty,
     set,
     setMany,

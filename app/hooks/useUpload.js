@@ -1,7 +1,7 @@
 import { api } from '../services/api';
 import { choosePicture } from '../services/pictures';
 import { toastError } from '../stores/overlays';
-import { useAction } from './useApi';
+import { useFieldAction } from './useFieldAction';
 
 function upload(picture) {
   const form = new FormData();
@@ -11,7 +11,7 @@ function upload(picture) {
 
 /** `pick()` resolves to the uploaded picture's address, or to null when there is none. */
 export function useUpload() {
-  const { mutateAsync, isPending } = useAction(upload);
+  const { mutateAsync, isPending } = useFieldAction(upload);
 
   async function pick() {
     const picture = await choosePicture().catch(toastError);

@@ -5,7 +5,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction, useApi } from '../../hooks/useApi';
+import { useApi } from '../../hooks/useApi';
+import { useFieldAction } from '../../hooks/useFieldAction';
 import { locate } from '../../services/location';
 import { layout } from '../../styles/theme';
 import { ItemMap } from '../map/ItemMap';
@@ -45,11 +46,15 @@ export function VenueField({ form, group }) {
     activityType,
   };
   const used = useApi(`/groups/${group.id}/venues`).data?.items ?? [];
-  const move = ({ lat, lng }) => form.setMany({ lat, lng });
-  const gps = useAction(async () => {
-    const { problem, ...found } = await locate();
-    return problem ?? move(found);
-  });
+  const gps = useFieldAction(() => locate());
+  const problem = gps.data?.problem;
+
+  function choose(venue) {
+    gps.reset();
+    form.setMany(venue);
+  }
+  const move = ({ lat, lng }) => choose({ lat, lng });
+  const findMe = () => gps.mutate(null, { onSuccess: (found) => found.problem || move(found) });
 
   return (
     <>
@@ -62,7 +67,7 @@ export function VenueField({ form, group }) {
                 icon={History}
                 label={label}
                 selected={label === venueLabel && lat === pin.lat && lng === pin.lng}
-                onPress={() => form.setMany({ venueLabel: label, lat, lng })}
+                onPress={() => choose({ venueLabel: label, lat, lng })}
               />
             ))}
           </View>
@@ -76,11 +81,11 @@ export function VenueField({ form, group }) {
       <Field
         label={t('fields.position')}
         hint={t('fields.positionHint')}
-        error={form.errors.lat ?? (gps.data && t(`fields.gps.${gps.data}`))}
+        error={form.errors.lat ?? (problem && t(`fields.gps.${problem}`))}
       >
         <ItemMap center={pin} pins={[pin]} onMovePin={move} />
         <View style={layout.wrap}>
-          <Chip icon={LocateFixed} label={t('fields.here')} onPress={() => gps.mutate()} />
+          <Chip icon={LocateFixed} label={t('fields.here')} onPress={findMe} />
           <Chip icon={Building2} label={group.city} onPress={() => move(group)} />
         </View>
       </Field>

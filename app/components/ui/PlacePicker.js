@@ -4,8 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useAction, useApi } from '../../hooks/useApi';
+import { useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useFieldAction } from '../../hooks/useFieldAction';
 import { api } from '../../services/api';
 import { locate } from '../../services/location';
 import { colors, layout, size, space } from '../../styles/theme';
@@ -67,13 +68,16 @@ export function PlacePicker({ label, value, onChange, error }) {
     onChange(place);
   }
 
-  const gps = useAction(async () => {
+  const gps = useFieldAction(async () => {
     const { problem, lat, lng } = await locate();
-    if (problem) return problem;
+    if (problem) return { problem };
     const position = { lat: roughly(lat), lng: roughly(lng) };
     const town = await api.get('/places/nearest', position).catch(() => null);
-    choose({ ...town, ...position, label: town?.label ?? t('place.here') });
+    return { place: { ...town, ...position, label: town?.label ?? t('place.here') } };
   });
+  const problem = gps.data?.problem;
+  // Given here, it is dropped by `reset`, so a late fix never replaces a place chosen meanwhile.
+  const findMe = () => gps.mutate(null, { onSuccess: ({ place }) => place && choose(place) });
 
   return (
     <Field label={label} error={error} style={layout.stack}>
@@ -82,10 +86,10 @@ export function PlacePicker({ label, value, onChange, error }) {
         icon={LocateFixed}
         label={t('place.useGps')}
         busy={gps.isPending}
-        onPress={gps.mutate}
+        onPress={findMe}
       />
-      <FormError message={gps.data && t(`place.problem.${gps.data}`)} />
-      {gps.data === 'blocked' && Linking.openSettings && (
+      <FormError message={problem && t(`place.problem.${problem}`)} />
+      {problem === 'blocked' && Linking.openSettings && (
         <Button
           small
           kind="ghost"
