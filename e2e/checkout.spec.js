@@ -1,15 +1,6 @@
 import { buy } from '#testing/market.js';
-import { checkScreen, expect, test } from './support/index.js';
-import {
-  button,
-  cardPage,
-  enterCard,
-  field,
-  figure,
-  pay,
-  shopAt,
-  status,
-} from './support/market.js';
+import { button, checkScreen, expect, field, status, test } from './support/index.js';
+import { cardPage, enterCard, figure, pay, shopAt } from './support/market.js';
 
 async function applyCode(page, code) {
   await field(page, 'Discount code').fill(code);

@@ -130,7 +130,7 @@ test('a refused message keeps its words and shows the cause, until signing out',
   // The screen would otherwise hear of the change, and put its field away before the tap.
   await page.route('**/messages*', (route) => route.abort());
   await ben.api.delete(`/groups/${group.id}/membership`);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await button(page, 'Send').click();
   await expect(
     page.getByRole('alert').getByText('This is for members of the group.'),
   ).toBeVisible();

@@ -1,11 +1,11 @@
 import { say } from '#testing/community.js';
 import { bubble, openChat, startClub } from './support/community.js';
-import { checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, test } from './support/index.js';
 
 const LONG_NAME = 'Benedikt Featherstonehaugh-Cholmondeley';
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const press = (page, name) => button(page, name).click();
 
 test('members post and comment, and an organizer pins and deletes', async ({ person, server }) => {
   const [olga, ben] = [await person('Olga'), await person(LONG_NAME)];

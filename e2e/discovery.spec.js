@@ -1,7 +1,6 @@
-import { checkScreen, expect, onboard, signIn, test } from './support/index.js';
+import { button, checkScreen, expect, onboard, signIn, tab, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name });
-const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+const openTab = (page, name) => tab(page, name).click();
 
 /** The names that match in the list's rows, from top to bottom. The cards above it are left out. */
 async function expectRows(page, pattern, names) {

@@ -1,7 +1,7 @@
 import { rsvp } from '#testing/events.js';
 import { postListing } from '#testing/following.js';
 import { buy, openShop } from '#testing/market.js';
-import { checkScreen, expect, test as base } from './support/index.js';
+import { button, checkScreen, expect, test as base } from './support/index.js';
 
 const LONG_NAME = 'Northside and Riverside Early Morning Runners Association';
 
@@ -204,7 +204,7 @@ test('my calendar’s address can be copied and reset', async ({ person }) => {
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(url);
 
   await page.getByRole('button', { name: 'Reset the address' }).click();
-  await page.getByRole('button', { name: 'Reset', exact: true }).click();
+  await button(page, 'Reset').click();
   await expect(page.getByText(url)).toBeHidden();
   await expect(page.getByText((await api.get('/me/calendar')).url)).toBeVisible();
   expect((await fetch(url)).status).toBe(404);

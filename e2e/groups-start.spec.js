@@ -1,8 +1,5 @@
 import { plainPicture } from '#testing/pictures.js';
-import { button, checkScreen, expect, test } from './support/index.js';
-import { field } from './support/market.js';
-
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+import { button, checkScreen, expect, field, tab, test } from './support/index.js';
 
 test('acceptance check 12: a new group, and its event’s posting, edit and deletion, show in Discover', async ({
   person,

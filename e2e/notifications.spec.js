@@ -1,8 +1,7 @@
 import { cancelRsvp, rsvp } from '#testing/events.js';
-import { checkScreen, expect, signIn, test as base } from './support/index.js';
+import { button, checkScreen, expect, signIn, test as base } from './support/index.js';
 
 const bannerOf = (page) => page.getByRole('log', { name: 'New notification' });
-const bellOf = (page, name) => page.getByRole('button', { name, exact: true });
 const unreadOf = async ({ api }) => (await api.get('/me/notifications')).unreadCount;
 
 const test = base.extend({
@@ -76,7 +75,7 @@ test('a promotion shows a banner and a badge, updates the list, and is read only
 
   await promote();
   await expect(bannerOf(page)).toContainText('You’re in: Five-a-side');
-  await expect(bellOf(page, 'Inbox, 1 unread')).toBeVisible();
+  await expect(button(page, 'Inbox, 1 unread')).toBeVisible();
   expect(await unreadOf(sam)).toBe(1);
   await bannerOf(page)
     .getByRole('button', { name: /You’re in/ })
@@ -100,7 +99,7 @@ test('what was missed while the app was closed is shown once, and opening its it
   await expect.poll(() => trayOf(page)).toEqual(['You’re in: Five-a-side']);
 
   await page.reload();
-  await expect(bellOf(page, 'Inbox, 1 unread')).toBeVisible();
+  await expect(button(page, 'Inbox, 1 unread')).toBeVisible();
   await server.advance(2 * 24 * 60);
   await expect.poll(() => trayOf(page)).toEqual(['Coming up: Five-a-side']);
 
@@ -123,7 +122,7 @@ test('opening the inbox reads what is in it, but not what arrives while it is le
   await expect(bannerOf(page)).toContainText('2 new notifications');
   await checkScreen(page, 'banner');
 
-  await bellOf(page, 'Inbox, 2 unread').click();
+  await button(page, 'Inbox, 2 unread').click();
   await expect.poll(() => unreadOf(sam)).toBe(0);
   await promote();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(3);
@@ -147,7 +146,7 @@ test('permission is asked at the first RSVP, and not before', async ({
   await giveTray(sam, 'default');
   await openApp(sam, `/event/${event.id}`);
   expect(await timesAsked()).toBe(0);
-  await sam.page.getByRole('button', { name: 'RSVP', exact: true }).click();
+  await button(sam.page, 'RSVP').click();
   await expect.poll(timesAsked).toBe(1);
 });
 

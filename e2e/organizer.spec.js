@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, checkScreen, expect, test } from './support/index.js';
-import { field } from './support/market.js';
+import { button, checkScreen, expect, field, test } from './support/index.js';
 
 test('an organizer posts a weekly series, moves its later dates and cancels one', async ({
   server,

@@ -1,4 +1,4 @@
-import { checkScreen, expect, onboard, signIn, test } from './support/index.js';
+import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
 
 const fullGame = (page) =>
   page.getByRole('region', { name: 'Popular near you' }).getByRole('button').first();
@@ -32,7 +32,7 @@ test('one person alone joins a sample waitlist, and is promoted when someone dro
   await page.goto('/discover');
   await page.getByRole('tab', { name: 'Events' }).click();
   await fullGame(page).click();
-  await page.getByRole('button', { name: 'RSVP · join the waitlist', exact: true }).click();
+  await button(page, 'RSVP · join the waitlist').click();
   await expect(myState(page, '1st on the waitlist')).toBeVisible();
   await checkScreen(page, 'samples-waiting');
 

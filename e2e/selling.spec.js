@@ -1,6 +1,6 @@
 import { buy } from '#testing/market.js';
-import { checkScreen, expect, test } from './support/index.js';
-import { button, field, figure, pay, shopAt, status } from './support/market.js';
+import { button, checkScreen, expect, field, status, test } from './support/index.js';
+import { figure, pay, shopAt } from './support/market.js';
 
 const PROMPT = 'Connect a payout account before you publish anything paid.';
 

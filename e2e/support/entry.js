@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './locators.js';
 
 export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 

@@ -1,13 +1,6 @@
 import { expect } from '@playwright/test';
 import { openShop } from '#testing/market.js';
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
-export const field = (page, name) =>
-  page.getByRole('textbox', { name, exact: typeof name === 'string' });
-
-export const status = (page, hasText) => page.getByRole('status').filter({ hasText });
+import { button } from './locators.js';
 
 /** A line of a sum, such as "Total £30.00". */
 export const figure = (page, name) => page.getByRole('group', { name, exact: true });
