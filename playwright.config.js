@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build.js',
   forbidOnly: Boolean(process.env.CI),
+  // A test that needs its second try is counted as flaky in the summary, and is to be mended.
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   reporter: 'list',
   timeout: 120_000,

@@ -30,8 +30,13 @@ async function countTests(launch, { marker, pattern }) {
   const succeeded = await child.exited;
   const totals = stripVTControlCharacters(output).split(marker).at(-1);
   const count = (outcome) => Number(pattern(outcome).exec(totals)?.[1] ?? 0);
-  const [passed, failed, skipped] = ['pass', 'fail', 'skip'].map(count);
-  return { passed, skipped, failed: Math.max(failed, succeeded && passed > 0 ? 0 : 1) };
+  const [passed, failed, skipped, flaky] = ['pass', 'fail', 'skip', 'flaky'].map(count);
+  return {
+    passed: passed + flaky,
+    flaky,
+    skipped,
+    failed: Math.max(failed, succeeded && passed > 0 ? 0 : 1),
+  };
 }
 
 function nodeTests(files, env) {
@@ -79,7 +84,7 @@ function bundleForPhones() {
   );
 }
 
-/** In the order of running. `run` resolves to `{ passed, failed, skipped }`, or to some of them. */
+/** In the order of running. `run` resolves to `{ passed, flaky, failed, skipped }`, or to some of them. */
 export const SUITES = {
   lint: { about: 'ESLint', run: () => check(node([installed('eslint/bin/eslint.js')])) },
   format: {

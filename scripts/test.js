@@ -24,14 +24,15 @@ const summary = [];
 for (const name of chosen) {
   console.log(`\n== ${name}: ${SUITES[name].about}`);
   const startedAt = Date.now();
-  const { passed = 0, failed = 0, skipped = 0, note } = await runSuite(SUITES[name]);
+  const { passed = 0, flaky = 0, failed = 0, skipped = 0, note } = await runSuite(SUITES[name]);
   total.passed += passed;
   total.failed += failed;
   total[process.env.CI ? 'failed' : 'skipped'] += skipped;
   const outcome = failed > 0 ? 'FAILED' : skipped > 0 ? 'SKIPPED' : 'ok';
   const seconds = Math.round((Date.now() - startedAt) / 1000);
   const details = note ?? `${passed} of ${passed + failed + skipped} in ${seconds} s`;
-  summary.push(`${name.padEnd(10)}${outcome.padEnd(9)}${details}`);
+  const doubt = flaky > 0 ? `, ${flaky} only at the second try` : '';
+  summary.push(`${name.padEnd(10)}${outcome.padEnd(9)}${details}${doubt}`);
 }
 
 console.log(`\n${summary.join('\n')}\n`);
