@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { activityTypes, latitude, line, longitude, uploadUrl, wholeNumber } from './fields.js';
+import {
+  activityTypes,
+  asPlainAscii,
+  latitude,
+  line,
+  longitude,
+  uploadUrl,
+  wholeNumber,
+} from './fields.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, such as sam@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the email.';
@@ -7,18 +15,21 @@ const CODE_MESSAGE = 'Enter the six digits from the email.';
 export const email = z
   .string(EMAIL_MESSAGE)
   .trim()
-  .toLowerCase()
   .max(254, EMAIL_MESSAGE)
   .regex(z.regexes.html5Email, EMAIL_MESSAGE)
-  .regex(/@.+\./, EMAIL_MESSAGE);
+  .regex(/@.+\./, EMAIL_MESSAGE)
+  .toLowerCase();
 
-export const codeRequest = z.object({ email });
+// Only for an address that a mailed code will prove. A provider's must count as it is written.
+const typedEmail = z.string(EMAIL_MESSAGE).overwrite(asPlainAscii).pipe(email);
+
+export const codeRequest = z.object({ email: typedEmail });
 
 export const codeEntry = z.object({
-  email,
+  email: typedEmail,
   code: z
     .string(CODE_MESSAGE)
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => asPlainAscii(code).replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, CODE_MESSAGE),
 });
 

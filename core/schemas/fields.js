@@ -6,6 +6,13 @@ export const MAX_PRICE_CENTS = 100_000_000;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+// Control characters, and the marks without width that come along with pasted text. The joiners
+// that emoji and some scripts need are not among them.
+const INVISIBLE = /[^\s -~\u00a0-\uffff]|[\u200b\u202a-\u202e\u2060\u2066-\u2069]/g;
+
+/** For what is written in ASCII, such as a code: full-width letters and digits become plain ones. */
+export const asPlainAscii = (value) => value.replace(INVISIBLE, '').normalize('NFKC');
+
 const storable = (label) =>
   z
     .string(`Enter ${label}.`)
@@ -20,10 +27,10 @@ const sized = (schema, label, { min = 0, max }) =>
 /** Free text. `label` completes "Enter …", as in "a description". */
 export const text = (label, size) => sized(storable(label), label, size);
 
-/** Text on one line: pasted line breaks and runs of spaces become single spaces. */
+/** Text on one line, without invisible marks. Line breaks and runs of spaces become one space. */
 export const line = (label, size) =>
   sized(
-    storable(label).overwrite((value) => value.replace(/\s+/g, ' ')),
+    storable(label).overwrite((value) => value.replace(INVISIBLE, '').replace(/\s+/g, ' ')),
     label,
     size,
   );
@@ -60,7 +67,7 @@ export const activityTypes = (max) =>
 /** Only pictures uploaded to this server, so that no reader's device is sent to another host. */
 export const uploadUrl = z
   .string('Upload a picture first.')
-  .regex(/^\/uploads\/[\w.-]{1,80}$/, 'Upload a picture first.');
+  .regex(/^\/uploads\/[\w-][\w.-]{0,79}$/, 'Upload a picture first.');
 
 const WHEN_MESSAGE = 'Enter a date and time, such as 2027-03-10T19:00.';
 

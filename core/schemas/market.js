@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { capacity } from './events.js';
 import {
+  asPlainAscii,
   id,
   latitude,
   line,
@@ -96,6 +97,7 @@ const CODE_MESSAGE = 'A code has 4 to 20 letters or digits, without spaces.';
 
 export const discountCode = z
   .string(CODE_MESSAGE)
+  .overwrite(asPlainAscii)
   .trim()
   .toUpperCase()
   .regex(/^[A-Z0-9_-]{4,20}$/, CODE_MESSAGE);
