@@ -55,7 +55,7 @@ export default [
   { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },
   { files: ['app/tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 
-  // Imports point one way: app → core ← server, and demo → features → platform.
+  // Imports point one way: app → core ← server, and demo or live → features → platform.
   {
     files: ['app/**/*.js'],
     ignores: ['app/tests/**'],
@@ -72,11 +72,19 @@ export default [
   {
     files: ['server/features/**/*.js'],
     ignores: ['**/*.test.js'],
-    rules: forbidImports('/(app|demo)/|^#testing', 'Features know neither the app nor the demo.'),
+    rules: forbidImports(
+      '/(app|demo|live)/|^#testing',
+      'Features know neither the app nor a mode.',
+    ),
+  },
+  {
+    files: ['server/live/**/*.js', 'server/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports('/(app|demo)/|^#testing', 'A live server loads no stand-in.'),
   },
   {
     files: ['server/platform/**/*.js'],
     ignores: ['**/*.test.js'],
-    rules: forbidImports('/(app|demo|features)/|^#testing', 'The platform knows no feature.'),
+    rules: forbidImports('/(app|demo|features|live)/|^#testing', 'The platform knows no feature.'),
   },
 ];

@@ -8,7 +8,7 @@ if (!chosen.every((name) => Object.hasOwn(SUITES, name))) {
   for (const [name, { about }] of Object.entries(SUITES)) {
     console.error(`  ${name.padEnd(10)}${about}`);
   }
-  process.exit(1);
+  process.exit(chosen.includes('--help') ? 0 : 1);
 }
 
 async function runSuite({ needs, run }) {

@@ -9,7 +9,4 @@ export const postListing = async (server, organizer, group, fields) =>
     ...fields,
   });
 
-export const subjectsFor = async (server, person) =>
-  (await server.mail(person.email)).map(({ subject }) => subject);
-
 export const titles = (items) => items.map(({ title }) => title);

@@ -5,7 +5,6 @@ import { club } from '#testing/community.js';
 import { createPostgresDatabase } from '#testing/databases.js';
 import { cancelRsvp, setUpGame } from '#testing/events.js';
 import { eventually } from '#testing/eventually.js';
-import { subjectsFor } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startDemoProcess } from '#testing/process.js';
 import { on } from '#testing/twoProcesses.js';
@@ -20,6 +19,9 @@ async function start(t) {
   t.after(() => server.stop());
   return server;
 }
+
+const subjectsFor = async (server, person) =>
+  (await server.mail(person.email)).map(({ subject }) => subject);
 
 test('a server killed between a promotion and its delivery delivers it after a restart, once', async (t) => {
   const doomed = await start(t);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { uploadPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
 import appConfig from '../../../app/app.config.js';
 import { shareHead } from './pageHead.js';
@@ -35,9 +36,7 @@ test('a preview shows the cover, or else a drawn picture', async () => {
   const { format, width, height } = await sharp(bytes).metadata();
   assert.deepEqual([format, width, height], ['png', 1200, 630]);
 
-  const form = new FormData();
-  form.set('file', new Blob([bytes]), 'cover.png');
-  const { url } = await olga.post('/uploads', form);
+  const url = await uploadPicture(olga);
   await olga.patch(`/groups/${group.id}`, { coverUrl: url });
   assert.equal((await tagsOf('group', group.id))['og:image'], server.url + url);
 });

@@ -3,12 +3,13 @@ import { NEWS_LIST, unsubscribeUrls } from '../../features/notifications/unsubsc
 import { LONDON } from '../client.js';
 import { uploadPicture } from '../pictures.js';
 
-const twice = async (make) => [await make(0), await make(1)][0];
+// Two of each, so that every list has a second page.
+const firstOfTwo = async (make) => [await make(0), await make(1)][0];
 const lastPart = (url) => url.split('/').at(-1);
 
 async function sell(organizer, group, startsAt) {
   const offer = (kind, fields) =>
-    twice((n) => organizer.post(`/groups/${group.id}/${kind}`, fields(n)));
+    firstOfTwo((n) => organizer.post(`/groups/${group.id}/${kind}`, fields(n)));
   const priced = { title: 'Sample offer', priceCents: 1000 };
   const experience = await offer('experiences', () => ({
     ...priced,
@@ -29,17 +30,17 @@ async function sell(organizer, group, startsAt) {
 
 async function talk(organizer, member, group) {
   const socket = await member.socket();
-  const message = await twice(() => {
+  const message = await firstOfTwo(() => {
     socket.send({ type: 'send', groupId: group.id, body: 'Hello' });
     return socket.next('message');
   });
   socket.close();
-  const post = await twice(() => member.post(`/groups/${group.id}/posts`, { body: 'Hello' }));
+  const post = await firstOfTwo(() => member.post(`/groups/${group.id}/posts`, { body: 'Hello' }));
   const about = { targetType: 'post', targetId: post.id, reason: 'spam' };
   return {
     messages: message,
     posts: post,
-    comments: await twice(() => member.post(`/posts/${post.id}/comments`, { body: 'Hello' })),
+    comments: await firstOfTwo(() => member.post(`/posts/${post.id}/comments`, { body: 'Hello' })),
     reports: await organizer.post('/reports', about),
   };
 }
@@ -48,7 +49,7 @@ async function talk(organizer, member, group) {
 export async function createWorld(server) {
   const [organizer, member, stranger] = await server.people(3);
   const startsAt = await server.inMinutes(3 * DAY);
-  const group = await twice(() => server.group(organizer));
+  const group = await firstOfTwo(() => server.group(organizer));
   await member.put(`/groups/${group.id}/membership`);
   await organizer.post(`/groups/${group.id}/payout-account`);
   const event = await server.event(organizer, group, {
@@ -57,7 +58,7 @@ export async function createWorld(server) {
     repeatWeeks: 2,
   });
   for (const person of [member, stranger]) await person.put(`/events/${event.id}/rsvp`);
-  const invite = await twice(() => organizer.post(`/groups/${group.id}/invites`));
+  const invite = await firstOfTwo(() => organizer.post(`/groups/${group.id}/invites`));
   const picture = await uploadPicture(organizer);
 
   const items = {
