@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { LINK_SCHEME } from '#core/product.js';
 import { buy } from '#testing/market.js';
 import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
 
@@ -238,6 +239,36 @@ test('a shared link carries a preview, and opens the group for a visitor', async
   await signIn(page);
   await onboard(page);
   await expect(shown(page, 'You’re a member')).toBeVisible();
+});
+
+test('on a phone that has the app, a shared page offers to open itself there', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, ...sam } = await person('Sam', {}, { userAgent: 'Mozilla/5.0 (Android 15)' });
+  const path = `/group/${(await startGroup(server, sam, spot)).id}`;
+  await page.goto(path);
+  await expect(button(page, 'Share group')).toBeVisible();
+  await expect(button(page, 'Open in the app')).toHaveCount(0);
+
+  // What a server adds to the page once its operator has published a phone app.
+  const inApp = `${LINK_SCHEME}:/${path}`;
+  await page.route(path, async (route) => {
+    const html = await (await route.fetch()).text();
+    const tag = `<meta property="al:android:url" content="${inApp}">`;
+    await route.fulfill({ contentType: 'text/html', body: html.replace('<head>', `<head>${tag}`) });
+  });
+  await page.reload();
+  await expect(button(page, 'Open in the app')).toBeVisible();
+  await page.evaluate(() =>
+    window.navigation.addEventListener('navigate', (event) => {
+      event.preventDefault();
+      window.opened = event.destination.url;
+    }),
+  );
+  await button(page, 'Open in the app').click();
+  await expect.poll(() => page.evaluate(() => window.opened)).toBe(inApp);
 });
 
 test('removing a paid member offers to refund them', async ({ person, server, spot }) => {
