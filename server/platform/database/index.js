@@ -1,35 +1,10 @@
 const DEADLOCK = '40P01';
 const TRIES = 3;
 
-const toCamel = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-
-/** By statement: its columns' names, and a blank record whose copies are fast to fill and read. */
-const shapes = new Map();
-
-function shapeOf(text, fields) {
-  if (!shapes.has(text)) {
-    const names = fields.map(({ name }) => toCamel(name));
-    shapes.set(text, { names, blank: Object.fromEntries(names.map((name) => [name, null])) });
-  }
-  return shapes.get(text);
-}
-
-async function readRecords(session, { text, values }) {
-  const { rows, fields } = await session.query(text, values);
-  const { names, blank } = shapeOf(text, fields);
-  return rows.map((row) => {
-    const record = { ...blank };
-    for (let column = 0; column < names.length; column++) {
-      if (row[column] !== null) record[names[column]] = row[column];
-    }
-    return record;
-  });
-}
-
 const queries = (session) => ({
   /** Rows as records: names in camelCase, instants as ISO strings, counts as numbers. */
-  all: (statement) => readRecords(session, statement),
-  one: async (statement) => (await readRecords(session, statement))[0],
+  all: async ({ text, values }) => (await session.query(text, values)).records,
+  one: async ({ text, values }) => (await session.query(text, values)).records[0],
   /** Resolves to the number of rows changed. */
   run: async ({ text, values }) => (await session.query(text, values)).rowCount,
   /** Several statements without parameters. */
