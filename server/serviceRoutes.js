@@ -71,8 +71,8 @@ export function serviceRoutes(app, ctx) {
     handler: async () => app.swagger(),
   });
 
-  app.get('/ws', { websocket: true, config, schema: { hide: true } }, (socket) => {
+  app.get('/ws', { websocket: true, config, schema: { hide: true } }, (socket, request) => {
     keepAlive(socket);
-    ctx.sockets.accept(socket, (token) => openSocketSession(ctx, token));
+    ctx.sockets.accept(socket, request, (token) => openSocketSession(ctx, token));
   });
 }

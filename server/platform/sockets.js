@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { badInput, conflict, Refusal, SERVER_FAULT } from '#core/refusal.js';
 import { fieldMessages, id } from '#core/schemas/fields.js';
+import { gatherWrites } from './gatherWrites.js';
 
 const AUTH_WITHIN_MS = 10_000;
 const MAX_UNSENT_BYTES = 1 << 20;
@@ -116,8 +117,8 @@ export function createSockets(log) {
     },
 
     /** Takes over a new WebSocket. `authenticate(token)` resolves to its session, or to null. */
-    accept(socket, authenticate) {
-      const connection = createConnection(socket);
+    accept(socket, request, authenticate) {
+      const connection = createConnection(socket, request.socket);
       const deadline = setTimeout(() => connection.userId || socket.close(), AUTH_WITHIN_MS);
       let turn = Promise.resolve();
       let queued = 0;
@@ -135,7 +136,7 @@ export function createSockets(log) {
   };
 }
 
-function createConnection(socket) {
+function createConnection(socket, tcpSocket) {
   const connection = {
     userId: null,
     closed: false,
@@ -145,6 +146,7 @@ function createConnection(socket) {
     send(frame) {
       // A reader this far behind catches up faster by reconnecting.
       if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+      gatherWrites(tcpSocket);
       socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame));
     },
     close: (code) => socket.close(code),
