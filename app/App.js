@@ -1,8 +1,15 @@
+// These do their work by being loaded: they catch early links, and define the texts and the task
+// that the system runs while the app is closed. All other modules wait until they are used.
+import './navigation/linking';
+import './services/i18n';
+import './services/notifications/backgroundPoll';
+
 import { notifyManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -15,7 +22,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/cache';
 import { watchConnectivity } from './services/connectivity';
 import { prepareOfflineStart } from './services/offlineStart';
-import { restoreSession } from './services/session';
+import { forgetStrayData, restoreSession } from './services/session';
 import { socket } from './services/socket';
 import { useSessionStore } from './stores/session';
 import { fontFiles } from './styles/fontFiles';
@@ -24,9 +31,13 @@ import { layout } from './styles/theme';
 // By default changes wait for a timer, and a tap on RSVP or Join would miss the next frame.
 notifyManager.setScheduler(queueMicrotask);
 
+// A browser needs no root for gestures, and so loads their library only with a map or a sheet.
+const Root = Platform.OS === 'web' ? View : GestureHandlerRootView;
+
 /** Work that goes on whichever screen is open. */
 function Background() {
   const token = useSessionStore((session) => session.token);
+  useEffect(() => void forgetStrayData(), []);
   useEffect(() => (token ? socket.connect(token) : undefined), [token]);
   useNotificationsSync();
   useFollowingSync();
@@ -49,7 +60,7 @@ export function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={layout.fill}>
+    <Root style={layout.fill}>
       <SafeAreaProvider>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="light" />
@@ -64,6 +75,6 @@ export function App() {
           </WhenRestored>
         </PersistQueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </Root>
   );
 }

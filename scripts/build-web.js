@@ -10,7 +10,7 @@ const DIST = path.join(APP, 'dist');
 const STAMP = path.join(DIST, '.built-from');
 const WORKER = path.join(DIST, 'service-worker.js');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|tests|\..*|.*\.test\.js)$/;
-const COMPRESSIBLE = /\.(js|css|ttf)$/;
+const COMPRESSIBLE = /\.(js|css)$/;
 
 async function* filesUnder(folder) {
   for (const entry of await readdir(folder, { withFileTypes: true })) {

@@ -39,11 +39,12 @@ test('installed outside the checkout, the program does the main job', async () =
 
 test('it serves the web app, with every script, font and picture that the page names', async () => {
   const page = await fetch(`${url}/discover`, { headers: { accept: 'text/html' } });
-  const [, script] = /<script src="(.+?)"/.exec(await page.text());
-  const code = await (await fetch(url + script)).text();
-  const assets = [...code.matchAll(/"(\/assets\/[^"]+\.(?:ttf|png))"/g)].map(([, path]) => path);
-  assert.ok(assets.some((path) => path.endsWith('.ttf')));
-  for (const path of assets) {
+  const named = (text, pattern) => [...text.matchAll(pattern)].map(([, path]) => path);
+  const files = named(await page.text(), /(?:src|href)="(\/.+?)"/g);
+  const code = await (await fetch(url + files.find((path) => path.endsWith('.js')))).text();
+  const pictures = named(code, /"(\/assets\/[^"]+\.png)"/g);
+  assert.ok(files.some((path) => path.endsWith('.woff2')) && pictures.length > 0);
+  for (const path of [...files, ...pictures]) {
     assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
   }
 });

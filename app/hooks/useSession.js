@@ -1,4 +1,4 @@
-import { isOnboarded, requireSignIn } from '../services/links';
+import { isOnboarded } from '../services/links';
 import { useSessionStore } from '../stores/session';
 import { useApi } from './useApi';
 
@@ -14,5 +14,3 @@ export function useMe() {
 }
 
 export const useSignedIn = () => isOnboarded(useMe());
-
-export const useRequireSignIn = () => requireSignIn;

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { Footer } from './Footer';
 import { TabGate } from './gates';
 import { tabs } from './tabs';
@@ -21,7 +21,7 @@ export function TabNavigator() {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          component={tab.component}
+          getComponent={tab.screen}
           layout={({ children }) => <TabGate tab={tab}>{children}</TabGate>}
         />
       ))}

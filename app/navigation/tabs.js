@@ -8,14 +8,20 @@ import { ActivitiesScreen } from '../screens/following/ActivitiesScreen';
 import { FollowingScreen } from '../screens/following/FollowingScreen';
 
 export const tabs = [
-  { name: 'Discover', path: 'discover', icon: Compass, component: DiscoverScreen },
-  { name: 'Following', path: 'following', icon: Users, component: FollowingScreen, signedIn: true },
+  { name: 'Discover', path: 'discover', icon: Compass, screen: () => DiscoverScreen },
+  {
+    name: 'Following',
+    path: 'following',
+    icon: Users,
+    screen: () => FollowingScreen,
+    signedIn: true,
+  },
   {
     name: 'Activities',
     path: 'activities',
     icon: CalendarCheck,
-    component: ActivitiesScreen,
+    screen: () => ActivitiesScreen,
     signedIn: true,
   },
-  { name: 'Profile', path: 'profile', icon: User, component: ProfileScreen, signedIn: true },
+  { name: 'Profile', path: 'profile', icon: User, screen: () => ProfileScreen, signedIn: true },
 ];

@@ -7,6 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="stylesheet" href="/fonts/montserrat.css" />
+    <link rel="preload" href="/fonts/Regular-latin.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/Medium-latin.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/SemiBold-latin.woff2" as="font" crossorigin />
+    <link rel="preload" href="/fonts/Bold-latin.woff2" as="font" crossorigin />
     <style>
       html,
       body,

@@ -11,6 +11,22 @@ const ENTRY_SCREENS = ['SignIn', 'Onboarding'];
 /** What a visitor tapped before signing in. Unlike the link, it does not outlive the app. */
 let pendingAction = null;
 
+/** The same as data, `{name, input}`, for a sign-in that leaves the page and so loses functions. */
+let pendingTap = null;
+let returnedTap = null;
+
+export const readPendingTap = () => pendingTap;
+
+export const restorePendingTap = (tap) => void (pendingTap = tap);
+
+/** Gives the tap once, and only to the screen that the sign-in came back to. */
+export function takeReturnedTap(name, routeKey) {
+  const tap = returnedTap;
+  if (tap?.name !== name || tap.routeKey !== routeKey) return null;
+  returnedTap = null;
+  return tap;
+}
+
 export const isOnboarded = (user) => Boolean(user?.displayName) && user.interests.length > 0;
 
 /** The screen that the person must pass before they can act, if any. */
@@ -28,7 +44,7 @@ function showEntryScreen(name) {
 }
 
 export function forgetDestination() {
-  pendingAction = null;
+  pendingAction = pendingTap = null;
   return AsyncStorage.removeItem(PENDING_LINK);
 }
 
@@ -43,12 +59,13 @@ async function takeNextStep() {
   const entryScreen = nextEntryScreen();
   if (entryScreen) return showEntryScreen(entryScreen);
 
-  const action = pendingAction;
+  const [action, tap] = [pendingAction, pendingTap];
   const path = await AsyncStorage.getItem(PENDING_LINK);
   await forgetDestination();
   leaveEntryScreens();
   if (path) goTo(path);
-  action?.();
+  if (action) action();
+  else if (tap) returnedTap = { ...tap, routeKey: navigationRef.getCurrentRoute().key };
 }
 
 let lastTurn = Promise.resolve();
@@ -65,7 +82,7 @@ export const continueEntry = () => inTurn(takeNextStep);
 /** Opens an app path as a signed-in person, whatever has to happen first. */
 export const openLink = (path) =>
   inTurn(async () => {
-    pendingAction = null;
+    pendingAction = pendingTap = null;
     await AsyncStorage.setItem(PENDING_LINK, path);
     await takeNextStep();
   });
@@ -85,8 +102,9 @@ export const enterAndReturn = () =>
   });
 
 /** Runs `action` now or, for a visitor, once they have signed in and come back. */
-export function requireSignIn(action) {
+export function requireSignIn(action, tap = null) {
   if (!nextEntryScreen()) return action?.();
   pendingAction = action;
+  pendingTap = tap;
   return enterAndReturn();
 }

@@ -1,18 +1,19 @@
+import { eraseQueue, hideQueue } from '../stores/chatQueue';
+import { resetDiscover, restoreDiscover } from '../stores/discover';
+import { hideBanner } from '../stores/inbox';
 import { useSessionStore } from '../stores/session';
 import { api } from './api';
-import { clearCache, queryClient, setCached } from './cache';
+import { clearCache, getCached, queryClient, setCached } from './cache';
 import { continueEntry, enterAndReturn, forgetDestination } from './links';
 import { logger } from './logger';
 import { goHome } from './navigation';
+import { stopBackgroundPoll } from './notifications/backgroundPoll';
+import { showUnreadCount } from './notifications/display';
+import { planReminders } from './notifications/reminders';
 import { tokenVault } from './tokenVault';
 
-const cleanUps = [];
-
-/** Registers something to remove from the device when a session ends: by choice, or `refused`. */
-export const onSignOut = (cleanUp) => void cleanUps.push(cleanUp);
-
 export async function restoreSession() {
-  const token = await tokenVault.read().catch(logger.error);
+  const [token] = await Promise.all([tokenVault.read().catch(logger.error), restoreDiscover()]);
   useSessionStore.setState({ restored: true, token: token ?? null });
 }
 
@@ -30,9 +31,21 @@ async function forgetPerson({ refused }) {
   const tasks = [
     tokenVault.clear,
     clearCache,
-    ...cleanUps.map((cleanUp) => () => cleanUp({ refused })),
+    resetDiscover,
+    // Someone whose session merely ran out gets their messages back when they sign in again.
+    refused ? hideQueue : eraseQueue,
+    // What has been shown stays in the tray: tapping it leads through sign-in to its item.
+    hideBanner,
+    () => showUnreadCount(null),
+    () => planReminders([]),
+    stopBackgroundPoll,
   ];
   await Promise.all(tasks.map((task) => Promise.resolve().then(task).catch(logger.error)));
+}
+
+/** A phone's backup brings back the saved data without the token, and so may a cut-off sign-out. */
+export async function forgetStrayData() {
+  if (!useSessionStore.getState().token && getCached('/me')) await clearCache();
 }
 
 async function leave() {

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { getCached } from '../services/cache';
 import { logger } from '../services/logger';
-import { onSignOut } from '../services/session';
 import { socket } from '../services/socket';
 import { newId } from '../utils/ids';
 
@@ -68,8 +67,9 @@ export async function restoreQueue(senderId) {
   await erase(stored.filter((one) => !isMine(one)).map(({ clientId }) => PREFIX + clientId));
 }
 
-// Someone whose session merely ran out gets their messages back when they sign in again.
-onSignOut(async ({ refused }) => {
-  show([]);
-  if (!refused) await erase(await storedKeys());
-});
+export const hideQueue = () => show([]);
+
+export async function eraseQueue() {
+  hideQueue();
+  await erase(await storedKeys());
+}

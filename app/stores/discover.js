@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { onSignOut } from '../services/session';
 
 const BLANK = {
   tab: 'groups',
@@ -19,6 +18,7 @@ const BLANK = {
 export const useDiscoverStore = create(
   persist(() => BLANK, {
     name: 'discover',
+    skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ chosenPlace, devicePosition }) => ({ chosenPlace, devicePosition }),
   }),
@@ -27,4 +27,6 @@ export const useDiscoverStore = create(
 // A persisted store answers with a promise, which an effect would take for its clean-up.
 export const changeDiscover = (changes) => void useDiscoverStore.setState(changes);
 
-onSignOut(() => changeDiscover(BLANK));
+export const restoreDiscover = () => useDiscoverStore.persist.rehydrate();
+
+export const resetDiscover = () => changeDiscover(BLANK);

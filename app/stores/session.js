@@ -1,10 +1,7 @@
 import { create } from 'zustand';
-import { tokenVault } from '../services/tokenVault';
 
 /** `refused` is set when the server turns the token down, until the session has been ended. */
 export const useSessionStore = create(() => ({ restored: false, token: null, refused: false }));
-
-export const readStoredToken = tokenVault.read;
 
 export function markRefused(token) {
   // A late answer to an earlier session must not end the present one.

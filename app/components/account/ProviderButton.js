@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,14 @@ import { Button, FormError } from '../ui';
 
 export function ProviderButton() {
   const { t } = useTranslation('account');
+  const { params } = useRoute();
   const { provider } = useConfig();
   const { mutate: run, isPending, error } = useAction((step) => step(), { onError: null });
 
   useEffect(() => {
-    const finish = takeProviderAnswer();
+    const finish = takeProviderAnswer(params);
     if (finish) run(finish);
-  }, [run]);
+  }, [params, run]);
 
   if (!provider) return null;
   return (

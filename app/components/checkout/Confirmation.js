@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../../services/haptics';
 import { goTo } from '../../services/navigation';
-import { askForNotifications } from '../../services/notifications';
+import { askForNotifications } from '../../services/notifications/display';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
 import { paidForDate } from '../market/describe';

@@ -1,13 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { requireSignIn } from '../../services/links';
 import { Button, IconButton } from '../ui';
 import { useTargetSheet } from './TargetSheet';
 
 /** Reports a group, or with `person` reports or blocks them. `compact` shows the flag alone. */
 export function ReportButton({ compact, ...target }) {
   const { t } = useTranslation('community');
-  const requireSignIn = useRequireSignIn();
   const { sheet, openFor } = useTargetSheet();
   const button = {
     icon: Flag,

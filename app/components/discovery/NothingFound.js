@@ -6,8 +6,8 @@ import { activityOf } from '../../constants/activities';
 import { DEFAULT_RADIUS_KM } from '../../hooks/discovery/useRadius';
 import { useAction } from '../../hooks/useApi';
 import { useConfig } from '../../hooks/useConfig';
-import { useRequireSignIn } from '../../hooks/useSession';
 import { api } from '../../services/api';
+import { requireSignIn } from '../../services/links';
 import { changeDiscover } from '../../stores/discover';
 import { Button, Empty } from '../ui';
 import { KINDS } from './kinds';
@@ -39,7 +39,6 @@ function PlantSamples({ params: { lat, lng, radiusKm } }) {
 export function NothingFound({ tab, params }) {
   const { t } = useTranslation('discovery');
   const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
   const { demo } = useConfig();
   const { q, activityType, radiusKm } = params;
   const widerKm = WIDER_KM.find((km) => km > radiusKm);

@@ -4,8 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
-import { useRequireSignIn } from '../../hooks/useSession';
 import { api } from '../../services/api';
+import { requireSignIn } from '../../services/links';
 import { formatCountdown, formatWhen } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { Button, ListRow, Tile, toast } from '../ui';
@@ -14,7 +14,6 @@ import { joinAction } from './JoinOffer';
 
 function RowAction({ event, now }) {
   const { t } = useTranslation('events');
-  const requireSignIn = useRequireSignIn();
   const { save, busy, pay } = useRsvp(event, async (myRsvp) => {
     const group = await api.get(`/groups/${event.groupId}`).catch(() => null);
     const { label, tone } = myState({ ...event, myRsvp }, now);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { requireSignIn } from '../../services/links';
 import { layout } from '../../styles/theme';
 import { SpotsCard } from '../items/SpotsCard';
 import { AvatarStack, Button, Note, Text } from '../ui';
@@ -18,7 +18,6 @@ function queueNote({ spotsLeft, waitlistCount, priceCents, myRsvp, isOrganizer }
 export function PeopleCard({ event, now }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
   const { capacity, rsvpCount, going } = event;
   const hasStarted = windowAt(event, now) === 'started';
   const taken = t(capacity === null ? 'spots.going' : 'spots.taken', {

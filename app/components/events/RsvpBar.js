@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCancelRsvp } from '../../hooks/events/useRsvp';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { layout, space } from '../../styles/theme';
 import { formatCountdown } from '../../utils/dates';
 import { StatePill } from '../items/StatePill';
@@ -11,16 +11,16 @@ import { myState, rsvpLabel, shutState, windowAt } from './describe';
 /** The pinned action, which always says where I stand. */
 export function RsvpBar({ event, now, rsvp, plusOnes }) {
   const { t } = useTranslation('events');
-  const requireSignIn = useRequireSignIn();
   const leaving = useCancelRsvp(event);
   const state = myState(event, now);
   const window = windowAt(event, now);
+  const save = useSignedInAction('rsvp', rsvp.save);
 
   if (!state && window === 'open') {
     const label = rsvp.busy ? t('action.saving') : rsvpLabel(event, plusOnes);
     // A visitor may turn out to have an RSVP already, whose party must not shrink to this default.
-    const save = () => rsvp.save(plusOnes > 0 ? { plusOnes } : {});
-    return <Button online label={label} busy={rsvp.busy} onPress={() => requireSignIn(save)} />;
+    const party = plusOnes > 0 ? { plusOnes } : {};
+    return <Button online label={label} busy={rsvp.busy} onPress={() => save(party)} />;
   }
   if (!state && window === 'not_open') {
     const countdown = formatCountdown(Date.parse(event.rsvpOpensAt) - now);

@@ -10,7 +10,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useJoin, useLeave, useMute } from '../../hooks/groups/useMembership';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { Band, Button, IconButton, Text } from '../ui';
@@ -74,14 +74,14 @@ export function RemovedNotice() {
 /** Where I stand with the group, and the one thing to do next. */
 export function MembershipPanel({ group, onAsk }) {
   const { t } = useTranslation('groups');
-  const requireSignIn = useRequireSignIn();
   const join = useJoin(group);
   const withdraw = useLeave(group);
   const status = group.myMembership?.status;
+  const isOpen = group.visibility === 'public';
+  const joinOrAsk = useSignedInAction('join', isOpen ? join.mutate : onAsk);
 
   if (isMember(group.myMembership)) return <MemberStatus group={group} />;
   if (status === 'removed') return <RemovedNotice />;
-  const isOpen = group.visibility === 'public';
   if (status === 'pending' && !isOpen) {
     const action = { label: t('join.withdraw'), online: true, onPress: withdraw };
     return <Band icon={Clock} text={t('join.waiting')} action={action} />;
@@ -91,7 +91,7 @@ export function MembershipPanel({ group, onAsk }) {
       online
       icon={UserPlus}
       label={t(isOpen ? 'join.join' : 'join.ask')}
-      onPress={() => requireSignIn(isOpen ? () => join.mutate() : onAsk)}
+      onPress={() => joinOrAsk()}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
-import { refresh } from '../../services/cache';
 import { logger } from '../../services/logger';
 import { dequeue, markUnsendable, restoreQueue, sendQueue } from '../../stores/chatQueue';
 import { useMe } from '../useSession';
 import { useFrame } from '../useSocket';
 import { addToHistory, dropFromHistory } from './chatHistory';
 
-/** Sends the queue and keeps chats and boards up to date, whichever screen is open. */
+/** Sends the queue and keeps chats up to date, whichever screen is open. */
 export function useCommunitySync() {
   const myId = useMe()?.id;
   useEffect(() => {
@@ -18,8 +17,5 @@ export function useCommunitySync() {
     dequeue(message.clientId);
   });
   useFrame('message_deleted', dropFromHistory);
-  useFrame('notification', ({ kind, groupId }) => {
-    if (kind === 'board') refresh(`/groups/${groupId}/posts`, '/posts');
-  });
   useFrame('error', ({ clientId, message }) => markUnsendable(clientId, message));
 }

@@ -1,7 +1,7 @@
 import { isOrganizer } from '@activity-group-events/core/access.js';
-import { useApi } from '../useApi';
+import { useGroup } from '../groups/useGroup';
 
 export function useGroupRole(groupId) {
-  const { data: group } = useApi(`/groups/${groupId}`);
+  const { data: group } = useGroup(groupId);
   return { groupName: group?.name, organizer: isOrganizer(group?.myMembership) };
 }

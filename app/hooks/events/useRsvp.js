@@ -5,7 +5,7 @@ import { isRefundable } from '../../components/events/describe';
 import { api } from '../../services/api';
 import { patchCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
-import { askForNotifications } from '../../services/notifications';
+import { askForNotifications } from '../../services/notifications/display';
 import { serverNow } from '../../stores/clock';
 import { confirm, toastError } from '../../stores/overlays';
 import { useAction } from '../useApi';

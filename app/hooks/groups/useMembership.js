@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { patchCached, queryClient } from '../../services/cache';
 import { haptics } from '../../services/haptics';
-import { askForNotifications } from '../../services/notifications';
+import { askForNotifications } from '../../services/notifications/display';
 import { confirm, toast, toastError } from '../../stores/overlays';
 import { useAction } from '../useApi';
 import { GROUP_VIEWS } from './useGroup';

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { requireSignIn } from '../../services/links';
 import { useApi } from '../useApi';
-import { useRequireSignIn } from '../useSession';
 
 const RECOUNT_MS = 20_000;
 
@@ -12,6 +12,5 @@ export function useOnSale(path) {
 /** Opens Checkout for `{ itemType, itemId }`, at the card page if given an open `paymentId`. */
 export function useGoToCheckout() {
   const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
   return (params) => requireSignIn(() => navigation.navigate('Checkout', params));
 }

@@ -5,16 +5,14 @@ import { api } from '../../services/api';
 import { refresh } from '../../services/cache';
 import { logger } from '../../services/logger';
 import { currentPath, navigationRef } from '../../services/navigation';
+import { startBackgroundPoll } from '../../services/notifications/backgroundPoll';
 import {
-  startBackgroundPoll,
-  stopBackgroundPoll,
-} from '../../services/notifications/backgroundPoll';
-import { displayNotifications, readPermission } from '../../services/notifications/display';
+  displayNotifications,
+  readPermission,
+  showUnreadCount,
+} from '../../services/notifications/display';
 import { PushGateway } from '../../services/notifications/pushGateway';
 import { openNotification } from '../../services/notifications/reading';
-import { planReminders } from '../../services/notifications/reminders';
-import { systemTray } from '../../services/notifications/systemTray';
-import { onSignOut } from '../../services/session';
 import { useInboxStore } from '../../stores/inbox';
 import { useSessionStore } from '../../stores/session';
 import { useSignedIn } from '../useSession';
@@ -24,16 +22,6 @@ import { useReminders } from './useReminders';
 
 const MY_STANDING = ['/me/activities', '/me/feed', '/me/groups', '/me/payments', '/payments'];
 const ITEMS = ['/events', '/listings', '/experiences'];
-
-function setUnreadCount(unreadCount) {
-  useInboxStore.setState({ unreadCount });
-  systemTray.setBadge(unreadCount ?? 0).catch(logger.warn);
-}
-
-// What has been shown stays in the tray: tapping it leads through sign-in to its item.
-onSignOut(() => setUnreadCount(null));
-onSignOut(() => planReminders([]));
-onSignOut(stopBackgroundPoll);
 
 /** The API paths that a notification shows to be out of date. */
 function pathsOutdatedBy({ kind, groupId }) {
@@ -76,7 +64,7 @@ export function useNotificationsSync() {
   useFrame('inbox', ({ unreadCount }) => {
     // A rise comes with its notification. A fall is reading, here or on another device.
     if (unreadCount < useInboxStore.getState().unreadCount) refresh('/me/notifications');
-    setUnreadCount(unreadCount);
+    showUnreadCount(unreadCount);
   });
 
   // The person may have changed it in the system's settings meanwhile.

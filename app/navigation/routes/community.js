@@ -6,10 +6,10 @@ import { PostScreen } from '../../screens/community/PostScreen';
 import { ReportsScreen } from '../../screens/community/ReportsScreen';
 
 export const routes = [
-  { name: 'Chat', path: 'group/:groupId/chat', component: ChatScreen },
-  { name: 'Board', path: 'group/:groupId/board', component: BoardScreen },
-  { name: 'Post', path: 'group/:groupId/board/:postId', component: PostScreen },
-  { name: 'EmailMembers', path: 'group/:groupId/email', component: EmailMembersScreen },
-  { name: 'Reports', path: 'group/:groupId/reports', component: ReportsScreen },
-  { name: 'Blocked', path: 'settings/blocked', component: BlockedScreen },
+  { name: 'Chat', path: 'group/:groupId/chat', screen: () => ChatScreen },
+  { name: 'Board', path: 'group/:groupId/board', screen: () => BoardScreen },
+  { name: 'Post', path: 'group/:groupId/board/:postId', screen: () => PostScreen },
+  { name: 'EmailMembers', path: 'group/:groupId/email', screen: () => EmailMembersScreen },
+  { name: 'Reports', path: 'group/:groupId/reports', screen: () => ReportsScreen },
+  { name: 'Blocked', path: 'settings/blocked', screen: () => BlockedScreen },
 ].map((route) => ({ ...route, signedIn: true }));

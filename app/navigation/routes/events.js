@@ -8,15 +8,20 @@ import { RosterScreen } from '../../screens/events/RosterScreen';
 const form = { signedIn: true, sheet: true };
 
 export const routes = [
-  { name: 'Event', path: 'event/:eventId', component: EventScreen },
-  { name: 'EventDates', path: 'group/:groupId/dates', component: EventDatesScreen },
-  { name: 'CreateEvent', path: 'group/:groupId/new-event', component: CreateEventScreen, ...form },
-  { name: 'EditEvent', path: 'event/:eventId/edit', component: EditEventScreen, ...form },
-  { name: 'Roster', path: 'event/:eventId/roster', component: RosterScreen, signedIn: true },
+  { name: 'Event', path: 'event/:eventId', screen: () => EventScreen },
+  { name: 'EventDates', path: 'group/:groupId/dates', screen: () => EventDatesScreen },
+  {
+    name: 'CreateEvent',
+    path: 'group/:groupId/new-event',
+    screen: () => CreateEventScreen,
+    ...form,
+  },
+  { name: 'EditEvent', path: 'event/:eventId/edit', screen: () => EditEventScreen, ...form },
+  { name: 'Roster', path: 'event/:eventId/roster', screen: () => RosterScreen, signedIn: true },
   {
     name: 'EventHistory',
     path: 'event/:eventId/history',
-    component: HistoryScreen,
+    screen: () => HistoryScreen,
     signedIn: true,
   },
 ];

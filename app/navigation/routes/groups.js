@@ -7,22 +7,22 @@ import { InviteScreen } from '../../screens/groups/InviteScreen';
 import { MembersScreen } from '../../screens/groups/MembersScreen';
 
 export const routes = [
-  { name: 'Create', path: 'create', component: CreateScreen, signedIn: true, sheet: true },
+  { name: 'Create', path: 'create', screen: () => CreateScreen, signedIn: true, sheet: true },
   {
     name: 'CreateGroup',
     path: 'new-group',
-    component: CreateGroupScreen,
+    screen: () => CreateGroupScreen,
     signedIn: true,
     sheet: true,
   },
-  { name: 'Group', path: 'group/:groupId', component: GroupScreen },
-  { name: 'EditGroup', path: 'group/:groupId/edit', component: EditGroupScreen, signedIn: true },
+  { name: 'Group', path: 'group/:groupId', screen: () => GroupScreen },
+  { name: 'EditGroup', path: 'group/:groupId/edit', screen: () => EditGroupScreen, signedIn: true },
   {
     name: 'Dashboard',
     path: 'group/:groupId/dashboard',
-    component: DashboardScreen,
+    screen: () => DashboardScreen,
     signedIn: true,
   },
-  { name: 'Members', path: 'group/:groupId/members', component: MembersScreen, signedIn: true },
-  { name: 'Invite', path: 'invite/:code', component: InviteScreen },
+  { name: 'Members', path: 'group/:groupId/members', screen: () => MembersScreen, signedIn: true },
+  { name: 'Invite', path: 'invite/:code', screen: () => InviteScreen },
 ];

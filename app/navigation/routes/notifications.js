@@ -2,11 +2,11 @@ import { InboxScreen } from '../../screens/notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 
 export const routes = [
-  { name: 'Inbox', path: 'inbox', component: InboxScreen, signedIn: true },
+  { name: 'Inbox', path: 'inbox', screen: () => InboxScreen, signedIn: true },
   {
     name: 'NotificationSettings',
     path: 'settings/notifications',
-    component: NotificationSettingsScreen,
+    screen: () => NotificationSettingsScreen,
     signedIn: true,
   },
 ];

@@ -8,14 +8,13 @@ import { Button, Empty, Header, Loaded, Screen, Text, toast } from '../../compon
 import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
 import { requestMembership } from '../../hooks/groups/useMembership';
 import { useAction, useApi } from '../../hooks/useApi';
-import { useRequireSignIn } from '../../hooks/useSession';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { haptics } from '../../services/haptics';
 import { goTo } from '../../services/navigation';
 
 export function InviteScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   const { code } = route.params;
-  const requireSignIn = useRequireSignIn();
   const query = useApi(`/invites/${encodeURIComponent(code)}`);
 
   const open = (groupId) => navigation.replace('Group', { groupId });
@@ -27,6 +26,7 @@ export function InviteScreen({ route, navigation }) {
       open(id);
     },
   });
+  const acceptInvite = useSignedInAction('invite', query.data && (() => accept.mutate(query.data)));
 
   if (query.error?.status === 404) {
     const action = { label: t('invite.discover'), onPress: () => goTo('/discover') };
@@ -59,7 +59,7 @@ export function InviteScreen({ route, navigation }) {
         online
         label={t('invite.accept')}
         busy={accept.isPending}
-        onPress={() => requireSignIn(() => accept.mutate(group))}
+        onPress={() => acceptInvite()}
       />
     );
   }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { ItemGate } from '../../components/items/ItemScreen';
+import { experienceForm } from '../../components/market/experienceForm';
+import { listingForm } from '../../components/market/listingForm';
 import { OfferForm } from '../../components/market/OfferForm';
 import { useApi } from '../../hooks/useApi';
 
@@ -13,12 +15,12 @@ function GatedForm({ offer, groupId, item }) {
   );
 }
 
-export const createScreenOf = (offer) =>
+const createScreenOf = (offer) =>
   function CreateOfferScreen({ route }) {
     return <GatedForm offer={offer} groupId={route.params.groupId} />;
   };
 
-export const editScreenOf = (offer) =>
+const editScreenOf = (offer) =>
   function EditOfferScreen({ route }) {
     return (
       <ItemGate query={useApi(`/${offer.name}s/${route.params[`${offer.name}Id`]}`)}>
@@ -26,3 +28,8 @@ export const editScreenOf = (offer) =>
       </ItemGate>
     );
   };
+
+export const CreateListingScreen = createScreenOf(listingForm);
+export const EditListingScreen = editScreenOf(listingForm);
+export const CreateExperienceScreen = createScreenOf(experienceForm);
+export const EditExperienceScreen = editScreenOf(experienceForm);

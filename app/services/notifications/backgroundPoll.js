@@ -1,8 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { readStoredToken } from '../../stores/session';
 import { api } from '../api';
 import { logger } from '../logger';
+import { tokenVault } from '../tokenVault';
 import { displayNotifications } from './display';
 import { planReminders } from './reminders';
 import { systemTray } from './systemTray';
@@ -11,7 +11,7 @@ const TASK = 'poll-notifications';
 const EVERY_MINUTES = 15;
 
 async function poll() {
-  const token = await readStoredToken();
+  const token = await tokenVault.read();
   // The app's own banner would go unseen, and count as shown.
   if (!token || (await systemTray.permission()) !== 'granted') return;
   const [inbox, prefs, activities] = await Promise.all([

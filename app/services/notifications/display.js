@@ -54,6 +54,12 @@ export async function displayNotifications(notifications) {
   }
 }
 
+/** On the bell, and on the app's icon. Null is for when nobody is signed in. */
+export function showUnreadCount(unreadCount) {
+  useInboxStore.setState({ unreadCount });
+  systemTray.setBadge(unreadCount ?? 0).catch(logger.warn);
+}
+
 export async function readPermission() {
   useInboxStore.setState({ permission: await systemTray.permission() });
 }

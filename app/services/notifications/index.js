@@ -1,1 +1,0 @@
-export { askForNotifications } from './display';
