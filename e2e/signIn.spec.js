@@ -117,9 +117,16 @@ test('a session that the server ends leads to sign-in, and back to the same scre
   await expect(page.getByText(email)).toBeVisible();
 });
 
-test('the provider can refuse, and then sign someone in to where they were', async ({ page }) => {
-  await page.goto('/profile');
-  await button(page, 'Sign in to continue').click();
+test('the provider can refuse, and then sign someone in to do what they had tapped', async ({
+  page,
+  account,
+  server,
+  spot,
+}) => {
+  const { api } = await account('Olga');
+  const event = await server.event(api, await server.group(api, spot.at(2)));
+  await page.goto(`/event/${event.id}`);
+  await button(page, 'RSVP').click();
   await button(page, 'Continue with Demo ID').click();
   await button(page, 'Refuse').click();
   await expect(page.getByRole('alert')).toContainText('You weren’t signed in');
@@ -128,7 +135,9 @@ test('the provider can refuse, and then sign someone in to where they were', asy
   await button(page, 'Continue with Demo ID').click();
   await button(page, 'Continue as sample.player@example.com').click();
   await onboard(page, { name: 'Sample Player' });
-  await expect(page).toHaveURL('/profile');
+  await expect(page).toHaveURL(`/event/${event.id}`);
+  await expect.poll(async () => (await api.get(`/events/${event.id}`)).rsvpCount).toBe(1);
+  await page.goto('/profile');
   await expect(page.getByText('sample.player@example.com')).toBeVisible();
 });
 

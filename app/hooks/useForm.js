@@ -89,7 +89,8 @@ export function useForm({
     errors,
     error,
     busy: busy || isFieldPending,
-    dirty,
+    // Input that is on its way may yet be refused, and is not to be dropped without a question.
+    dirty: dirty || busy,
     set,
     setMany,
     check,
