@@ -26,7 +26,8 @@ export function InviteScreen({ route, navigation }) {
       open(id);
     },
   });
-  const acceptInvite = useSignedInAction('invite', query.data && (() => accept.mutate(query.data)));
+  const invitedTo = query.data?.group;
+  const acceptInvite = useSignedInAction('invite', invitedTo && (() => accept.mutate(invitedTo)));
 
   if (query.error?.status === 404) {
     const action = { label: t('invite.discover'), onPress: () => goTo('/discover') };
