@@ -7,6 +7,7 @@ import {
   longitude,
   uploadUrl,
   wholeNumber,
+  wholePosition,
 } from './fields.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, such as sam@example.com.';
@@ -43,4 +44,5 @@ export const profileChanges = z
     homeLabel: line('a place', { max: 120 }).nullable(),
     radiusKm: wholeNumber(1, 100),
   })
-  .partial();
+  .partial()
+  .check(wholePosition('homeLat', 'homeLng'));

@@ -49,6 +49,13 @@ const coordinate = (name, limit) => {
 export const latitude = coordinate('latitude', 90);
 export const longitude = coordinate('longitude', 180);
 
+/** A check that an object has both of these fields, or neither. */
+export const wholePosition = (lat = 'lat', lng = 'lng') =>
+  z.refine((fields) => typeof fields[lat] === typeof fields[lng], {
+    path: [lat],
+    message: 'Give both the latitude and the longitude, or neither.',
+  });
+
 export const priceCents = wholeNumber(0, MAX_PRICE_CENTS);
 
 export const activityType = z

@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { activityTypes, latitude, line, longitude, text, uploadUrl } from './fields.js';
+import {
+  activityTypes,
+  latitude,
+  line,
+  longitude,
+  text,
+  uploadUrl,
+  wholePosition,
+} from './fields.js';
 
 const CURRENCY_MESSAGE = 'Enter a three-letter currency code, such as EUR.';
 
@@ -25,12 +33,7 @@ export const newGroup = groupFields.extend({
   visibility: groupFields.shape.visibility.default('public'),
 });
 
-export const groupChanges = groupFields
-  .partial()
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ['lat'],
-    message: 'Send latitude and longitude together.',
-  });
+export const groupChanges = groupFields.partial().check(wholePosition());
 
 export const inviteCode = line('an invite code', { min: 1, max: 100 }).toLowerCase();
 

@@ -10,6 +10,7 @@ import {
   priceCents,
   text,
   when,
+  wholePosition,
   wholeNumber,
 } from './fields.js';
 
@@ -32,11 +33,6 @@ const venue = {
   lng: longitude.nullish(),
 };
 
-const wholePosition = z.refine(({ lat, lng }) => typeof lat === typeof lng, {
-  path: ['lat'],
-  message: 'Give both the latitude and the longitude, or neither.',
-});
-
 const listingFields = z.object({
   title,
   description: description.optional(),
@@ -49,7 +45,7 @@ const listingFields = z.object({
 
 export const newListing = listingFields
   .extend({ kind: z.enum(LISTING_KINDS, 'Choose a kind of listing.'), planId: id.nullish() })
-  .check(wholePosition)
+  .check(wholePosition())
   .refine(({ kind, planId }) => kind !== 'membership' || planId, {
     path: ['planId'],
     message: 'Choose the plan that this listing sells.',
@@ -58,7 +54,7 @@ export const newListing = listingFields
 export const listingChanges = listingFields
   .extend({ status: z.enum(['open', 'closed'], 'A listing can be open or closed.') })
   .partial()
-  .check(wholePosition);
+  .check(wholePosition());
 
 const experienceFields = z.object({
   title,
@@ -71,9 +67,9 @@ const experienceFields = z.object({
 
 export const newExperience = experienceFields
   .extend({ format: z.enum(EXPERIENCE_FORMATS, 'Choose a group or one-to-one format.') })
-  .check(wholePosition);
+  .check(wholePosition());
 
-export const experienceChanges = experienceFields.partial().check(wholePosition);
+export const experienceChanges = experienceFields.partial().check(wholePosition());
 
 export const newSlot = z.object({ startsAt: when, capacity: capacity.optional() });
 

@@ -10,13 +10,13 @@ import { ActivityPicker, PlacePicker, StepForm, toast } from '../../components/u
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useSession';
 import { api } from '../../services/api';
+import { homeOf } from '../../services/profile';
 import { refresh, setCached } from '../../services/cache';
 
 export function CreateGroupScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const me = useMe();
-  const home =
-    me.homeLat === null ? null : { label: me.homeLabel, lat: me.homeLat, lng: me.homeLng };
+  const home = homeOf(me);
   const form = useForm({
     guard: true,
     schema: newGroup,

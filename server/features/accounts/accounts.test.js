@@ -125,6 +125,7 @@ test('a faulty profile is refused whole, field by field', async () => {
     const { status, body } = await sam.try.patch('/me', { homeLabel: 'Leeds', [field]: value });
     assert.deepEqual([status, Object.keys(body.fields)], [400, [field]]);
   }
+  assert.equal((await sam.try.patch('/me', { homeLng: 12 })).status, 400);
   assert.deepEqual(await sam.get('/me'), before);
 });
 
