@@ -1,6 +1,6 @@
 import { createPhone, market, phoneOf, server } from './support';
 
-// What a browser never runs: the system's pickers, web view and browser sheet.
+// What a browser never runs: the system's pickers, map, web view and browser sheet.
 
 const { fetch } = global.outside;
 
@@ -16,12 +16,25 @@ async function pickStart(phone, mode, date) {
     phone.device.datesToPick.push(date);
     await phone.tap(new RegExp(`^${label}`));
   } else {
-    const { props } = await phone.labelled(label);
-    props.onChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
+    const nativeEvent = { timestamp: date.getTime(), utcOffset: 0 };
+    phone.fire(await phone.labelled(label), 'onChange', { nativeEvent });
   }
 }
 
-test('an event posted with the system’s pickers starts at that time on the venue’s clock', async () => {
+/** On Apple's map the system drags the marker. Android has the app's own, with the pin in its middle. */
+async function dragPinEast(phone, from) {
+  if (phone.device.platform === 'ios') {
+    const marker = await viewOf(phone, 'RNMapsMarker');
+    expect(marker.props.draggable).toBe(true);
+    const coordinate = { latitude: from.lat, longitude: from.lng + 0.01 };
+    phone.fire(marker, 'onDragEnd', { nativeEvent: { coordinate } });
+  } else {
+    await phone.labelled('Zoom in');
+    phone.drag(...[195, 220, 260].map((x) => ({ x, y: 400 })));
+  }
+}
+
+test('an event has the picked time on the venue’s clock, and the place that its pin was dragged to', async () => {
   const olga = await server.person('Olga');
   const group = await server.group(olga, { city: 'Tokyo', lat: 35.68, lng: 139.69 });
   const year = new Date().getFullYear() + 1;
@@ -43,12 +56,15 @@ test('an event posted with the system’s pickers starts at that time on the ven
   await showing('time', /^8:45\sPM$/, time);
   await phone.tap('Next');
   await phone.type('Venue', 'Rooftop court');
+  await dragPinEast(phone, group);
   await phone.tap('Next');
   await phone.tap('Post event');
 
   await phone.until(() => expect(phone.route().name).toBe('Event'));
   const event = await olga.get(`/events/${phone.route().params.eventId}`);
   expect(event.startsAt).toBe(`${year}-01-02T11:45:00.000Z`);
+  expect(event.lat).toBeCloseTo(group.lat, 3);
+  expect(event.lng).toBeGreaterThan(group.lng + 0.001);
 });
 
 test('the card page opens without the session, and the app learns of the payment from the server', async () => {

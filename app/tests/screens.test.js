@@ -30,11 +30,12 @@ function everyScreen(ids) {
   const { routes } = require('../navigation/routes');
   return [...tabs, ...routes, { name: 'NotFound', path: 'no/such/page' }].map((route) => ({
     ...route,
+    isTab: tabs.includes(route),
     url: `${server.url}/${route.path.replace(/:(\w+)/g, (_, name) => ids[name])}`,
   }));
 }
 
-async function visit(phone, { name, url }) {
+async function visit(phone, { name, url, isTab }) {
   phone.openLink(url);
   await phone.until(() => {
     expect(phone.route().name).toBe(name);
@@ -42,15 +43,9 @@ async function visit(phone, { name, url }) {
     expect(phone.views('ActivityIndicator').length).toBe(0);
   });
   expect([name, phone.text().includes('Retry'), phone.device.faults]).toEqual([name, false, []]);
-  phone.goHome();
-  await phone.until(() => expect(phone.route().name).toMatch(/Discover|Following/));
-}
-
-async function typeAndSee(phone, label, text) {
-  await phone.type(label, text);
-  await phone.until(() =>
-    expect(phone.views('TextInput').map(({ props }) => props.value)).toContain(text),
-  );
+  if (isTab) return;
+  phone.goBack();
+  await phone.until(() => expect(phone.route().name).not.toBe(name));
 }
 
 // The journeys pass through these two.
@@ -92,7 +87,7 @@ test('Discover’s filter sheet and map draw, and Back closes the sheet', async 
 
 test('a form with typed text asks before it is left', async () => {
   const phone = await phoneOf(await server.person('Sam'), '/new-group');
-  await typeAndSee(phone, 'Group name', 'Half a thought');
+  await phone.type('Group name', 'Half a thought');
   if (phone.device.platform === 'android') phone.pressBack();
   else await phone.tap('Close');
 
@@ -104,7 +99,7 @@ test('a question about a sheet’s typed text closes the sheet too, and is no se
   const sam = await server.person('Sam');
   const phone = await phoneOf(sam, '/profile');
   await phone.tap('Sam, edit name');
-  await typeAndSee(phone, 'Your name', 'Samantha');
+  await phone.type('Your name', 'Samantha');
   await phone.tap('Close');
   await phone.see('Discard your changes?');
   expect(phone.views('Modal').length).toBe(phone.device.platform === 'ios' ? 1 : 2);

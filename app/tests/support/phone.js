@@ -4,7 +4,8 @@ import { createDevice, installDevice } from './device';
 import { newProcess } from './runtime';
 import { createView } from './view';
 
-const PATIENCE_MS = 60_000;
+// Patience is counted in looks, since compiling a screen can hold up everything for a long time.
+const MOST_LOOKS = 1200;
 const POLL_MS = 50;
 // A phone that is starting up may take this long to say which link it was started by.
 const SLOW_LINK_MS = 400;
@@ -35,16 +36,18 @@ export function createPhone(options = {}) {
   }
 
   /** Resolves to what `check` gives, once it stops throwing. */
-  const until = (check) =>
-    global.outside
-      .eventually(async () => {
-        await pause(POLL_MS);
-        running.view?.layOut();
-        return check();
-      }, PATIENCE_MS)
-      .catch((error) => {
-        throw new Error(`${error.message}\n\nOn screen: ${running.view?.text().join(' | ')}`);
-      });
+  async function until(check) {
+    for (let looks = 1; ; looks++) {
+      await pause(POLL_MS);
+      running.view?.layOut();
+      try {
+        return await check();
+      } catch ({ message }) {
+        if (looks < MOST_LOOKS) continue;
+        throw new Error(`${message}\n\nOn screen: ${running.view?.text().join(' | ')}`);
+      }
+    }
+  }
 
   const find = (...query) => until(() => running.view.find(...query));
   const navigation = () => require('../../services/navigation');
@@ -56,15 +59,17 @@ export function createPhone(options = {}) {
     /** A cold start, from the icon or from a link. */
     launch(url = null) {
       const App = start();
-      require('react-native').Linking.getInitialURL = () => pause(url ? SLOW_LINK_MS : 0, url);
+      require('react-native').Linking.getInitialURL = () =>
+        new Promise((resolve) => setTimeout(resolve, url ? SLOW_LINK_MS : 0, url));
       running.view = createView(App, device.faults);
     },
 
     async close() {
       running?.view?.unmount();
-      await nextTurn();
       running?.life.abort();
       running = null;
+      // Promises that were already settled run to their end, before another process starts.
+      await nextTurn();
     },
 
     see: (text) => find('Text', text),
@@ -72,20 +77,32 @@ export function createPhone(options = {}) {
     /** The native views of one kind, such as 'Modal'. */
     views: (type) => running.view.natives((node) => node.type === type),
 
+    fire: (view, handler, event) => running.view.input(() => void view.props[handler](event)),
+
     async tap(name, role = 'button') {
       const control = await find('Role', role, { name, disabled: false, busy: false });
-      control.props.onClick({ nativeEvent: {} });
+      phone.fire(control, 'onClick', { nativeEvent: {} });
     },
     labelled: (label) => find('LabelText', label),
 
     async type(label, text) {
-      (await phone.labelled(label)).props.onChangeText(text);
+      phone.fire(await phone.labelled(label), 'onChangeText', text);
     },
+
+    /** A finger that comes down on the topmost view that can be dragged, and moves through `points`. */
+    drag(...points) {
+      // On import it would have the testing library add hooks of its own.
+      process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+      const { fireGestureHandler } = require('react-native-gesture-handler/jest-utils');
+      const pan = running.view.gestures().findLast((one) => one.handlerName.startsWith('Pan'));
+      running.view.input(() => fireGestureHandler(pan, points));
+    },
+
     openLink: (url) => running.emit('url', { url }),
     pressBack: () => running.emit('hardwareBackPress', {}),
 
     route: () => navigation().navigationRef.current?.getCurrentRoute(),
-    goHome: () => navigation().goHome(),
+    goBack: () => navigation().goBack(),
     isLoading: () => require('../../services/cache').queryClient.isFetching() > 0,
 
     trayTitles: () => [...device.tray.values()].map(({ request }) => request.content.title),

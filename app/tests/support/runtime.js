@@ -10,6 +10,10 @@ for (const [owner, names] of MISSING) for (const name of names.split(' ')) delet
 
 Object.assign(global.navigator ?? (global.navigator = {}), { product: 'ReactNative' });
 
+// React notes a stack for every element that it makes, and Jest has them a hundred frames deep.
+// jest-expo finds its mocks by the stack, and needs the first few.
+Error.stackTraceLimit = 10;
+
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
 // Views that only the native side can draw or measure.
@@ -29,20 +33,26 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 require('react-native-gesture-handler/jestSetup');
 
-const { setTimeout, setInterval } = global;
+// React works in immediates, which would otherwise carry a closed app on into the next test.
+const TIMERS = {
+  setTimeout: { start: setTimeout, cancel: clearTimeout },
+  setInterval: { start: setInterval, cancel: clearInterval },
+  setImmediate: { start: setImmediate, cancel: clearImmediate },
+};
 
 /** Forgets every loaded module, as a new process would. Its timers end when `signal` aborts. */
 export function newProcess(signal) {
   jest.resetModules();
   // Compiled for Jest, a worklet holds this whole module, and Reanimated searches plain objects.
   Object.setPrototypeOf(require('react-native'), null);
-  const timers = [];
-  for (const [name, start] of Object.entries({ setTimeout, setInterval })) {
+  const cancels = [];
+  for (const [name, { start, cancel }] of Object.entries(TIMERS)) {
     global[name] = (...args) => {
       if (signal.aborted) return undefined;
-      timers.push(start(...args));
-      return timers.at(-1);
+      const timer = start(...args);
+      cancels.push(() => cancel(timer));
+      return timer;
     };
   }
-  signal.addEventListener('abort', () => timers.forEach(clearTimeout));
+  signal.addEventListener('abort', () => cancels.forEach((cancel) => cancel()));
 }

@@ -20,14 +20,21 @@ export function createView(App, faults) {
 
   return {
     natives,
-    unmount: () => renderer.unmount(),
+    /** Draws what an input event changes before the next one can come, as a phone does. */
+    input: renderer.unstable_flushSync,
+    gestures: () =>
+      renderer.root
+        .findAll(({ props }) => props.gesture)
+        .flatMap(({ props }) => props.gesture.toGestureArray()),
+    unmount: () => renderer.unstable_flushSync(() => renderer.unmount()),
     text: () => textsOf(renderer.toJSON()).map(({ text }) => text),
 
-    /** The native side's part: it tells each new view its size, and refuses text outside a `Text`. */
+    /** The native side's part: it sizes each new view, readies maps, and refuses text outside a `Text`. */
     layOut() {
-      for (const view of natives((node) => node.props.onLayout && !laidOut.has(node))) {
-        laidOut.add(view);
-        view.props.onLayout(FRAME);
+      for (const view of natives((node) => !laidOut.has(node))) {
+        if (view.props.onLayout || view.props.onMapReady) laidOut.add(view);
+        view.props.onLayout?.(FRAME);
+        view.props.onMapReady?.();
       }
       for (const { text, isBare } of textsOf(renderer.toJSON())) {
         if (isBare) faults.push(`Text outside a <Text>: "${text}"`);

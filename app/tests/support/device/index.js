@@ -2,6 +2,7 @@ import { browserModule, pickerModules } from './dialogs';
 import { networkModules } from './network';
 import { notificationModules } from './notifications';
 import { photoModules } from './photos';
+import { fileModules, textSheetModules } from './sharing';
 import { storageModule, systemModules } from './system';
 
 // Their libraries only need them to exist.
@@ -25,6 +26,7 @@ export const createDevice = ({ position, answers }) => ({
   storage: new Map(),
   keychain: new Map(),
   files: new Map(),
+  shared: [],
   photosToPick: [],
   datesToPick: [],
   inBrowser: null,
@@ -64,6 +66,7 @@ export function installDevice(device, signal) {
   const expoModules = installExpoModules({
     ...systemModules(device),
     ...photoModules(device),
+    ...fileModules(device),
     ExpoWebBrowser: browserModule(device, { emit }),
     ...notificationModules(device, { emitFrom }),
   });
@@ -73,6 +76,7 @@ export function installDevice(device, signal) {
     ...Object.fromEntries(NEVER_CALLED.map((name) => [name, {}])),
     ...network,
     ...pickerModules(device),
+    ...textSheetModules(device),
     RNCAsyncStorage: storageModule(device),
   };
   for (const [name, members] of Object.entries(modules)) {

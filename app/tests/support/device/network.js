@@ -49,6 +49,7 @@ export function networkModules(device, { emit, signal }) {
   }[device.platform];
 
   function connect(url, _protocols, _options, id) {
+    if (signal.aborted) return;
     // Both platforms send the server's own address as the origin.
     const socket = new WebSocket(allowed(url), { origin: server.url })
       .on('open', () => emit('websocketOpen', { id, protocol: '' }))
