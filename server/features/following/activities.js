@@ -69,7 +69,7 @@ export async function listActivities(ctx, userId, { when, limit, cursor }) {
 
   const rows = await ctx.db.all(sql`
     select c.id, c.item_type, c.item_id, c.link, c.group_id, g.name as group_name, c.title,
-      coalesce((select activity_type from events where id = c.item_id), g.activity_types[1]) as activity_type,
+      coalesce(c.activity_type, g.activity_types[1]) as activity_type,
       case when c.status = 'active' and c.over_at <= ${now} then 'expired' else c.status end as status,
       c.status = 'waitlist' and c.over_at <= ${now} as missed_out, c.called_off, c.quantity,
       c.hold_expires_at, c.starts_at, c.ends_at, c.time_zone, c.utc_offset_minutes, c.venue_label, sorted_at,

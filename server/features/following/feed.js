@@ -67,7 +67,7 @@ export async function listFeed(ctx, listingLoader, userId, query) {
           and later.status = 'scheduled' and (later.starts_at, later.id) > (e.starts_at, e.id)
       ) else 0 end as later_dates
     from page
-    left join events e on page.item_type = 'event' and e.id = page.item_id
+    left join events e on e.ctid = page.event_row
     left join groups g on g.id = e.group_id
     order by page.starts_at, page.item_id`);
 

@@ -10,6 +10,7 @@ const NO_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
 /**
  * A WITH clause whose `page` holds the keys of a page of Following. It reads at most a page from
  * each group and two dates from each series, so the cost follows the number of groups alone.
+ * `event_row` is where an event's row lies, which saves the same statement finding it again.
  */
 export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew, newSince }) {
   const since = newSince
@@ -23,21 +24,23 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
   const upcoming = sql`status = 'scheduled' and starts_at > ${now}`;
 
   const singleEvents = sql`
-    select 'event' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new, false as ends_series
+    select 'event' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new,
+      false as ends_series, ctid as event_row
     from mine cross join lateral (
-      select id, starts_at, created_at, author_id from events
+      select ctid, id, starts_at, created_at, author_id from events
       where group_id = mine.group_id and series_id is null and ${upcoming} ${wanted}
       order by series_id, starts_at, id limit ${limit + 1}) single`;
   const seriesDates = sql`
-    select 'event', id, starts_at, ${isNewToMe}, nth = ${DATES_PER_SERIES}
+    select 'event', id, starts_at, ${isNewToMe}, nth = ${DATES_PER_SERIES}, ctid
     from series cross join lateral (
-      select id, starts_at, created_at, author_id,
+      select ctid, id, starts_at, created_at, author_id,
         row_number() over (order by starts_at, id rows unbounded preceding) as nth
       from events where group_id = series.group_id and series_id = series.series_id and ${upcoming}
       order by starts_at, id limit ${DATES_PER_SERIES}) dates
     where series_id <> ${NO_ID} ${wanted}`;
   const listings = sql`
-    select 'listing' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new, false as ends_series
+    select 'listing' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new,
+      false as ends_series, null::tid as event_row
     from mine cross join lateral (
       select id, starts_at, created_at, author_id from listings
       where group_id = mine.group_id and status = 'open' and registration_deadline > ${now} ${wanted}

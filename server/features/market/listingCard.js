@@ -40,7 +40,7 @@ export const LISTING_CARD_COLUMNS = sql`
 
 export const listingCardJoins = (viewerId) => myClaimJoin(REGISTRATIONS, sql`l.id`, viewerId);
 
-export const toListingCard = (row) => ({
-  ...row,
-  spotsLeft: spotsLeft(row, row.takenCount),
-});
+export function toListingCard(row) {
+  row.spotsLeft = spotsLeft(row, row.takenCount);
+  return row;
+}
