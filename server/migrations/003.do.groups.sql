@@ -31,6 +31,8 @@ create table memberships (
   note text,
   expires_at timestamptz,
   joined_at timestamptz not null,
+  -- The person's, so that searching a large group does not look up each of its people.
+  folded_name text not null,
   -- Orders the people of a group so that each list of them is one range of one index.
   section smallint not null generated always as (
     case when role = 'owner' then 0 when role = 'admin' then 1
@@ -43,6 +45,14 @@ create index on memberships (user_id);
 create index on memberships (group_id, section, joined_at, user_id);
 create index on memberships (expires_at) where tier = 'paid';
 create unique index on memberships (group_id) where role = 'owner';
+
+create function copy_folded_name() returns trigger language plpgsql as $$
+begin
+  new.folded_name := (select folded_name from users where id = new.user_id);
+  return new;
+end $$;
+create trigger name_on_insert before insert on memberships
+for each row execute function copy_folded_name();
 
 create table invites (
   id uuid primary key,

@@ -28,6 +28,8 @@ create table events (
   rsvp_count int not null default 0,
   held_count int not null default 0,
   waitlist_count int not null default 0,
+  -- The names and photos of the first few going.
+  going json not null default '[]',
   -- Rises with every change, the queue's included; `revision` rises only with edits.
   version int not null default 0,
   revision int not null default 0,
@@ -76,7 +78,7 @@ create table rsvps (
   updated_at timestamptz not null,
   primary key (event_id, person_id)
 );
-create index on rsvps (user_id) where user_id is not null;
+create index on rsvps (user_id, event_id) where user_id is not null;
 create index on rsvps (event_id, status, place);
 create index on rsvps (event_id, plus_ones, place) where status = 'waitlist';
 create index on rsvps (due_at) where due_at is not null;

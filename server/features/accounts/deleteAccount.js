@@ -1,5 +1,6 @@
 import { sql } from '#platform/sql.js';
 import { forgetPerson } from '../community/forget.js';
+import { refreshFaces } from '../events/faces.js';
 import { lockPerson } from '../groups/access.js';
 import { leaveAllGroups } from '../groups/departure.js';
 import { forgetNotifications } from '../notifications/inbox.js';
@@ -34,6 +35,7 @@ export function deleteAccount(ctx, userId) {
     await forgetPictures(tx, userId);
     await forgetNotifications(tx, userId);
     await emptyProfile(tx, await getUser(tx, userId));
+    await refreshFaces(tx, userId);
     await endAllSessions(tx, userId);
   });
 }

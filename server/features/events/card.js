@@ -1,12 +1,10 @@
 import * as z from 'zod';
 import { spotsLeft } from '#core/queue/spots.js';
 import { instant } from '#platform/http/schemas.js';
-import { raw, sql } from '#platform/sql.js';
+import { sql } from '#platform/sql.js';
 import { POSITION } from '../rsvps/position.js';
 import { myRsvp } from '../rsvps/replies.js';
-
-const FACES = 4;
-const NOBODY = [];
+import { FACES } from './faces.js';
 
 export const eventCard = z.object({
   id: z.string(),
@@ -45,33 +43,24 @@ export const rsvpJson = (position) => sql`json_build_object(
   'promoteUntil', iso(r.promote_until), 'priceCents', r.price_cents,
   'createdAt', iso(r.created_at), 'updatedAt', iso(r.updated_at))`;
 
-/** The first few going to the event `e`, or null. */
-export const GOING = sql`case when e.rsvp_count > 0 then (
-  select json_agg(face) from (
-    select coalesce(r.guest_name, u.display_name) as "displayName", u.photo_url as "photoUrl"
-    from rsvps r left join users u on u.id = r.user_id
-    where r.event_id = e.id and r.status = 'going'
-    order by r.place limit ${raw(String(FACES))}) face) end`;
-
 const COLUMNS = sql`
   e.id, e.group_id, g.name as group_name, e.series_id, e.title, e.activity_type, e.starts_at,
   e.ends_at, e.time_zone, e.utc_offset_minutes, e.venue_label, e.lat, e.lng, e.status,
   e.price_cents, g.currency, e.capacity, e.max_plus_ones, e.rsvp_opens_at, e.rsvp_closes_at,
   e.rsvp_count, e.waitlist_count, null::int as spots_left`;
-const VISITOR_COLUMNS = sql`${COLUMNS}, null::json as my_rsvp, null::json as going`;
+const VISITOR_COLUMNS = sql`${COLUMNS}, null::json as my_rsvp, '[]'::json as going`;
 const MY_RSVP = rsvpJson(POSITION);
 
 /** What a list shows of an event, for a query over `events e` and `groups g`. */
 export const eventCardColumns = (viewerId) =>
   viewerId
-    ? sql`${COLUMNS}, ${GOING} as going, case when e.rsvp_count + e.waitlist_count > 0 then (
+    ? sql`${COLUMNS}, e.going, case when e.rsvp_count + e.waitlist_count > 0 then (
         select ${MY_RSVP} from rsvps r
-        where r.event_id = e.id and r.person_id = ${viewerId} and r.status <> 'cancelled'
+        where r.event_id = e.id and r.user_id = ${viewerId} and r.status <> 'cancelled'
       ) end as my_rsvp`
     : VISITOR_COLUMNS;
 
 export function toEventCard(row) {
   row.spotsLeft = spotsLeft(row);
-  row.going ??= NOBODY;
   return row;
 }

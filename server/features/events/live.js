@@ -3,7 +3,7 @@ import { can } from '#core/access.js';
 import { spotsLeft } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
 import { authorizeEvent, standingOf } from './access.js';
-import { GOING, rsvpJson } from './card.js';
+import { rsvpJson } from './card.js';
 
 const THROTTLE_MS = 150;
 
@@ -11,7 +11,7 @@ const THROTTLE_MS = 150;
 const readForWatchers = ({ db }, eventId, userIds) =>
   db.one(sql`
     select e.id, e.group_id, g.visibility, e.version, e.revision, e.status, e.capacity,
-      e.rsvp_count, e.waitlist_count, ${GOING} as going, (
+      e.rsvp_count, e.waitlist_count, e.going, (
         select json_object_agg(m.user_id, json_build_object('myRole', m.role, 'myStatus', m.status))
         from memberships m where g.visibility = 'private'
           and m.group_id = g.id and m.user_id = any (${userIds}::uuid[])) as memberships, (
@@ -42,12 +42,7 @@ export function streamEvents(ctx) {
       eventId,
       userIds,
     );
-    const frame = {
-      type: 'event',
-      ...event,
-      spotsLeft: spotsLeft(event),
-      going: event.going ?? [],
-    };
+    const frame = { type: 'event', ...event, spotsLeft: spotsLeft(event) };
     for (const connection of connections) {
       const seen = connection.watched.get(`event:${eventId}`);
       const standing = standingOf({ groupId, visibility, ...memberships?.[connection.userId] });

@@ -55,15 +55,16 @@ export async function authorizeAndHold(tx, level, groupId, userId) {
 export const lockGroup = ({ db }, groupId) =>
   db.run(sql`select pg_advisory_xact_lock(${GROUP}, hashtext(${groupId}::uuid::text))`);
 
-/** For deleting an account, before the locks of its groups. */
+/** For changing or deleting an account, and for managing a member. Before any group's lock. */
 export const lockPerson = ({ db }, userId) =>
   db.run(sql`select pg_advisory_xact_lock(${PERSON}, hashtext(${userId}::uuid::text))`);
 
-/** Runs `work(tx, standing)` with the group to itself, if the person has the level. */
-export async function withGroupLocked(ctx, level, { groupId, userId }, work) {
+/** Runs `work(tx, standing)` with the group to itself, and `memberId` too, if the person has the level. */
+export async function withGroupLocked(ctx, level, { groupId, userId, memberId }, work) {
   // Asked before the lock too, so that someone without the right cannot hold up the group.
   await authorize(ctx, level, groupId, userId);
   return ctx.transaction(async (tx) => {
+    if (memberId) await lockPerson(tx, memberId);
     await lockGroup(tx, groupId);
     return work(tx, await authorize(tx, level, groupId, userId));
   });

@@ -73,16 +73,21 @@ async function changeRole(tx, target, member, role) {
 
 /** An organizer's change to someone's `role` or `status`. Resolves to the membership after it. */
 export const changeMember = (ctx, { groupId, userId, actorId }, { role, status }) =>
-  withGroupLocked(ctx, 'organizer', { groupId, userId: actorId }, async (tx, actor) => {
-    const member = await getMember(tx, groupId, userId);
-    if (role || isOrganizer(member)) demand('owner', actor);
-    if (!member.id && status !== 'removed') throw notFound('member');
-    if (member.role === 'owner') {
-      if (role === 'owner') return member;
-      throw conflict('owner_stays', 'Make another member the owner first.');
-    }
-    const target = { groupId, groupName: actor.groupName, userId, actorId };
-    if (role) await changeRole(tx, target, member, role);
-    else await STATUS_ACTIONS[status](tx, target, member);
-    return getMember(tx, groupId, userId);
-  });
+  withGroupLocked(
+    ctx,
+    'organizer',
+    { groupId, userId: actorId, memberId: userId },
+    async (tx, actor) => {
+      const member = await getMember(tx, groupId, userId);
+      if (role || isOrganizer(member)) demand('owner', actor);
+      if (!member.id && status !== 'removed') throw notFound('member');
+      if (member.role === 'owner') {
+        if (role === 'owner') return member;
+        throw conflict('owner_stays', 'Make another member the owner first.');
+      }
+      const target = { groupId, groupName: actor.groupName, userId, actorId };
+      if (role) await changeRole(tx, target, member, role);
+      else await STATUS_ACTIONS[status](tx, target, member);
+      return getMember(tx, groupId, userId);
+    },
+  );

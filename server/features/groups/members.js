@@ -38,12 +38,18 @@ export async function listMembers(ctx, { groupId, userId }, { status, q, limit, 
     from memberships m join users u on u.id = m.user_id
     where m.group_id = ${groupId} and m.section between ${first} and ${last}
       ${status ? sql`and m.status = ${status}` : empty}
-      ${q ? sql`and u.folded_name like ${containing(foldText(q))}` : empty}
+      ${q ? sql`and m.folded_name like ${containing(foldText(q))}` : empty}
       ${afterCursor(cursor, key)}
     order by ${key} limit ${limit + 1}`);
   const items = isOrganizer(viewer) ? rows : rows.map(({ note, ...member }) => member);
   return toPage(items, limit, (member) => [member.section, member.joinedAt, member.userId]);
 }
+
+/** Keeps the name that searches compare in step with the profile. The caller holds `lockPerson`. */
+export const renameMember = ({ db }, { id, foldedName }) =>
+  db.run(sql`
+    update memberships set folded_name = ${foldedName}
+    where user_id = ${id} and folded_name <> ${foldedName}`);
 
 export function setMuted(ctx, { groupId, userId }, muted) {
   return ctx.transaction(async (tx) => {

@@ -33,6 +33,14 @@ test('member search ignores case, accents and apostrophes, and takes % as text',
   assert.deepEqual(await find('%'), ['Mr 100%']);
 });
 
+test('member search knows people by the name that they have now', async () => {
+  const club = await clubOf(server);
+  const member = await club.add('Maiden');
+  await member.patch('/me', { displayName: 'Married' });
+  const found = async (q) => (await club.owner.all(`${club.path}/members?q=${q}`)).length;
+  assert.deepEqual([await found('maiden'), await found('married')], [0, 1]);
+});
+
 test('removal frees the spot, refunds it, tells the person and bars every way back', async () => {
   const club = await clubOf(server);
   const [sam, next] = [await club.add('Sam'), await server.person()];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PLUS_ONES } from '#core/queue/spots.js';
 import { insert, sql } from '#platform/sql.js';
+import { STORE_FACES } from '../events/faces.js';
 import { shortenPayments } from '../payments/ledger.js';
 import { POSITION } from './position.js';
 
@@ -98,7 +99,7 @@ export function writeQueue({ db }, { event, changed, history }) {
       )})
       update events set rsvp_count = ${event.rsvpCount}, held_count = ${event.heldCount},
         waitlist_count = ${event.waitlistCount}, last_place = ${event.lastPlace},
-        version = version + 1
+        version = version + 1, ${STORE_FACES}
       where id = ${event.id}`),
   ];
 }

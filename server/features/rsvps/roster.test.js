@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { DAY } from '#core/time.js';
 import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
+import { uploadPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -27,6 +29,24 @@ test('organizers see the queue, others who is going, and visitors only counts', 
   assert.equal((await server.visitor.try.get(`${path}/rsvps`)).status, 401);
   const seen = await server.visitor.get(path);
   assert.deepEqual([seen.rsvpCount, seen.waitlistCount, seen.going], [1, 1, []]);
+});
+
+test('an event’s faces follow the queue, profile edits and deleted accounts, also once it is over', async () => {
+  const { owner, event, path, players } = await setUpGame(server, { capacity: 5 }, 6);
+  const faces = async () => (await owner.get(path)).going.map(Object.values);
+  const plain = (...numbers) => numbers.map((number) => [`Player ${number}`, null]);
+  assert.deepEqual(await faces(), plain(1, 2, 3, 4));
+
+  await cancelRsvp(players[1], event);
+  const photoUrl = await uploadPicture(players[0]);
+  await players[0].patch('/me', { photoUrl });
+  assert.deepEqual(await faces(), [['Player 1', photoUrl], ...plain(3, 4, 5)]);
+
+  await server.advance(30 * DAY);
+  await players[0].patch('/me', { displayName: 'Renée' });
+  assert.deepEqual(await faces(), [['Renée', photoUrl], ...plain(3, 4, 5)]);
+  await players[0].delete('/account');
+  assert.deepEqual(await faces(), [['', null], ...plain(3, 4, 5)]);
 });
 
 test('a guest goes through the same queue, once for a repeated request', async () => {

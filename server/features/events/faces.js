@@ -1,0 +1,26 @@
+import { raw, sql } from '#platform/sql.js';
+
+// An event stores the names and photos of the first people going, since a list would otherwise
+// spend much of its time looking them up. The door and `refreshFaces` keep them right.
+
+export const FACES = 4;
+
+/** For `update events set`, in a later statement than the one that locked the event. */
+export const STORE_FACES = sql`going = (
+  select coalesce(json_agg(face), '[]') from (
+    select coalesce(r.guest_name, u.display_name) as "displayName", u.photo_url as "photoUrl"
+    from rsvps r left join users u on u.id = r.user_id
+    where r.event_id = events.id and r.status = 'going'
+    order by r.place limit ${raw(String(FACES))}) face)`;
+
+/** After a person's name or photo has changed. The caller holds `lockPerson`, so no RSVP is added. */
+export async function refreshFaces({ db }, userId) {
+  // Also where they are waiting, since they could be promoted before this commits.
+  const events = await db.all(sql`
+    select id from events
+    where id in (select event_id from rsvps where user_id = ${userId} and status <> 'cancelled')
+    order by id for no key update`);
+  if (events.length === 0) return;
+  const eventIds = events.map(({ id }) => id);
+  await db.run(sql`update events set ${STORE_FACES} where id = any (${eventIds}::uuid[])`);
+}
