@@ -82,6 +82,7 @@ create index on rsvps (user_id, event_id) where user_id is not null;
 create index on rsvps (event_id, status, place);
 create index on rsvps (event_id, plus_ones, place) where status = 'waitlist';
 create index on rsvps (due_at) where due_at is not null;
+create index on rsvps (event_id, due_at) where due_at is not null;
 
 create table queue_history (
   event_id uuid not null,
