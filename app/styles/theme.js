@@ -88,10 +88,21 @@ export const typography = StyleSheet.create({
   tag: { ...face(fonts.bold, 11, 15), letterSpacing: 0.5, textTransform: 'uppercase' },
 });
 
+/**
+ * How many times its size a phone's setting may make text. As on Android's largest setting, it
+ * gains at most 12 points, so that a heading's words still fit a line. Bars have less room.
+ */
+export const growth = {
+  of: (variant) => 1 + 12 / typography[variant].fontSize,
+  inBars: 1.2,
+};
+
 export const layout = StyleSheet.create({
   // Without a minimum width, a browser will not break a long word to fit.
   fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
+  grow: { flexGrow: 1 },
+  wholeLine: { width: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   between: {
     flexDirection: 'row',
@@ -102,6 +113,11 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   stack: { gap: space.sm },
   center: { alignItems: 'center', justifyContent: 'center' },
-  padded: { padding: space.lg },
+  listRow: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
 });

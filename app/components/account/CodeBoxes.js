@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, layout, radius, space } from '../../styles/theme';
+import { colors, growth, layout, radius, space } from '../../styles/theme';
 import { Field, Text } from '../ui';
 
 export const CODE_LENGTH = 6;
@@ -23,9 +23,11 @@ export function CodeBoxes({ label, value, onChange, error }) {
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
-              style={[styles.box, index === value.length && styles.next, error && styles.faulty]}
+              style={[styles.box, index <= value.length && styles.reached, error && styles.faulty]}
             >
-              <Text variant="title">{value[index]}</Text>
+              <Text variant="title" maxFontSizeMultiplier={growth.inBars}>
+                {value[index]}
+              </Text>
             </View>
           ))}
         </View>
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.faint,
   },
-  next: { borderColor: colors.orchid, backgroundColor: colors.selected },
+  reached: { borderColor: colors.orchid, backgroundColor: colors.selected },
   faulty: { borderColor: colors.danger },
   // iOS sends no touches to a view that is fainter than this.
   input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: colors.clear, fontSize: 16 },

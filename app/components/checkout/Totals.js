@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/theme';
 import { money } from '../../utils/money';
 import { Card, Divider, Text } from '../ui';
@@ -7,8 +7,8 @@ import { Card, Divider, Text } from '../ui';
 /** A label and its value, which a screen reader takes as one. */
 export function Figure({ label, value, variant = 'detail', color = 'text' }) {
   return (
-    <View accessible role="group" aria-label={`${label} ${value}`} style={layout.between}>
-      <Text variant={variant} color={variant === 'detail' ? 'muted' : 'text'} style={layout.fill}>
+    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+      <Text variant={variant} color={variant === 'detail' ? 'muted' : 'text'} style={layout.shrink}>
         {label}
       </Text>
       <Text variant={variant === 'detail' ? 'label' : variant} color={color}>
@@ -37,3 +37,5 @@ export function Totals({ of: { quantity, subtotalCents, discountCents, totalCent
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figure: { ...layout.between, flexWrap: 'wrap', rowGap: 0 } });

@@ -1,6 +1,6 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, layout, radius, size, space, typography } from '../../styles/theme';
+import { colors, growth, layout, radius, size, space, typography } from '../../styles/theme';
 import { FormError, IconButton } from '../ui';
 
 /** A growing field for a form's `body`, with a send button. Its children go left of the field. */
@@ -25,6 +25,7 @@ export function Composer({ form, label, sendLabel, online, onKeyPress, children 
           placeholderTextColor={colors.muted}
           selectionColor={colors.orchid}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={growth.of('body')}
           style={[typography.body, styles.input, error && styles.faulty]}
         />
         <IconButton

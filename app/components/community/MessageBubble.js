@@ -4,7 +4,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { dequeue, enqueue } from '../../stores/chatQueue';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
-import { Avatar, Button, FormError, Picture, Tap, Text } from '../ui';
+import { Avatar, Button, FormError, Picture, Tap, Text, useCramped } from '../ui';
 import { senderOf } from './targets';
 
 const AVATAR = 32;
@@ -31,10 +31,11 @@ function Content({ message, name, caption, mine }) {
 
 /** `leads` marks the first of someone's messages in a row, which carries their name and avatar. */
 export function MessageBubble({ message, mine, leads, onPress }) {
+  const cramped = useCramped();
   const introduced = leads && !mine;
   return (
     <View style={[styles.row, mine && styles.rowMine, leads && styles.leading]}>
-      {!mine && (
+      {!mine && !cramped && (
         <View style={styles.gutter}>
           {leads && <Avatar person={senderOf(message)} size={AVATAR} />}
         </View>
@@ -42,7 +43,7 @@ export function MessageBubble({ message, mine, leads, onPress }) {
       <Tap
         onPress={onPress}
         onLongPress={onPress}
-        style={[styles.bubble, mine ? styles.mine : styles.theirs]}
+        style={[styles.bubble, cramped && styles.wide, mine ? styles.mine : styles.theirs]}
       >
         <Content
           message={message}
@@ -68,7 +69,7 @@ export function UnsentBubble({ message }) {
       </View>
       <FormError message={refusal} />
       {refusal ? (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button small kind="ghost" label={t('chat.discard')} onPress={() => dequeue(clientId)} />
           <Button small kind="quiet" label={t('chat.resend')} onPress={() => enqueue(message)} />
         </View>
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 18,
   },
+  wide: { maxWidth: '90%' },
   mine: {
     borderColor: colors.primary,
     backgroundColor: colors.primary,

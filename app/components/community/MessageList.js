@@ -5,9 +5,8 @@ import { useNow } from '../../hooks/useNow';
 import { useMe } from '../../hooks/useSession';
 import { colors, radius, space } from '../../styles/theme';
 import { dayKey, formatDay } from '../../utils/dates';
-import { Empty, Loaded, Text } from '../ui';
+import { Empty, Loaded, MoreButton, Text } from '../ui';
 import { MessageBubble, UnsentBubble } from './MessageBubble';
-import { OlderButton } from './OlderButton';
 
 // Someone reading further up is not moved by a new message; someone at the bottom follows it.
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
@@ -62,7 +61,9 @@ export function MessageList({ query, messages, onPressMessage, ref }) {
       initialNumToRender={20}
       windowSize={7}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      ListFooterComponent={<Loaded query={query}>{() => <OlderButton query={query} />}</Loaded>}
+      ListFooterComponent={
+        <Loaded query={query}>{() => <MoreButton query={query} label={t('older')} />}</Loaded>
+      }
       maintainVisibleContentPosition={HOLD_POSITION}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -10,7 +10,7 @@ import { useAction } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useSession';
 import { api } from '../../services/api';
 import { copyText } from '../../services/share';
-import { Card, LinkRow, Text } from '../ui';
+import { Card, LinkRow, Note } from '../ui';
 import { WholePicture } from './WholePicture';
 
 const Action = (props) => <LinkRow online right={null} {...props} />;
@@ -38,11 +38,7 @@ export function TargetActions({ target, organizer, onReport, onDone, onDeleted }
   return (
     <>
       <WholePicture url={imageUrl} />
-      {body ? (
-        <Text variant="detail" color="muted" numberOfLines={3}>
-          {body}
-        </Text>
-      ) : null}
+      <Note numberOfLines={3}>{body}</Note>
       <Card flush>
         {body ? <Action online={false} icon={Copy} label={t('copy')} onPress={copy} /> : null}
         {organizer && targetType === 'post' && (

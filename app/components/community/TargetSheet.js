@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
-import { Button, ChipGroup, FormError, Sheet, Text, TextField, toast } from '../ui';
+import { Button, ChipGroup, FormError, Note, Sheet, TextField, toast } from '../ui';
 import { TargetActions } from './TargetActions';
 
 function ReportFields({ form, targetType }) {
@@ -11,9 +11,7 @@ function ReportFields({ form, targetType }) {
   const options = REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }));
   return (
     <>
-      <Text variant="detail" color="muted">
-        {t('report.reader', { context: targetType })}
-      </Text>
+      <Note>{t('report.reader', { context: targetType })}</Note>
       <ChipGroup label={t('report.reason')} options={options} {...form.field('reason')} />
       <TextField multiline label={t('report.note')} {...form.field('note')} />
       <FormError message={form.error} />

@@ -11,13 +11,16 @@ import { formatWhen } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { fullness, myState } from '../events/describe';
 import { activitySummary, standingTag } from '../groups/describe';
-import { Cover, InfoLine, Tag, Tap, Text } from '../ui';
+import { Cover, InfoLine, Tag, Tap, Text, useCramped, useTextScale } from '../ui';
 
-export const CARD_WIDTH = 200;
+/** Cards widen with the text, as far as still shows the edge of the next on a small phone. */
+export const useCardWidth = () => Math.min(200 * useTextScale(), 270);
 
 function FeatureCard({ title, overline, lines, tag, coverUrl, activityType, onPress }) {
+  const width = useCardWidth();
+  const cramped = useCramped();
   return (
-    <Tap onPress={onPress} style={styles.card}>
+    <Tap onPress={onPress} style={[styles.card, { width }]}>
       <Cover url={coverUrl} activityType={activityType} height={92} />
       <View style={styles.text}>
         <Text variant="caption" color="accent" numberOfLines={1}>
@@ -29,11 +32,11 @@ function FeatureCard({ title, overline, lines, tag, coverUrl, activityType, onPr
           </Text>
         </View>
         {lines.map((line) => (
-          <InfoLine key={line.text} lines={1} {...line} />
+          <InfoLine key={line.text} lines={cramped ? 2 : 1} {...line} />
         ))}
       </View>
       {tag && (
-        <View style={styles.tag}>
+        <View style={[styles.tag, { maxWidth: width - 2 * space.xs }]}>
           <Tag {...tag} />
         </View>
       )}
@@ -82,7 +85,6 @@ export function PopularCard({ item: event }) {
 
 const styles = StyleSheet.create({
   card: {
-    width: CARD_WIDTH,
     minHeight: 220,
     overflow: 'hidden',
     borderWidth: 1,
@@ -96,7 +98,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.xs,
     left: space.xs,
-    maxWidth: CARD_WIDTH - 2 * space.xs,
+
     borderRadius: space.xs,
     backgroundColor: colors.page,
   },

@@ -7,22 +7,25 @@ import { activityOf, COMMON_ACTIVITIES } from '../../constants/activities';
 import { useMe } from '../../hooks/useSession';
 import { changeDiscover } from '../../stores/discover';
 import { layout, space } from '../../styles/theme';
-import { Chip, Sheet } from '../ui';
+import { townOf } from '../../utils/places';
+import { Chip, Sheet, useTextScale } from '../ui';
 import { FilterSheet } from './FilterSheet';
 import { PlaceChoices } from './PlaceChoices';
 
 const SHORTCUTS = 8;
+const PLACE_WIDTH = 170;
 
 /** Where, how far and which activity, with a shortcut to each of the likeliest activities. */
 export function FilterBar({ center, radiusKm, activityType }) {
   const { t } = useTranslation('discovery');
   const interests = useMe()?.interests ?? [];
   const [sheet, setSheet] = useState(null);
+  const scale = useTextScale();
   const close = () => setSheet(null);
 
   const likeliest = [...new Set([...interests, ...COMMON_ACTIVITIES])].slice(0, SHORTCUTS);
   const shortcuts = activityType ? [activityType] : likeliest;
-  const [town] = center.label.split(',');
+  const town = townOf(center.label);
   const distance = t('common:km', { distance: radiusKm });
 
   return (
@@ -42,7 +45,7 @@ export function FilterBar({ center, radiusKm, activityType }) {
           label={town}
           aria-label={t('place.chip', { place: town })}
           onPress={() => setSheet('place')}
-          style={styles.place}
+          style={{ maxWidth: PLACE_WIDTH * scale }}
         />
         <Chip
           icon={SlidersHorizontal}
@@ -77,5 +80,4 @@ export function FilterBar({ center, radiusKm, activityType }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   chips: { ...layout.row, paddingHorizontal: space.md, paddingTop: space.xs },
-  place: { maxWidth: 170 },
 });

@@ -11,9 +11,9 @@ export function FilterSheet({ open, radiusKm, activityType, onClose }) {
   const me = useMe();
   const reset = () => changeDiscover({ radiusKm: null, activityType: null });
   const footer = (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       <Button kind="ghost" label={t('filters.reset')} onPress={reset} />
-      <Button label={t('filters.apply')} onPress={onClose} style={layout.fill} />
+      <Button label={t('filters.apply')} onPress={onClose} style={layout.grow} />
     </View>
   );
 

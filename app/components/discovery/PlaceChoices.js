@@ -8,7 +8,7 @@ import { useMe } from '../../hooks/useSession';
 import { choosePlace } from '../../services/discoverPlace';
 import { homeOf } from '../../services/profile';
 import { layout, space } from '../../styles/theme';
-import { Card, Chip, Field, IconDisc, LinkRow, PlacePicker, Text } from '../ui';
+import { Card, Chip, Field, IconDisc, LinkRow, Note, PlacePicker, Text } from '../ui';
 
 function SampleCities({ onChoose }) {
   const { t } = useTranslation('discovery');
@@ -64,9 +64,7 @@ export function PlacePrompt() {
         <Text variant="title" center>
           {t('place.prompt')}
         </Text>
-        <Text variant="detail" color="muted" center>
-          {t('place.why')}
-        </Text>
+        <Note center>{t('place.why')}</Note>
       </View>
       <PlaceChoices />
     </>

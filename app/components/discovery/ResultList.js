@@ -4,27 +4,22 @@ import { useNearby, useNearbyPages } from '../../hooks/discovery/useNearby';
 import { useMe } from '../../hooks/useSession';
 import { refresh } from '../../services/cache';
 import { space } from '../../styles/theme';
-import { Loading, PagedList, Text } from '../ui';
-import { CARD_WIDTH, MatchCard, PopularCard } from './FeatureCard';
+import { ListHeading, Loading, PagedList } from '../ui';
+import { MatchCard, PopularCard, useCardWidth } from './FeatureCard';
 import { KINDS } from './kinds';
 import { NothingFound } from './NothingFound';
 
 const CARDS = 10;
 
-const Heading = ({ text }) => (
-  <Text variant="subheading" role="heading" aria-level={2} style={styles.heading}>
-    {text}
-  </Text>
-);
-
 function CardRow({ title, items, Card }) {
+  const cardWidth = useCardWidth();
   return (
     <View role="region" aria-label={title}>
-      <Heading text={title} />
+      <ListHeading>{title}</ListHeading>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_WIDTH + space.sm}
+        snapToInterval={cardWidth + space.sm}
         decelerationRate="fast"
         contentContainerStyle={styles.cards}
       >
@@ -75,7 +70,7 @@ export function ResultList({ tab, params }) {
   const header = query.items.length > 0 && (
     <>
       {row && <CardRow {...row} />}
-      <Heading text={t(`${tab}.nearest`)} />
+      <ListHeading>{t(`${tab}.nearest`)}</ListHeading>
     </>
   );
   return (
@@ -91,11 +86,9 @@ export function ResultList({ tab, params }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.md, marginBottom: space.xs, marginHorizontal: space.md + 2 },
   cards: {
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingTop: space.xxs,
-    paddingBottom: space.xxs,
+    paddingVertical: space.xxs,
   },
 });

@@ -5,7 +5,18 @@ import { eventViews } from '../../hooks/events/useEvent';
 import { useAction, useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { api } from '../../services/api';
-import { Avatar, Card, FormError, LinkRow, Note, SearchField, Sheet, Stepper, toast } from '../ui';
+import {
+  Avatar,
+  Card,
+  FormError,
+  LinkRow,
+  Loaded,
+  Note,
+  SearchField,
+  Sheet,
+  Stepper,
+  toast,
+} from '../ui';
 
 /** Adds a member, or whoever is typed as a guest, through the same queue as everyone else. */
 export function AddPersonSheet({ event, roster, onClose }) {
@@ -60,7 +71,10 @@ export function AddPersonSheet({ event, roster, onClose }) {
         />
       )}
       {event.priceCents > 0 && <Note>{t('roster.add.unpaid')}</Note>}
-      <FormError message={(add.error ?? members.error)?.message} />
+      <FormError message={add.error?.message} />
+      <Loaded query={members}>
+        {() => absent.length === 0 && !name && <Note>{t('roster.add.nobody')}</Note>}
+      </Loaded>
       <Card flush>
         {absent.slice(0, 8).map((member) => (
           <LinkRow

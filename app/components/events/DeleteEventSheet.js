@@ -5,7 +5,8 @@ import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh } from '../../services/cache';
 import { goBack } from '../../services/navigation';
-import { Button, FormError, Note, Sheet, TextField, toast } from '../ui';
+import { FormSheet } from '../fields/FormSheet';
+import { Note, TextField, toast } from '../ui';
 import { ScopeField } from './EventFields';
 
 export function DeleteEventSheet({ event, onClose }) {
@@ -29,21 +30,14 @@ export function DeleteEventSheet({ event, onClose }) {
     event.seriesId && 'members',
     'final',
   ];
-  const footer = (
-    <>
-      <FormError message={form.error} />
-      <Button
-        online
-        kind="danger"
-        label={t('delete.confirm')}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </>
-  );
-
   return (
-    <Sheet open title={t('delete.title')} onClose={onClose} footer={footer}>
+    <FormSheet
+      kind="danger"
+      title={t('delete.title')}
+      form={form}
+      submitLabel={t('delete.confirm')}
+      onClose={onClose}
+    >
       <Note>
         {effects
           .filter(Boolean)
@@ -54,6 +48,6 @@ export function DeleteEventSheet({ event, onClose }) {
       {hasPeople || event.seriesId ? (
         <TextField label={t('form.note')} {...form.field('note')} />
       ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
 import { api } from '../../services/api';
 import { requireSignIn } from '../../services/links';
 import { formatCountdown, formatWhen } from '../../utils/dates';
-import { formatDistance } from '../../utils/distance';
+import { placeLine } from '../items/placeLine';
 import { Button, ListRow, Tile, toast } from '../ui';
 import { fullness, myState, rsvpLabel, shutState, windowAt } from './describe';
 import { joinAction } from './JoinOffer';
@@ -51,10 +50,7 @@ export function EventRow({ event, tags = [], extraAction }) {
       title={event.title}
       lines={[
         { icon: CalendarDays, text: formatWhen(event, now) },
-        {
-          icon: MapPin,
-          text: distanceKm == null ? venueLabel : `${venueLabel} · ${formatDistance(distanceKm)}`,
-        },
+        placeLine(venueLabel, distanceKm),
       ]}
       tags={[...tags, mine ?? shutState(event, now) ?? fullness(event)]}
       people={event.going}

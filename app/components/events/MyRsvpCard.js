@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { wallClock } from '../../utils/dates';
 import { DateTimeField } from '../fields/DateTimeField';
-import { Button, Card, LinkRow, Note, Sheet, Stepper } from '../ui';
+import { FormSheet } from '../fields/FormSheet';
+import { Button, Card, LinkRow, Note, Stepper } from '../ui';
 import { formatDeadline, windowAt } from './describe';
 
 const SUGGESTED_NOTICE = 2 * HOUR;
@@ -27,24 +28,25 @@ function CutOffSheet({ event, now, rsvp, onClose }) {
     }),
     onSubmit: (changes) => rsvp.saveOrThrow(changes).then(onClose),
   });
-  const footer = (
-    <>
-      <Button online label={t('cutOff.save')} busy={form.busy} onPress={form.submit} />
-      {promoteUntil && (
-        <Button
-          online
-          kind="ghost"
-          label={t('cutOff.remove')}
-          onPress={() => rsvp.save({ promoteUntil: null }, { onSuccess: onClose })}
-        />
-      )}
-    </>
+  const remove = promoteUntil && (
+    <Button
+      online
+      kind="ghost"
+      label={t('cutOff.remove')}
+      onPress={() => rsvp.save({ promoteUntil: null }, { onSuccess: onClose })}
+    />
   );
   return (
-    <Sheet open title={t('cutOff.title')} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={t('cutOff.title')}
+      form={form}
+      submitLabel={t('cutOff.save')}
+      belowSubmit={remove}
+      onClose={onClose}
+    >
       <Note>{t('cutOff.body')}</Note>
       <DateTimeField label={t('cutOff.label')} {...form.field('promoteUntil')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

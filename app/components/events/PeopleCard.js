@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { requireSignIn } from '../../services/links';
 import { layout } from '../../styles/theme';
 import { SpotsCard } from '../items/SpotsCard';
-import { AvatarStack, Button, Note, Text } from '../ui';
+import { AvatarStack, Button, Note, Ornament } from '../ui';
 import { fullness, listNames, windowAt } from './describe';
 
 function queueNote({ spotsLeft, waitlistCount, priceCents, myRsvp, isOrganizer }, t) {
@@ -30,13 +30,15 @@ export function PeopleCard({ event, now }) {
       {!hasStarted && <Note>{queueNote(event, t)}</Note>}
       {going.length > 0 && (
         <View style={layout.row}>
-          <AvatarStack people={going} />
-          <Text variant="detail" color="muted" style={layout.fill}>
+          <Ornament>
+            <AvatarStack people={going} />
+          </Ornament>
+          <Note style={layout.fill}>
             {listNames(
               going.map(({ displayName }) => displayName),
               rsvpCount,
             )}
-          </Text>
+          </Note>
         </View>
       )}
       {rsvpCount === 0 && <Note>{t('spots.nobody')}</Note>}

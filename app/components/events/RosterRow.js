@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { eventViews } from '../../hooks/events/useEvent';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
-import { colors, layout, space } from '../../styles/theme';
-import { Avatar, confirm, IconButton, Text } from '../ui';
+import { layout, space } from '../../styles/theme';
+import { Avatar, confirm, IconButton, Ornament, Text, useCramped } from '../ui';
 import { formatDeadline, withParty } from './describe';
 import { Tick } from './Tick';
+
+const ROOM_FOR_CONTROLS = 310;
+const ROOM_FOR_AVATAR = 360;
 
 function useDetails(entry, now) {
   const { t } = useTranslation('events');
@@ -90,16 +93,19 @@ function Controls({ event, entry }) {
 
 export function RosterRow({ event, entry, now }) {
   const details = useDetails(entry, now);
+  const cramped = useCramped(ROOM_FOR_CONTROLS);
   const { position, displayName, plusOnes } = entry;
   return (
     <View style={styles.row}>
-      <View style={styles.person}>
+      <View style={[layout.row, cramped ? layout.wholeLine : layout.fill]}>
         {position ? (
           <Text variant="strong" color="warning" center style={styles.position}>
             {position}
           </Text>
         ) : null}
-        <Avatar person={entry} size={32} />
+        <Ornament needs={ROOM_FOR_AVATAR}>
+          <Avatar person={entry} size={32} />
+        </Ornament>
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={3}>
             {withParty(displayName, plusOnes)}
@@ -117,14 +123,8 @@ export function RosterRow({ event, entry, now }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...layout.wrap,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
-  person: { ...layout.row, flexGrow: 1, flexBasis: 130 },
+  row: { ...layout.listRow, ...layout.wrap },
+
   position: { minWidth: space.xl },
   controls: { ...layout.row, gap: space.xxs, marginLeft: 'auto' },
 });

@@ -1,7 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
-import { colors, layout, size } from '../../styles/theme';
+import { colors, layout, size, space } from '../../styles/theme';
 import { Tap, Text } from '../ui';
 
 /** A captioned checkbox, narrow enough for two to sit beside a person's name. */
@@ -19,7 +20,7 @@ export function Tick({ caption, name, value, onChange }) {
       aria-checked={Boolean(value)}
       label={`${caption}: ${name}`}
       onPress={toggle}
-      style={layout.center}
+      style={styles.tick}
     >
       <Box size={size.icon} color={colors[tone]} />
       <Text variant="small" color={tone}>
@@ -28,3 +29,5 @@ export function Tick({ caption, name, value, onChange }) {
     </Tap>
   );
 }
+
+const styles = StyleSheet.create({ tick: { ...layout.center, paddingHorizontal: space.xxs } });

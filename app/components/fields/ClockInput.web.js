@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { colors, fonts, radius, space } from '../../styles/theme';
 
+// In ems, so that the two go one beneath the other before larger text is cut off.
+const WIDTHS = { date: '8.85em', time: '8.1em' };
+
 const STYLE = {
   boxSizing: 'border-box',
-  width: '100%',
+  minWidth: '100%',
   minHeight: 54,
   paddingInline: `${space.sm}px ${space.xxs}px`,
   border: `1px solid ${colors.border}`,
@@ -31,7 +34,7 @@ export function ClockInput({ mode, label, value, onChange }) {
       value={draft ?? value}
       onChange={change}
       onBlur={() => setDraft(null)}
-      style={STYLE}
+      style={{ ...STYLE, width: WIDTHS[mode] }}
       {...range}
     />
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../../styles/theme';
 import { Field } from '../ui';
 import { ClockInput } from './ClockInput';
@@ -11,7 +11,7 @@ export function DateTimeField({ label, value, onChange, error, hint }) {
   return (
     <Field label={label} error={error} hint={hint}>
       <View style={layout.wrap}>
-        <View style={styles.date}>
+        <View style={layout.grow}>
           <ClockInput
             mode="date"
             label={t('fields.date', { label })}
@@ -19,7 +19,7 @@ export function DateTimeField({ label, value, onChange, error, hint }) {
             onChange={(picked) => onChange(`${picked}T${time}`)}
           />
         </View>
-        <View style={styles.time}>
+        <View style={layout.grow}>
           <ClockInput
             mode="time"
             label={t('fields.time', { label })}
@@ -31,8 +31,3 @@ export function DateTimeField({ label, value, onChange, error, hint }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 142 },
-  time: { flexGrow: 2, flexBasis: 130 },
-});

@@ -3,7 +3,7 @@ import { confirmDiscard } from '../../hooks/useLeaveGuard';
 import { Button, FormError, Sheet } from '../ui';
 
 /** A short `useForm` form in a sheet, which asks before its input is thrown away. */
-export function FormSheet({ title, form, submitLabel, onClose, children }) {
+export function FormSheet({ title, form, submitLabel, kind, belowSubmit, onClose, children }) {
   const { t } = useTranslation();
   async function close() {
     if (!form.dirty || (await confirmDiscard())) onClose();
@@ -11,7 +11,14 @@ export function FormSheet({ title, form, submitLabel, onClose, children }) {
   const footer = (
     <>
       <FormError message={form.error} />
-      <Button online label={submitLabel ?? t('save')} busy={form.busy} onPress={form.submit} />
+      <Button
+        online
+        kind={kind}
+        label={submitLabel ?? t('save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      {belowSubmit}
     </>
   );
   return (

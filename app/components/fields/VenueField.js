@@ -9,6 +9,7 @@ import { useApi } from '../../hooks/useApi';
 import { useFieldAction } from '../../hooks/useFieldAction';
 import { locate } from '../../services/location';
 import { layout } from '../../styles/theme';
+import { townOf } from '../../utils/places';
 import { ItemMap } from '../map/ItemMap';
 import { Chip, Field, TextField } from '../ui';
 
@@ -86,7 +87,7 @@ export function VenueField({ form, group }) {
         <ItemMap center={pin} pins={[pin]} onMovePin={move} />
         <View style={layout.wrap}>
           <Chip icon={LocateFixed} label={t('fields.here')} onPress={findMe} />
-          <Chip icon={Building2} label={group.city} onPress={() => move(group)} />
+          <Chip icon={Building2} label={townOf(group.city)} onPress={() => move(group)} />
         </View>
       </Field>
       <PastedCoordinates onChange={move} />

@@ -7,13 +7,15 @@ import { activityOf } from '../../constants/activities';
 import { haptics } from '../../services/haptics';
 import { goTo } from '../../services/navigation';
 import { colors, layout, radius, space } from '../../styles/theme';
-import { IconDisc, Picture, Tap, Text } from '../ui';
+import { IconDisc, Picture, Tap, Text, useTextScale } from '../ui';
 
 const FACE = 52;
+const BUBBLE = 84;
 
 function Bubble({ caption, selected, dimmed, children, ...props }) {
+  const width = BUBBLE * useTextScale();
   return (
-    <Tap style={styles.bubble} {...props}>
+    <Tap style={[styles.bubble, { width }]} {...props}>
       <View style={[styles.ring, selected && styles.chosen]}>{children}</View>
       <Text variant="caption" color={dimmed ? 'muted' : 'text'} center numberOfLines={2}>
         {caption}
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
   bubble: {
     alignItems: 'center',
     gap: space.xxs,
-    width: 84,
+
     minHeight: 108,
     paddingTop: space.sm,
     paddingHorizontal: space.xxs,

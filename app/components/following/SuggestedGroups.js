@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useApi } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useSession';
 import { goTo } from '../../services/navigation';
-import { space } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import { GroupRow } from '../groups/GroupRow';
-import { Button, Empty, Text } from '../ui';
+import { Button, Empty, ListHeading } from '../ui';
 
 const MOST_SUGGESTED = 8;
 
@@ -21,7 +21,7 @@ export function SuggestedGroups() {
   const matched = useApi('/groups/matched', { params, enabled: lat != null }).data?.items ?? [];
 
   return (
-    <ScrollView contentContainerStyle={matched.length === 0 && styles.alone}>
+    <ScrollView contentContainerStyle={matched.length === 0 && layout.grow}>
       <Empty
         icon={Users}
         title={t('suggestions.title')}
@@ -36,19 +36,10 @@ export function SuggestedGroups() {
           />
         )}
       </Empty>
-      {matched.length > 0 && (
-        <Text variant="subheading" role="heading" aria-level={2} style={styles.heading}>
-          {t('suggestions.matched')}
-        </Text>
-      )}
+      {matched.length > 0 && <ListHeading>{t('suggestions.matched')}</ListHeading>}
       {matched.map((group) => (
         <GroupRow key={group.id} group={group} />
       ))}
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  alone: { flexGrow: 1 },
-  heading: { paddingHorizontal: space.md + 2 },
-});

@@ -5,8 +5,8 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
-import { IconDisc, Tap, Text } from '../ui';
+import { colors, layout, radius, space } from '../../styles/theme';
+import { IconDisc, Tap, Text, useCramped } from '../ui';
 
 const ACTIONS = [
   { screen: 'CreateEvent', icon: CalendarPlus, tone: 'accent' },
@@ -18,6 +18,7 @@ const ACTIONS = [
 export function CreateActions({ groupId }) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
+  const cramped = useCramped();
   return (
     <View style={styles.grid}>
       {ACTIONS.map(({ screen, params, ...disc }) => (
@@ -25,10 +26,12 @@ export function CreateActions({ groupId }) {
           key={screen}
           online
           onPress={() => navigation.navigate(screen, { groupId, ...params })}
-          style={styles.action}
+          style={[styles.action, cramped && styles.inLine]}
         >
           <IconDisc {...disc} />
-          <Text variant="label">{t(`dashboard.create.${screen}`)}</Text>
+          <Text variant="label" style={layout.shrink}>
+            {t(`dashboard.create.${screen}`)}
+          </Text>
         </Tap>
       ))}
     </View>
@@ -37,6 +40,7 @@ export function CreateActions({ groupId }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  inLine: { ...layout.row, flexBasis: '100%' },
   action: {
     flexGrow: 1,
     flexBasis: '45%',

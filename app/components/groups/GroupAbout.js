@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, layout, size } from '../../styles/theme';
-import { Avatar, AvatarStack, Card, Divider, Section, Tap, Text } from '../ui';
+import { Avatar, AvatarStack, Card, Divider, Ornament, Section, Tap, Text } from '../ui';
 
 /** The description, and as many of the people as the server lets me see. */
 export function GroupAbout({ group }) {
@@ -18,7 +18,9 @@ export function GroupAbout({ group }) {
       {owner && (
         <Card rim>
           <View style={layout.between}>
-            <Avatar ring person={owner} />
+            <Ornament>
+              <Avatar ring person={owner} />
+            </Ornament>
             <Text variant="strong" style={layout.fill}>
               {t('detail.runBy', { name: owner.displayName || t('people.unnamed') })}
             </Text>
@@ -31,7 +33,9 @@ export function GroupAbout({ group }) {
                 onPress={() => navigation.navigate('Members', { groupId: group.id })}
                 style={layout.row}
               >
-                <AvatarStack people={faces} />
+                <Ornament>
+                  <AvatarStack people={faces} />
+                </Ornament>
                 <Text variant="label" color="accent" style={layout.fill}>
                   {t('detail.seeMembers')}
                 </Text>

@@ -24,6 +24,7 @@ export function GroupEvents({ group }) {
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? events.items : events.items.slice(0, AT_FIRST);
   const post = isOrganizer(group.myMembership) && {
+    online: true,
     label: t('dashboard.create.CreateEvent'),
     onPress: () => navigation.navigate('CreateEvent', { groupId: group.id }),
   };

@@ -3,19 +3,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
+import { roughly } from '../../utils/places';
 import { CoverPicker, OptionCard, TextField } from '../ui';
 
 const VISIBILITY_ICONS = { public: Globe, private: Lock };
-
-// A group's position is public, and the phone's or the profile's may be someone's front door.
-const toNearestKm = (degrees) => degrees && Number(degrees.toFixed(2));
 
 /** On screen `city` is the whole chosen place, so that the server's word on it lands there. */
 export const toGroupInput = ({ city, ...values }) => ({
   ...values,
   city: city?.label,
-  lat: toNearestKm(city?.lat),
-  lng: toNearestKm(city?.lng),
+  lat: roughly(city?.lat),
+  lng: roughly(city?.lng),
 });
 
 export function NameFields({ form }) {

@@ -1,15 +1,15 @@
 import { isMember } from '@activity-group-events/core/access.js';
 import { useNavigation } from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../styles/theme';
-import { formatDistance } from '../../utils/distance';
+import { townOf } from '../../utils/places';
+import { placeLine } from '../items/placeLine';
 import { ListRow, Picture, Tile } from '../ui';
 import { activitySummary, standingTag } from './describe';
 
-export const GroupTile = ({ group }) =>
+const GroupTile = ({ group }) =>
   group.coverUrl ? (
     <Picture url={group.coverUrl} style={styles.photo} />
   ) : (
@@ -26,10 +26,7 @@ export function GroupRow({ group }) {
       overline={activitySummary(group)}
       title={group.name}
       lines={[
-        {
-          icon: MapPin,
-          text: distanceKm == null ? city : `${city} · ${formatDistance(distanceKm)}`,
-        },
+        placeLine(townOf(city), distanceKm),
         { icon: Users, text: t('members', { count: group.memberCount }) },
       ]}
       tag={myMembership && standingTag(myMembership)}
@@ -40,4 +37,4 @@ export function GroupRow({ group }) {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 60, height: 60, borderRadius: radius.md } });
+const styles = StyleSheet.create({ photo: { width: 60, height: 60, borderRadius: radius.sm } });

@@ -9,18 +9,30 @@ import { api } from '../../services/api';
 import { shareLink } from '../../services/share';
 import { layout } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { Button, Card, confirm, IconButton, Loaded, Note, Section, Text } from '../ui';
+import {
+  Button,
+  Card,
+  confirm,
+  IconButton,
+  Loaded,
+  MoreButton,
+  Note,
+  Section,
+  Text,
+  useCramped,
+} from '../ui';
 
 function InviteCard({ invite, onShare, onRevoke }) {
   const { t } = useTranslation('groups');
   const now = useNow();
+  const cramped = useCramped();
   return (
     <Card>
       <Text selectable variant="small" color="accent" numberOfLines={1} ellipsizeMode="middle">
         {invite.url}
       </Text>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={layout.wrap}>
+        <View style={cramped ? layout.wholeLine : layout.fill}>
           <Text variant="label">{t('invite.joinedCount', { count: invite.joinedCount })}</Text>
           <Text variant="small" color="muted">
             {t('invite.madeBy', {
@@ -72,15 +84,7 @@ export function InviteLinks({ group }) {
           ))
         }
       </Loaded>
-      {invites.hasNextPage && (
-        <Button
-          small
-          online
-          kind="ghost"
-          label={t('invite.older')}
-          onPress={invites.fetchNextPage}
-        />
-      )}
+      <MoreButton query={invites} label={t('invite.older')} />
       <Button
         online
         kind={invites.items.length === 0 ? 'main' : 'quiet'}

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { ReportButton } from '../community/ReportButton';
-import { Avatar, Button, IconButton, Tag, Text } from '../ui';
+import { Avatar, Button, IconButton, Ornament, Tag, Text, useCramped } from '../ui';
 import { standingTag } from './describe';
+
+const ROOM_FOR_AVATAR = 340;
 
 /** The decisions that sit on the row itself, each with its kind of button. */
 const QUICK_ACTIONS = {
@@ -30,13 +32,16 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
   const isMe = userId === mine?.userId;
   const isNotable =
     isOrganizer(member) || (isOrganizer(mine) && member.expiresAt && isMember(member));
+  const cramped = useCramped();
   const when = formatAgo(member.joinedAt, now);
 
   return (
     <View style={styles.row}>
-      <View style={layout.row}>
-        <Avatar person={member} size={44} ring={isOwner(member)} style={styles.avatar} />
-        <View style={styles.text}>
+      <View style={layout.wrap}>
+        <Ornament needs={ROOM_FOR_AVATAR}>
+          <Avatar person={member} size={44} ring={isOwner(member)} style={styles.avatar} />
+        </Ornament>
+        <View style={[styles.text, cramped ? layout.wholeLine : layout.fill]}>
           <Text variant="strong" numberOfLines={2}>
             {isMe ? t('people.you', { name }) : name}
           </Text>
@@ -68,7 +73,7 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
         </Text>
       ) : null}
       {QUICK_ACTIONS[status] && (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           {Object.entries(QUICK_ACTIONS[status]).map(([action, kind]) => {
             const label = t(`people.${action}.label`);
             return (
@@ -80,7 +85,7 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
                 label={label}
                 aria-label={t('people.actOn', { action: label, name })}
                 onPress={() => onAct(action, member)}
-                style={layout.fill}
+                style={layout.grow}
               />
             );
           })}
@@ -91,15 +96,9 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
+  row: { ...layout.listRow, gap: space.sm },
   avatar: { marginRight: space.xxs },
-  text: { flex: 1, gap: space.xxs },
+  text: { gap: space.xxs },
   facts: { ...layout.wrap, rowGap: space.xxs },
   note: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.card },
 });

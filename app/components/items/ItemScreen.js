@@ -24,7 +24,7 @@ export function ItemHeader({ title, path, edit }) {
   return (
     <Header>
       <OpenInApp />
-      {edit ? <IconButton icon={Pencil} {...edit} /> : null}
+      {edit ? <IconButton online icon={Pencil} {...edit} /> : null}
       <IconButton icon={Share2} label={t('share')} onPress={() => shareLink({ title, path })} />
     </Header>
   );

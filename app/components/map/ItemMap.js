@@ -13,7 +13,7 @@ const NONE = [];
  * place, and with `onMovePin({lat, lng})` a tap or a drag moves the one pin. With `fill`, the map
  * takes all the room that it is given.
  */
-export function ItemMap({ height = 200, fill, selectedIds = NONE, ...props }) {
+export function ItemMap({ fill, selectedIds = NONE, ...props }) {
   const { t } = useTranslation('discovery');
   const [frame, setFrame] = useState(null);
 
@@ -26,7 +26,7 @@ export function ItemMap({ height = 200, fill, selectedIds = NONE, ...props }) {
       role="group"
       aria-label={t('map.name')}
       onLayout={measure}
-      style={[styles.map, fill ? layout.fill : [styles.card, { height }]]}
+      style={[styles.map, fill ? layout.fill : styles.card]}
     >
       {frame && <MapOfThisDevice frame={frame} selectedIds={selectedIds} {...props} />}
     </View>
@@ -35,5 +35,5 @@ export function ItemMap({ height = 200, fill, selectedIds = NONE, ...props }) {
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: colors.surround },
-  card: { borderRadius: radius.md },
+  card: { height: 200, borderRadius: radius.md },
 });

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, space } from '../../styles/theme';
-import { Avatar, Tag, Text } from '../ui';
+import { layout, space } from '../../styles/theme';
+import { Avatar, Note, Ornament, Tag, Text, useCramped } from '../ui';
 
 /** A person in an organizer's list of registrations, bookings or payments, with actions beneath. */
 export function Entry({ person, lines, amount, tag, children }) {
-  const name = person.displayName;
+  const cramped = useCramped();
   return (
     <View style={styles.entry}>
-      <Avatar person={person} />
+      <Ornament>
+        <Avatar person={person} />
+      </Ornament>
       <View style={styles.text}>
-        <View style={layout.between}>
-          <Text variant="strong" style={layout.fill}>
-            {name}
+        <View style={[layout.between, cramped && layout.wrap]}>
+          <Text variant="strong" style={layout.shrink}>
+            {person.displayName}
           </Text>
           {amount ? <Text variant="strong">{amount}</Text> : null}
         </View>
         {lines.filter(Boolean).map((line) => (
-          <Text key={line} variant="detail" color="muted">
-            {line}
-          </Text>
+          <Note key={line}>{line}</Note>
         ))}
         <View style={styles.actions}>
           <View style={styles.tag}>
@@ -32,15 +32,8 @@ export function Entry({ person, lines, amount, tag, children }) {
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
+  entry: { ...layout.listRow, flexDirection: 'row', gap: space.sm, paddingVertical: space.md },
   text: { flex: 1, gap: space.xxs },
   actions: { ...layout.wrap, marginTop: space.xxs },
-  tag: { flexGrow: 1 },
+  tag: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -4,8 +4,9 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatWhen } from '../../utils/dates';
+import { placeLine } from '../items/placeLine';
 import { ListRow, Tile } from '../ui';
-import { formatAndLength, ITEM_ICONS, placeLine, priceOf } from './describe';
+import { formatAndLength, ITEM_ICONS, priceOf } from './describe';
 
 export function ExperienceRow({ experience }) {
   const { t } = useTranslation('market');
@@ -23,7 +24,7 @@ export function ExperienceRow({ experience }) {
       lines={[
         { icon: User, text: t('experience.with', { name: hostName }) },
         { icon: CalendarDays, text: next },
-        placeLine(experience),
+        placeLine(experience.venueLabel, experience.distanceKm),
       ]}
       tags={[
         { label: priceOf(experience), tone: 'success' },

@@ -4,7 +4,7 @@ import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { usePaged } from '../../hooks/useApi';
 import { layout, space } from '../../styles/theme';
 import { Fact } from '../items/ItemIntro';
-import { Button, Card, Failed, Section } from '../ui';
+import { Button, Card, Loaded, MoreButton, Section } from '../ui';
 import { ITEM_ICONS, planTerms } from './describe';
 import { ExperienceRow } from './ExperienceRow';
 import { ListingRow } from './ListingRow';
@@ -18,18 +18,8 @@ function Offers({ group, kind, style, children }) {
   if (query.items.length === 0 && !query.isLoadingError) return null;
   return (
     <Section title={t(`offers.${kind}`)}>
-      {query.isLoadingError && <Failed error={query.error} onRetry={query.refetch} />}
-      <View style={style}>{query.items.map(children)}</View>
-      {query.hasNextPage && (
-        <Button
-          small
-          online
-          kind="quiet"
-          label={t('offers.more')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <Loaded query={query}>{() => <View style={style}>{query.items.map(children)}</View>}</Loaded>
+      <MoreButton query={query} />
     </Section>
   );
 }

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatDay, formatWhen } from '../../utils/dates';
 import { fullness } from '../events/describe';
+import { placeLine } from '../items/placeLine';
 import { ListRow, Tile } from '../ui';
-import { ITEM_ICONS, listingState, placeLine, priceOf } from './describe';
+import { ITEM_ICONS, listingState, priceOf } from './describe';
 
 /** A listing in any list. `tags` come before its own. */
 export function ListingRow({ listing, tags = [] }) {
@@ -24,7 +25,7 @@ export function ListingRow({ listing, tags = [] }) {
       title={listing.title}
       lines={[
         { icon: CalendarDays, text: formatWhen(listing, now) },
-        placeLine(listing),
+        placeLine(listing.venueLabel, listing.distanceKm),
         !state &&
           registrationDeadline !== listing.startsAt && {
             icon: Hourglass,

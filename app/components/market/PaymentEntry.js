@@ -39,8 +39,8 @@ export function PaymentEntry({ payment }) {
       ]}
       tag={paymentState(payment)}
     >
-      {payment.status === 'succeeded' && (
-        <View style={layout.wrap}>
+      {payment.status === 'succeeded' && payment.totalCents > 0 && (
+        <View style={[layout.wrap, layout.shrink]}>
           <Button small kind={isRequested ? 'success' : 'quiet'} {...refund} />
           {isRequested && (
             <NoteButton

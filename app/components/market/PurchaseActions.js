@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useConfirmed } from '../../hooks/market/useConfirmed';
 import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { useApi } from '../../hooks/useApi';
@@ -72,7 +72,7 @@ export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
   const activity = { ...payment, paymentId, paymentStatus: payment.status, status, startsAt };
   return (
     <View style={layout.wrap}>
-      <PurchaseActions activity={activity} way={wayOut(activity, now)} style={styles.wide} />
+      <PurchaseActions activity={activity} way={wayOut(activity, now)} style={layout.grow} />
       {payment.refundRequest && (
         <View>
           <Tag {...paymentState(payment)} />
@@ -81,5 +81,3 @@ export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

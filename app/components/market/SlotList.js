@@ -20,7 +20,7 @@ export function SlotList({ experience, chosen, onChoose, now }) {
   const shown = slots.filter(
     (slot, index) => isExpanded || index < AT_FIRST || slot.myBooking || slot === chosen,
   );
-  const add = canManage && { label: t('slots.add'), onPress: () => setEditing({}) };
+  const add = canManage && { online: true, label: t('slots.add'), onPress: () => setEditing({}) };
 
   function row(slot) {
     const when = formatWhen({ ...slot, timeZone }, now);
@@ -59,7 +59,7 @@ export function SlotList({ experience, chosen, onChoose, now }) {
         </View>
       )}
       {shown.length < slots.length && (
-        <Button small kind="quiet" label={t('offers.more')} onPress={() => setExpanded(true)} />
+        <Button small kind="quiet" label={t('common:showMore')} onPress={() => setExpanded(true)} />
       )}
       {editing && (
         <SlotSheet experience={experience} {...editing} onClose={() => setEditing(null)} />

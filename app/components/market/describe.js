@@ -1,12 +1,10 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { i18n } from '../../services/i18n';
 import { serverNow } from '../../stores/clock';
 import { formatDate, formatWhen } from '../../utils/dates';
-import { formatDistance } from '../../utils/distance';
 import { money } from '../../utils/money';
 import { formatDeadline, withParty } from '../events/describe';
 
@@ -21,11 +19,6 @@ export const ITEM_ICONS = {
 
 export const priceOf = ({ priceCents, currency }) =>
   priceCents > 0 ? money(priceCents, currency) : t('free');
-
-export function placeLine({ venueLabel, distanceKm }) {
-  const parts = [venueLabel, distanceKm != null && formatDistance(distanceKm)].filter(Boolean);
-  return parts.length > 0 && { icon: MapPin, text: parts.join(' · ') };
-}
 
 export const formatAndLength = ({ format, durationMin }) =>
   `${t(`formats.${format}`)} · ${t('minutes', { count: durationMin })}`;

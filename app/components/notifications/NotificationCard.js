@@ -4,7 +4,7 @@ import { lookOf } from '../../constants/notificationLooks';
 import { openNotification } from '../../services/notifications/reading';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { IconDisc, Tap, Text } from '../ui';
+import { IconDisc, Note, Ornament, Tap, Text } from '../ui';
 
 export function NotificationCard({ notification, unread, now }) {
   const { t } = useTranslation('notifications');
@@ -14,12 +14,12 @@ export function NotificationCard({ notification, unread, now }) {
       onPress={() => openNotification(notification)}
       style={[styles.card, unread && styles.unread]}
     >
-      <IconDisc {...lookOf(kind)} />
+      <Ornament>
+        <IconDisc {...lookOf(kind)} />
+      </Ornament>
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
-        <Text variant="detail" color="muted">
-          {body}
-        </Text>
+        <Note>{body}</Note>
         <Text variant="small" color={unread ? 'accent' : 'muted'}>
           {formatAgo(createdAt, now)}
         </Text>

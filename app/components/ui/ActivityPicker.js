@@ -7,7 +7,7 @@ import { layout } from '../../styles/theme';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Field, FormError } from './Field';
-import { Text } from './Text';
+import { Note } from './Text';
 import { SearchField } from './TextField';
 
 /** `value` is a list of ids or, with `single`, one id or null. `first` ids lead the short list. */
@@ -49,11 +49,7 @@ export function ActivityPicker({ label, value, onChange, error, single, first = 
           />
         ))}
       </View>
-      {shown.length === 0 && (
-        <Text variant="detail" color="muted">
-          {t('activities.none')}
-        </Text>
-      )}
+      {shown.length === 0 && <Note>{t('activities.none')}</Note>}
       {!wanted && (
         <Button
           small

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfig } from '../../hooks/useConfig';
 import { useOnline } from '../../hooks/useOnline';
-import { colors, layout } from '../../styles/theme';
-import { Band } from './Band';
+import { colors, growth, layout, size, space } from '../../styles/theme';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 
@@ -14,6 +13,22 @@ const FrameTop = createContext(0);
 
 /** How far below the window's top the screens begin, which keyboard avoidance has to know. */
 export const useFrameTop = () => useContext(FrameTop);
+
+function OfflineBar() {
+  const { t } = useTranslation();
+  const look = { color: 'onBright', maxFontSizeMultiplier: growth.inBars };
+  return (
+    <View role="status" style={styles.offline}>
+      <CloudOff size={size.icon} color={colors.onBright} />
+      <Text variant="label" {...look}>
+        {t('offline.title')}
+      </Text>
+      <Text variant="small" {...look} style={layout.fill}>
+        {t('offline.band')}
+      </Text>
+    </View>
+  );
+}
 
 /** The centred column that holds every screen, under the notices that concern them all. */
 export function AppFrame({ children }) {
@@ -27,13 +42,17 @@ export function AppFrame({ children }) {
     <View style={styles.window}>
       <View style={[styles.column, { paddingTop: top }]}>
         {demo && online && (
-          <Text variant="caption" color="muted" center style={styles.demo}>
+          <Text
+            variant="caption"
+            color="muted"
+            center
+            maxFontSizeMultiplier={growth.inBars}
+            style={styles.demo}
+          >
             {t('demo')}
           </Text>
         )}
-        {!online && (
-          <Band icon={CloudOff} title={t('offline.title')} text={t('offline.band')} square />
-        )}
+        {!online && <OfflineBar />}
         <View
           style={styles.screens}
           onLayout={(event) => setScreensTop(event.nativeEvent.layout.y)}
@@ -50,5 +69,11 @@ const styles = StyleSheet.create({
   window: { flex: 1, backgroundColor: colors.surround },
   column: { ...layout.column, backgroundColor: colors.page },
   demo: { paddingVertical: 3, backgroundColor: colors.selected },
+  offline: {
+    ...layout.row,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    backgroundColor: colors.warning,
+  },
   screens: { flex: 1, overflow: 'hidden' },
 });

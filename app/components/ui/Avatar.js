@@ -31,7 +31,7 @@ export function Avatar({ person, size = 40, ring, style }) {
   );
 }
 
-export function AvatarStack({ people, total = people.length, size = 28 }) {
+export function AvatarStack({ people, total = people.length }) {
   const shown = people.slice(0, STACKED);
   return (
     <View style={styles.stack}>
@@ -39,7 +39,7 @@ export function AvatarStack({ people, total = people.length, size = 28 }) {
         <Avatar
           key={index}
           person={person}
-          size={size}
+          size={28}
           style={[styles.stacked, index > 0 && styles.overlapping]}
         />
       ))}

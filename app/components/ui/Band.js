@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, size, space } from '../../styles/theme';
+import { Ornament, useCramped } from './Room';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Something that needs the person's attention, in yellow. */
-export function Band({ icon: Icon, title, text, action, square }) {
+export function Band({ icon: Icon, text, action }) {
+  const cramped = useCramped();
   return (
-    <View role="status" style={[styles.band, !square && styles.rounded]}>
-      {Icon && <Icon size={size.icon} color={colors.onBright} />}
-      {title && (
-        <Text variant="label" color="onBright">
-          {title}
-        </Text>
-      )}
-      <Text variant="small" color="onBright" style={layout.fill}>
+    <View role="status" style={styles.band}>
+      <Ornament>{Icon && <Icon size={size.icon} color={colors.onBright} />}</Ornament>
+      <Text variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
         {text}
       </Text>
       {action && (
@@ -29,15 +26,18 @@ export function Band({ icon: Icon, title, text, action, square }) {
 
 const styles = StyleSheet.create({
   band: {
-    ...layout.row,
+    ...layout.wrap,
+    alignContent: 'center',
+    minHeight: size.button,
+    borderRadius: radius.md,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     backgroundColor: colors.warning,
   },
-  rounded: { minHeight: size.button, borderRadius: radius.md },
+
   action: {
     ...layout.center,
-    maxWidth: '45%',
+
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     backgroundColor: colors.onBright,

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, glow, gradients, layout, radius, size, space, tint } from '../../styles/theme';
 import { Gradient } from './Gradient';
+import { Ornament } from './Room';
 import { CountPill } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -45,7 +46,11 @@ export function Button({
         {busy ? (
           <ActivityIndicator aria-hidden color={colors[ink]} />
         ) : (
-          Icon && <Icon size={small ? 16 : size.icon} color={colors[ink]} />
+          Icon && (
+            <Ornament>
+              <Icon size={small ? 16 : size.icon} color={colors[ink]} />
+            </Ornament>
+          )
         )}
         <Text variant={small ? 'label' : 'strong'} color={ink} center style={layout.shrink}>
           {label}
@@ -79,6 +84,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
+    maxWidth: '100%',
     paddingVertical: space.xxs,
     borderRadius: radius.pill,
     borderWidth: 1,

@@ -20,15 +20,15 @@ export function Card({ rim, flush, style, children }) {
   );
 }
 
-export function Section({ title, action, style, children }) {
+export function Section({ title, action, children }) {
   return (
-    <View style={[layout.stack, style]}>
-      <View style={layout.between}>
-        <Text variant="subheading" role="heading" aria-level={2} style={layout.fill}>
+    <View style={layout.stack}>
+      <View style={styles.head}>
+        <Text variant="subheading" role="heading" aria-level={2} style={layout.shrink}>
           {title}
         </Text>
         {action && (
-          <Tap onPress={() => action.onPress()} style={layout.center}>
+          <Tap online={action.online} onPress={() => action.onPress()} style={layout.center}>
             <Text variant="label" color="accent">
               {action.label}
             </Text>
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   padded: { padding: space.md, gap: space.sm },
   rim: { padding: RIM, borderRadius: radius.xl },
   inRim: { borderRadius: radius.xl - RIM },
+  head: { ...layout.between, flexWrap: 'wrap', rowGap: 0 },
   divider: { height: 1, backgroundColor: colors.hairline },
 });

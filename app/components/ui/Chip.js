@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { colors, layout, radius, space, tint } from '../../styles/theme';
 import { Field } from './Field';
+import { useCramped } from './Room';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ export function Chip({
   style,
   ...props
 }) {
+  const cramped = useCramped();
   const chosen = { backgroundColor: tint(color, 0.18), borderColor: color };
   return (
     <Tap
@@ -28,7 +30,7 @@ export function Chip({
       {...props}
     >
       {Icon && <Icon size={16} color={selected ? color : colors.muted} />}
-      <Text variant="label" numberOfLines={1} style={layout.shrink}>
+      <Text variant="label" center numberOfLines={cramped ? 3 : 1} style={layout.shrink}>
         {label}
       </Text>
     </Tap>
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm + 2,
     borderWidth: 1,
     borderColor: colors.fill,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
     backgroundColor: colors.faint,
   },
 });

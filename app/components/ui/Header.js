@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '../../services/navigation';
-import { layout, size, space } from '../../styles/theme';
+import { growth, layout, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Note, Text } from './Text';
 
@@ -24,12 +24,12 @@ export function Header({ title, subtitle, close, onBack = goBack, children }) {
           <Text
             variant={subtitle || title.length > LONG_TITLE ? 'heading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            allowFontScaling={false}
           >
             {title}
           </Text>
         ) : null}
-        <Note variant="small" numberOfLines={1}>
+        <Note variant="small" numberOfLines={1} maxFontSizeMultiplier={growth.inBars}>
           {subtitle}
         </Note>
       </View>

@@ -2,11 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { activityOf } from '../../constants/activities';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
 import { AvatarStack } from './Avatar';
+import { Ornament, useCramped } from './Room';
 import { Tag } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 const INSET = 18;
+
+/** Stands above rows, in line with their text. */
+export const ListHeading = (props) => (
+  <Text variant="subheading" role="heading" aria-level={2} style={styles.heading} {...props} />
+);
 
 export function InfoLine({ icon: Icon, text, color = 'muted', lines }) {
   return (
@@ -58,21 +64,22 @@ export function ListRow({
   action,
   onPress,
 }) {
+  const mostLines = useCramped() ? 4 : 2;
   const shownTags = tags.filter(Boolean);
   return (
     <View style={[styles.row, mine && styles.mine]}>
       <Tap onPress={() => onPress()} style={[styles.main, action && styles.aboveAction]}>
         <View style={styles.text}>
           {overline ? (
-            <Text variant="small" color="accent" numberOfLines={1}>
+            <Text variant="small" color="accent" numberOfLines={mostLines / 2}>
               {overline}
             </Text>
           ) : null}
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={mostLines}>
             {title}
           </Text>
           {lines.filter(Boolean).map((line, index) => (
-            <InfoLine key={index} lines={2} {...line} />
+            <InfoLine key={index} lines={mostLines} {...line} />
           ))}
           {shownTags.length + people.length > 0 && (
             <View style={styles.status}>
@@ -85,7 +92,7 @@ export function ListRow({
             </View>
           )}
         </View>
-        {tile ?? (activityType ? <Tile activityType={activityType} /> : null)}
+        <Ornament>{tile ?? <Tile activityType={activityType} />}</Ornament>
       </Tap>
       {action ? <View style={styles.action}>{action}</View> : null}
       {mine ? <View style={styles.accent} /> : null}
@@ -95,6 +102,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  heading: { marginTop: space.md, marginBottom: space.xs, marginHorizontal: INSET },
   mine: { backgroundColor: colors.card },
   accent: { ...StyleSheet.absoluteFill, width: 3, backgroundColor: colors.magenta },
   main: { ...layout.between, minHeight: 120, padding: INSET },
@@ -103,5 +111,5 @@ const styles = StyleSheet.create({
   line: { ...layout.row, gap: 6, maxWidth: '100%' },
   status: { ...layout.wrap, marginTop: space.xxs },
   action: { ...layout.wrap, paddingHorizontal: INSET, paddingBottom: space.md },
-  tile: { ...layout.center, width: 60, height: 60, borderWidth: 1, borderRadius: radius.md },
+  tile: { ...layout.center, width: 60, height: 60, borderWidth: 1, borderRadius: radius.sm },
 });

@@ -10,16 +10,14 @@ import { useFieldAction } from '../../hooks/useFieldAction';
 import { api } from '../../services/api';
 import { locate } from '../../services/location';
 import { colors, layout, size, space } from '../../styles/theme';
+import { roughly } from '../../utils/places';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Field, FormError } from './Field';
 import { LinkRow } from './SettingRows';
 import { Loaded } from './States';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 import { SearchField } from './TextField';
-
-// To about a kilometre: a group's position is public, and may be chosen at someone's home.
-const roughly = (degrees) => Math.round(degrees * 100) / 100;
 
 function Matches({ search, onChoose }) {
   const { t } = useTranslation();
@@ -32,9 +30,7 @@ function Matches({ search, onChoose }) {
     <Loaded query={query}>
       {({ items }) =>
         items.length === 0 ? (
-          <Text variant="detail" color="muted">
-            {t('place.none')}
-          </Text>
+          <Note>{t('place.none')}</Note>
         ) : (
           <Card flush>
             {items.map((place) => (

@@ -8,10 +8,10 @@ import { Text } from './Text';
 
 const PRESETS_KM = [5, 10, 25, 50, 100];
 
-export function RadiusPicker({ label, value, onChange }) {
+export function RadiusPicker({ value, onChange }) {
   const { t } = useTranslation();
   const [dragged, setDragged] = useState(null);
-  const name = label ?? t('radius');
+  const name = t('radius');
 
   function settle(km) {
     setDragged(null);
@@ -20,7 +20,7 @@ export function RadiusPicker({ label, value, onChange }) {
 
   return (
     <View style={layout.stack}>
-      <View style={layout.between}>
+      <View style={[layout.between, layout.wrap]}>
         <Text variant="label">{name}</Text>
         <Text variant="strong" color="accent">
           {t('within', { distance: dragged ?? value })}
@@ -45,6 +45,6 @@ export function RadiusPicker({ label, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  presets: { ...layout.row, gap: space.xs - 2 },
-  preset: { flex: 1, paddingHorizontal: 0 },
+  presets: { ...layout.wrap, gap: space.xs - 2 },
+  preset: { flexGrow: 1, paddingHorizontal: space.xs },
 });

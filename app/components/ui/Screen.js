@@ -9,10 +9,10 @@ export function Screen({
   header,
   footer,
   scroll = true,
-  padded = scroll,
+
   tab,
   onRefresh,
-  scrollRef,
+
   children,
 }) {
   const { bottom } = useSafeAreaInsets();
@@ -29,15 +29,14 @@ export function Screen({
       {header}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, padded && styles.padded]}
+          contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={[layout.fill, padded && styles.padded]}>{children}</View>
+        <View style={layout.fill}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       {!tab && <View style={{ height: bottom }} />}
@@ -47,8 +46,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1 },
-  padded: { padding: space.lg, gap: space.md },
+  content: { flexGrow: 1, padding: space.lg, gap: space.md },
   footer: {
     gap: space.xs,
     paddingHorizontal: space.lg,

@@ -7,32 +7,35 @@ import { haptics } from '../../services/haptics';
 import { colors, layout, radius, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Field } from './Field';
+import { Ornament, useCramped } from './Room';
 import { IconDisc } from './Tag';
 import { Tap } from './Tap';
 import { Note, Text } from './Text';
 
-function Caption({ icon, label, hint, tone }) {
+function Caption({ label, hint, tone, style = layout.fill, children }) {
   return (
-    <>
-      {icon && <IconDisc icon={icon} tone={tone} size={36} />}
-      <View style={layout.fill}>
-        <Text variant="strong" color={tone}>
-          {label}
-        </Text>
-        <Note variant="small">{hint}</Note>
-      </View>
-    </>
+    <View style={style}>
+      <Text variant="strong" color={tone}>
+        {label}
+      </Text>
+      <Note variant="small">{hint}</Note>
+      {children}
+    </View>
   );
 }
 
 export function LinkRow({ icon, label, hint, value, tone, right, onPress, style, ...props }) {
+  const cramped = useCramped();
   return (
     <Tap onPress={() => onPress()} style={[styles.row, style]} {...props}>
-      <Caption icon={icon} label={label} hint={hint} tone={tone} />
-      {value != null && (
-        <Text variant="detail" color="muted" numberOfLines={1} style={styles.value}>
+      <Ornament>{icon && <IconDisc icon={icon} tone={tone} size={36} />}</Ornament>
+      <Caption label={label} hint={hint} tone={tone}>
+        {cramped && <Note>{value}</Note>}
+      </Caption>
+      {!cramped && (
+        <Note numberOfLines={1} style={styles.value}>
           {value}
-        </Text>
+        </Note>
       )}
       {right === undefined ? <ChevronRight size={size.icon} color={colors.muted} /> : right}
     </Tap>
@@ -66,6 +69,7 @@ export function Stepper({
   ...props
 }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const step = (icon, name, next) => (
     <IconButton
       icon={icon}
@@ -77,8 +81,8 @@ export function Stepper({
   );
   return (
     <Field error={error}>
-      <View style={layout.row}>
-        <Caption label={label} hint={hint} />
+      <View style={layout.wrap}>
+        <Caption label={label} hint={hint} style={cramped ? layout.wholeLine : layout.fill} />
         {step(Minus, 'fewer', value - 1)}
         <Text variant="subheading" center aria-live="polite" style={styles.number}>
           {value}

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { isWithdrawn } from '../../services/cache';
+import { isWithdrawn, queryClient } from '../../services/cache';
 import { enterAndReturn } from '../../services/links';
 import { colors, layout, space } from '../../styles/theme';
 import { Button } from './Button';
@@ -54,6 +54,13 @@ export function SignInPrompt({ icon = LogIn, title, body }) {
 
 export const hasData = (query) => query.data !== undefined && !isWithdrawn(query.error);
 
+// What else the screen asked for has most likely failed too, and may have no Retry of its own.
+const retryAll = () =>
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+
 /** Draws a query's data, or else why there is none yet. */
 export function Loaded({ query, children }) {
   const { t } = useTranslation();
@@ -61,11 +68,17 @@ export function Loaded({ query, children }) {
   if (query.isPaused) {
     return <Empty icon={CloudOff} title={t('offline.unsaved')} body={t('offline.later')} />;
   }
-  if (query.error) return <Failed error={query.error} onRetry={query.refetch} />;
+  if (query.error) return <Failed error={query.error} onRetry={retryAll} />;
   return <Loading />;
 }
 
 const styles = StyleSheet.create({
-  state: { ...layout.center, flexGrow: 1, gap: space.sm, padding: space.xxl },
-  actions: { gap: space.xs, minWidth: 220, marginTop: space.xs },
+  state: {
+    ...layout.center,
+    flexGrow: 1,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
+  actions: { gap: space.xs, minWidth: 220, maxWidth: '100%', marginTop: space.xs },
 });

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../styles/theme';
+import { growth, layout, space } from '../../styles/theme';
 import { Button } from './Button';
 import { FormError } from './Field';
 import { Header } from './Header';
@@ -24,22 +24,22 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const isLast = index === steps.length - 1;
   const next = () => (isLast ? form.submit() : form.check(fields) && setWanted(index + 1));
 
+  const place = t('step', { step: index + 1, steps: steps.length });
   const header = (
     <>
       <Header close title={title} onBack={onClose} />
       <View style={styles.progress}>
-        <ProgressBar
-          height={4}
-          value={(index + 1) / steps.length}
-          label={t('step', { step: index + 1, steps: steps.length })}
-        />
+        <ProgressBar height={4} value={(index + 1) / steps.length} label={place} />
+        <Text aria-hidden variant="tag" color="muted" center maxFontSizeMultiplier={growth.inBars}>
+          {place}
+        </Text>
       </View>
     </>
   );
   const footer = (
     <>
       <FormError message={form.error} />
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {index > 0 && (
           <Button kind="ghost" label={t('back')} onPress={() => setWanted(index - 1)} />
         )}
@@ -49,7 +49,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
           online={isLast}
           busy={form.busy}
           onPress={next}
-          style={layout.fill}
+          style={layout.grow}
         />
       </View>
     </>
@@ -58,19 +58,21 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   return (
     <Screen key={index} header={header} footer={footer}>
       <View style={styles.question}>
-        <Text variant="title">{question}</Text>
-        <Note>{hint}</Note>
+        <Text variant="title" center>
+          {question}
+        </Text>
+        <Note center>{hint}</Note>
       </View>
       {typeof content === 'function' ? content(next) : content}
     </Screen>
   );
 }
 
-export function Success({ icon = Check, title, body, children }) {
+export function Success({ title, body, children }) {
   return (
     <View style={styles.success}>
       <View style={layout.center}>
-        <IconDisc icon={icon} tone="success" size={96} />
+        <IconDisc icon={Check} tone="success" size={96} />
       </View>
       <Text variant="title" center>
         {title}
@@ -84,7 +86,7 @@ export function Success({ icon = Check, title, body, children }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
+  progress: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.xxs },
   question: { gap: space.xs, marginBottom: space.xxs },
   success: { flexGrow: 1, justifyContent: 'center', gap: space.md },
 });

@@ -1,17 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../styles/theme';
+import { useCramped } from './Room';
 import { CountPill } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Tabs share the width, and scroll sideways where their labels would not fit. */
 export function Tabs({ tabs, value, onChange }) {
+  const cramped = useCramped();
   return (
     <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.grow}
+        contentContainerStyle={layout.grow}
       >
         <View role="tablist" style={styles.list}>
           {tabs.map((tab) => {
@@ -22,7 +24,7 @@ export function Tabs({ tabs, value, onChange }) {
                 role="tab"
                 aria-selected={selected}
                 onPress={() => onChange(tab.value)}
-                style={[styles.tab, selected && styles.selected]}
+                style={[styles.tab, cramped && styles.apart, selected && styles.selected]}
               >
                 <Text variant="label" color={selected ? 'text' : 'muted'}>
                   {tab.label}
@@ -39,7 +41,7 @@ export function Tabs({ tabs, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  grow: { flexGrow: 1 },
+
   list: { flexGrow: 1, flexDirection: 'row' },
   tab: {
     ...layout.row,
@@ -48,8 +50,9 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 48,
     paddingHorizontal: space.xs - 2,
-    borderBottomWidth: 3,
+    borderBottomWidth: 2,
     borderBottomColor: colors.clear,
   },
-  selected: { borderBottomColor: colors.magenta },
+  apart: { paddingHorizontal: space.sm },
+  selected: { borderBottomColor: colors.orchid },
 });

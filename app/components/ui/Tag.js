@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, space, tint } from '../../styles/theme';
+import { colors, growth, layout, radius, space, tint } from '../../styles/theme';
 import { Text } from './Text';
 
 const MOST_COUNTED = 99;
@@ -18,7 +18,9 @@ export function Tag({ label, tone = 'accent', icon: Icon }) {
 export function CountPill({ count, quiet, style }) {
   return (
     <View style={[styles.pill, quiet && styles.quietPill, style]}>
-      <Text variant="caption">{count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={growth.inBars}>
+        {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+      </Text>
     </View>
   );
 }

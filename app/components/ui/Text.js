@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { colors, typography } from '../../styles/theme';
+import { colors, growth, typography } from '../../styles/theme';
 
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 
@@ -8,6 +8,7 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={growth.of(variant)}
       {...props}
       style={[typography[variant], { color: colors[color] }, center && styles.center, style]}
     />

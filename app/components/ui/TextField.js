@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, layout, radius, size, space } from '../../styles/theme';
+import { colors, fonts, growth, layout, radius, size, space } from '../../styles/theme';
 import { Field } from './Field';
 import { Tap } from './Tap';
 
@@ -18,15 +18,10 @@ export function TextField({
   right,
   small,
   style,
-  onFocus,
-  onBlur,
+
   ...props
 }) {
   const [focused, setFocused] = useState(false);
-  const track = (isFocused, handler) => (event) => {
-    setFocused(isFocused);
-    handler?.(event);
-  };
 
   return (
     <Field label={!hideLabel && label} error={error} hint={hint} style={style}>
@@ -37,11 +32,12 @@ export function TextField({
           aria-invalid={Boolean(error)}
           value={value ?? ''}
           onChangeText={onChange}
-          onFocus={track(true, onFocus)}
-          onBlur={track(false, onBlur)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           placeholderTextColor={colors.muted}
           selectionColor={colors.orchid}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={growth.of('body')}
           style={[styles.input, small && styles.small, props.multiline && styles.multiline]}
           {...props}
         />

@@ -15,10 +15,10 @@ export function Wordmark() {
     <View style={layout.row}>
       <Logo size={34} />
       <View style={layout.shrink}>
-        <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+        <Text variant="rowTitle" numberOfLines={1} allowFontScaling={false} style={styles.name}>
           {t('wordmark.first')}
         </Text>
-        <Text variant="tag" color="accent" maxFontSizeMultiplier={1.2} style={styles.second}>
+        <Text variant="tag" color="accent" allowFontScaling={false} style={styles.second}>
           {t('wordmark.second')}
         </Text>
       </View>

@@ -5,17 +5,24 @@ import { NameField } from '../../components/account/NameField';
 import {
   ActivityPicker,
   confirm,
+  Header,
   Loaded,
   PlacePicker,
   RadiusPicker,
+  Screen,
   StepForm,
 } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useMeQuery } from '../../hooks/useSession';
+import { i18n } from '../../services/i18n';
 import { continueEntry } from '../../services/links';
 import { homeOf, saveProfile, toProfileChanges } from '../../services/profile';
 import { signOut } from '../../services/session';
 import { useDiscoverStore } from '../../stores/discover';
+
+async function giveUp() {
+  if (await confirm(i18n.t('account:onboarding.giveUp', { returnObjects: true }))) signOut();
+}
 
 function Questions({ me }) {
   const { t } = useTranslation('account');
@@ -30,10 +37,6 @@ function Questions({ me }) {
       await continueEntry();
     },
   });
-
-  async function giveUp() {
-    if (await confirm(t('onboarding.giveUp', { returnObjects: true }))) signOut();
-  }
 
   const step = (name, fields, content) => ({
     ...t(`onboarding.${name}`, { returnObjects: true }),
@@ -69,5 +72,10 @@ export function OnboardingScreen() {
   const me = useMeQuery();
   // A visitor who opens this address signs in first, and a finished person is passed on.
   useEffect(() => void continueEntry(), []);
-  return <Loaded query={me}>{(user) => <Questions me={user} />}</Loaded>;
+  if (me.data) return <Questions me={me.data} />;
+  return (
+    <Screen header={<Header close onBack={giveUp} />}>
+      <Loaded query={me} />
+    </Screen>
+  );
 }

@@ -1,20 +1,34 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Button, Empty, Header, PagedList, Screen, Text } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  Empty,
+  Header,
+  Ornament,
+  PagedList,
+  Screen,
+  Text,
+  useCramped,
+} from '../../components/ui';
 import { useUnblock } from '../../hooks/community/useModeration';
 import { usePaged } from '../../hooks/useApi';
-import { colors, layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 
 export function BlockedScreen() {
   const { t } = useTranslation('community');
   const blocked = usePaged('/me/blocks');
   const unblock = useUnblock();
 
+  const cramped = useCramped();
+
   const renderPerson = ({ item: person }) => (
     <View style={styles.row}>
-      <Avatar person={person} />
-      <Text variant="strong" numberOfLines={2} style={layout.fill}>
+      <Ornament>
+        <Avatar person={person} />
+      </Ornament>
+      <Text variant="strong" numberOfLines={2} style={cramped ? layout.wholeLine : layout.fill}>
         {person.displayName}
       </Text>
       <Button
@@ -40,11 +54,5 @@ export function BlockedScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...layout.between,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
+  row: { ...layout.listRow, ...layout.wrap, columnGap: space.sm },
 });

@@ -2,7 +2,7 @@ import { MAILS_PER_DAY, newEmail } from '@activity-group-events/core/schemas/com
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OlderButton } from '../../components/community/OlderButton';
+
 import {
   Button,
   Card,
@@ -10,6 +10,8 @@ import {
   FormError,
   Header,
   Loaded,
+  MoreButton,
+  Note,
   Screen,
   Section,
   Tag,
@@ -38,8 +40,8 @@ function EarlierEmail({ email }) {
   const { sentCount: sent, recipientCount: count, failedCount } = email;
   return (
     <Card>
-      <View style={layout.between}>
-        <Text variant="strong" style={layout.fill}>
+      <View style={[layout.between, layout.wrap]}>
+        <Text variant="strong" style={layout.shrink}>
           {email.subject}
         </Text>
         <Tag label={t(`email.status.${email.status}`)} tone={TONES[email.status]} />
@@ -71,7 +73,7 @@ function EarlierEmails({ emails }) {
       {emails.items.map((email) => (
         <EarlierEmail key={email.id} email={email} />
       ))}
-      <OlderButton query={emails} />
+      <MoreButton query={emails} label={t('older')} />
     </Section>
   );
 }
@@ -105,9 +107,7 @@ export function EmailMembersScreen({ route }) {
 
   return (
     <Screen header={header} onRefresh={emails.refetch}>
-      <Text variant="detail" color="muted">
-        {t('email.intro', { limit: MAILS_PER_DAY })}
-      </Text>
+      <Note>{t('email.intro', { limit: MAILS_PER_DAY })}</Note>
       <TextField label={t('email.subject')} {...form.field('subject')} />
       <TextField multiline label={t('email.body')} {...form.field('body')} />
       <FormError message={form.error} />

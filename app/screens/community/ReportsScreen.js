@@ -3,7 +3,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WholePicture } from '../../components/community/WholePicture';
-import { Button, Card, Empty, Header, PagedList, Screen, Tag, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Empty,
+  Header,
+  Note,
+  PagedList,
+  Screen,
+  Tag,
+  Text,
+} from '../../components/ui';
 import { useGroupRole } from '../../hooks/community/useGroupRole';
 import { useDeleteWriting } from '../../hooks/community/useModeration';
 import { useAction, usePaged } from '../../hooks/useApi';
@@ -28,11 +38,7 @@ function ReportCard({ report, onDismiss, onDelete, onOpenMembers }) {
       <Text variant="strong">{t(`reports.about.${targetType}`, { name: report.personName })}</Text>
       <WholePicture url={imageUrl} />
       {body ? <Text style={styles.quote}>{body}</Text> : null}
-      {note ? (
-        <Text variant="detail" color="muted">
-          {t('reports.note', { note })}
-        </Text>
-      ) : null}
+      {note ? <Note>{t('reports.note', { note })}</Note> : null}
       <View style={layout.wrap}>
         {targetType === 'person' ? (
           <Button small kind="quiet" label={t('reports.members')} onPress={onOpenMembers} />

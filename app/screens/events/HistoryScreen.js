@@ -6,7 +6,7 @@ import { Empty, Header, PagedList, Screen, Text } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { usePaged } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useNow';
-import { colors, space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import { formatDate, formatDay } from '../../utils/dates';
 
 function HistoryLine({ line, now }) {
@@ -57,11 +57,5 @@ export function HistoryScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    gap: space.xxs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
+  line: { ...layout.listRow, gap: space.xxs },
 });

@@ -10,13 +10,12 @@ import { ActivityPicker, PlacePicker, StepForm, toast } from '../../components/u
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useSession';
 import { api } from '../../services/api';
-import { homeOf } from '../../services/profile';
 import { refresh, setCached } from '../../services/cache';
+import { homeOf } from '../../services/profile';
 
 export function CreateGroupScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const me = useMe();
-  const home = homeOf(me);
   const form = useForm({
     guard: true,
     schema: newGroup,
@@ -24,7 +23,7 @@ export function CreateGroupScreen({ navigation }) {
       name: '',
       description: '',
       activityTypes: [],
-      city: home,
+      city: homeOf(me),
       visibility: 'public',
       coverUrl: null,
     },

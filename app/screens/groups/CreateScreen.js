@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Loaded, Note, OptionCard, Screen } from '../../components/ui';
+import { Header, Loaded, MoreButton, Note, OptionCard, Screen } from '../../components/ui';
 import { usePaged } from '../../hooks/useApi';
 
 export function CreateScreen({ navigation }) {
@@ -35,15 +35,7 @@ export function CreateScreen({ navigation }) {
           )
         }
       </Loaded>
-      {groups.hasNextPage && (
-        <Button
-          small
-          online
-          kind="ghost"
-          label={t('common:seeAll')}
-          onPress={groups.fetchNextPage}
-        />
-      )}
+      <MoreButton query={groups} />
     </Screen>
   );
 }

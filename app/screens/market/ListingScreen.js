@@ -38,6 +38,13 @@ function ListingPage({ listing, navigation }) {
   const beforeDeadline = now < Date.parse(registrationDeadline);
   const deadline = { ...listing, utcOffsetMinutes: listing.deadlineUtcOffsetMinutes };
 
+  const isOpen = listing.status === 'open' && beforeDeadline;
+
+  function closing() {
+    if (!isOpen) return beforeDeadline ? 'listing.closedEarly' : 'listing.closed';
+    return registrationDeadline === startsAt ? 'listing.closesAtStart' : 'listing.closes';
+  }
+
   const footer = state ? (
     <>
       <StatePill {...state} />
@@ -74,21 +81,16 @@ function ListingPage({ listing, navigation }) {
         <SpotsCard
           item={listing}
           taken={takenCount}
-          tag={fullness(listing)}
+          tag={isOpen && fullness(listing)}
           text={t(capacity === null ? 'listing.registered' : 'events:spots.taken', {
             count: takenCount,
             capacity,
           })}
         >
-          {listing.status === 'open' && beforeDeadline && (
-            <InfoLine
-              icon={Hourglass}
-              text={t(
-                registrationDeadline === startsAt ? 'listing.closesAtStart' : 'listing.closes',
-                { time: formatWhen(deadline, now, registrationDeadline) },
-              )}
-            />
-          )}
+          <InfoLine
+            icon={Hourglass}
+            text={t(closing(), { time: formatWhen(deadline, now, registrationDeadline) })}
+          />
           {listing.canManage && (
             <Button
               small

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui';
+import { Button } from './Button';
 
 /** Fetches a `usePaged` query's next page, while there is one. */
-export function OlderButton({ query }) {
-  const { t } = useTranslation('community');
+export function MoreButton({ query, label }) {
+  const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
     <Button
-      online
       small
-      kind="ghost"
-      label={t('older')}
+      online
+      kind="quiet"
+      label={label ?? t('showMore')}
       busy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />
