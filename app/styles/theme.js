@@ -111,8 +111,16 @@ export const layout = StyleSheet.create({
     gap: space.sm,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
   stack: { gap: space.sm },
   center: { alignItems: 'center', justifyContent: 'center' },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   listRow: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { api } from '../../services/api';
 import { startSession } from '../../services/session';
 import { serverNow } from '../../stores/clock';
-import { Band, Button, FormError, Header, Screen, Text, toast } from '../ui';
+import { Band, Button, FormError, Header, Question, Screen, toast } from '../ui';
 import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
 
 const RESEND_AFTER_SECONDS = 30;
@@ -53,8 +53,7 @@ export function CodeStep({ email, onBack }) {
 
   return (
     <Screen header={<Header onBack={onBack} />}>
-      <Text variant="title">{t('code.title')}</Text>
-      <Text color="muted">{t('code.body', { email })}</Text>
+      <Question title={t('code.title')} hint={t('code.body', { email })} />
       <CodeBoxes {...form.field('code')} label={t('code.label')} onChange={type} />
       <FormError message={form.error} />
       {demo && <Band icon={Info} text={t('code.demo')} />}

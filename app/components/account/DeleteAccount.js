@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useApi';
 import { deleteAccount } from '../../services/session';
-import { Button, Card, confirm, LinkRow, Sheet, Text, toast, toastError } from '../ui';
+import { Button, Card, confirm, LinkRow, Note, Sheet, toast, toastError } from '../ui';
 
 export function DeleteAccount() {
   const { t } = useTranslation('account');
@@ -36,7 +36,7 @@ export function DeleteAccount() {
         onPress={ask}
       />
       <Sheet open={Boolean(owned)} title={t('delete.ownerTitle')} onClose={deletion.reset}>
-        <Text color="muted">{t('delete.ownerBody')}</Text>
+        <Note>{t('delete.ownerBody')}</Note>
         <Card flush>
           {owned?.map(({ id, name }) => (
             <LinkRow key={id} icon={Users} label={name} onPress={() => manage(id)} />

@@ -2,7 +2,7 @@ import { codeRequest } from '@activity-group-events/core/schemas/accounts.js';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
-import { Button, FormError, Header, Screen, Text, TextField } from '../ui';
+import { Button, FormError, Header, Question, Screen, TextField } from '../ui';
 
 export function EmailStep({ email, onSent, onBack }) {
   const { t } = useTranslation('account');
@@ -17,8 +17,7 @@ export function EmailStep({ email, onSent, onBack }) {
 
   return (
     <Screen header={<Header onBack={onBack} />}>
-      <Text variant="title">{t('email.title')}</Text>
-      <Text color="muted">{t('email.body')}</Text>
+      <Question title={t('email.title')} hint={t('email.body')} />
       <TextField
         {...form.field('email')}
         label={t('email.label')}

@@ -14,7 +14,7 @@ function Content({ message, name, caption, mine }) {
   return (
     <>
       {name ? (
-        <Text variant="label" color="accent" numberOfLines={1}>
+        <Text variant="label" color="accent" numberOfLines={2}>
           {name}
         </Text>
       ) : null}

@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useMe } from '../../hooks/useSession';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, layout, radius, space } from '../../styles/theme';
 import { dayKey, formatDay } from '../../utils/dates';
 import { Empty, Loaded, MoreButton, Text } from '../ui';
 import { MessageBubble, UnsentBubble } from './MessageBubble';
@@ -31,7 +31,11 @@ export function MessageList({ query, messages, onPressMessage, ref }) {
 
   if (messages.length === 0) {
     const empty = { icon: MessageCircle, ...t('chat.empty', { returnObjects: true }) };
-    return <Loaded query={query}>{() => <Empty {...empty} />}</Loaded>;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.grow}>
+        <Loaded query={query}>{() => <Empty {...empty} />}</Loaded>
+      </ScrollView>
+    );
   }
 
   function renderItem({ item, index }) {

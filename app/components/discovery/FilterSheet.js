@@ -11,7 +11,7 @@ export function FilterSheet({ open, radiusKm, activityType, onClose }) {
   const me = useMe();
   const reset = () => changeDiscover({ radiusKm: null, activityType: null });
   const footer = (
-    <View style={layout.wrap}>
+    <View style={layout.buttons}>
       <Button kind="ghost" label={t('filters.reset')} onPress={reset} />
       <Button label={t('filters.apply')} onPress={onClose} style={layout.grow} />
     </View>

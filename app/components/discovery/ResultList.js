@@ -18,7 +18,7 @@ function CardRow({ title, items, Card }) {
       <ListHeading>{title}</ListHeading>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+
         snapToInterval={cardWidth + space.sm}
         decelerationRate="fast"
         contentContainerStyle={styles.cards}

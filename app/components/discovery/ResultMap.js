@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNearby } from '../../hooks/discovery/useNearby';
 import { colors, layout, size, space } from '../../styles/theme';
 import { ItemMap } from '../map/ItemMap';
-import { IconButton, Loaded, Text } from '../ui';
+import { hasData, IconButton, Loaded, Text } from '../ui';
 import { KINDS } from './kinds';
 import { NothingFound } from './NothingFound';
 
@@ -60,18 +60,13 @@ function PinnedItems({ tab, center, page: { items, next } }) {
 
 export function ResultMap({ tab, params }) {
   const query = useNearby(`/${tab}`, { params: { ...params, limit: MOST_PINS } });
+  if (hasData(query) && query.data.items.length > 0) {
+    return <PinnedItems tab={tab} center={params} page={query.data} />;
+  }
   return (
-    <Loaded query={query}>
-      {(page) =>
-        page.items.length > 0 ? (
-          <PinnedItems tab={tab} center={params} page={page} />
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <NothingFound tab={tab} params={params} />
-          </ScrollView>
-        )
-      }
-    </Loaded>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.grow}>
+      <Loaded query={query}>{() => <NothingFound tab={tab} params={params} />}</Loaded>
+    </ScrollView>
   );
 }
 

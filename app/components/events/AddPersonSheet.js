@@ -58,6 +58,7 @@ export function AddPersonSheet({ event, roster, onClose }) {
     <Sheet open title={t('roster.add.title')} onClose={onClose}>
       <SearchField
         label={t('roster.add.search')}
+        placeholder={t('roster.add.searchHint')}
         value={typed}
         onChange={setTyped}
         maxLength={60}
@@ -71,27 +72,28 @@ export function AddPersonSheet({ event, roster, onClose }) {
         />
       )}
       {event.priceCents > 0 && <Note>{t('roster.add.unpaid')}</Note>}
-      <FormError message={add.error?.message} />
-      <Loaded query={members}>
-        {() => absent.length === 0 && !name && <Note>{t('roster.add.nobody')}</Note>}
-      </Loaded>
-      <Card flush>
-        {absent.slice(0, 8).map((member) => (
-          <LinkRow
-            key={member.userId}
-            label={member.displayName}
-            right={<Avatar person={member} size={32} />}
-            {...choice({ userId: member.userId })}
-          />
-        ))}
-        {name ? (
-          <LinkRow
-            icon={UserPlus}
-            label={t('roster.add.guest', { name })}
-            {...choice({ guestName: name })}
-          />
-        ) : null}
-      </Card>
+      <FormError message={(add.error ?? (name ? members.error : null))?.message} />
+      {!name && absent.length === 0 ? (
+        <Loaded query={members}>{() => <Note>{t('roster.add.nobody')}</Note>}</Loaded>
+      ) : (
+        <Card flush>
+          {absent.slice(0, 8).map((member) => (
+            <LinkRow
+              key={member.userId}
+              label={member.displayName}
+              right={<Avatar person={member} size={32} />}
+              {...choice({ userId: member.userId })}
+            />
+          ))}
+          {name ? (
+            <LinkRow
+              icon={UserPlus}
+              label={t('roster.add.guest', { name })}
+              {...choice({ guestName: name })}
+            />
+          ) : null}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { useAction, useApi } from '../../hooks/useApi';
 import { api } from '../../services/api';
 import { copyText } from '../../services/share';
 import { confirm, toast } from '../../stores/overlays';
-import { Button, Card, Loaded, Sheet, Text } from '../ui';
+import { Button, Card, Loaded, Note, Sheet, Text } from '../ui';
 
 const MY_CALENDAR = '/me/calendar';
 
@@ -21,7 +21,7 @@ function Address({ url, about }) {
     );
   return (
     <>
-      <Text color="muted">{about}</Text>
+      <Note>{about}</Note>
       <Button icon={CalendarPlus} label={t('calendar.subscribe')} onPress={subscribe} />
       <Card>
         <Text variant="small" color="muted">

@@ -73,7 +73,7 @@ export function GroupStrip({ groups, news, chosenId, onChoose }) {
         horizontal
         data={groups.items}
         keyExtractor={({ id }) => id}
-        showsHorizontalScrollIndicator={false}
+
         contentContainerStyle={styles.strip}
         onEndReached={() => groups.hasNextPage && groups.fetchNextPage({ cancelRefetch: false })}
         renderItem={({ item }) => (

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../hooks/groups/useGroup';
-import { Empty, Header, Loaded, Screen } from '../ui';
-import { hasData } from '../ui/States';
+import { Empty, hasData, Header, Loaded, Screen } from '../ui';
 
 /** Draws `children(group)` for an organizer, and for anyone else a screen that says why not. */
 export function OrganizerGate({ groupId, title, children }) {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { shareLink } from '../../services/share';
 import { OpenInApp } from '../groups/OpenInApp';
-import { Header, IconButton, Loaded, Screen, Section, Text } from '../ui';
-import { hasData } from '../ui/States';
+import { hasData, Header, IconButton, Loaded, Screen, Section, Text } from '../ui';
 
 /** Draws `children(item)`, a whole screen, once the query has its item. */
 export function ItemGate({ query, title, children }) {

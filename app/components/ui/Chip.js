@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xxs,
     borderWidth: 1,
     borderColor: colors.fill,
     borderRadius: radius.xl,

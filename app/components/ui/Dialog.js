@@ -2,6 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, glow, gradients, layout, radius, space } from '../../styles/theme';
 import { Button } from './Button';
 import { DialogLayer } from './DialogLayer';
@@ -13,10 +14,11 @@ const DISC = 64;
 
 export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, answer }) {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   const decline = () => answer(false);
   return (
     <DialogLayer label={title} onClose={decline}>
-      <View style={styles.scrim}>
+      <View style={[styles.scrim, { paddingVertical: Math.max(top, bottom) + space.lg }]}>
         <ScrollView style={styles.dialog}>
           <Gradient diagonal colors={gradients.action} style={styles.band} />
           <View style={styles.disc}>
@@ -46,12 +48,14 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, danger, icon, a
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...layout.center, flex: 1, padding: space.lg, backgroundColor: colors.scrim },
+  scrim: { ...layout.center, flex: 1, paddingHorizontal: space.lg, backgroundColor: colors.scrim },
   dialog: {
     flexGrow: 0,
     width: '100%',
     maxWidth: 380,
     borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.page,
     boxShadow: glow.raised,
   },

@@ -7,7 +7,7 @@ import { growth, layout, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Note, Text } from './Text';
 
-const LONG_TITLE = 16;
+const LONG_TITLE = 15;
 
 /** The head of a pushed screen. Its children are actions at the right. */
 export function Header({ title, subtitle, close, onBack = goBack, children }) {

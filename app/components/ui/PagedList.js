@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { layout, space } from '../../styles/theme';
 import { Failed, hasData, Loaded, Loading } from './States';
 
 const NO_ITEMS = [];
@@ -27,9 +28,12 @@ export function PagedList({ query, items = query.items, header, empty, onRefresh
     else query.fetchNextPage();
   }
 
+  const rows = hasData(query) ? items : NO_ITEMS;
+
   return (
     <FlashList
-      data={hasData(query) ? items : NO_ITEMS}
+      data={rows}
+      contentContainerStyle={rows.length > 0 ? styles.rows : layout.grow}
       extraData={width}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
@@ -44,3 +48,5 @@ export function PagedList({ query, items = query.items, header, empty, onRefresh
     />
   );
 }
+
+const styles = StyleSheet.create({ rows: { paddingBottom: space.md } });

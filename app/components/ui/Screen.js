@@ -38,7 +38,7 @@ export function Screen({
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={layout.footer}>{footer}</View> : null}
       {!tab && <View style={{ height: bottom }} />}
     </KeyboardAvoidingView>
   );
@@ -47,11 +47,4 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
-  footer: {
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
 });

@@ -59,7 +59,7 @@ function Panel({ title, footer, onClose, children }) {
             onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
           >
             <View style={styles.head}>
-              <Text variant="heading" style={layout.fill}>
+              <Text variant="heading" numberOfLines={3} style={layout.fill}>
                 {title}
               </Text>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
@@ -67,7 +67,7 @@ function Panel({ title, footer, onClose, children }) {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <View style={layout.footer}>{footer}</View> : null}
           </View>
         </BottomSheet>
       )}
@@ -111,5 +111,4 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', top: 0, left: 0, right: 0 },
   head: { ...layout.between, paddingHorizontal: space.lg, paddingBottom: space.xxs },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

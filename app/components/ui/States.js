@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { isWithdrawn, queryClient } from '../../services/cache';
 import { enterAndReturn } from '../../services/links';
+import { goTo } from '../../services/navigation';
 import { colors, layout, space } from '../../styles/theme';
 import { Button } from './Button';
 import { Note, Text } from './Text';
@@ -35,11 +37,26 @@ export function Loading() {
   );
 }
 
+/** Trying again would not help, so this leads to the group that one could join, or to others. */
+function Withdrawn({ error: { status, message, groupId } }) {
+  const { t } = useTranslation();
+  const action = {
+    label: t(groupId ? 'errors.viewGroup' : 'errors.discover'),
+    onPress: () => goTo(groupId ? `/group/${groupId}` : '/discover'),
+  };
+  return (
+    <Empty
+      icon={status === 403 ? Lock : SearchX}
+      title={t('errors.unavailable')}
+      body={message}
+      action={action}
+    />
+  );
+}
+
 export function Failed({ error, onRetry }) {
   const { t } = useTranslation();
-  if (isWithdrawn(error)) {
-    return <Empty icon={SearchX} title={t('errors.unavailable')} body={error.message} />;
-  }
+  if (isWithdrawn(error)) return <Withdrawn error={error} />;
   const retry = { label: t('retry'), onPress: onRetry };
   return (
     <Empty icon={TriangleAlert} title={t('errors.title')} body={error.message} action={retry} />

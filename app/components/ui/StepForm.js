@@ -10,6 +10,16 @@ import { Screen } from './Screen';
 import { IconDisc, ProgressBar } from './Tag';
 import { Note, Text } from './Text';
 
+/** The one thing that a screen asks. */
+export const Question = ({ title, hint }) => (
+  <View style={styles.question}>
+    <Text variant="title" center>
+      {title}
+    </Text>
+    <Note center>{hint}</Note>
+  </View>
+);
+
 /** A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`. */
 export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const { t } = useTranslation();
@@ -39,7 +49,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const footer = (
     <>
       <FormError message={form.error} />
-      <View style={layout.wrap}>
+      <View style={layout.buttons}>
         {index > 0 && (
           <Button kind="ghost" label={t('back')} onPress={() => setWanted(index - 1)} />
         )}
@@ -57,12 +67,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
 
   return (
     <Screen key={index} header={header} footer={footer}>
-      <View style={styles.question}>
-        <Text variant="title" center>
-          {question}
-        </Text>
-        <Note center>{hint}</Note>
-      </View>
+      <Question title={question} hint={hint} />
       {typeof content === 'function' ? content(next) : content}
     </Screen>
   );

@@ -14,6 +14,7 @@ import { useAction, usePaged } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useNow';
 import { api } from '../../services/api';
 import { saveCsv } from '../../services/saveFile';
+import { shareLink } from '../../services/share';
 import { layout, space } from '../../styles/theme';
 import { dayKey } from '../../utils/dates';
 
@@ -66,6 +67,11 @@ export function RosterScreen({ route }) {
     );
   });
 
+  const share = {
+    label: t('common:share'),
+    onPress: () => shareLink({ title: event.title, path: `/event/${event.id}` }),
+  };
+
   const renderItem = ({ item: { key, entry } }) =>
     entry ? (
       <RosterRow event={event} entry={entry} now={now} />
@@ -106,7 +112,14 @@ export function RosterScreen({ route }) {
             items={withHeadings(roster.items)}
             getItemType={({ entry }) => (entry ? 'entry' : 'heading')}
             renderItem={renderItem}
-            empty={<Empty icon={Users} title={t('roster.empty')} body={t('roster.emptyBody')} />}
+            empty={
+              <Empty
+                icon={Users}
+                title={t('roster.empty')}
+                body={t('roster.emptyBody')}
+                action={share}
+              />
+            }
           />
         )}
       </Loaded>

@@ -6,6 +6,7 @@ import { useConfirmed } from '../../hooks/market/useConfirmed';
 import { useApi, usePaged } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useNow';
 import { api } from '../../services/api';
+import { shareLink } from '../../services/share';
 import { formatWhen } from '../../utils/dates';
 
 function Attendee({ attendee, timeZone }) {
@@ -39,12 +40,16 @@ function Attendee({ attendee, timeZone }) {
 export function AttendeesScreen({ route }) {
   const { t } = useTranslation('market');
   const { listingId, experienceId } = route.params;
-  const [path, kind] = listingId
-    ? [`/listings/${listingId}`, 'registrations']
-    : [`/experiences/${experienceId}`, 'bookings'];
+  const [path, kind, link] = listingId
+    ? [`/listings/${listingId}`, 'registrations', `/listing/${listingId}`]
+    : [`/experiences/${experienceId}`, 'bookings', `/experience/${experienceId}`];
   const { data: item } = useApi(path);
   const query = usePaged(`${path}/${kind}`);
 
+  const share = {
+    label: t('common:share'),
+    onPress: () => shareLink({ title: item?.title, path: link }),
+  };
   return (
     <Screen scroll={false} header={<Header title={t(`${kind}.title`)} subtitle={item?.title} />}>
       <PagedList
@@ -52,7 +57,9 @@ export function AttendeesScreen({ route }) {
         renderItem={({ item: attendee }) => (
           <Attendee key={attendee.id} attendee={attendee} timeZone={item?.timeZone} />
         )}
-        empty={<Empty icon={Users} title={t(`${kind}.empty`)} body={t('shareToFill')} />}
+        empty={
+          <Empty icon={Users} title={t(`${kind}.empty`)} body={t('shareToFill')} action={share} />
+        }
       />
     </Screen>
   );

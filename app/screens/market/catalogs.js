@@ -23,7 +23,7 @@ function Catalog({ group, kind, icon, rowOf, Editor, startsAdding }) {
         query={query}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
-          <LinkRow online icon={icon} {...rowOf(item)} onPress={() => setEditing({ item })} />
+          <LinkRow icon={icon} {...rowOf(item)} onPress={() => setEditing({ item })} />
         )}
         empty={<Empty icon={icon} {...t(`${kind}.empty`, { returnObjects: true })} />}
       />

@@ -22,8 +22,10 @@ const createScreenOf = (offer) =>
 
 const editScreenOf = (offer) =>
   function EditOfferScreen({ route }) {
+    const { t } = useTranslation('market');
+    const query = useApi(`/${offer.name}s/${route.params[`${offer.name}Id`]}`);
     return (
-      <ItemGate query={useApi(`/${offer.name}s/${route.params[`${offer.name}Id`]}`)}>
+      <ItemGate query={query} title={t(`${offer.name}.edit`)}>
         {(item) => <GatedForm offer={offer} groupId={item.groupId} item={item} />}
       </ItemGate>
     );

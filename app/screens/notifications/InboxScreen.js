@@ -3,14 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
 import { Empty, Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { usePaged } from '../../hooks/useApi';
 import { useNow } from '../../hooks/useNow';
+import { goTo } from '../../services/navigation';
 import { markRead } from '../../services/notifications/reading';
 import { hideBanner } from '../../stores/inbox';
-import { space } from '../../styles/theme';
 
 /**
  * Opening the inbox reads what is in it. Returns the ids that were unread, so that those keep
@@ -42,6 +41,8 @@ export function InboxScreen({ navigation }) {
   const inbox = usePaged('/me/notifications');
   const unreadOnOpening = useReadOnFocus(inbox.refetch);
 
+  const find = { label: t('following:feed.findGroups'), onPress: () => goTo('/discover') };
+
   const header = (
     <Header title={t('inbox.title')}>
       <IconButton
@@ -56,7 +57,7 @@ export function InboxScreen({ navigation }) {
     <Screen scroll={false} header={header}>
       <PagedList
         query={inbox}
-        contentContainerStyle={styles.list}
+
         renderItem={({ item }) => (
           <NotificationCard
             notification={item}
@@ -64,10 +65,10 @@ export function InboxScreen({ navigation }) {
             now={now}
           />
         )}
-        empty={<Empty icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
+        empty={
+          <Empty icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')} action={find} />
+        }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: space.md } });
