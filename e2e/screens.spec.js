@@ -1,53 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { checkScreen, expect, signIn, test } from './support/index.js';
 import { clubWithLongNames, unbroken } from './support/longNames.js';
+import { pathIn, ROUTES } from './support/routes.js';
 
-const ROUTES = new URL('../app/navigation/routes/', import.meta.url);
-
-/** Every route's path. A word after a colon stands for that thing of the club's. */
-const PATHS = {
-  SignIn: '/sign-in',
-  Onboarding: '/welcome',
-  Discover: '/discover',
-  Following: '/following',
-  Activities: '/activities',
-  Profile: '/profile',
-  Inbox: '/inbox',
-  NotificationSettings: '/settings/notifications',
-  Blocked: '/settings/blocked',
-  Create: '/create',
-  CreateGroup: '/new-group',
-  Invite: '/invite/:invite',
-  Group: '/group/:group',
-  EditGroup: '/group/:group/edit',
-  Dashboard: '/group/:group/dashboard',
-  Members: '/group/:group/members',
-  Chat: '/group/:group/chat',
-  Board: '/group/:group/board',
-  Post: '/group/:group/board/:post',
-  EmailMembers: '/group/:group/email',
-  Reports: '/group/:group/reports',
-  EventDates: '/group/:group/dates',
-  CreateEvent: '/group/:group/new-event',
-  Event: '/event/:event',
-  EditEvent: '/event/:event/edit',
-  Roster: '/event/:event/roster',
-  EventHistory: '/event/:event/history',
-  CreateListing: '/group/:group/new-listing',
-  Listing: '/listing/:listing',
-  EditListing: '/listing/:listing/edit',
-  Registrations: '/listing/:listing/registrations',
-  CreateExperience: '/group/:group/new-experience',
-  Experience: '/experience/:experience',
-  EditExperience: '/experience/:experience/edit',
-  Bookings: '/experience/:experience/bookings',
-  Plans: '/group/:group/plans',
-  Discounts: '/group/:group/discounts',
-  Payments: '/group/:group/payments',
-  Checkout: '/checkout/membership/:plan',
-  Receipt: '/receipt/:payment',
-  Receipts: '/receipts',
-};
+const FOLDER = new URL('../app/navigation/routes/', import.meta.url);
 
 /** Runs in the page: the text that runs off the side, other than in a row that scrolls that way. */
 function findCutOffText() {
@@ -61,11 +17,11 @@ function findCutOffText() {
 }
 
 test('every route has a row in the table of screens', () => {
-  const sources = ['../tabs.js', ...readdirSync(ROUTES)]
-    .map((file) => readFileSync(new URL(file, ROUTES), 'utf8'))
+  const sources = ['../tabs.js', ...readdirSync(FOLDER)]
+    .map((file) => readFileSync(new URL(file, FOLDER), 'utf8'))
     .join();
   const names = [...sources.matchAll(/(?:name: |\(\s*)'([A-Z]\w+)',/g)].map(([, name]) => name);
-  expect(Object.keys(PATHS).sort()).toEqual(names.sort());
+  expect(Object.keys(ROUTES).sort()).toEqual(names.sort());
 });
 
 test('every screen holds the longest names, on a small phone and in a wide window', async ({
@@ -77,12 +33,11 @@ test('every screen holds the longest names, on a small phone and in a wide windo
   test.slow();
   const owner = await person(unbroken(60), { homeLabel: unbroken(120) });
   const club = await clubWithLongNames(server, spot, owner);
-  const pages = { SignIn: visitor, Onboarding: visitor };
 
-  for (const [name, pattern] of Object.entries(PATHS)) {
+  for (const [name, route] of Object.entries(ROUTES)) {
     await test.step(name, async () => {
-      const page = pages[name] ?? owner.page;
-      const path = pattern.replace(/:(\w+)/g, (_, thing) => club[thing].code ?? club[thing].id);
+      const page = route.visitor ? visitor : owner.page;
+      const path = pathIn(club, route);
       if (name === 'Onboarding') await signIn(page);
       else await page.goto(path);
       await expect(page).toHaveURL(path);

@@ -1,0 +1,50 @@
+/**
+ * Every route. A word after a colon stands for that thing of a club's, and `write` is how the name
+ * of a control begins that changes something for the club's owner.
+ */
+export const ROUTES = {
+  SignIn: { path: '/sign-in', visitor: true },
+  Onboarding: { path: '/welcome', visitor: true },
+  Discover: { path: '/discover' },
+  Following: { path: '/following' },
+  Activities: { path: '/activities', write: 'Leave waitlist' },
+  Profile: { path: '/profile', loadsNothing: true, write: 'Delete account' },
+  Inbox: { path: '/inbox' },
+  NotificationSettings: { path: '/settings/notifications', write: 'Chat messages' },
+  Blocked: { path: '/settings/blocked', write: 'Unblock' },
+  Create: { path: '/create', write: 'Post an event' },
+  CreateGroup: { path: '/new-group', loadsNothing: true },
+  Invite: { path: '/invite/:invite' },
+  Group: { path: '/group/:group', write: 'Leave group' },
+  EditGroup: { path: '/group/:group/edit', write: 'Save' },
+  Dashboard: { path: '/group/:group/dashboard', write: 'New invite link' },
+  Members: { path: '/group/:group/members' },
+  Chat: { path: '/group/:group/chat', write: 'Add a picture' },
+  Board: { path: '/group/:group/board' },
+  Post: { path: '/group/:group/board/:post' },
+  EmailMembers: { path: '/group/:group/email', write: 'Send to all members' },
+  Reports: { path: '/group/:group/reports', write: 'Dismiss' },
+  EventDates: { path: '/group/:group/dates' },
+  CreateEvent: { path: '/group/:group/new-event' },
+  Event: { path: '/event/:event', write: 'Leave waitlist' },
+  EditEvent: { path: '/event/:event/edit', write: 'Save' },
+  Roster: { path: '/event/:event/roster', write: 'Here' },
+  EventHistory: { path: '/event/:event/history' },
+  CreateListing: { path: '/group/:group/new-listing' },
+  Listing: { path: '/listing/:listing', write: 'Request a refund' },
+  EditListing: { path: '/listing/:listing/edit', write: 'Save' },
+  Registrations: { path: '/listing/:listing/registrations', write: 'Remove' },
+  CreateExperience: { path: '/group/:group/new-experience' },
+  Experience: { path: '/experience/:experience', write: 'Book ·' },
+  EditExperience: { path: '/experience/:experience/edit', write: 'Save' },
+  Bookings: { path: '/experience/:experience/bookings' },
+  Plans: { path: '/group/:group/plans', write: 'Add a plan' },
+  Discounts: { path: '/group/:group/discounts', write: 'Add a code' },
+  Payments: { path: '/group/:group/payments', write: 'Refund:' },
+  Checkout: { path: '/checkout/membership/:plan', write: 'Pay' },
+  Receipt: { path: '/receipt/:payment' },
+  Receipts: { path: '/receipts' },
+};
+
+export const pathIn = (club, { path }) =>
+  path.replace(/:(\w+)/g, (_, thing) => club[thing].code ?? club[thing].id);
