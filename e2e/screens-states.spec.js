@@ -84,3 +84,16 @@ test('every screen shows that it is loading, recovers with Retry, and writes not
     });
   }
 });
+
+test('Discover shows what is nearby while the profile cannot be loaded', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api } = await person('Olga');
+  const group = await server.group(api, spot.at(2));
+  await page.route('**/me', (route) => route.fulfill(BUSY));
+  await page.goto('/discover');
+  await page.getByRole('button', { name: group.name }).click();
+  await expect(page).toHaveURL(`/group/${group.id}`);
+});

@@ -47,6 +47,8 @@ function Panel({ title, footer, onClose, children }) {
           snapPoints={[height + HANDLE_HEIGHT]}
           enableDynamicSizing={false}
           enablePanDownToClose
+          // Otherwise it is padded below the window, which a browser scrolls up to show a field.
+          overDragResistanceFactor={0}
           // Dragging is left to the sliders, maps and lists inside.
           enableContentPanningGesture={false}
           animationConfigs={SLIDE}

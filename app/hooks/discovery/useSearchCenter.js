@@ -30,7 +30,9 @@ function useDeviceAsked() {
 export function useSearchCenter() {
   const { t } = useTranslation();
   const me = useMe();
-  const { isLoading } = useMeQuery();
+  const profile = useMeQuery();
+  // Only the first try counts: what is drawn after a failure asks again, and would be undrawn.
+  const isLoading = profile.isLoading && !profile.isFetched;
   const asked = useDeviceAsked();
   const chosenPlace = useDiscoverStore((state) => state.chosenPlace);
   const devicePosition = useDiscoverStore((state) => state.devicePosition);
