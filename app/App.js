@@ -6,18 +6,17 @@ import './services/notifications/backgroundPoll';
 
 import { notifyManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { GestureRoot } from './components/GestureRoot';
 import { NotificationBanner } from './components/notifications/NotificationBanner';
 import { AppFrame } from './components/ui/AppFrame';
 import { useCommunitySync } from './hooks/community/useCommunitySync';
 import { useFollowingSync } from './hooks/following/useFollowingSync';
 import { useNotificationsSync } from './hooks/notifications/useNotificationsSync';
+import { useFontsReady } from './hooks/useFontsReady';
 import { RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/cache';
 import { watchConnectivity } from './services/connectivity';
@@ -25,14 +24,10 @@ import { prepareOfflineStart } from './services/offlineStart';
 import { forgetStrayData, restoreSession } from './services/session';
 import { socket } from './services/socket';
 import { useSessionStore } from './stores/session';
-import { fontFiles } from './styles/fontFiles';
 import { layout } from './styles/theme';
 
 // By default changes wait for a timer, and a tap on RSVP or Join would miss the next frame.
 notifyManager.setScheduler(queueMicrotask);
-
-// A browser needs no root for gestures, and so loads their library only with a map or a sheet.
-const Root = Platform.OS === 'web' ? View : GestureHandlerRootView;
 
 /** Work that goes on whichever screen is open. */
 function Background() {
@@ -46,10 +41,10 @@ function Background() {
 }
 
 function WhenRestored({ children }) {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const hasFonts = useFontsReady();
   const hasSession = useSessionStore((session) => session.restored);
   const hasCache = !useIsRestoring();
-  return (fontsLoaded || fontError) && hasSession && hasCache ? children : null;
+  return hasFonts && hasSession && hasCache ? children : null;
 }
 
 export function App() {
@@ -60,7 +55,7 @@ export function App() {
   }, []);
 
   return (
-    <Root style={layout.fill}>
+    <GestureRoot style={layout.fill}>
       <SafeAreaProvider>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="light" />
@@ -75,6 +70,6 @@ export function App() {
           </WhenRestored>
         </PersistQueryClientProvider>
       </SafeAreaProvider>
-    </Root>
+    </GestureRoot>
   );
 }

@@ -1,4 +1,3 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,9 @@ import { colors, layout, radius, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
+
+// A default import would load it, and Reanimated with it, for a sheet that is still closed.
+const BottomSheet = require('@gorhom/bottom-sheet').default;
 
 const HANDLE_HEIGHT = 24;
 const SLIDE = { duration: 250 };

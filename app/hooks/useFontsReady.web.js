@@ -1,2 +1,2 @@
 /** The page brings its own fonts, while the app's code is still on its way. */
-export const fontFiles = {};
+export const useFontsReady = () => true;
