@@ -1,5 +1,6 @@
-// These do their work by being loaded: they catch early links, and define the texts and the task
-// that the system runs while the app is closed. All other modules wait until they are used.
+// Other modules wait until they are used. These do their work by being loaded: they fetch the web
+// app's second file, catch early links, and define the texts and the closed app's background task.
+import './components/gestures';
 import './navigation/linking';
 import './services/i18n';
 import './services/notifications/backgroundPoll';
@@ -10,7 +11,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { GestureRoot } from './components/GestureRoot';
+import { GestureRoot } from './components/gestures';
 import { NotificationBanner } from './components/notifications/NotificationBanner';
 import { AppFrame } from './components/ui/AppFrame';
 import { useCommunitySync } from './hooks/community/useCommunitySync';

@@ -42,9 +42,10 @@ test('it serves the web app, with every script, font and picture that the page n
   const named = (text, pattern) => [...text.matchAll(pattern)].map(([, path]) => path);
   const files = named(await page.text(), /(?:src|href)="(\/.+?)"/g);
   const code = await (await fetch(url + files.find((path) => path.endsWith('.js')))).text();
-  const pictures = named(code, /"(\/assets\/[^"]+\.png)"/g);
-  assert.ok(files.some((path) => path.endsWith('.woff2')) && pictures.length > 0);
-  for (const path of [...files, ...pictures]) {
+  const later = named(code, /"(\/(?:assets|_expo)\/[^"]+\.(?:png|js))"/g);
+  assert.ok(files.some((path) => path.endsWith('.woff2')));
+  assert.ok(later.some((path) => path.endsWith('.js')));
+  for (const path of [...files, ...later]) {
     assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
   }
 });

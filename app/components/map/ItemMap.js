@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius } from '../../styles/theme';
-import { DrawnMap } from './DrawnMap';
+import { DrawnMap } from '../gestures';
 import { SystemMap } from './SystemMap';
 
 const MapOfThisDevice = SystemMap ?? DrawnMap;

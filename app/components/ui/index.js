@@ -19,7 +19,7 @@ export { RadiusPicker } from './RadiusPicker';
 export { Ornament, useCramped, useTextScale } from './Room';
 export { Screen } from './Screen';
 export { LinkRow, Stepper, Toggle } from './SettingRows';
-export { Sheet } from './Sheet';
+export { Sheet } from '../gestures';
 export { Empty, Failed, hasData, Loaded, Loading, SignInPrompt } from './States';
 export { Question, StepForm, Success } from './StepForm';
 export { Tabs } from './Tabs';

@@ -1,0 +1,2 @@
+export { DrawnMap } from '../map/DrawnMap';
+export { Sheet } from '../ui/Sheet';
