@@ -1,10 +1,4 @@
-// Other modules wait until they are used. These do their work by being loaded: they fetch the web
-// app's second file, catch early links, and define the texts and the closed app's background task.
-import './components/gestures';
-import './navigation/linking';
-import './services/i18n';
-import './services/notifications/backgroundPoll';
-
+import './atStart';
 import { notifyManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
