@@ -181,6 +181,28 @@ test('a paid waitlist goes from an offer to its payment', async ({
   expect(await shop.summary()).toMatchObject({ netCents: 1000, refundedCents: 1000 });
 });
 
+test('a hold far from home says whose clock it is on, and once paid elsewhere asks for no more', async ({
+  server,
+  spot,
+  person,
+}) => {
+  const shop = await shopAt(server, spot);
+  const event = await shop.event({ timeZone: 'Asia/Tokyo' });
+  const { page, api } = await person('Sam');
+  await api.put(`/events/${event.id}/rsvp`);
+  await page.goto(`/event/${event.id}`);
+  await expect(status(page, 'Spot held until')).toContainText('(your time)');
+  await button(page, 'Pay now').click();
+  await button(page, 'Pay £10.00').click();
+  await expect(cardPage(page).getByLabel('Card number')).toBeVisible();
+
+  await buy(api, 'event', event);
+  await button(page, 'Start again').click();
+  await expect(page.getByText('You’re already going')).toBeVisible();
+  await button(page, 'See the event').click();
+  await expect(status(page, 'Going')).toBeVisible();
+});
+
 test('a membership is bought, which joins the group, and renewing adds to its time', async ({
   server,
   spot,

@@ -4,7 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
 import { formatWhen } from '../../utils/dates';
 import { money } from '../../utils/money';
-import { formatDeadline } from '../events/describe';
+import { formatDeadlineOf } from '../events/describe';
 import { Fact } from '../items/ItemIntro';
 import { ITEM_ICONS } from '../market/describe';
 import { Button, Card, Divider, FormError, Header, Screen, Stepper, Text, TextField } from '../ui';
@@ -55,12 +55,13 @@ function ItemCard({ itemType, quote, onQuantity }) {
 }
 
 /** Only an event has a refund deadline. */
-function RefundTerms({ item: { refundUntil } }) {
+function RefundTerms({ item }) {
+  const { refundUntil } = item;
   const { t } = useTranslation('market');
   const now = useNow();
   const eventTerms = () =>
     Date.parse(refundUntil) > now
-      ? t('checkout.refunds.event', { time: formatDeadline(refundUntil, now) })
+      ? t('checkout.refunds.event', { time: formatDeadlineOf(item, refundUntil, now) })
       : t('events:deadline.refundOver');
   return (
     <Text variant="small" color="muted">

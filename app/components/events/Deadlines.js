@@ -2,21 +2,17 @@ import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { wallClock } from '../../utils/dates';
 import { InfoLine } from '../ui';
-import { formatDeadline, isRefundable, windowAt } from './describe';
+import { formatDeadlineOf, isRefundable, windowAt } from './describe';
 
 /** When RSVPs open and close, and what cancelling does to a payment. */
 export function Deadlines({ event, now }) {
   const { t } = useTranslation('events');
   if (windowAt(event, now) === 'started') return null;
-  const isAway = wallClock(event.startsAt) !== wallClock(event.startsAt, event.utcOffsetMinutes);
   function line(icon, key, deadline) {
     if (!(Date.parse(deadline) > now)) return null;
-    const time = formatDeadline(deadline, now);
-    return (
-      <InfoLine icon={icon} text={t(key, { time: isAway ? t('yourTime', { time }) : time })} />
-    );
+    const time = formatDeadlineOf(event, deadline, now);
+    return <InfoLine icon={icon} text={t(key, { time })} />;
   }
   const lateTerms = isRefundable(event, now) ? 'deadline.refundMoved' : 'deadline.refundOver';
 

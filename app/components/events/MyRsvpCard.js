@@ -8,7 +8,7 @@ import { wallClock } from '../../utils/dates';
 import { DateTimeField } from '../fields/DateTimeField';
 import { FormSheet } from '../fields/FormSheet';
 import { Button, Card, LinkRow, Note, Stepper } from '../ui';
-import { formatDeadline, windowAt } from './describe';
+import { formatDeadlineOf, windowAt } from './describe';
 
 const SUGGESTED_NOTICE = 2 * HOUR;
 
@@ -84,7 +84,7 @@ export function MyRsvpCard({ event, now, rsvp, plusOnes, onChangePlusOnes }) {
             label={t('cutOff.title')}
             hint={
               myRsvp.promoteUntil
-                ? t('cutOff.set', { time: formatDeadline(myRsvp.promoteUntil, now) })
+                ? t('cutOff.set', { time: formatDeadlineOf(event, myRsvp.promoteUntil, now) })
                 : t('cutOff.unset')
             }
             onPress={() => setSettingCutOff(true)}

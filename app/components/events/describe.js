@@ -1,7 +1,7 @@
 import { refundGround } from '@activity-group-events/core/queue/playerCommands.js';
 import { rsvpWindow } from '@activity-group-events/core/queue/spots.js';
 import { i18n } from '../../services/i18n';
-import { dayKey, formatDay, formatTime } from '../../utils/dates';
+import { dayKey, formatDay, formatTime, wallClock } from '../../utils/dates';
 import { money } from '../../utils/money';
 
 const t = (key, values) => i18n.t(`events:${key}`, values);
@@ -32,6 +32,13 @@ export const formatDeadline = (time, now) =>
     ? formatTime(time)
     : `${formatDay(time, undefined, now)}, ${formatTime(time)}`;
 
+/** A deadline beside an event's own time, which says whose clock it is on where the two differ. */
+export function formatDeadlineOf({ startsAt, utcOffsetMinutes }, deadline, now) {
+  const time = formatDeadline(deadline, now);
+  const isAway = wallClock(startsAt) !== wallClock(startsAt, utcOffsetMinutes);
+  return isAway ? t('yourTime', { time }) : time;
+}
+
 /** Where I stand, as `{ label, tone }`, or null when I am not on the event. */
 export function myState(event, now) {
   const { myRsvp } = event;
@@ -45,7 +52,7 @@ export function myState(event, now) {
   const label =
     myRsvp.status === 'waitlist'
       ? t('state.waiting', { place: ordinal(myRsvp.position) })
-      : t('state.held', { time: formatDeadline(myRsvp.holdExpiresAt, now) });
+      : t('state.held', { time: formatDeadlineOf(event, myRsvp.holdExpiresAt, now) });
   return { label, tone: 'warning' };
 }
 

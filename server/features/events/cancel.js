@@ -5,10 +5,10 @@ import { announce } from '../notifications/notify.js';
 import { applyToQueue } from '../rsvps/door.js';
 import { authorizeEvent, lockInScope } from './access.js';
 import { readAttendees, tellAttendees } from './attendees.js';
-import { aboutEvent, andLaterDates, whenAndWhere, withNote } from './wording.js';
+import { aboutEvent, andLaterDates, andRefund, whenAndWhere, withNote } from './wording.js';
 
-function describeCancellation(event, laterDates, note) {
-  const body = `${whenAndWhere(event)} is off.${andLaterDates(laterDates)}`;
+function describeCancellation(event, laterDates, note, hasPaid) {
+  const body = `${whenAndWhere(event)} is off.${andLaterDates(laterDates)}${andRefund(hasPaid)}`;
   return { ...aboutEvent(event), title: `Cancelled: ${event.title}`, body: withNote(body, note) };
 }
 
@@ -28,12 +28,13 @@ async function cancelAll(tx, events, { actorId, note }) {
     tx.publish('events', event.id);
     tx.publish('groupItems', event.groupId);
   }
-  await tellAttendees(tx, attendees, (eventId, laterDates) => ({
+  await tellAttendees(tx, attendees, (eventId, laterDates, hasPaid) => ({
     kind: 'event_cancelled',
     ...describeCancellation(
       events.find(({ id }) => id === eventId),
       laterDates,
       note,
+      hasPaid,
     ),
   }));
   return attendees.map(({ userId }) => userId);

@@ -7,6 +7,9 @@ const startOf = ({ startsAt, timeZone }) => describeTime(startsAt, timeZone);
 
 export const whenAndWhere = (event) => `${startOf(event)} at ${event.venueLabel}`;
 
+// A refund's own receipt is never mailed, so the notice that causes it says so.
+export const andRefund = (hasPaid) => (hasPaid ? ' Anything you paid is refunded in full.' : '');
+
 export const withNote = (text, note) => (note ? `${text}\nFrom the organizer: ${note}` : text);
 
 export const andLaterDates = (count) =>

@@ -31,6 +31,7 @@ export async function quote(ctx, order) {
     quantity,
     unitCents,
     holdExpiresAt: item.held?.holdExpiresAt ?? null,
+    isGoing: item.isGoing ?? false,
     item: { ...blanks, periodDays: null, spotsLeft: null, ...item, groupName },
   };
 }

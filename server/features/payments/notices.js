@@ -43,7 +43,7 @@ export const declinedNotice = (payment) =>
   });
 
 const LATE_CANCELLATION =
-  'A late cancellation is refunded by itself if someone else pays for the spot.';
+  'A late cancellation is refunded by itself if new payments fill the event again.';
 
 export const requestNotice = (payment, { organizerId, buyerName }) =>
   noticeOf(payment, {

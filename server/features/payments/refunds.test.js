@@ -85,6 +85,34 @@ test('an early cancellation is refunded at once, and its spot is offered to the 
   assert.equal((await tryCard(bo, offer)).body.status, 'succeeded');
 });
 
+test('the mail of a removal or a cancellation tells of the refund only those who paid', async () => {
+  const shop = await openShop(server);
+  const [ada, bo, cy] = await server.people(3);
+  const event = await shop.event({ capacity: 2 });
+  await buy(ada, 'event', event);
+  await buy(bo, 'event', event);
+  await cy.put(`/events/${event.id}/rsvp`);
+  await shop.owner.delete(`/events/${event.id}/rsvps/${ada.id}`);
+  await shop.owner.delete(`/events/${event.id}`);
+  await server.advance(2);
+
+  const hearsOfRefund = async ({ email }) => /refunded/.test((await server.mail(email))[0].text);
+  assert.deepEqual(await Promise.all([ada, bo, cy].map(hearsOfRefund)), [true, true, false]);
+});
+
+test('a lapsed hold and an ended wait say which date of a series they were for', async () => {
+  const shop = await openShop(server);
+  const [ada, bo] = await server.people(2);
+  const times = { startsAt: '2041-03-07T19:00', endsAt: '2041-03-07T20:00' };
+  const event = await shop.event({ capacity: 1, repeatWeeks: 2, ...times });
+  await ada.put(`/events/${event.id}/rsvp`);
+  await bo.put(`/events/${event.id}/rsvp`, { promoteUntil: await server.inMinutes(5) });
+  await server.advance(HOUR);
+
+  assert.match((await noticesOf(ada, 'hold_lapsed'))[0].body, /Thu 7 Mar.*19:00/);
+  assert.match((await noticesOf(bo, 'waitlist_ended'))[0].body, /Thu 7 Mar.*19:00/);
+});
+
 test('late cancellations are refunded once the event is full again, as far as new money goes', async () => {
   const shop = await openShop(server);
   const [ada, bo, cy, di] = await server.people(4);

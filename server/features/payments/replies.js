@@ -26,6 +26,7 @@ const item = z.object({
 
 export const quoteReply = amounts.extend({
   unitCents: z.int(),
+  isGoing: z.boolean(),
   item: item.extend({
     refundUntil: instant.nullable(),
     periodDays: optionalInt,

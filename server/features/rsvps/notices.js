@@ -1,5 +1,5 @@
 import { describeTime } from '#platform/timeZones.js';
-import { aboutEvent, whenAndWhere } from '../events/wording.js';
+import { aboutEvent, andRefund, whenAndWhere } from '../events/wording.js';
 
 const REMOVALS = {
   organizer: 'An organizer took you off the list.',
@@ -20,19 +20,19 @@ const WORDING = {
   ],
   hold_lapsed: (event) => [
     `Your spot was released: ${event.title}`,
-    'It was not paid for in time. You can RSVP again.',
+    `It was not paid for in time. You can RSVP again for ${whenAndWhere(event)}.`,
   ],
   waitlist_ended: (event) => [
     `You left the waitlist: ${event.title}`,
-    'No spot opened up before the cut-off that you set.',
+    `No spot opened up before the cut-off that you set. ${whenAndWhere(event)}.`,
   ],
   rsvp_added: (event, { rsvp }) => [
     `${rsvp.status === 'going' ? 'You’re in' : 'You’re on the waitlist'}: ${event.title}`,
     `An organizer added you. ${whenAndWhere(event)}.`,
   ],
-  rsvp_removed: (event, { reason }) => [
+  rsvp_removed: (event, { reason, rsvp }) => [
     `You’re no longer on ${event.title}`,
-    `${REMOVALS[reason]} ${whenAndWhere(event)}.`,
+    `${REMOVALS[reason]} ${whenAndWhere(event)}.${andRefund(rsvp.priceCents > 0 && reason !== 'refunded')}`,
   ],
 };
 

@@ -8,12 +8,11 @@ export const eventSeller = {
   async find({ db, clock }, id, userId) {
     const [event, rsvp] = await Promise.all([
       db.one(sql`select * from events where id = ${id} and deleted_at is null`),
-      db.one(sql`
-        select * from rsvps
-        where event_id = ${id} and person_id = ${userId} and hold_expires_at > ${clock.now()}`),
+      db.one(sql`select * from rsvps where event_id = ${id} and person_id = ${userId}`),
     ]);
     if (!event) throw notFound('event');
-    const held = rsvp && { ...rsvp, quantity: partySize(rsvp) };
+    const isHeld = rsvp?.holdExpiresAt > clock.now();
+    const held = isHeld ? { ...rsvp, quantity: partySize(rsvp) } : null;
     return {
       ...event,
       link: `/event/${id}`,
@@ -21,6 +20,7 @@ export const eventSeller = {
       minQuantity: held?.quantity ?? 1,
       maxQuantity: held?.quantity ?? 1 + event.maxPlusOnes,
       held,
+      isGoing: rsvp?.status === 'going',
     };
   },
 
