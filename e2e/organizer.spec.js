@@ -143,3 +143,39 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
   await expect(page.getByText(/the capacity went up/)).toHaveCount(2);
   await checkScreen(page, 'history');
 });
+
+test('on a slow link the roster keeps its ticks, and a save that fails after leaving says so', async ({
+  server,
+  account,
+  person,
+  spot,
+}) => {
+  const olga = await person('Olga');
+  const event = await server.event(olga.api, await server.group(olga.api, spot.at(2)));
+  await (await account('Ana')).api.put(`/events/${event.id}/rsvp`);
+  const { page } = olga;
+  await page.goto(`/event/${event.id}`);
+  await button(page, 'Manage roster').click();
+  await expect(page.getByText('0 here · 0 paid')).toBeVisible();
+
+  // From here on, the roster is never answered.
+  await page.route(/\/rsvps\?/, () => {});
+  await page.getByRole('checkbox', { name: 'Here: Ana' }).click();
+  await page.getByRole('checkbox', { name: 'Paid: Ana' }).click();
+  await expect(page.getByText('1 here · 1 paid')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+
+  await button(page, 'Back').click();
+  await button(page, 'Edit event').click();
+  await field(page, 'Title').fill('Six-a-side');
+  const saves = [];
+  await page.route(/\?scope=/, (route) => saves.push(route));
+  await button(page, 'Save').click();
+  await expect.poll(() => saves.length).toBe(1);
+  await button(page, 'Close').click();
+  await expect(page.getByRole('heading', { name: 'Edit event', includeHidden: true })).toHaveCount(
+    0,
+  );
+  await saves[0].fulfill({ status: 409, json: { code: 'event_over', message: 'It is over.' } });
+  await expect(page.getByText('Not saved. It is over.')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import { fieldMessages } from '@activity-group-events/core/schemas/fields.js';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { i18n } from '../services/i18n';
+import { toast } from '../stores/overlays';
 import { useFieldPending } from './useFieldAction';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -23,10 +25,18 @@ export function useForm({
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
+  const isShown = useRef(false);
   const isFieldPending = useFieldPending();
   const dirty = JSON.stringify(values) !== JSON.stringify(saved);
 
   useLeaveGuard(guard && dirty, () => submitting.current);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
 
   function setMany(changes) {
     setValues((current) => ({ ...current, ...changes }));
@@ -71,6 +81,9 @@ export function useForm({
     } catch (failure) {
       setSaved(saved);
       showFaults(failure.fields ?? {}, failure.message);
+      // Whoever left while it was saving would take it for saved.
+      if (!isShown.current)
+        toast(i18n.t('notSaved', { fault: failure.message }), { tone: 'danger' });
       return false;
     } finally {
       submitting.current = false;

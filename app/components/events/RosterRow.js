@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { eventViews } from '../../hooks/events/useEvent';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
+import { patchCached } from '../../services/cache';
 import { layout, space } from '../../styles/theme';
 import { Avatar, confirm, IconButton, Ornament, Text, useCramped } from '../ui';
 import { formatDeadline, withParty } from './describe';
@@ -26,12 +27,33 @@ function useDetails(entry, now) {
     .join(' · ');
 }
 
+const pathOf = (event, entry) => `/events/${event.id}/rsvps/${entry.personId}`;
+
+/** Shows a tap at once, and keeps showing it while the roster is fetched again. */
+function Mark({ field, event, entry }) {
+  const { t } = useTranslation('events');
+  const path = pathOf(event, entry);
+  const mark = useAction((ticked) => api.patch(path, { [field]: ticked }), {
+    refreshes: eventViews(event),
+    scope: { id: path },
+    onSuccess: (saved) => patchCached(entry.id, { [field]: saved[field] }),
+  });
+  return (
+    <Tick
+      caption={t(`roster.${field}`)}
+      name={entry.displayName}
+      value={mark.isPending ? mark.variables : entry[field]}
+      onChange={(ticked) => mark.mutate(ticked)}
+    />
+  );
+}
+
 function Controls({ event, entry }) {
   const { t } = useTranslation('events');
   const { displayName: name, status } = entry;
-  const path = `/events/${event.id}/rsvps/${entry.personId}`;
+  const path = pathOf(event, entry);
   const refreshes = eventViews(event);
-  const mark = useAction((marks) => api.patch(path, marks), { refreshes, scope: { id: path } });
+  const front = useAction(() => api.patch(path, { front: true }), { refreshes });
   const remove = useAction(() => api.delete(path), { refreshes });
 
   async function askToRemove() {
@@ -56,28 +78,16 @@ function Controls({ event, entry }) {
       remove.mutate();
   }
 
-  function tick(field) {
-    const isTicked = (mark.isPending ? mark.variables[field] : undefined) ?? entry[field];
-    return (
-      <Tick
-        caption={t(`roster.${field}`)}
-        name={name}
-        value={isTicked}
-        onChange={(ticked) => mark.mutate({ [field]: ticked })}
-      />
-    );
-  }
-
   return (
     <View style={styles.controls}>
-      {status === 'going' && tick('here')}
-      {status === 'going' && tick('paid')}
+      {status === 'going' && <Mark field="here" event={event} entry={entry} />}
+      {status === 'going' && <Mark field="paid" event={event} entry={entry} />}
       {entry.position > 1 && (
         <IconButton
           online
           icon={ArrowUpToLine}
           label={t('roster.front', { name })}
-          onPress={() => mark.mutate({ front: true })}
+          onPress={() => front.mutate()}
         />
       )}
       <IconButton

@@ -7,7 +7,7 @@ export function EditForm({ title, subtitle, form, submitLabel, onSubmit, aboveSu
   const [fault] = Object.values(form.errors);
   const footer = (
     <>
-      <FormError message={form.error ?? (fault && t('form.mend', { fault }))} />
+      <FormError message={form.error ?? (fault && t('common:notSaved', { fault }))} />
       {aboveSubmit}
       <Button
         online
