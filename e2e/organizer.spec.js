@@ -7,7 +7,7 @@ test('an organizer posts a weekly series, moves its later dates and cancels one'
   spot,
 }) => {
   const [olga, ana] = [await person('Olga'), await person('Ana')];
-  const group = await server.group(olga.api, spot.at(2));
+  const group = await server.group(olga.api, { ...spot.at(2), currency: 'GBP' });
   const { page } = olga;
   await page.goto(`/group/${group.id}/new-event`);
   await button(page, 'Next').click();
