@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from '#platform/sql.js';
 import { bodies, club, heard, say } from '#testing/community.js';
 import { told } from '#testing/inbox.js';
 import { uploadPicture } from '#testing/pictures.js';
@@ -27,6 +28,20 @@ test('a message reaches every socket of every member, the sender’s too, and no
   assert.deepEqual([code, clientId], ['members_only', 'x']);
   assert.deepEqual(heard(outside), []);
   assert.equal((await outsider.try.get(`/groups/${group.id}/messages`)).status, 403);
+});
+
+test('in a group far larger than the number of open sockets, only members hear a message', async () => {
+  const { owner, group, members, at } = await club(server, 'Ben', 'Cy');
+  await members[1].delete(`${at}/membership`);
+  await server.db.run(sql`update groups set member_count = 50000 where id = ${group.id}`);
+  const [bens, cys] = await Promise.all(members.map((person) => person.socket()));
+
+  await say(await owner.socket(), group, 'Hello, all');
+  await bens.next('message');
+  // Answered after anything that was sent to this socket before.
+  cys.send({ type: 'send', groupId: group.id, body: 'Hello?' });
+  await cys.next('error');
+  assert.deepEqual([heard(bens), heard(cys)], [['Hello, all'], []]);
 });
 
 test('a repeated clientId is answered with the stored message, even from two sockets at once', async () => {

@@ -1,7 +1,8 @@
 import { newMessage } from '#core/schemas/community.js';
 import { addMinutes, latest } from '#core/time.js';
 import { sql } from '#platform/sql.js';
-import { AS_MEMBER, authorize } from '../groups/access.js';
+import { authorize } from '../groups/access.js';
+import { connectedMembers } from '../groups/connected.js';
 import { selectMessages, sendMessage } from './messages.js';
 
 // Longer than a message takes to commit, and than the processes' clocks differ.
@@ -10,19 +11,6 @@ const LOOK_BACK_MINUTES = 1;
 const deletionFrame = ({ id, groupId }) => ({ type: 'message_deleted', id, groupId });
 
 const messageFrame = ({ deletedAt, ...message }) => ({ type: 'message', ...message });
-
-/** The group's members who have a socket here. It is read afresh, so a removal counts at once. */
-async function connectedMembers({ db, sockets }, groupId) {
-  const present = sockets.people.present(null);
-  const { memberCount } = await db.one(sql`select member_count from groups where id = ${groupId}`);
-  const candidates =
-    memberCount > present.length ? sql`m.user_id = any (${present}::uuid[])` : sql`true`;
-  const members = await db.all(sql`
-    select m.user_id from memberships m join groups g on g.id = m.group_id
-    where m.group_id = ${groupId} and m.status in ${AS_MEMBER}
-      and g.deleted_at is null and ${candidates}`);
-  return sockets.people.present(members.map(({ userId }) => userId));
-}
 
 async function broadcast(ctx, groupId, messages, toFrame) {
   if (messages.length === 0) return;

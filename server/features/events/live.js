@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { can } from '#core/access.js';
 import { spotsLeft } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
+import { membershipsOf } from '../groups/access.js';
 import { authorizeEvent, standingOf } from './access.js';
 import { rsvpJson } from './card.js';
 
@@ -13,8 +14,7 @@ const readForWatchers = ({ db }, eventId, userIds) =>
     select e.id, e.group_id, g.visibility, e.version, e.revision, e.status, e.capacity,
       e.rsvp_count, e.waitlist_count, e.going, (
         select json_object_agg(m.user_id, json_build_object('myRole', m.role, 'myStatus', m.status))
-        from memberships m where g.visibility = 'private'
-          and m.group_id = g.id and m.user_id = any (${userIds}::uuid[])) as memberships, (
+        from ${membershipsOf(sql`g.id`, userIds)} m where g.visibility = 'private') as memberships, (
         select json_object_agg(r.user_id, ${rsvpJson(sql`case when r.status = 'waitlist' then r.n end`)})
         from (
           select *, row_number() over (partition by status order by place) as n

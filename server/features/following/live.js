@@ -1,5 +1,4 @@
-import { sql } from '#platform/sql.js';
-import { AS_MEMBER } from '../groups/access.js';
+import { connectedMembers } from '../groups/connected.js';
 
 const FRAME = JSON.stringify({ type: 'following' });
 
@@ -15,13 +14,8 @@ export function keepFollowingLive(ctx) {
   }
 
   async function tellMembers(groupIds) {
-    const connected = people.present(null);
-    if (!groupIds || connected.length === 0) return;
-    const members = await ctx.db.all(sql`
-      select distinct user_id from memberships
-      where group_id = any (${groupIds}::uuid[]) and user_id = any (${connected}::uuid[])
-        and status in ${AS_MEMBER}`);
-    tell(members.map(({ userId }) => userId));
+    const members = await Promise.all((groupIds ?? []).map((id) => connectedMembers(ctx, id)));
+    tell([...new Set(members.flat())]);
   }
 
   ctx.subscribe('memberships', tell);

@@ -5,6 +5,14 @@ import { raw, sql } from '#platform/sql.js';
 /** For `status in ${AS_MEMBER}`. Literals, so that a generic plan can use their statistics. */
 export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
 
+/**
+ * SQL for these people's memberships of a group. LIMIT keeps it one look-up each, where a plan
+ * made for an average group would compare every member with the whole list.
+ */
+export const membershipsOf = (groupId, userIds) => sql`(
+  select m.* from unnest(${userIds}::uuid[]) person (id), lateral (
+    select * from memberships where group_id = ${groupId} and user_id = person.id limit 1) m)`;
+
 /** The person's standing in a group (see core/access.js), with the group's name and currency. */
 export async function getStanding({ db }, groupId, userId) {
   const standing = await db.one(sql`

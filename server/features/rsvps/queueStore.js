@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_PLUS_ONES } from '#core/queue/spots.js';
 import { insert, sql } from '#platform/sql.js';
 import { STORE_FACES } from '../events/faces.js';
+import { membershipsOf } from '../groups/access.js';
 import { shortenPayments } from '../payments/ledger.js';
 import { POSITION } from './position.js';
 
@@ -47,8 +48,7 @@ export const readGroup = ({ db }, eventId, userIds) =>
   db.one(sql`
     select g.visibility, g.payout_account_id, (
       select json_object_agg(m.user_id, json_build_object('role', m.role, 'status', m.status))
-      from unnest(${userIds}::uuid[]) person (id), lateral (
-        select * from memberships where group_id = g.id and user_id = person.id limit 1) m
+      from ${membershipsOf(sql`g.id`, userIds)} m
     ) as memberships, array(
       select id::text from users where id = any (${userIds}::uuid[]) and deleted_at is not null
     ) as deleted_people
