@@ -10,14 +10,23 @@ import { colors, layout, radius, space } from '../../styles/theme';
 import { IconDisc, Picture, Tap, Text, useTextScale } from '../ui';
 
 const FACE = 52;
-const BUBBLE = 84;
+const ABOVE_CAPTION = 78;
+const CAPTION = { width: 84, height: 30 };
 
 function Bubble({ caption, selected, dimmed, children, ...props }) {
-  const width = BUBBLE * useTextScale();
+  const scale = useTextScale();
+  // A sideways FlashList does not grow with what is in it.
+  const room = { width: CAPTION.width * scale, minHeight: ABOVE_CAPTION + CAPTION.height * scale };
   return (
-    <Tap style={[styles.bubble, { width }]} {...props}>
+    <Tap style={[styles.bubble, room]} {...props}>
       <View style={[styles.ring, selected && styles.chosen]}>{children}</View>
-      <Text variant="caption" color={dimmed ? 'muted' : 'text'} center numberOfLines={2}>
+      <Text
+        variant="caption"
+        color={dimmed ? 'muted' : 'text'}
+        center
+        numberOfLines={2}
+        maxFontSizeMultiplier={Math.max(scale, 1)}
+      >
         {caption}
       </Text>
     </Tap>
@@ -100,7 +109,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xxs,
 
-    minHeight: 108,
     paddingTop: space.sm,
     paddingHorizontal: space.xxs,
   },
