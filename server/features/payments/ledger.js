@@ -9,6 +9,11 @@ import { queueRefunds } from './refundJob.js';
 
 export const OPEN = sql`paid_at is null and voided_at is null`;
 
+// A series' dates share a title, so a notice about money says which one it means.
+const WITH_EVENT = sql`*, (
+  select json_build_object('startsAt', iso(starts_at), 'timeZone', time_zone)
+  from events where id = item_id) as event`;
+
 /** Records that a payment has bought its item, and gives the membership time that it is for. */
 export async function markPaid(tx, paymentId) {
   const payment = await tx.db.one(sql`
@@ -48,7 +53,7 @@ export async function refundPayments(tx, paymentIds, reason) {
     update payments
     set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
       refund_request = case when refund_request is not null then 'approved' end
-    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning *`);
+    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning ${WITH_EVENT}`);
   for (const payment of refunded) if (payment.periodEndsAt) await takeBackPeriod(tx, payment);
 
   const charged = refunded.filter(({ totalCents }) => totalCents > 0);
@@ -69,7 +74,8 @@ export async function requestRefund(tx, paymentId, note = null) {
   const payment = await tx.db.one(sql`
     update payments
     set refund_request = 'open', refund_requested_at = ${tx.clock.now()}, refund_note = ${note}
-    where id = ${paymentId} and status = 'succeeded' and refund_request is null returning *`);
+    where id = ${paymentId} and status = 'succeeded' and refund_request is null
+    returning ${WITH_EVENT}`);
   if (!payment) return;
   if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
 
@@ -88,7 +94,7 @@ export async function requestRefund(tx, paymentId, note = null) {
 export async function declineRequests(tx, condition, answer) {
   const declined = await tx.db.all(sql`
     update payments set refund_request = 'declined', refund_answer = ${answer}
-    where ${condition} and refund_request = 'open' returning *`);
+    where ${condition} and refund_request = 'open' returning ${WITH_EVENT}`);
   await notify(tx, declined.map(declinedNotice));
 }
 

@@ -1,6 +1,11 @@
 import { formatMoney } from '#core/money.js';
+import { describeTime } from '#platform/timeZones.js';
 
 const amountOf = ({ totalCents, currency }) => formatMoney(totalCents, currency);
+
+/** The amount, with the date that it paid for if that was an event. */
+const sumOf = ({ event, ...payment }) =>
+  amountOf(payment) + (event ? ` for ${describeTime(event.startsAt, event.timeZone)}` : '');
 
 const noticeOf = (payment, fields) => ({
   userId: payment.userId,
@@ -31,7 +36,7 @@ export function refundNotice(payment) {
   return noticeOf(payment, {
     kind: news ? 'refund_decided' : 'receipt',
     title: `Refunded: ${payment.title}`,
-    body: [news, `${amountOf(payment)} is on its way back to your card.`].filter(Boolean).join(' '),
+    body: [news, `${sumOf(payment)} is on its way back to your card.`].filter(Boolean).join(' '),
   });
 }
 
@@ -39,7 +44,7 @@ export const declinedNotice = (payment) =>
   noticeOf(payment, {
     kind: 'refund_decided',
     title: `No refund: ${payment.title}`,
-    body: `The organizers declined to refund ${amountOf(payment)}. ${payment.refundAnswer ?? ''}`.trim(),
+    body: `The organizers declined to refund ${sumOf(payment)}. ${payment.refundAnswer ?? ''}`.trim(),
   });
 
 const LATE_CANCELLATION =
@@ -52,7 +57,7 @@ export const requestNotice = (payment, { organizerId, buyerName }) =>
     kind: 'refund_requested',
     title: `Refund request: ${payment.title}`,
     body: [
-      `${buyerName || 'Someone'} asks for ${amountOf(payment)} back.`,
+      `${buyerName || 'Someone'} asks for a refund of ${sumOf(payment)}.`,
       payment.itemType === 'event' && LATE_CANCELLATION,
       'You can approve or decline it now.',
     ]

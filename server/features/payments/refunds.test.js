@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core/time.js';
+import { describeTime } from '#platform/timeZones.js';
 import { noticesOf } from '#testing/inbox.js';
 import { buy, checkOut, openShop, refusalOf, reread, tryCard } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
@@ -128,7 +129,9 @@ test('late cancellations are refunded once the event is full again, as far as ne
   assert.deepEqual(await fates(), ['open', 'open']);
   await tryCard(di, held);
   assert.deepEqual(await fates(), ['refunded', 'open']);
-  assert.equal((await noticesOf(ada, 'refund_decided')).length, 1);
+  const notices = await noticesOf(ada, 'refund_decided');
+  assert.equal(notices.length, 1);
+  assert.ok(notices[0].body.includes(`for ${describeTime(event.startsAt, event.timeZone)}`));
 });
 
 test('lowering the capacity to those going also settles what is covered', async () => {
