@@ -5,7 +5,7 @@ import { requireSignIn } from '../../services/links';
 import { layout } from '../../styles/theme';
 import { SpotsCard } from '../items/SpotsCard';
 import { AvatarStack, Button, Note, Ornament } from '../ui';
-import { fullness, listNames, windowAt } from './describe';
+import { fullness, listNames, spotsTaken, windowAt } from './describe';
 
 function queueNote({ spotsLeft, waitlistCount, priceCents, myRsvp, isOrganizer }, t) {
   if (spotsLeft > 0)
@@ -20,10 +20,8 @@ export function PeopleCard({ event, now }) {
   const navigation = useNavigation();
   const { capacity, rsvpCount, going } = event;
   const hasStarted = windowAt(event, now) === 'started';
-  const taken = t(capacity === null ? 'spots.going' : 'spots.taken', {
-    count: rsvpCount,
-    capacity,
-  });
+  const taken =
+    capacity === null ? t('spots.going', { count: rsvpCount }) : spotsTaken(rsvpCount, capacity);
 
   return (
     <SpotsCard item={event} text={taken} taken={rsvpCount} tag={!hasStarted && fullness(event)}>

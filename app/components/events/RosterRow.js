@@ -8,15 +8,15 @@ import { api } from '../../services/api';
 import { patchCached } from '../../services/cache';
 import { layout, space } from '../../styles/theme';
 import { Avatar, confirm, IconButton, Ornament, Text, useCramped } from '../ui';
-import { formatDeadline, withParty } from './describe';
+import { formatDeadlineOf, withParty } from './describe';
 import { Tick } from './Tick';
 
 const ROOM_FOR_CONTROLS = 310;
 const ROOM_FOR_AVATAR = 360;
 
-function useDetails(entry, now) {
+function useDetails(event, entry, now) {
   const { t } = useTranslation('events');
-  const timed = (key, time) => time && t(key, { time: formatDeadline(time, now) });
+  const timed = (key, time) => time && t(key, { time: formatDeadlineOf(event, time, now) });
   return [
     !entry.userId && t('roster.guest'),
     timed('roster.signedUp', entry.createdAt),
@@ -102,7 +102,7 @@ function Controls({ event, entry }) {
 }
 
 export function RosterRow({ event, entry, now }) {
-  const details = useDetails(entry, now);
+  const details = useDetails(event, entry, now);
   const cramped = useCramped(ROOM_FOR_CONTROLS);
   const { position, displayName, plusOnes } = entry;
   return (

@@ -32,12 +32,17 @@ export const formatDeadline = (time, now) =>
     ? formatTime(time)
     : `${formatDay(time, undefined, now)}, ${formatTime(time)}`;
 
-/** A deadline beside an event's own time, which says whose clock it is on where the two differ. */
-export function formatDeadlineOf({ startsAt, utcOffsetMinutes }, deadline, now) {
-  const time = formatDeadline(deadline, now);
+/** A time on the reader's clock, which says so where the event's clock differs. */
+export function asYourTime({ startsAt, utcOffsetMinutes }, time) {
   const isAway = wallClock(startsAt) !== wallClock(startsAt, utcOffsetMinutes);
   return isAway ? t('yourTime', { time }) : time;
 }
+
+export const formatDeadlineOf = (event, deadline, now) =>
+  asYourTime(event, formatDeadline(deadline, now));
+
+/** "3 of 14 spots taken". The capacity decides between one spot and several. */
+export const spotsTaken = (taken, capacity) => t('spots.taken', { taken, count: capacity });
 
 /** Where I stand, as `{ label, tone }`, or null when I am not on the event. */
 export function myState(event, now) {

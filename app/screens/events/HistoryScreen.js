@@ -1,7 +1,7 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { titleWithDay, withParty } from '../../components/events/describe';
+import { asYourTime, titleWithDay, withParty } from '../../components/events/describe';
 import { Empty, Header, PagedList, Screen, Text } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { usePaged } from '../../hooks/useApi';
@@ -9,14 +9,15 @@ import { useNow } from '../../hooks/useNow';
 import { layout, space } from '../../styles/theme';
 import { formatDate, formatDay } from '../../utils/dates';
 
-function HistoryLine({ line, now }) {
+function HistoryLine({ event, line, now }) {
   const { t } = useTranslation('events');
   const { action, amount, reason, at, actorId, actorName, userId } = line;
   const name = withParty(line.displayName, action === 'plus_ones' ? 0 : amount);
   const key = action === 'capacity' && amount === null ? 'unlimited' : action;
+  // Seconds show who came first in a rush.
+  const time = `${formatDay(at, undefined, now)}, ${formatDate(at, undefined, { timeStyle: 'medium' })}`;
   const details = [
-    // Seconds show who came first in a rush.
-    `${formatDay(at, undefined, now)}, ${formatDate(at, undefined, { timeStyle: 'medium' })}`,
+    event ? asYourTime(event, time) : time,
     actorId && actorId !== userId && t('history.by', { name: actorName }),
     reason &&
       t(`history.${action === 'removed' ? 'removal' : 'promotion'}.${reason}`, {
@@ -49,7 +50,7 @@ export function HistoryScreen({ route }) {
     <Screen scroll={false} header={header}>
       <PagedList
         query={history}
-        renderItem={({ item }) => <HistoryLine line={item} now={now} />}
+        renderItem={({ item }) => <HistoryLine event={event} line={item} now={now} />}
         empty={<Empty icon={ScrollText} title={t('history.empty')} body={t('history.emptyBody')} />}
       />
     </Screen>

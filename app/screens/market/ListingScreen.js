@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { fullness } from '../../components/events/describe';
+import { fullness, spotsTaken } from '../../components/events/describe';
 import { ItemGate } from '../../components/items/ItemScreen';
 import { SpotsCard } from '../../components/items/SpotsCard';
 import { StatePill } from '../../components/items/StatePill';
@@ -82,10 +82,11 @@ function ListingPage({ listing, navigation }) {
           item={listing}
           taken={takenCount}
           tag={isOpen && fullness(listing)}
-          text={t(capacity === null ? 'listing.registered' : 'events:spots.taken', {
-            count: takenCount,
-            capacity,
-          })}
+          text={
+            capacity === null
+              ? t('listing.registered', { count: takenCount })
+              : spotsTaken(takenCount, capacity)
+          }
         >
           <InfoLine
             icon={Hourglass}
