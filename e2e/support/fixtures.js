@@ -1,17 +1,24 @@
+import { createHash } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { DAY, MINUTE_MS } from '#core/time.js';
 import { createPostgresDatabase } from '#testing/databases.js';
 import { startDemoProcess } from '#testing/process.js';
 
 const KM_PER_DEGREE = (6371 * Math.PI) / 180;
-const GRID = { columns: 36, rows: 5, lngStep: 5, latStep: 15 };
-let spotsTaken = 0;
+const GRID = { columns: 72, rows: 13, step: 5, north: 35, west: -177 };
+const takenCells = new Set();
 
-/** Places over 300 km apart, so that tests which share a server never see each other's groups. */
-function nextSpot() {
-  const taken = spotsTaken++;
-  const lat = 40 - (Math.floor(taken / GRID.columns) % GRID.rows) * GRID.latStep;
-  const lng = -4 + (taken % GRID.columns) * GRID.lngStep;
+/**
+ * A place over 400 km from any other test's, so that they never see each other's groups. It follows
+ * from the title, so a test meets the same time zone and currency alone as in a whole run.
+ */
+function spotFor(title) {
+  const cells = GRID.columns * GRID.rows;
+  let cell = createHash('sha256').update(title).digest().readUInt32BE() % cells;
+  while (takenCells.has(cell)) cell = (cell + 1) % cells;
+  takenCells.add(cell);
+  const lat = GRID.north - Math.floor(cell / GRID.columns) * GRID.step;
+  const lng = GRID.west + (cell % GRID.columns) * GRID.step;
   return { lat, lng, at: (kmNorth) => ({ lat: lat + kmNorth / KM_PER_DEGREE, lng }) };
 }
 
@@ -57,7 +64,7 @@ export const test = base.extend({
   ],
 
   baseURL: ({ server }, use) => use(server.url),
-  spot: ({ server: _server }, use) => use(nextSpot()),
+  spot: ({ server: _server }, use, { title }) => use(spotFor(title)),
   geolocation: ({ spot }, use) => use({ latitude: spot.lat, longitude: spot.lng }),
   permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
 
