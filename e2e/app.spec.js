@@ -1,4 +1,4 @@
-import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
+import { button, checkScreen, expect, onboard, signIn, status, test } from './support/index.js';
 
 test('a visitor who taps Join has joined once they are through sign-in and onboarding', async ({
   page,
@@ -80,6 +80,33 @@ test('a call that gets no answer shows a spinner, and then offers Retry', async 
   await checkScreen(page, 'timed-out');
   await button(page, 'Retry').click();
   await expect(page.getByText(group.name).first()).toBeVisible();
+});
+
+test('a saved copy that could not be refreshed says so, until Retry brings the new one', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api } = await person('Olga');
+  const { id, name } = await server.group(api, spot.at(1));
+  await page.routeWebSocket(/\/ws$/, () => {});
+  await page.goto(`/group/${id}`);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => localStorage['server-data']))
+    .toContain(`"/groups/${id}"`);
+
+  await api.patch(`/groups/${id}`, { name: 'Monday Six' });
+  await page.route(`/groups/${id}`, (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await expect(status(page, 'may be out of date')).toBeVisible();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await checkScreen(page, 'outdated');
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'Monday Six' })).toBeVisible();
+  await expect(status(page, 'may be out of date')).toHaveCount(0);
 });
 
 test('in a wide window the app is a centred column', async ({ page }) => {

@@ -45,6 +45,13 @@ export const refresh = (...paths) =>
     predicate: ({ queryKey: [key] }) => paths.some((path) => `${key}/`.startsWith(`${path}/`)),
   });
 
+// What else the screen asked for has most likely failed too, and may have no Retry of its own.
+export const retryAll = () =>
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+
 export const getCached = (path) => queryClient.getQueryData([path, {}]);
 
 export const setCached = (path, dataOrUpdater) =>

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfig } from '../../hooks/useConfig';
 import { useOnline } from '../../hooks/useOnline';
+import { useRefreshFailed } from '../../hooks/useRefreshFailed';
+import { retryAll } from '../../services/cache';
 import { colors, growth, layout, size, space } from '../../styles/theme';
+import { Band } from './Band';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 
@@ -30,6 +33,13 @@ function OfflineBar() {
   );
 }
 
+function OutdatedBar() {
+  const { t } = useTranslation();
+  if (!useRefreshFailed()) return null;
+  const retry = { label: t('retry'), onPress: retryAll };
+  return <Band text={t('errors.outdated')} action={retry} style={styles.outdated} />;
+}
+
 /** The centred column that holds every screen, under the notices that concern them all. */
 export function AppFrame({ children }) {
   const { t } = useTranslation();
@@ -52,7 +62,7 @@ export function AppFrame({ children }) {
             {t('demo')}
           </Text>
         )}
-        {!online && <OfflineBar />}
+        {online ? <OutdatedBar /> : <OfflineBar />}
         <View
           style={styles.screens}
           onLayout={(event) => setScreensTop(event.nativeEvent.layout.y)}
@@ -75,5 +85,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: colors.warning,
   },
+  outdated: { borderRadius: 0 },
   screens: { flex: 1, overflow: 'hidden' },
 });

@@ -5,10 +5,10 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Something that needs the person's attention, in yellow. */
-export function Band({ icon: Icon, text, action }) {
+export function Band({ icon: Icon, text, action, style }) {
   const cramped = useCramped();
   return (
-    <View role="status" style={styles.band}>
+    <View role="status" style={[styles.band, style]}>
       <Ornament>{Icon && <Icon size={size.icon} color={colors.onBright} />}</Ornament>
       <Text variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
         {text}
@@ -34,10 +34,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: colors.warning,
   },
-
   action: {
     ...layout.center,
-
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     backgroundColor: colors.onBright,

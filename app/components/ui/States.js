@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { isWithdrawn, queryClient } from '../../services/cache';
+import { isWithdrawn, retryAll } from '../../services/cache';
 import { enterAndReturn } from '../../services/links';
 import { goTo } from '../../services/navigation';
 import { colors, layout, space } from '../../styles/theme';
@@ -70,13 +70,6 @@ export function SignInPrompt({ icon = LogIn, title, body }) {
 }
 
 export const hasData = (query) => query.data !== undefined && !isWithdrawn(query.error);
-
-// What else the screen asked for has most likely failed too, and may have no Retry of its own.
-const retryAll = () =>
-  queryClient.refetchQueries({
-    type: 'active',
-    predicate: ({ state }) => state.status === 'error',
-  });
 
 /** Draws a query's data, or else why there is none yet. */
 export function Loaded({ query, children }) {
