@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '#core/time.js';
 import { raw, sql } from '#platform/sql.js';
 import { bodies, club, say } from '#testing/community.js';
 import { noticesOf } from '#testing/inbox.js';
@@ -95,6 +96,25 @@ test('no table or picture keeps a trace of a deleted person, while payments and 
   const [message] = await shop.owner.all(`${at}/messages`);
   assert.deepEqual([message.body, message.senderName], ['See you Sunday', 'Deleted account']);
   assert.ok((await bodies(shop.owner, `${at}/posts`)).includes('Pitch is dry'));
+});
+
+test('a game that is over lists a deleted player, and its host, as a deleted account', async () => {
+  const [olga, sam] = await server.people(2);
+  const group = await server.group(olga);
+  await sam.put(`/groups/${group.id}/membership`);
+  await olga.patch(`/groups/${group.id}/members/${sam.id}`, { role: 'admin' });
+  const at = `/events/${(await server.event(sam, group)).id}`;
+  await sam.put(`${at}/rsvp`, {});
+  await server.advance(7 * DAY);
+  await sam.delete('/account');
+
+  const { going, hostName } = await olga.get(at);
+  const [entry] = await olga.all(`${at}/rsvps`);
+  const [line] = await olga.all(`${at}/history`);
+  assert.deepEqual(
+    [hostName, going[0].displayName, entry.displayName, line.displayName, line.actorName],
+    Array(5).fill('Deleted account'),
+  );
 });
 
 test('every device is signed out, and the address then makes a new, empty account', async () => {

@@ -1,5 +1,6 @@
 import { demand } from '#core/access.js';
 import { sql } from '#platform/sql.js';
+import { shownName } from '../accounts/shownName.js';
 import { getStanding } from '../groups/access.js';
 import { retract } from '../notifications/notify.js';
 
@@ -8,8 +9,7 @@ import { retract } from '../notifications/notify.js';
 const PREVIEW = /^.{140}/u;
 
 /** The name of the author, `users u`. It is always joined, so a deleted account loses it at once. */
-export const authorName = sql`
-  case when u.deleted_at is null then u.display_name else 'Deleted account' end`;
+export const authorName = shownName('u');
 
 /** The start of a text, on one line, for a notification. */
 export function preview(text) {

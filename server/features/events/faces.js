@@ -1,4 +1,5 @@
 import { raw, sql } from '#platform/sql.js';
+import { shownName } from '../accounts/shownName.js';
 
 // An event stores the names and photos of the first people going, since a list would otherwise
 // spend much of its time looking them up. The door and `refreshFaces` keep them right.
@@ -8,7 +9,7 @@ export const FACES = 4;
 /** For `update events set`, in a later statement than the one that locked the event. */
 export const STORE_FACES = sql`going = (
   select coalesce(json_agg(face), '[]') from (
-    select coalesce(r.guest_name, u.display_name) as "displayName", u.photo_url as "photoUrl"
+    select coalesce(r.guest_name, ${shownName('u')}) as "displayName", u.photo_url as "photoUrl"
     from rsvps r left join users u on u.id = r.user_id
     where r.event_id = events.id and r.status = 'going'
     order by r.place limit ${raw(String(FACES))}) face)`;

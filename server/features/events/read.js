@@ -6,6 +6,7 @@ import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, raw, sql } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
+import { shownName } from '../accounts/shownName.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
 import { LONGEST_EVENT } from './schedule.js';
@@ -34,7 +35,8 @@ export async function getEvent({ db }, eventId, viewerId) {
   const event = await db.one(sql`
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, e.description, e.note,
       e.end_utc_offset_minutes, e.venue_fee_cents, e.refund_until, e.moved_at, e.version, e.revision,
-      g.cover_url as group_cover_url, host.display_name as host_name, host.photo_url as host_photo_url
+      g.cover_url as group_cover_url, ${shownName('host')} as host_name,
+      host.photo_url as host_photo_url
     from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id
     ${standingJoin(viewerId)}
     where e.id = ${eventId} and e.deleted_at is null`);

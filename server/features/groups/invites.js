@@ -4,6 +4,7 @@ import { Refusal } from '#core/refusal.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
+import { shownName } from '../accounts/shownName.js';
 import { authorize, authorizeAndHold } from './access.js';
 import { GROUP_CARD_COLUMNS, groupCardJoins, toGroupCard } from './card.js';
 
@@ -21,7 +22,8 @@ export const inviteEnded = () =>
   new Refusal(404, 'invite_ended', 'This invite no longer works. Ask for a new link.');
 
 const selectInvites = ({ config }) => sql`
-  select i.*, ${`${config.publicUrl}/invite/`}::text || i.code as url, u.display_name as author_name
+  select i.*, ${`${config.publicUrl}/invite/`}::text || i.code as url,
+    ${shownName('u')} as author_name
   from invites i join users u on u.id = i.author_id`;
 
 export const createInvite = (ctx, { id, groupId, userId }) =>

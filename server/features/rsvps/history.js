@@ -1,6 +1,7 @@
 import { isOrganizer } from '#core/access.js';
 import { toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
+import { shownName } from '../accounts/shownName.js';
 
 /** Newest first: every line for an organizer, and their own for anyone else. */
 export async function listHistory(
@@ -10,8 +11,8 @@ export async function listHistory(
   { limit, cursor: [before] = [Number.MAX_SAFE_INTEGER] },
 ) {
   const lines = await db.all(sql`
-    select h.*, r.user_id, coalesce(r.guest_name, person.display_name) as display_name,
-      actor.display_name as actor_name
+    select h.*, r.user_id, coalesce(r.guest_name, ${shownName('person')}) as display_name,
+      ${shownName('actor')} as actor_name
     from (
       select * from queue_history
       where event_id = ${event.id} and id < ${before}

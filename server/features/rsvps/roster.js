@@ -4,6 +4,7 @@ import { firstThatFit, freeSpots } from '#core/queue/spots.js';
 import { toPage } from '#platform/http/paging.js';
 import { sql } from '#platform/sql.js';
 import { toWallClock } from '#platform/timeZones.js';
+import { shownName } from '../accounts/shownName.js';
 import { POSITION } from './position.js';
 import { readFirstWaiters } from './queueStore.js';
 
@@ -23,7 +24,7 @@ async function readRoster({ db }, eventId, { sections, after: [section, place], 
           and place > case when section.n = ${section} then ${place}::bigint else ${FROM_THE_TOP[1]}::bigint end
         order by place limit ${limit}) r
       order by section, place limit ${limit})
-    select page.*, coalesce(page.guest_name, u.display_name) as display_name, u.photo_url, (
+    select page.*, coalesce(page.guest_name, ${shownName('u')}) as display_name, u.photo_url, (
       select ${POSITION} from (select * from page where status = 'waitlist' order by place limit 1) r,
         events e where e.id = r.event_id) as first_position
     from page left join users u on u.id = page.user_id
