@@ -11,7 +11,7 @@ const ENTRY_SCREENS = ['SignIn', 'Onboarding'];
 /** What a visitor tapped before signing in. Unlike the link, it does not outlive the app. */
 let pendingAction = null;
 
-/** The same as data, `{name, input}`, for a sign-in that leaves the page and so loses functions. */
+/** The same as data, `{name, input, path}`, for a sign-in that leaves the page and so loses functions. */
 let pendingTap = null;
 let returnedTap = null;
 
@@ -65,7 +65,8 @@ async function takeNextStep() {
   leaveEntryScreens();
   if (path) goTo(path);
   if (action) action();
-  else if (tap) returnedTap = { ...tap, routeKey: navigationRef.getCurrentRoute().key };
+  else if (tap && tap.path === path)
+    returnedTap = { ...tap, routeKey: navigationRef.getCurrentRoute().key };
 }
 
 let lastTurn = Promise.resolve();
@@ -105,6 +106,6 @@ export const enterAndReturn = () =>
 export function requireSignIn(action, tap = null) {
   if (!nextEntryScreen()) return action?.();
   pendingAction = action;
-  pendingTap = tap;
+  pendingTap = tap && { ...tap, path: currentPath() };
   return enterAndReturn();
 }

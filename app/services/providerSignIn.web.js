@@ -14,7 +14,7 @@ export async function signInWithProvider() {
 export function takeProviderAnswer(params) {
   const left = JSON.parse(sessionStorage.getItem(KEY));
   sessionStorage.removeItem(KEY);
-  if (!left) return null;
-  restorePendingTap(left.tap);
-  return params?.state ? () => finishProviderSignIn(params, left.secrets) : null;
+  if (!left || !params?.state) return null;
+  if (params.state === left.secrets.state) restorePendingTap(left.tap);
+  return () => finishProviderSignIn(params, left.secrets);
 }
