@@ -51,7 +51,12 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
       <FormError message={form.error} />
       <View style={layout.buttons}>
         {index > 0 && (
-          <Button kind="ghost" label={t('back')} onPress={() => setWanted(index - 1)} />
+          <Button
+            kind="ghost"
+            label={t('back')}
+            disabled={form.busy}
+            onPress={() => setWanted(index - 1)}
+          />
         )}
         <Button
           kind="gradient"
