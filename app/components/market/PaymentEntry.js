@@ -18,8 +18,9 @@ export function PaymentEntry({ payment }) {
   const values = { name, title, amount: money(payment.totalCents, payment.currency) };
   const isRequested = payment.refundRequest === 'open';
   const isToCome = Date.parse(payment.startsAt) > serverNow();
+  const undoing = payment.totalCents > 0 ? 'refund' : 'revoke';
   const refund = useConfirmed(
-    isRequested ? 'approve' : 'refund',
+    isRequested ? 'approve' : undoing,
     () => api.post(`/payments/${id}/refund`),
     { values, of: name, danger: !isRequested },
   );
@@ -39,7 +40,7 @@ export function PaymentEntry({ payment }) {
       ]}
       tag={paymentState(payment)}
     >
-      {payment.status === 'succeeded' && payment.totalCents > 0 && (
+      {payment.status === 'succeeded' && (
         <View style={[layout.wrap, layout.shrink]}>
           <Button small kind={isRequested ? 'success' : 'quiet'} {...refund} />
           {isRequested && (
