@@ -46,7 +46,7 @@ test('an event’s faces follow the queue, profile edits and deleted accounts, a
   await players[0].patch('/me', { displayName: 'Renée' });
   assert.deepEqual(await faces(), [['Renée', photoUrl], ...plain(3, 4, 5)]);
   await players[0].delete('/account');
-  assert.deepEqual(await faces(), [['', null], ...plain(3, 4, 5)]);
+  assert.deepEqual(await faces(), [['Deleted account', null], ...plain(3, 4, 5)]);
 });
 
 test('a guest goes through the same queue, once for a repeated request', async () => {
