@@ -6,10 +6,14 @@ import { PARSERS } from './values.js';
 
 const VACUUM_EVERY_MS = 10 * 60_000;
 
+/** By statement, since making one means compiling it. */
+const readers = new Map();
+
 const session = (client) => ({
   async query(text, values) {
     const { rows, fields, affectedRows } = await client.query(text, values, { rowMode: 'array' });
-    return { records: rows.map(recordsOf(fields)), rowCount: affectedRows };
+    if (!readers.has(text)) readers.set(text, recordsOf(fields));
+    return { records: rows.map(readers.get(text)), rowCount: affectedRows };
   },
   script: async (text) => (await client.exec(text)).at(-1),
 });
