@@ -34,13 +34,15 @@ function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
   return { label: withParty(t(`state.${confirmed}`), quantity - 1), tone: 'success' };
 }
 
+export const takesRegistrations = ({ status, registrationDeadline }, now) =>
+  status === 'open' && now < Date.parse(registrationDeadline);
+
 /** Where I stand on a listing, or why I cannot register, as `{ label, tone }`. Null if I can. */
-export function listingState({ status, myRegistration, registrationDeadline, spotsLeft }, now) {
+export function listingState(listing, now) {
+  const { status, myRegistration, spotsLeft } = listing;
   if (status === 'cancelled') return { label: t('state.cancelled'), tone: 'danger' };
   if (myRegistration) return claimState(myRegistration, 'registered', now);
-  if (status === 'closed' || now >= Date.parse(registrationDeadline)) {
-    return { label: t('state.closed'), tone: 'muted' };
-  }
+  if (!takesRegistrations(listing, now)) return { label: t('state.closed'), tone: 'muted' };
   return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
 }
 

@@ -5,7 +5,7 @@ import { fullness, spotsTaken } from '../../components/events/describe';
 import { ItemGate } from '../../components/items/ItemScreen';
 import { SpotsCard } from '../../components/items/SpotsCard';
 import { StatePill } from '../../components/items/StatePill';
-import { buyLabel, listingState } from '../../components/market/describe';
+import { buyLabel, listingState, takesRegistrations } from '../../components/market/describe';
 import { EndButton } from '../../components/market/EndButton';
 import { MyReceipts } from '../../components/market/MyReceipts';
 import { OfferPage } from '../../components/market/OfferPage';
@@ -38,7 +38,7 @@ function ListingPage({ listing, navigation }) {
   const beforeDeadline = now < Date.parse(registrationDeadline);
   const deadline = { ...listing, utcOffsetMinutes: listing.deadlineUtcOffsetMinutes };
 
-  const isOpen = listing.status === 'open' && beforeDeadline;
+  const isOpen = takesRegistrations(listing, now);
 
   function closing() {
     if (!isOpen) return beforeDeadline ? 'listing.closedEarly' : 'listing.closed';
