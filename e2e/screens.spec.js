@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { button, checkScreen, expect, signIn, test } from './support/index.js';
+import { button, checkScreen, expect, signIn, status, test } from './support/index.js';
 import { BUSY, interceptData } from './support/interceptData.js';
 import { clubWithLongNames, unbroken } from './support/longNames.js';
 import { pathIn, ROUTES } from './support/routes.js';
@@ -57,7 +57,7 @@ async function checkOffline(page, write) {
   const control = write && controlNamed(page, write);
   if (control) await expect(control).toBeEnabled();
   await page.context().setOffline(true);
-  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await expect(status(page, 'Offline')).toBeVisible();
   if (control) await expect(control).toBeDisabled();
   await page.context().setOffline(false);
 }
