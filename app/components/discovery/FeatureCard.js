@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.xs,
     left: space.xs,
-
     borderRadius: space.xs,
     backgroundColor: colors.page,
   },

@@ -18,7 +18,6 @@ function CardRow({ title, items, Card }) {
       <ListHeading>{title}</ListHeading>
       <ScrollView
         horizontal
-
         snapToInterval={cardWidth + space.sm}
         decelerationRate="fast"
         contentContainerStyle={styles.cards}

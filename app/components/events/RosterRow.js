@@ -134,7 +134,6 @@ export function RosterRow({ event, entry, now }) {
 
 const styles = StyleSheet.create({
   row: { ...layout.listRow, ...layout.wrap },
-
   position: { minWidth: space.xl },
   controls: { ...layout.row, gap: space.xxs, marginLeft: 'auto' },
 });

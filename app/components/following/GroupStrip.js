@@ -82,7 +82,6 @@ export function GroupStrip({ groups, news, chosenId, onChoose }) {
         horizontal
         data={groups.items}
         keyExtractor={({ id }) => id}
-
         contentContainerStyle={styles.strip}
         onEndReached={() => groups.hasNextPage && groups.fetchNextPage({ cancelRefetch: false })}
         renderItem={({ item }) => (
@@ -108,7 +107,6 @@ const styles = StyleSheet.create({
   bubble: {
     alignItems: 'center',
     gap: space.xxs,
-
     paddingTop: space.sm,
     paddingHorizontal: space.xxs,
   },

@@ -5,16 +5,7 @@ import { colors, layout, space } from '../../styles/theme';
 import { useFrameTop } from './AppFrame';
 
 /** A page: a header, a body that stays clear of the keyboard and the home bar, a pinned footer. */
-export function Screen({
-  header,
-  footer,
-  scroll = true,
-
-  tab,
-  onRefresh,
-
-  children,
-}) {
+export function Screen({ header, footer, scroll = true, tab, onRefresh, children }) {
   const { bottom } = useSafeAreaInsets();
   const frameTop = useFrameTop();
   const refreshControl = usePullToRefresh(onRefresh);

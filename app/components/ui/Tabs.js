@@ -41,7 +41,6 @@ export function Tabs({ tabs, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-
   list: { flexGrow: 1, flexDirection: 'row' },
   tab: {
     ...layout.row,

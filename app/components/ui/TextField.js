@@ -18,7 +18,6 @@ export function TextField({
   right,
   small,
   style,
-
   ...props
 }) {
   const [focused, setFocused] = useState(false);

@@ -2,7 +2,6 @@ import { MAILS_PER_DAY, newEmail } from '@activity-group-events/core/schemas/com
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import {
   Button,
   Card,

@@ -57,7 +57,6 @@ export function InboxScreen({ navigation }) {
     <Screen scroll={false} header={header}>
       <PagedList
         query={inbox}
-
         renderItem={({ item }) => (
           <NotificationCard
             notification={item}
