@@ -8,6 +8,31 @@ const forbidImports = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
 
+const forbidSyntax = (selector, message) => ({
+  'no-restricted-syntax': ['error', { selector, message }],
+});
+
+// A feature imports only those before it: on a lower floor, or earlier on its own.
+const FLOORS = [
+  ['accounts', 'places', 'uploads'],
+  ['notices', 'groups', 'ledger'],
+  ['events', 'market', 'community'],
+  ['payments', 'lifecycle'],
+  ['discovery', 'following', 'calendars', 'sharing', 'notifications'],
+];
+
+const floorRules = FLOORS.flat().map((feature, index, features) => {
+  const later = [...features.slice(index + 1), 'app', 'demo', 'live'];
+  return {
+    files: [`server/features/${feature}/**/*.js`],
+    ignores: ['**/*.test.js'],
+    rules: forbidImports(
+      `^(\\.\\./)+(${later.join('|')})/|^#testing`,
+      'A feature imports only the features before it in FLOORS, and neither the app nor a mode.',
+    ),
+  };
+});
+
 export default [
   { ignores: ['app/dist', 'app/ios', 'app/android', '**/.expo', '.data', 'test-results'] },
   js.configs.recommended,
@@ -70,11 +95,20 @@ export default [
     rules: forbidImports('/(app|server)/|^#|^node:', 'core is pure, and runs on phones too.'),
   },
   {
-    files: ['server/features/**/*.js'],
+    files: ['server/features/*/**/*.js'],
+    ignores: FLOORS.flat().map((feature) => `server/features/${feature}/**`),
+    rules: forbidSyntax('Program', 'Give this feature a place in FLOORS, in eslint.config.js.'),
+  },
+  ...floorRules,
+  {
+    files: [
+      ...FLOORS.flat().map((feature) => `server/features/${feature}/**/*.js`),
+      'server/demo/**/*.js',
+    ],
     ignores: ['**/*.test.js'],
-    rules: forbidImports(
-      '/(app|demo|live)/|^#testing',
-      'Features know neither the app nor a mode.',
+    rules: forbidSyntax(
+      'CallExpression[callee.object.name="Promise"] > ArrayExpression > CallExpression[callee.name=/^lock|Locked$/]',
+      'A read started beside a lock can overtake it. Use lockThenRead.',
     ),
   },
   {

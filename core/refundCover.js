@@ -2,7 +2,7 @@
  * Which open refund requests of a full event the later payments make up for: oldest first, up to
  * the first that they do not cover. Each payment's money counts once.
  *
- * `payments` are the event's standing ones in the order paid: `{ id, totalCents, spentCents,
+ * `payments` are the event's unrefunded ones in the order paid: `{ id, totalCents, spentCents,
  * paidAt, requestedAt }`, where `spentCents` has already covered a request and `requestedAt` is
  * null without an open request. `spent` has the new `spentCents` of each payment drawn on.
  */

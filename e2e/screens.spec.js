@@ -28,13 +28,13 @@ function controlNamed(page, start) {
 async function checkRecovery(page, data) {
   const spinner = page.getByRole('progressbar', { name: 'Loading' });
   const retry = button(page, 'Retry');
-  const wayOut = page.getByRole('button', { name: /^(Back|Close|Discover)$/ });
+  const exitButton = page.getByRole('button', { name: /^(Back|Close|Discover)$/ });
   await expect(spinner.first()).toBeVisible();
-  await expect(wayOut).toBeVisible();
+  await expect(exitButton).toBeVisible();
 
   data.fail();
   await expect(page.getByText(BUSY.json.message).first()).toBeVisible();
-  await expect(wayOut).toBeVisible();
+  await expect(exitButton).toBeVisible();
 
   data.pass();
   // A refusal that was still on its way brings Retry back once more.

@@ -1,6 +1,6 @@
 /* eslint-disable no-console */
 
-/** The only door to the console. Warnings are for developers, and silent in a release. */
+/** All logging goes through this. Warnings are for developers, and silent in a release. */
 export const logger = {
   warn: (...details) => __DEV__ && console.warn(...details),
   error: (...details) => console.error(...details),

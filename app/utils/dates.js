@@ -1,18 +1,15 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@activity-group-events/core/time.js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { dateLocale, i18n } from '../services/i18n';
 
 // Phones disagree about zone names, so a venue's time is worked out from its offset alone.
 // Where `offset` is left out, the time is the reader's own.
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
-
 const readerOffset = (time) => -new Date(time).getTimezoneOffset();
 
 /** A date whose UTC fields read as the clock on the wall. */
 const onTheWall = (time, offset) =>
-  new Date(new Date(time).getTime() + (offset ?? readerOffset(time)) * MINUTE);
+  new Date(new Date(time).getTime() + (offset ?? readerOffset(time)) * MINUTE_MS);
 
 // Making a formatter costs far more than using one, and lists format on every row.
 const formatters = new Map();
@@ -35,7 +32,7 @@ const NEAR_DAYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' 
 
 export function formatDay(time, offset, now) {
   const [day, today] = [dayKey(time, offset), dayKey(now, offset)];
-  const nearDay = NEAR_DAYS[(Date.parse(day) - Date.parse(today)) / DAY];
+  const nearDay = NEAR_DAYS[(Date.parse(day) - Date.parse(today)) / DAY_MS];
   if (nearDay) return i18n.t(nearDay);
   const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
   return formatDate(time, offset, { weekday: 'short', day: 'numeric', month: 'short', year });
@@ -72,17 +69,17 @@ export function formatSpan(item) {
 }
 
 export function formatAgo(time, now) {
-  if (now - new Date(time) < MINUTE) return i18n.t('time.justNow');
+  if (now - new Date(time) < MINUTE_MS) return i18n.t('time.justNow');
   return formatDistanceStrict(time, now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
 /** "2d 4h", "3h 20m", and in the last hour "14:59". */
 export function formatCountdown(ms) {
   const left = Math.ceil(Math.max(ms, 0) / 1000) * 1000;
-  const days = Math.floor(left / DAY);
-  const hours = Math.floor((left % DAY) / HOUR);
-  const minutes = Math.floor((left % HOUR) / MINUTE);
+  const days = Math.floor(left / DAY_MS);
+  const hours = Math.floor((left % DAY_MS) / HOUR_MS);
+  const minutes = Math.floor((left % HOUR_MS) / MINUTE_MS);
   if (days > 0) return i18n.t('time.daysLeft', { days, hours });
   if (hours > 0) return i18n.t('time.hoursLeft', { hours, minutes });
-  return `${minutes}:${String((left % MINUTE) / 1000).padStart(2, '0')}`;
+  return `${minutes}:${String((left % MINUTE_MS) / 1000).padStart(2, '0')}`;
 }

@@ -5,8 +5,8 @@ import { SetupError } from '#platform/setupError.js';
 import { sql } from '#platform/sql.js';
 import { readConfig } from '../config.js';
 import { endAllSessions } from '../features/accounts/sessions.js';
-import { lockGroup } from '../features/groups/access.js';
-import { dissolveGroup } from '../features/groups/lifecycle.js';
+import { lockGroup } from '../features/groups/locks.js';
+import { dissolveGroup } from '../features/lifecycle/changeGroup.js';
 import { buildLiveApp } from './index.js';
 
 const parsed = (schema, text) => schema.safeParse(text).data ?? null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { activityOf } from '../../constants/activities';
 import { layout, space } from '../../styles/theme';
-import { Button, Header, IconDisc, Logo, Ornament, Screen, Text } from '../ui';
+import { Button, Header, IconDisc, Logo, HiddenWhenNarrow, Screen, Text } from '../ui';
 import { LegalLinks } from './LegalLinks';
 import { ProviderButton } from './ProviderButton';
 
@@ -21,13 +21,13 @@ export function Landing({ onEmail }) {
         <Text color="muted" center>
           {t('signIn.pitch')}
         </Text>
-        <Ornament>
+        <HiddenWhenNarrow>
           <View style={layout.row}>
             {SHOWN.map(({ id, icon, color }) => (
               <IconDisc key={id} icon={icon} color={color} size={44} />
             ))}
           </View>
-        </Ornament>
+        </HiddenWhenNarrow>
       </View>
       <View style={layout.stack}>
         <Button icon={Mail} label={t('signIn.withEmail')} onPress={onEmail} />

@@ -12,12 +12,12 @@ export function HoldTimer({ until, itemType }) {
   const { t } = useTranslation('market');
   const now = useNow(1000);
   const left = Date.parse(until) - now;
-  const standing = itemType === 'membership' ? 'checkout.payBy' : 'state.held';
+  const textKey = itemType === 'membership' ? 'checkout.payBy' : 'state.held';
   return (
     <View role="timer" style={styles.timer}>
       <Timer size={size.icon} color={colors.warning} />
       <Text variant="label" color="warning" style={layout.fill}>
-        {t(left > 0 ? standing : 'checkout.holdOver', { time: formatDeadline(until, now) })}
+        {t(left > 0 ? textKey : 'checkout.holdOver', { time: formatDeadline(until, now) })}
       </Text>
       {left > 0 && (
         <Text variant="strong" color="warning" style={styles.digits}>

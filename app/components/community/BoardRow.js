@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { colors, layout, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { Avatar, IconButton, Ornament, Tag, Text } from '../ui';
+import { Avatar, IconButton, HiddenWhenNarrow, Tag, Text } from '../ui';
 import { authorOf, boardTarget } from './targets';
 
 /** A post or a comment. Its children go beneath the text. */
@@ -19,9 +19,9 @@ export function BoardRow({ writing, onOptions, children }) {
     <View style={[styles.row, isComment && styles.comment, writing.pinned && styles.pinned]}>
       {writing.pinned && <Tag icon={Pin} label={t('board.pinned')} />}
       <View style={layout.between}>
-        <Ornament>
+        <HiddenWhenNarrow>
           <Avatar person={authorOf(writing)} size={isComment ? 32 : 40} />
-        </Ornament>
+        </HiddenWhenNarrow>
         <View style={layout.fill}>
           <Text variant={isComment ? 'label' : 'strong'} numberOfLines={2}>
             {writing.authorName}

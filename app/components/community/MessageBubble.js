@@ -4,7 +4,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { dequeue, enqueue } from '../../stores/chatQueue';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
-import { Avatar, Button, FormError, Picture, Tap, Text, useCramped } from '../ui';
+import { Avatar, Button, FormError, Picture, Tap, Text, useIsNarrow } from '../ui';
 import { senderOf } from './targets';
 
 const AVATAR = 32;
@@ -31,7 +31,7 @@ function Content({ message, name, caption, mine }) {
 
 /** `leads` marks the first of someone's messages in a row, which carries their name and avatar. */
 export function MessageBubble({ message, mine, leads, onPress }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   const introduced = leads && !mine;
   return (
     <View style={[styles.row, mine && styles.rowMine, leads && styles.leading]}>

@@ -10,15 +10,15 @@ import { colors, radius, space } from '../../styles/theme';
 import { formatWhen } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import { fullness, myState } from '../events/describe';
-import { activitySummary, standingTag } from '../groups/describe';
-import { Cover, InfoLine, Tag, Tap, Text, useCramped, useTextScale } from '../ui';
+import { activitySummary, membershipTag } from '../groups/describe';
+import { Cover, InfoLine, Tag, Tap, Text, useIsNarrow, useTextScale } from '../ui';
 
 /** Cards widen with the text, as far as still shows the edge of the next on a small phone. */
 export const useCardWidth = () => Math.min(200 * useTextScale(), 270);
 
 function FeatureCard({ title, overline, lines, tag, coverUrl, activityType, onPress }) {
   const width = useCardWidth();
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <Tap onPress={onPress} style={[styles.card, { width }]}>
       <Cover url={coverUrl} activityType={activityType} height={92} />
@@ -53,7 +53,7 @@ export function MatchCard({ item: group }) {
       overline={activitySummary(group)}
       coverUrl={group.coverUrl}
       activityType={group.activityTypes[0]}
-      tag={group.myMembership && standingTag(group.myMembership)}
+      tag={group.myMembership && membershipTag(group.myMembership)}
       lines={[
         { icon: MapPin, text: formatDistance(group.distanceKm) },
         { icon: Users, text: t('members', { count: group.memberCount }) },

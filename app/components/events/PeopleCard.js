@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { requireSignIn } from '../../services/links';
 import { layout } from '../../styles/theme';
 import { SpotsCard } from '../items/SpotsCard';
-import { AvatarStack, Button, Note, Ornament } from '../ui';
+import { AvatarStack, Button, Note, HiddenWhenNarrow } from '../ui';
 import { fullness, listNames, spotsTaken, windowAt } from './describe';
 
 function queueNote({ spotsLeft, waitlistCount, priceCents, myRsvp, isOrganizer }, t) {
@@ -28,9 +28,9 @@ export function PeopleCard({ event, now }) {
       {!hasStarted && <Note>{queueNote(event, t)}</Note>}
       {going.length > 0 && (
         <View style={layout.row}>
-          <Ornament>
+          <HiddenWhenNarrow>
             <AvatarStack people={going} />
-          </Ornament>
+          </HiddenWhenNarrow>
           <Note style={layout.fill}>
             {listNames(
               going.map(({ displayName }) => displayName),

@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
 import { patchCached } from '../../services/cache';
 import { layout, space } from '../../styles/theme';
-import { Avatar, confirm, IconButton, Ornament, Text, useCramped } from '../ui';
+import { Avatar, confirm, IconButton, HiddenWhenNarrow, Text, useIsNarrow } from '../ui';
 import { formatDeadlineOf, withParty } from './describe';
 import { Tick } from './Tick';
 
@@ -103,7 +103,7 @@ function Controls({ event, entry }) {
 
 export function RosterRow({ event, entry, now }) {
   const details = useDetails(event, entry, now);
-  const cramped = useCramped(ROOM_FOR_CONTROLS);
+  const cramped = useIsNarrow(ROOM_FOR_CONTROLS);
   const { position, displayName, plusOnes } = entry;
   return (
     <View style={styles.row}>
@@ -113,9 +113,9 @@ export function RosterRow({ event, entry, now }) {
             {position}
           </Text>
         ) : null}
-        <Ornament needs={ROOM_FOR_AVATAR}>
+        <HiddenWhenNarrow needs={ROOM_FOR_AVATAR}>
           <Avatar person={entry} size={32} />
-        </Ornament>
+        </HiddenWhenNarrow>
         <View style={layout.fill}>
           <Text variant="strong" numberOfLines={3}>
             {withParty(displayName, plusOnes)}

@@ -9,7 +9,7 @@ import { goTo } from '../../services/navigation';
 import { formatDate, formatWhen } from '../../utils/dates';
 import { formatDeadline } from '../events/describe';
 import { EventRow } from '../events/EventRow';
-import { PurchaseActions, wayOut } from '../market/PurchaseActions';
+import { PurchaseActions, cancelAction } from '../market/PurchaseActions';
 import { Button, ListRow, Tile } from '../ui';
 
 const TONES = {
@@ -88,7 +88,7 @@ export function ActivityRow({ activity }) {
       <EventRow event={event} extraAction={canCancel && <CancelRsvp key={id} event={event} />} />
     );
   }
-  const way = wayOut(activity, now);
+  const way = cancelAction(activity, now);
   return (
     <ListRow
       overline={activity.groupName}

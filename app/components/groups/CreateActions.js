@@ -6,7 +6,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../styles/theme';
-import { IconDisc, Tap, Text, useCramped } from '../ui';
+import { IconDisc, Tap, Text, useIsNarrow } from '../ui';
 
 const ACTIONS = [
   { screen: 'CreateEvent', icon: CalendarPlus, tone: 'accent' },
@@ -18,7 +18,7 @@ const ACTIONS = [
 export function CreateActions({ groupId }) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <View style={styles.grid}>
       {ACTIONS.map(({ screen, params, ...disc }) => (

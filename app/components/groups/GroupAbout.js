@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, layout, size } from '../../styles/theme';
-import { Avatar, AvatarStack, Card, Divider, Ornament, Section, Tap, Text } from '../ui';
+import { Avatar, AvatarStack, Card, Divider, HiddenWhenNarrow, Section, Tap, Text } from '../ui';
 
 /** The description, and as many of the people as the server lets me see. */
 export function GroupAbout({ group }) {
@@ -18,9 +18,9 @@ export function GroupAbout({ group }) {
       {owner && (
         <Card rim>
           <View style={layout.between}>
-            <Ornament>
+            <HiddenWhenNarrow>
               <Avatar ring person={owner} />
-            </Ornament>
+            </HiddenWhenNarrow>
             <Text variant="strong" style={layout.fill}>
               {t('detail.runBy', { name: owner.displayName || t('people.unnamed') })}
             </Text>
@@ -33,9 +33,9 @@ export function GroupAbout({ group }) {
                 onPress={() => navigation.navigate('Members', { groupId: group.id })}
                 style={layout.row}
               >
-                <Ornament>
+                <HiddenWhenNarrow>
                   <AvatarStack people={faces} />
-                </Ornament>
+                </HiddenWhenNarrow>
                 <Text variant="label" color="accent" style={layout.fill}>
                   {t('detail.seeMembers')}
                 </Text>

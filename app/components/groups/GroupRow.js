@@ -7,7 +7,7 @@ import { radius } from '../../styles/theme';
 import { townOf } from '../../utils/places';
 import { placeLine } from '../items/placeLine';
 import { ListRow, Picture, Tile } from '../ui';
-import { activitySummary, standingTag } from './describe';
+import { activitySummary, membershipTag } from './describe';
 
 const GroupTile = ({ group }) =>
   group.coverUrl ? (
@@ -29,7 +29,7 @@ export function GroupRow({ group }) {
         placeLine(townOf(city), distanceKm),
         { icon: Users, text: t('members', { count: group.memberCount }) },
       ]}
-      tag={myMembership && standingTag(myMembership)}
+      tag={myMembership && membershipTag(myMembership)}
       tile={<GroupTile group={group} />}
       mine={isMember(myMembership)}
       onPress={() => navigation.navigate('Group', { groupId: group.id })}

@@ -19,13 +19,13 @@ import {
   Note,
   Section,
   Text,
-  useCramped,
+  useIsNarrow,
 } from '../ui';
 
 function InviteCard({ invite, onShare, onRevoke }) {
   const { t } = useTranslation('groups');
   const now = useNow();
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <Card>
       <Text selectable variant="small" color="accent" numberOfLines={1} ellipsizeMode="middle">

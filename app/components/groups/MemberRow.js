@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { ReportButton } from '../community/ReportButton';
-import { Avatar, Button, IconButton, Ornament, Tag, Text, useCramped } from '../ui';
-import { standingTag } from './describe';
+import { Avatar, Button, IconButton, HiddenWhenNarrow, Tag, Text, useIsNarrow } from '../ui';
+import { membershipTag } from './describe';
 
 const ROOM_FOR_AVATAR = 340;
 
@@ -32,21 +32,21 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
   const isMe = userId === mine?.userId;
   const isNotable =
     isOrganizer(member) || (isOrganizer(mine) && member.expiresAt && isMember(member));
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   const when = formatAgo(member.joinedAt, now);
 
   return (
     <View style={styles.row}>
       <View style={layout.wrap}>
-        <Ornament needs={ROOM_FOR_AVATAR}>
+        <HiddenWhenNarrow needs={ROOM_FOR_AVATAR}>
           <Avatar person={member} size={44} ring={isOwner(member)} style={styles.avatar} />
-        </Ornament>
+        </HiddenWhenNarrow>
         <View style={[styles.text, cramped ? layout.wholeLine : layout.fill]}>
           <Text variant="strong" numberOfLines={2}>
             {isMe ? t('people.you', { name }) : name}
           </Text>
           <View style={styles.facts}>
-            {isNotable ? <Tag {...standingTag(member)} /> : null}
+            {isNotable ? <Tag {...membershipTag(member)} /> : null}
             {status !== 'removed' && (
               <Text variant="small" color="muted">
                 {t(status === 'pending' ? 'people.asked' : 'people.joined', { when })}

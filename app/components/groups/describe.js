@@ -18,14 +18,14 @@ export function activitySummary({ activityTypes }) {
   return more > 0 ? i18n.t('groups:moreActivities', { names, more }) : names;
 }
 
-function standingName({ role, status, tier }) {
+function membershipName({ role, status, tier }) {
   if (role !== 'member') return role;
   if (status !== 'active') return status;
   return tier === 'paid' ? 'paid' : 'member';
 }
 
 /** The one tag that says most about a membership. */
-export function standingTag(membership) {
-  const name = standingName(membership);
-  return { label: i18n.t(`groups:standing.${name}`), tone: TONES[name] ?? 'accent' };
+export function membershipTag(membership) {
+  const name = membershipName(membership);
+  return { label: i18n.t(`groups:membershipTag.${name}`), tone: TONES[name] ?? 'accent' };
 }

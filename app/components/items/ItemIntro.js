@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space, tint } from '../../styles/theme';
-import { Avatar, Cover, IconDisc, Note, Ornament, Tag, Tap, Text } from '../ui';
+import { Avatar, Cover, IconDisc, Note, HiddenWhenNarrow, Tag, Tap, Text } from '../ui';
 
 /** The top of an event's, listing's or experience's screen. `fact` is `{ icon, text, detail }`. */
 export function ItemIntro({ item, cover, cost, host, byline, fact }) {
@@ -18,9 +18,9 @@ export function ItemIntro({ item, cover, cost, host, byline, fact }) {
         onPress={() => navigation.navigate('Group', { groupId: item.groupId })}
         style={styles.host}
       >
-        <Ornament>
+        <HiddenWhenNarrow>
           <Avatar ring size={44} person={host} />
-        </Ornament>
+        </HiddenWhenNarrow>
         <View style={layout.fill}>
           <Text variant="label" color="accent">
             {item.groupName}
@@ -40,9 +40,9 @@ export function ItemIntro({ item, cover, cost, host, byline, fact }) {
 export function Fact({ icon, tone, text, detail }) {
   return (
     <View style={layout.between}>
-      <Ornament>
+      <HiddenWhenNarrow>
         <IconDisc icon={icon} tone={tone} />
-      </Ornament>
+      </HiddenWhenNarrow>
       <View style={layout.fill}>
         <Text variant="strong">{text}</Text>
         <Note>{detail}</Note>

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../styles/theme';
-import { Avatar, Note, Ornament, Tag, Text, useCramped } from '../ui';
+import { Avatar, Note, HiddenWhenNarrow, Tag, Text, useIsNarrow } from '../ui';
 
 /** A person in an organizer's list of registrations, bookings or payments, with actions beneath. */
 export function Entry({ person, lines, amount, tag, children }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <View style={styles.entry}>
-      <Ornament>
+      <HiddenWhenNarrow>
         <Avatar person={person} />
-      </Ornament>
+      </HiddenWhenNarrow>
       <View style={styles.text}>
         <View style={[layout.between, cramped && layout.wrap]}>
           <Text variant="strong" style={layout.shrink}>

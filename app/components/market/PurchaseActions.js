@@ -13,7 +13,7 @@ import { paymentState } from './describe';
 import { NoteButton } from './NoteButton';
 
 /** What the buyer can still do about an entry of My activities: 'refund', 'cancel' or null. */
-export function wayOut(
+export function cancelAction(
   { itemType, paymentStatus, totalCents, refundRequest, status, startsAt },
   now,
 ) {
@@ -72,7 +72,7 @@ export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
   const activity = { ...payment, paymentId, paymentStatus: payment.status, status, startsAt };
   return (
     <View style={layout.wrap}>
-      <PurchaseActions activity={activity} way={wayOut(activity, now)} style={layout.grow} />
+      <PurchaseActions activity={activity} way={cancelAction(activity, now)} style={layout.grow} />
       {payment.refundRequest && (
         <View>
           <Tag {...paymentState(payment)} />

@@ -6,7 +6,7 @@ import { lookOf } from '../../constants/notificationLooks';
 import { openNotification } from '../../services/notifications/reading';
 import { hideBanner, useInboxStore } from '../../stores/inbox';
 import { colors, glow, layout, radius, size, space } from '../../styles/theme';
-import { IconButton, IconDisc, Ornament, Tap, Text } from '../ui';
+import { IconButton, IconDisc, HiddenWhenNarrow, Tap, Text } from '../ui';
 
 const SHOWN_MS = 8000;
 
@@ -32,9 +32,9 @@ export function NotificationBanner() {
   return (
     <View role="log" aria-label={t('banner.label')} style={styles.banner}>
       <Tap onPress={open} style={styles.message}>
-        <Ornament>
+        <HiddenWhenNarrow>
           <IconDisc {...lookOf(notification.kind)} />
-        </Ornament>
+        </HiddenWhenNarrow>
         <View style={layout.fill}>
           <Text variant="label" numberOfLines={2}>
             {notification.title}

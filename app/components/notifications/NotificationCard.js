@@ -4,7 +4,7 @@ import { lookOf } from '../../constants/notificationLooks';
 import { openNotification } from '../../services/notifications/reading';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { IconDisc, Note, Ornament, Tap, Text } from '../ui';
+import { IconDisc, Note, HiddenWhenNarrow, Tap, Text } from '../ui';
 
 export function NotificationCard({ notification, unread, now }) {
   const { t } = useTranslation('notifications');
@@ -14,9 +14,9 @@ export function NotificationCard({ notification, unread, now }) {
       onPress={() => openNotification(notification)}
       style={[styles.card, unread && styles.unread]}
     >
-      <Ornament>
+      <HiddenWhenNarrow>
         <IconDisc {...lookOf(kind)} />
-      </Ornament>
+      </HiddenWhenNarrow>
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         <Note>{body}</Note>

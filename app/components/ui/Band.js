@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, size, space } from '../../styles/theme';
-import { Ornament, useCramped } from './Room';
+import { HiddenWhenNarrow, useIsNarrow } from './Narrow';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Something that needs the person's attention, in yellow. */
 export function Band({ icon: Icon, text, action, style }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <View role="status" style={[styles.band, style]}>
-      <Ornament>{Icon && <Icon size={size.icon} color={colors.onBright} />}</Ornament>
+      <HiddenWhenNarrow>
+        {Icon && <Icon size={size.icon} color={colors.onBright} />}
+      </HiddenWhenNarrow>
       <Text variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
         {text}
       </Text>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, glow, gradients, layout, radius, size, space, tint } from '../../styles/theme';
 import { Gradient } from './Gradient';
-import { Ornament } from './Room';
+import { HiddenWhenNarrow } from './Narrow';
 import { CountPill } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -47,9 +47,9 @@ export function Button({
           <ActivityIndicator aria-hidden color={colors[ink]} />
         ) : (
           Icon && (
-            <Ornament>
+            <HiddenWhenNarrow>
               <Icon size={small ? 16 : size.icon} color={colors[ink]} />
-            </Ornament>
+            </HiddenWhenNarrow>
           )
         )}
         <Text variant={small ? 'label' : 'strong'} color={ink} center style={layout.shrink}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { colors, layout, radius, space, tint } from '../../styles/theme';
 import { Field } from './Field';
-import { useCramped } from './Room';
+import { useIsNarrow } from './Narrow';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -16,7 +16,7 @@ export function Chip({
   style,
   ...props
 }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   const chosen = { backgroundColor: tint(color, 0.18), borderColor: color };
   return (
     <Tap

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { activityOf } from '../../constants/activities';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
 import { AvatarStack } from './Avatar';
-import { Ornament, useCramped } from './Room';
+import { HiddenWhenNarrow, useIsNarrow } from './Narrow';
 import { Tag } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -64,7 +64,7 @@ export function ListRow({
   action,
   onPress,
 }) {
-  const mostLines = useCramped() ? 4 : 2;
+  const mostLines = useIsNarrow() ? 4 : 2;
   const shownTags = tags.filter(Boolean);
   return (
     <View style={[styles.row, mine && styles.mine]}>
@@ -92,7 +92,7 @@ export function ListRow({
             </View>
           )}
         </View>
-        <Ornament>{tile ?? <Tile activityType={activityType} />}</Ornament>
+        <HiddenWhenNarrow>{tile ?? <Tile activityType={activityType} />}</HiddenWhenNarrow>
       </Tap>
       {action ? <View style={styles.action}>{action}</View> : null}
       {mine ? <View style={styles.accent} /> : null}

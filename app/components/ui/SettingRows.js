@@ -7,7 +7,7 @@ import { haptics } from '../../services/haptics';
 import { colors, layout, radius, size, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Field } from './Field';
-import { Ornament, useCramped } from './Room';
+import { HiddenWhenNarrow, useIsNarrow } from './Narrow';
 import { IconDisc } from './Tag';
 import { Tap } from './Tap';
 import { Note, Text } from './Text';
@@ -25,10 +25,10 @@ function Caption({ label, hint, tone, style = layout.fill, children }) {
 }
 
 export function LinkRow({ icon, label, hint, value, tone, right, onPress, style, ...props }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <Tap onPress={() => onPress()} style={[styles.row, style]} {...props}>
-      <Ornament>{icon && <IconDisc icon={icon} tone={tone} size={36} />}</Ornament>
+      <HiddenWhenNarrow>{icon && <IconDisc icon={icon} tone={tone} size={36} />}</HiddenWhenNarrow>
       <Caption label={label} hint={hint} tone={tone}>
         {cramped && <Note>{value}</Note>}
       </Caption>
@@ -69,7 +69,7 @@ export function Stepper({
   ...props
 }) {
   const { t } = useTranslation();
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   const step = (icon, name, next) => (
     <IconButton
       icon={icon}

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../styles/theme';
-import { useCramped } from './Room';
+import { useIsNarrow } from './Narrow';
 import { CountPill } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** Tabs share the width, and scroll sideways where their labels would not fit. */
 export function Tabs({ tabs, value, onChange }) {
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
   return (
     <View style={styles.bar}>
       <ScrollView

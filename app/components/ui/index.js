@@ -16,7 +16,7 @@ export { OptionCard } from './OptionCard';
 export { PagedList } from './PagedList';
 export { PlacePicker } from './PlacePicker';
 export { RadiusPicker } from './RadiusPicker';
-export { Ornament, useCramped, useTextScale } from './Room';
+export { HiddenWhenNarrow, useIsNarrow, useTextScale } from './Narrow';
 export { Screen } from './Screen';
 export { LinkRow, Stepper, Toggle } from './SettingRows';
 export { Sheet } from '../gestures';

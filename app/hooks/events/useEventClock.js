@@ -1,7 +1,6 @@
+import { HOUR_MS } from '@activity-group-events/core/time.js';
 import { useState } from 'react';
 import { useNow } from '../useNow';
-
-const HOUR_MS = 3_600_000;
 
 /** The server's time, ticking fast while a countdown of the event shows seconds. */
 export function useEventClock({ rsvpOpensAt, myRsvp }) {

@@ -6,11 +6,11 @@ import {
   Button,
   Empty,
   Header,
-  Ornament,
+  HiddenWhenNarrow,
   PagedList,
   Screen,
   Text,
-  useCramped,
+  useIsNarrow,
 } from '../../components/ui';
 import { useUnblock } from '../../hooks/community/useModeration';
 import { usePaged } from '../../hooks/useApi';
@@ -21,13 +21,13 @@ export function BlockedScreen() {
   const blocked = usePaged('/me/blocks');
   const unblock = useUnblock();
 
-  const cramped = useCramped();
+  const cramped = useIsNarrow();
 
   const renderPerson = ({ item: person }) => (
     <View style={styles.row}>
-      <Ornament>
+      <HiddenWhenNarrow>
         <Avatar person={person} />
-      </Ornament>
+      </HiddenWhenNarrow>
       <Text variant="strong" numberOfLines={2} style={cramped ? layout.wholeLine : layout.fill}>
         {person.displayName}
       </Text>

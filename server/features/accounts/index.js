@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { codeEntry, codeRequest, profileChanges } from '#core/schemas/accounts.js';
+import { codeEntry, codeRequest } from '#core/schemas/accounts.js';
 import { noContent, withNoContent } from '#platform/http/schemas.js';
-import { deleteAccount } from './deleteAccount.js';
 import { clearExpiredCodes, redeemCode, sendCode } from './emailCodes.js';
 import { createOidcProvider } from './oidc.js';
 import {
@@ -11,7 +10,7 @@ import {
   startProviderSignIn,
 } from './providerSignIn.js';
 import { clearExpiredSessions, closeEndedSockets, endSession } from './sessions.js';
-import { changeProfile, getUser, signInByEmail, userReply } from './users.js';
+import { getUser, signInByEmail, userReply } from './users.js';
 
 const signedIn = z.object({ token: z.string(), user: userReply });
 const parameter = z.string().max(4096);
@@ -82,15 +81,5 @@ export function accounts(app, ctx) {
   app.get('/me', {
     schema: { summary: 'My profile', response: { 200: userReply } },
     handler: ({ userId }) => getUser(ctx, userId),
-  });
-
-  app.patch('/me', {
-    schema: { summary: 'Change my profile', body: profileChanges, response: { 200: userReply } },
-    handler: ({ userId, body }) => changeProfile(ctx, userId, body),
-  });
-
-  app.delete('/account', {
-    schema: { summary: 'Delete my account', response: { 204: noContent } },
-    handler: withNoContent(({ userId }) => deleteAccount(ctx, userId)),
   });
 }

@@ -3,9 +3,9 @@ import { notFound } from '#core/refusal.js';
 import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
-import { authorize, authorizeAndHold } from '../groups/access.js';
-import { notBlocked, unreachableBy } from '../moderation/blocks.js';
-import { announce } from '../notifications/notify.js';
+import { authorize, authorizeLocked } from '../groups/access.js';
+import { notBlocked, unreachableBy } from './moderation/blocks.js';
+import { announce } from '../notices/notify.js';
 import { authorizeDeleting, authorName, clearTraces, preview } from './writing.js';
 
 export const authoredReply = z.object({
@@ -52,7 +52,7 @@ export async function getPost(ctx, id, userId, level = 'member') {
 export const createPost = (ctx, id, groupId, authorId, { body, pinned = false }) =>
   ctx.transaction(async (tx) => {
     const level = pinned ? 'organizer' : 'member';
-    const { groupName } = await authorizeAndHold(tx, level, groupId, authorId);
+    const { groupName } = await authorizeLocked(tx, level, groupId, authorId);
     const { displayName } = await tx.db.one(sql`
       insert into posts (id, group_id, author_id, body, pinned, created_at)
       values (${id}, ${groupId}, ${authorId}, ${body}, ${pinned}, ${tx.clock.now()})

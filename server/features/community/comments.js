@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
-import { AS_MEMBER, authorizeAndHold } from '../groups/access.js';
-import { notBlocked } from '../moderation/blocks.js';
-import { notify } from '../notifications/notify.js';
+import { AS_MEMBER, authorizeLocked } from '../groups/access.js';
+import { notBlocked } from './moderation/blocks.js';
+import { notify } from '../notices/notify.js';
 import { authorColumns, authoredReply, getPost, postLink } from './board.js';
 import { pageByTime } from './timePages.js';
 import { authorizeDeleting, clearTraces, preview } from './writing.js';
@@ -39,7 +39,7 @@ const followersOf = ({ db }, post, writerId) =>
 export const createComment = (ctx, id, postId, authorId, { body }) =>
   ctx.transaction(async (tx) => {
     const post = await getPost(tx, postId, authorId);
-    const { groupId, groupName } = await authorizeAndHold(tx, 'member', post.groupId, authorId);
+    const { groupId, groupName } = await authorizeLocked(tx, 'member', post.groupId, authorId);
     const author = await tx.db.one(sql`
       insert into comments (id, post_id, group_id, author_id, body, created_at)
       select ${id}, id, group_id, ${authorId}, ${body}, ${tx.clock.now()}

@@ -3,8 +3,8 @@ import { composeMail } from '#platform/mail/layout.js';
 import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { AS_MEMBER } from '../groups/access.js';
-import { notBlocked } from '../moderation/blocks.js';
-import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notifications/unsubscribe.js';
+import { notBlocked } from './moderation/blocks.js';
+import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notices/mailingLists.js';
 
 const BATCH = 20;
 // With the lease's growing waits, the last try comes about four hours after the first.

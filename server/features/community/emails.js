@@ -4,7 +4,7 @@ import { MAILS_PER_DAY } from '#core/schemas/community.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
-import { authorize, authorizeAndHold } from '../groups/access.js';
+import { authorize, authorizeLocked } from '../groups/access.js';
 import { deliveriesJob, recipients } from './emailDeliveries.js';
 import { pageByTime } from './timePages.js';
 import { authorName } from './writing.js';
@@ -47,7 +47,7 @@ export const createEmail = (ctx, id, groupId, senderId, { subject, body }) =>
   ctx.transaction(async (tx) => {
     const { db } = tx;
     const now = tx.clock.now();
-    await authorizeAndHold(tx, 'organizer', groupId, senderId);
+    await authorizeLocked(tx, 'organizer', groupId, senderId);
     // Organizers who send at the same moment take turns, so that the count is right.
     await db.run(sql`select from groups where id = ${groupId} for no key update`);
     await db.run(sql`

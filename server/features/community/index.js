@@ -3,9 +3,10 @@ import { chatRoutes } from './chatRoutes.js';
 import { deliveriesJob } from './emailDeliveries.js';
 import { emailRoutes } from './emailRoutes.js';
 import { liveChat } from './liveChat.js';
+import { moderationRoutes } from './moderation/routes.js';
 
 export function community(app, ctx) {
   liveChat(ctx);
   ctx.dueWork.add(deliveriesJob);
-  for (const routes of [chatRoutes, boardRoutes, emailRoutes]) routes(app, ctx);
+  for (const routes of [chatRoutes, boardRoutes, emailRoutes, moderationRoutes]) routes(app, ctx);
 }

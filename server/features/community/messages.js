@@ -5,9 +5,9 @@ import { addMinutes } from '#core/time.js';
 import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
-import { authorize, authorizeAndHold } from '../groups/access.js';
-import { notBlocked, unreachableBy } from '../moderation/blocks.js';
-import { announce } from '../notifications/notify.js';
+import { authorize, authorizeLocked } from '../groups/access.js';
+import { notBlocked, unreachableBy } from './moderation/blocks.js';
+import { announce } from '../notices/notify.js';
 import { authorizeDeleting, authorName, clearTraces, preview } from './writing.js';
 
 export const MAX_SEQ = 2 ** 31 - 1;
@@ -54,7 +54,7 @@ async function refuseFlood({ db, clock, config }, groupId, senderId) {
 export const sendMessage = (ctx, senderId, { groupId, body, imageUrl = null, clientId = null }) =>
   ctx.transaction(async (tx) => {
     const { db } = tx;
-    const { groupName } = await authorizeAndHold(tx, 'member', groupId, senderId);
+    const { groupName } = await authorizeLocked(tx, 'member', groupId, senderId);
     const [except, , earlier] = await Promise.all([
       unreachableBy(tx, senderId),
       db.run(sql`

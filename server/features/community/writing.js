@@ -2,7 +2,7 @@ import { demand } from '#core/access.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { getStanding } from '../groups/access.js';
-import { retract } from '../notifications/notify.js';
+import { retract } from '../notices/notify.js';
 
 // What messages, posts and comments have in common.
 

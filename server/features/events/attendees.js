@@ -1,5 +1,5 @@
 import { sql } from '#platform/sql.js';
-import { notify } from '../notifications/notify.js';
+import { notify } from '../notices/notify.js';
 
 /** Everyone going, held or waiting for any of the events, with the ids of theirs, soonest first. */
 export const readAttendees = ({ db }, events) =>

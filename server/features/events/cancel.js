@@ -1,8 +1,8 @@
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
-import { shareStanding } from '../groups/access.js';
-import { announce } from '../notifications/notify.js';
-import { applyToQueue } from '../rsvps/door.js';
+import { authorizeLocked } from '../groups/access.js';
+import { announce } from '../notices/notify.js';
+import { applyToQueue } from './queue/entry.js';
 import { authorizeEvent, lockInScope } from './access.js';
 import { readAttendees, tellAttendees } from './attendees.js';
 import { aboutEvent, andLaterDates, andRefund, whenAndWhere, withNote } from './wording.js';
@@ -44,7 +44,7 @@ async function cancelAll(tx, events, { actorId, note }) {
 export function cancelEvent(ctx, { eventId, userId, scope, note }) {
   return ctx.transaction(async (tx) => {
     const found = await authorizeEvent(tx, 'organizer', eventId, userId, { evenDeleted: true });
-    await shareStanding(tx, found.groupId, [userId]);
+    await authorizeLocked(tx, 'organizer', found.groupId, userId);
     const { chosen, events } = await lockInScope(tx, found, scope);
     if (chosen.status !== 'cancelled' && chosen.endsAt <= tx.clock.now()) {
       throw conflict('event_over', 'This event is over, so it cannot be deleted.');

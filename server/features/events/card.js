@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { spotsLeft } from '#core/queue/spots.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
-import { POSITION } from '../rsvps/position.js';
-import { myRsvp } from '../rsvps/replies.js';
-import { FACES } from './faces.js';
+import { POSITION } from './queue/position.js';
+import { myRsvp } from './queue/replies.js';
+import { FIRST_GOING_COUNT } from './firstGoing.js';
 
 export const eventCard = z.object({
   id: z.string(),
@@ -33,7 +33,7 @@ export const eventCard = z.object({
   myRsvp: myRsvp.nullable(),
   going: z
     .array(z.object({ displayName: z.string(), photoUrl: z.string().nullable() }))
-    .describe(`The first ${FACES}, for signed-in people`),
+    .describe(`The first ${FIRST_GOING_COUNT}, for signed-in people`),
 });
 
 /** The RSVP `r` as its own person sees it. */

@@ -3,10 +3,10 @@ import { demandFuture } from '#core/refusal.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { insert } from '#platform/sql.js';
 import { fromWallClock, readWallClock, toInstant } from '#platform/timeZones.js';
-import { authorizeAndHold } from '../groups/access.js';
+import { authorizeLocked } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
-import { announce } from '../notifications/notify.js';
-import { demandSelling } from '../payments/selling.js';
+import { announce } from '../notices/notify.js';
+import { demandSelling } from '../ledger/selling.js';
 import { checkPlainFields, EDITABLE_COLUMNS } from './fields.js';
 import { DEFAULT_DISTANCES, distancesIn, layOut } from './schedule.js';
 import { aboutEvent, whenAndWhere } from './wording.js';
@@ -38,7 +38,7 @@ function announceNew(tx, { groupName }, upcoming) {
 /** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
 export function createEvent(ctx, { id, groupId, userId, fields }) {
   return ctx.transaction(async (tx) => {
-    const standing = await authorizeAndHold(tx, 'organizer', groupId, userId);
+    const standing = await authorizeLocked(tx, 'organizer', groupId, userId);
     const now = tx.clock.now();
     checkPlainFields(fields);
 

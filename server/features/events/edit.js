@@ -1,10 +1,10 @@
 import { rsvpWindow } from '#core/queue/spots.js';
 import { conflict } from '#core/refusal.js';
 import { sql, update } from '#platform/sql.js';
-import { authorize, shareStanding } from '../groups/access.js';
-import { demandSelling } from '../payments/selling.js';
-import { applyToQueue } from '../rsvps/door.js';
-import { shortenHolds } from '../rsvps/queueStore.js';
+import { authorizeLocked } from '../groups/access.js';
+import { demandSelling } from '../ledger/selling.js';
+import { applyToQueue } from './queue/entry.js';
+import { shortenHolds } from './queue/store.js';
 import { authorizeEvent, lockInScope } from './access.js';
 import { readAttendees, tellAttendees } from './attendees.js';
 import { EDITABLE_COLUMNS, PLAIN_FIELDS } from './fields.js';
@@ -46,7 +46,7 @@ async function tellOfEdits(tx, edits, note) {
 export function editEvent(ctx, { eventId, userId, scope, changes }) {
   return ctx.transaction(async (tx) => {
     const found = await authorizeEvent(tx, 'organizer', eventId, userId);
-    await shareStanding(tx, found.groupId, [userId]);
+    const standing = await authorizeLocked(tx, 'organizer', found.groupId, userId);
     const { chosen, events } = await lockInScope(tx, found, scope);
     const now = tx.clock.now();
     if (chosen.status !== 'scheduled' || chosen.endsAt <= now) {
@@ -59,7 +59,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
       .filter((edit) => differs(edit, ...PLAIN_FIELDS, ...TIME_FIELDS, 'startsAt', 'timeZone'))
       .map((edit) => ({ ...edit, news: describeMove(edit.before, edit.after) }));
     if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
-      demandSelling(tx, await authorize(tx, 'organizer', found.groupId, userId));
+      demandSelling(tx, standing);
     }
 
     for (const edit of edits) await store(tx, edit, { note: changes.note, actorId: userId });

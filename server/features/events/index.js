@@ -11,6 +11,7 @@ import { createEvent } from './create.js';
 import { editEvent } from './edit.js';
 import { streamEvents } from './live.js';
 import { milestonesJob } from './milestones.js';
+import { queueRoutes } from './queue/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
 
 const params = ids('id');
@@ -22,6 +23,7 @@ const venue = z.object({ label: z.string(), lat: z.number(), lng: z.number() });
 export function events(app, ctx) {
   ctx.dueWork.add(milestonesJob);
   streamEvents(ctx);
+  queueRoutes(app, ctx);
 
   app.post('/groups/:id/events', {
     schema: {

@@ -1,6 +1,6 @@
 import { rsvpWindow } from '#core/queue/spots.js';
 import { asRows, sql } from '#platform/sql.js';
-import { announce, notify } from '../notifications/notify.js';
+import { announce, notify } from '../notices/notify.js';
 import { nextMilestone, reminderTime } from './schedule.js';
 import { aboutEvent, whenAndWhere } from './wording.js';
 

@@ -1,6 +1,7 @@
 import { demand, MEMBER_STATUSES } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { raw, sql } from '#platform/sql.js';
+import { lockGroup, lockPerson, lockThenRead } from './locks.js';
 
 /** For `status in ${AS_MEMBER}`. Literals, so that a generic plan can use their statistics. */
 export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
@@ -31,41 +32,13 @@ export async function authorize(ctx, level, groupId, userId) {
   return standing;
 }
 
-// Standing is guarded by advisory locks, since a non-member has no row to lock. Whatever gives a
-// person something (a spot, a membership, a new item) takes them shared and then checks standing.
-// Whatever lowers standing takes them exclusively. Always people first, then groups, then rows.
-const PERSON = sql`1`;
-const GROUP = sql`2`;
-
-const share = ({ db }, groups, userIds) =>
-  db.run(sql`
-    select pg_advisory_xact_lock_shared(space, hashtext(id::text)) from (
-      select ${PERSON} as space, unnest(${userIds}::uuid[]) as id
-      union all select ${GROUP}, ${groups}
-      order by space, id) keys`);
-
-/** `groupId` may be SQL that yields the id. Read standing in a later statement than this one. */
-export const shareStanding = (tx, groupId, userIds) => share(tx, sql`(${groupId})::uuid`, userIds);
-
-export const shareStandings = (tx, groupIds, userIds) =>
-  share(tx, sql`unnest(${groupIds}::uuid[])`, userIds);
-
 /** `authorize`, and keeps the standing from being lowered until the transaction ends. */
-export async function authorizeAndHold(tx, level, groupId, userId) {
-  const [, standing] = await Promise.all([
-    shareStanding(tx, groupId, [userId]),
+export async function authorizeLocked(tx, level, groupId, userId) {
+  const { found } = await lockThenRead(tx, { groups: [groupId], people: [userId] }, () =>
     authorize(tx, level, groupId, userId),
-  ]);
-  return standing;
+  );
+  return found;
 }
-
-/** For leaving, removal, turning private and deleting. Nothing else in the group gives meanwhile. */
-export const lockGroup = ({ db }, groupId) =>
-  db.run(sql`select pg_advisory_xact_lock(${GROUP}, hashtext(${groupId}::uuid::text))`);
-
-/** For changing or deleting an account, and for managing a member. Before any group's lock. */
-export const lockPerson = ({ db }, userId) =>
-  db.run(sql`select pg_advisory_xact_lock(${PERSON}, hashtext(${userId}::uuid::text))`);
 
 /** Runs `work(tx, standing)` with the group to itself, and `memberId` too, if the person has the level. */
 export async function withGroupLocked(ctx, level, { groupId, userId, memberId }, work) {

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { id, text } from '#core/schemas/fields.js';
-import { groupChanges, newGroup } from '#core/schemas/groups.js';
+import { newGroup } from '#core/schemas/groups.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { ids } from '#platform/http/schemas.js';
 import { groupCard } from './card.js';
-import { createGroup, deleteGroup, editGroup } from './lifecycle.js';
+import { createGroup } from './create.js';
 import { getGroup, groupDetail, listMyGroups } from './read.js';
 
 const params = ids('id');
@@ -25,25 +25,6 @@ export function groupRoutes(app, ctx) {
     config: { auth: 'optional' },
     schema: { summary: 'A group, with my membership', params, response: { 200: groupDetail } },
     handler: ({ params, userId }) => getGroup(ctx, params.id, userId),
-  });
-
-  app.patch('/groups/:id', {
-    schema: { summary: 'Edit a group', params, body: groupChanges, response: { 200: groupDetail } },
-    async handler({ params, userId, body }) {
-      await editGroup(ctx, { groupId: params.id, userId }, body);
-      return getGroup(ctx, params.id, userId);
-    },
-  });
-
-  app.delete('/groups/:id', {
-    schema: {
-      summary: 'Delete a group, cancelling all that is upcoming',
-      params,
-      response: { 204: noContent },
-    },
-    handler: withNoContent(({ params, userId }) =>
-      deleteGroup(ctx, { groupId: params.id, userId }),
-    ),
   });
 
   app.get('/me/groups', {

@@ -5,7 +5,7 @@ import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
-import { authorize, authorizeAndHold } from './access.js';
+import { authorize, authorizeLocked } from './access.js';
 import { GROUP_CARD_COLUMNS, groupCardJoins, toGroupCard } from './card.js';
 
 const CODE_BYTES = 12;
@@ -28,7 +28,7 @@ const selectInvites = ({ config }) => sql`
 
 export const createInvite = (ctx, { id, groupId, userId }) =>
   ctx.transaction(async (tx) => {
-    await authorizeAndHold(tx, 'organizer', groupId, userId);
+    await authorizeLocked(tx, 'organizer', groupId, userId);
     const code = randomBytes(CODE_BYTES).toString('hex');
     await tx.db.run(sql`
       insert into invites (id, group_id, code, author_id, created_at)

@@ -2,19 +2,20 @@ import DataLoader from 'dataloader';
 import { demand, isMember } from '#core/access.js';
 import { unauthorized } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
-import { notify } from '../notifications/notify.js';
-import { getStanding, shareStanding, shareStandings } from './access.js';
+import { notify } from '../notices/notify.js';
+import { getStanding } from './access.js';
 import { inviteEnded } from './invites.js';
-import { admit, getMembership } from './roll.js';
+import { lockThenRead } from './locks.js';
+import { admit, getMembership } from './memberships.js';
 import { ORGANIZERS } from './sections.js';
 
 const MAX_BATCH = 100;
 
-/** Holds the person's standing, and resolves to them unless their account has just been deleted. */
-export async function holdNewcomer(tx, groupId, userId) {
-  await shareStanding(tx, groupId, [userId]);
-  const user = await tx.db.one(sql`
-    select display_name from users where id = ${userId} and deleted_at is null`);
+/** Locks the person's standing, and resolves to them unless their account has just been deleted. */
+export async function lockNewcomer(tx, groupId, userId) {
+  const { found: user } = await lockThenRead(tx, { groups: [groupId], people: [userId] }, () =>
+    tx.db.one(sql`select display_name from users where id = ${userId} and deleted_at is null`),
+  );
   if (!user) throw unauthorized();
   return user;
 }
@@ -59,7 +60,7 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
 /** Joins a public group or follows an invite; otherwise asks the organizers. */
 const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
   ctx.transaction(async (tx) => {
-    const { displayName } = await holdNewcomer(tx, groupId, userId);
+    const { displayName } = await lockNewcomer(tx, groupId, userId);
     const standing = await getStanding(tx, groupId, userId);
     // Whatever the group's visibility, only a ban keeps someone from asking.
     demand('takePart', { ...standing, visibility: 'public' });
@@ -79,8 +80,8 @@ const keyOf = ({ groupId, userId }) => groupId + userId;
 async function admitTogether(ctx, pairs) {
   const groupIds = pairs.map(({ groupId }) => groupId);
   const userIds = pairs.map(({ userId }) => userId);
-  const [, admitted] = await ctx.transaction((tx) =>
-    Promise.all([shareStandings(tx, groupIds, userIds), admit(tx, pairs)]),
+  const { found: admitted } = await ctx.transaction((tx) =>
+    lockThenRead(tx, { groups: groupIds, people: userIds }, () => admit(tx, pairs)),
   );
   const byKey = new Map(admitted.map((membership) => [keyOf(membership), membership]));
   return pairs.map((pair) => byKey.get(keyOf(pair)) ?? null);

@@ -1,12 +1,10 @@
 import * as z from 'zod';
 import { id, line, wholeNumber } from '#core/schemas/fields.js';
-import { joinRequest, memberChanges, membershipChanges } from '#core/schemas/groups.js';
+import { joinRequest, membershipChanges } from '#core/schemas/groups.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
-import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { ids } from '#platform/http/schemas.js';
 import { membershipReply } from './card.js';
-import { leaveGroup } from './departure.js';
 import { createJoiner } from './join.js';
-import { changeMember } from './manage.js';
 import { LISTED_STATUSES, listMembers, memberReply, setMuted } from './members.js';
 
 const params = ids('id');
@@ -40,15 +38,6 @@ export function memberRoutes(app, ctx) {
       setMuted(ctx, { groupId: params.id, userId }, body.muted),
   });
 
-  app.delete('/groups/:id/membership', {
-    schema: {
-      summary: 'Leave a group, or withdraw my request',
-      params,
-      response: { 204: noContent },
-    },
-    handler: withNoContent(({ params, userId }) => leaveGroup(ctx, { groupId: params.id, userId })),
-  });
-
   app.get('/groups/:id/members', {
     schema: {
       summary: 'A group’s members, requests or removed people',
@@ -57,16 +46,5 @@ export function memberRoutes(app, ctx) {
       response: { 200: pageOf(memberReply) },
     },
     handler: ({ params, userId, query }) => listMembers(ctx, { groupId: params.id, userId }, query),
-  });
-
-  app.patch('/groups/:id/members/:userId', {
-    schema: {
-      summary: 'Change someone’s role, or approve, decline, remove or let them back',
-      params: ids('id', 'userId'),
-      body: memberChanges,
-      response: { 200: memberReply },
-    },
-    handler: ({ params, userId, body }) =>
-      changeMember(ctx, { groupId: params.id, userId: params.userId, actorId: userId }, body),
   });
 }

@@ -4,7 +4,7 @@ import { notFound } from '#core/refusal.js';
 import { foldText } from '#core/text.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { containing, empty, sql } from '#platform/sql.js';
-import { authorize, authorizeAndHold } from './access.js';
+import { authorize, authorizeLocked } from './access.js';
 import { membershipReply } from './card.js';
 import { SECTIONS } from './sections.js';
 
@@ -53,7 +53,7 @@ export const renameMember = ({ db }, { id, foldedName }) =>
 
 export function setMuted(ctx, { groupId, userId }, muted) {
   return ctx.transaction(async (tx) => {
-    await authorizeAndHold(tx, 'member', groupId, userId);
+    await authorizeLocked(tx, 'member', groupId, userId);
     tx.publish('memberships', userId);
     return tx.db.one(sql`
       update memberships set muted = ${muted}

@@ -1,13 +1,13 @@
 import { isMember } from '#core/access.js';
 import { sql } from '#platform/sql.js';
-import { notify } from '../notifications/notify.js';
-import { admit } from './roll.js';
+import { notify } from '../notices/notify.js';
+import { admit } from './memberships.js';
 
 const BATCH = 500;
 
 /**
  * Adds a period to whatever paid time is left, and resolves to the membership. Paying also joins
- * a public group. The caller holds `shareStanding`.
+ * a public group. The caller has locked their standing.
  */
 export async function extendPaidTime(tx, { groupId, userId, periodDays }) {
   await admit(tx, [{ groupId, userId }]);

@@ -5,7 +5,7 @@ import { sql } from '#platform/sql.js';
 import { clubOf } from '#testing/groups.js';
 import { histories, MOVE_NAMES, PEOPLE, playHistory } from '#testing/membershipHistories.js';
 import { on, startTwoProcesses, untilBlocked } from '#testing/twoProcesses.js';
-import { lockGroup } from './access.js';
+import { lockGroup } from './locks.js';
 
 const { first, second, db, stop } = await startTwoProcesses();
 after(stop);

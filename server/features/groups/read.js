@@ -14,7 +14,7 @@ import {
 import { hasSold } from './currency.js';
 import { MEMBERS, REQUESTS } from './sections.js';
 
-const FACES = 4;
+const FIRST_GOING_COUNT = 4;
 
 const person = z.object({ displayName: z.string(), photoUrl: z.string().nullable() });
 
@@ -29,11 +29,11 @@ export const groupDetail = groupCard
   .partial()
   .extend(groupOutline.shape);
 
-const facesOf = ({ db }, groupId) =>
+const firstGoingOf = ({ db }, groupId) =>
   db.all(sql`
     select u.display_name, u.photo_url from memberships m join users u on u.id = m.user_id
     where m.group_id = ${groupId} and ${MEMBERS}
-    order by m.section, m.joined_at, m.user_id limit ${FACES}`);
+    order by m.section, m.joined_at, m.user_id limit ${FIRST_GOING_COUNT}`);
 
 async function organizerFacts(ctx, groupId) {
   const [facts, currencyFixed] = await Promise.all([
@@ -59,7 +59,7 @@ export async function getGroup(ctx, groupId, viewerId) {
     return group.visibility === 'private' ? groupOutline.parse(group) : group;
   }
   const [faces, facts] = await Promise.all([
-    facesOf(ctx, groupId),
+    firstGoingOf(ctx, groupId),
     isOrganizer(group.myMembership) && organizerFacts(ctx, groupId),
   ]);
   return { ...group, faces, ...facts };

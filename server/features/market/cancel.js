@@ -1,6 +1,6 @@
 import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
-import { refundItem } from '../payments/ledger.js';
+import { refundItem } from '../ledger/ledger.js';
 import { BOOKINGS, dropClaims, REGISTRATIONS } from './claims.js';
 
 async function dropEveryone(tx, kind, { id, title, startsAt, timeZone }, link) {

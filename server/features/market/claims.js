@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { instant } from '#platform/http/schemas.js';
 import { empty, raw, sql } from '#platform/sql.js';
-import { notify } from '../notifications/notify.js';
-import { refundPayments, requestRefund, voidPayments } from '../payments/ledger.js';
+import { notify } from '../notices/notify.js';
+import { refundPayments, requestRefund, voidPayments } from '../ledger/ledger.js';
 
 // A claim is a registration for a listing or a booking of a slot. The two differ only in their
 // tables, which a `kind` names. Claims change under their item's lock, or under `lockGroup`.

@@ -5,7 +5,7 @@ import { asRows, insert, sql, update } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize, getStanding } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
-import { demandSelling } from '../payments/selling.js';
+import { demandSelling } from '../ledger/selling.js';
 import { cancelSlot } from './cancel.js';
 import { BOOKINGS } from './claims.js';
 import {

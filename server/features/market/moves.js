@@ -1,6 +1,6 @@
 import { raw, sql } from '#platform/sql.js';
 import { describeMove } from '../events/wording.js';
-import { notify } from '../notifications/notify.js';
+import { notify } from '../notices/notify.js';
 import { LIVE } from './claims.js';
 
 /** Tells those on the listing or the slots of a new time or venue, once each. */

@@ -2,7 +2,7 @@ import { badInput, conflict, notFound } from '#core/refusal.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { insert, sql, update } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
-import { demandSelling } from '../payments/selling.js';
+import { demandSelling } from '../ledger/selling.js';
 import { addToGroup, manageItem } from './manage.js';
 
 const EDITABLE = ['name', 'priceCents', 'periodDays'];

@@ -1,5 +1,5 @@
 import { raw, sql } from '#platform/sql.js';
-import { declineRequests, refundPayments, requestRefund } from '../payments/ledger.js';
+import { declineRequests, refundPayments, requestRefund } from '../ledger/ledger.js';
 import { BOOKINGS, dropClaims, LIVE, REGISTRATIONS } from './claims.js';
 import { cancelListing, cancelSlot } from './cancel.js';
 

@@ -1,7 +1,7 @@
 import { empty, raw, sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
 import { REMINDER_BEFORE } from '../events/schedule.js';
-import { notify } from '../notifications/notify.js';
+import { notify } from '../notices/notify.js';
 import { BOOKINGS, REGISTRATIONS } from './claims.js';
 
 const BATCH = 500;

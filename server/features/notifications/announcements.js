@@ -2,7 +2,8 @@ import { NEWS_KINDS } from '#core/notificationKinds.js';
 import { addMinutes } from '#core/time.js';
 import { empty, sql } from '#platform/sql.js';
 import { AS_MEMBER } from '../groups/access.js';
-import { isWanted } from './prefs.js';
+import { ANNOUNCEMENTS_JOB } from '../notices/notify.js';
+import { isWanted } from '../notices/wanted.js';
 
 const MEMBERS_PER_BATCH = 5000;
 const DIGEST_AFTER_MINUTES = 15;
@@ -55,7 +56,7 @@ async function tellNextMembers(tx, announcement) {
 
 /** A batch commits with the job's progress, so a crash neither loses nor doubles a notification. */
 export const announcementsJob = {
-  name: 'announcements',
+  name: ANNOUNCEMENTS_JOB,
   due: sql`select min(due_at) from announcements`,
   run: (ctx) =>
     ctx.transaction(async (tx) => {

@@ -4,7 +4,7 @@ import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { LISTENS } from './announcements.js';
 import { linkedSection } from './mail.js';
-import { NEWS_LIST, unsubscribeUrls } from './unsubscribe.js';
+import { NEWS_LIST, unsubscribeUrls } from '../notices/mailingLists.js';
 
 const BATCH = 20;
 const RETRY_MINUTES = 10;

@@ -69,10 +69,3 @@ export const clearOldNotifications = {
   run: ({ db, clock }) =>
     db.run(sql`delete from notifications where created_at < ${addMinutes(clock.now(), -KEPT_FOR)}`),
 };
-
-/** For deleting an account. */
-export const forgetNotifications = ({ db }, userId) =>
-  db.run(sql`
-    with prefs as (delete from notification_prefs where user_id = ${userId}),
-      opt_outs as (delete from group_mail_opt_outs where user_id = ${userId})
-    delete from notifications where user_id = ${userId}`);

@@ -8,7 +8,7 @@ import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
 import { postListing, titles } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
-import { announce, notify } from './notify.js';
+import { announce, notify } from '../notices/notify.js';
 
 const server = await startTestServer();
 const PREFS = '/me/notification-prefs';

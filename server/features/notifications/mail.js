@@ -5,7 +5,7 @@ import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
 import { describeTime } from '#platform/timeZones.js';
 import { AS_MEMBER } from '../groups/access.js';
-import { isWanted } from './prefs.js';
+import { isWanted } from '../notices/wanted.js';
 
 const BATCH = 20;
 const GIVE_UP_AFTER = 3 * DAY;

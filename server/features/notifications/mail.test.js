@@ -9,7 +9,7 @@ import { postListing } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 import { startSmtpServer } from '#testing/smtpServer.js';
-import { TAKES_GROUP_MAIL, unsubscribeUrls } from './unsubscribe.js';
+import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notices/mailingLists.js';
 
 const smtp = await startSmtpServer();
 const server = await startTestServer((ctx) => {

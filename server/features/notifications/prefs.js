@@ -1,8 +1,7 @@
-import { join } from 'sql-template-tag';
 import * as z from 'zod';
-import { TOGGLE_OF_KIND, TOGGLES } from '#core/notificationKinds.js';
+import { TOGGLES } from '#core/notificationKinds.js';
 import { line } from '#core/schemas/fields.js';
-import { raw, sql, update } from '#platform/sql.js';
+import { sql, update } from '#platform/sql.js';
 
 const toggles = Object.fromEntries(
   TOGGLES.map((toggle) => [toggle, z.boolean('Choose on or off.')]),
@@ -17,17 +16,6 @@ export const prefsReply = z.object({
   ...toggles,
   pushToken: z.string().nullable().describe('The token of the device that asks'),
 });
-
-const toggleForKind = join(
-  Object.entries(TOGGLE_OF_KIND).map(([kind, toggle]) =>
-    raw(`when '${kind}' then p.${toggle.replace(/[A-Z]/, '_$&')}`),
-  ),
-  ' ',
-);
-
-/** SQL: whether the person's toggles let a notification of the kind through. */
-export const isWanted = (userId, kind) => sql`
-  coalesce((select case ${kind} ${toggleForKind} end from notification_prefs p where p.user_id = ${userId}), true)`;
 
 export async function getPrefs({ db }, { userId, tokenHash }) {
   const stored = await db.one(sql`

@@ -1,14 +1,12 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
 import { id } from '#core/schemas/fields.js';
 import { securePages, sendPage } from '#platform/http/pages.js';
 import { sql } from '#platform/sql.js';
+import { loadSigner, NEWS_LIST } from '../notices/mailingLists.js';
 import { setToggles } from './prefs.js';
-
-/** The list of the news digest. Any other list is a group's id: the mail of its organizers. */
-export const NEWS_LIST = 'news';
 
 const PAGE = `<p>{{text}}</p>
 <form method="post">
@@ -22,22 +20,6 @@ const params = z.object({
   list: z.literal(NEWS_LIST).or(id),
   signature: z.string().regex(/^[\w-]{43}$/),
 });
-
-async function loadSigner({ db }) {
-  const { secret } = await db.one(sql`select secret from installation`);
-  return (userId, list) =>
-    createHmac('sha256', secret).update(`unsubscribe ${userId} ${list}`).digest('base64url');
-}
-
-/** Resolves to `urlFor(userId)`: the address that takes the person off the list, without sign-in. */
-export async function unsubscribeUrls(ctx, list) {
-  const sign = await loadSigner(ctx);
-  return (userId) => `${ctx.config.publicUrl}/unsubscribe/${userId}/${list}/${sign(userId, list)}`;
-}
-
-/** SQL over `memberships m`: whether the person takes mail from the group's organizers. */
-export const TAKES_GROUP_MAIL = sql`not exists (
-  select from group_mail_opt_outs o where o.user_id = m.user_id and o.group_id = m.group_id)`;
 
 /** What the link's list is called. Throws unless this server signed the link. */
 async function checkLink(ctx, { userId, list, signature }) {

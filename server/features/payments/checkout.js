@@ -4,10 +4,10 @@ import { badInput } from '#core/refusal.js';
 import { insert, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { checkCode } from './discounts.js';
-import { voidPayments } from './ledger.js';
-import { callProcessor, toCharge } from './processor.js';
-import { SELLERS } from './sellers/index.js';
-import { authorizeBuyer, demandSelling } from './selling.js';
+import { voidPayments } from '../ledger/ledger.js';
+import { callProcessor, toCharge } from '../ledger/processor.js';
+import { SELLERS } from './sellers.js';
+import { authorizeBuyer, demandSelling } from '../ledger/selling.js';
 
 function quantityOf({ held, minQuantity: min, maxQuantity: max }, { quantity }) {
   if (quantity === undefined) return held?.quantity ?? 1;

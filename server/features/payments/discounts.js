@@ -6,7 +6,7 @@ import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
 import { addToGroup, manageItem } from '../market/manage.js';
-import { OPEN } from './ledger.js';
+import { OPEN } from '../ledger/ledger.js';
 
 const uses = (discountId) => sql`
   select count(*) from payments where discount_id = ${discountId} and voided_at is null`;

@@ -11,7 +11,7 @@ import { lapseJob } from './lapseJob.js';
 import { connectPayoutAccount } from './payoutAccount.js';
 import { processorRoutes } from './processorRoutes.js';
 import * as records from './records.js';
-import { refundJob } from './refundJob.js';
+import { refundJob } from '../ledger/refundJob.js';
 import { cancelPurchase, declineRefund, refundAsOrganizer } from './refunds.js';
 import { discountReply, paymentReply, payoutReply, quoteReply, summaryReply } from './replies.js';
 

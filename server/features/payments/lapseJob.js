@@ -1,6 +1,6 @@
 import { sql } from '#platform/sql.js';
-import { OPEN } from './ledger.js';
-import { SELLERS } from './sellers/index.js';
+import { OPEN } from '../ledger/ledger.js';
+import { SELLERS } from './sellers.js';
 
 const BATCH = 100;
 

@@ -1,8 +1,9 @@
 import { sql } from '#platform/sql.js';
-import { authorize, lockGroup } from '../groups/access.js';
-import { moveGroupQueues } from '../rsvps/release.js';
-import { callProcessor } from './processor.js';
-import { demandProcessor } from './selling.js';
+import { authorize } from '../groups/access.js';
+import { lockGroup } from '../groups/locks.js';
+import { moveGroupQueues } from '../events/queue/release.js';
+import { callProcessor } from '../ledger/processor.js';
+import { demandProcessor } from '../ledger/selling.js';
 
 /** `reference` names the group and who owned it, so a former owner's account never connects. */
 export const attachPayoutAccount = (ctx, { reference, accountId }) =>

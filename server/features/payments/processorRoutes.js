@@ -3,7 +3,7 @@ import { formatMoney } from '#core/money.js';
 import { securePages, sendPage } from '#platform/http/pages.js';
 import { noContent, withNoContent } from '#platform/http/schemas.js';
 import { startAtProcessor } from './checkout.js';
-import { callProcessor, toCharge } from './processor.js';
+import { callProcessor, toCharge } from '../ledger/processor.js';
 import { getPaymentBySecret } from './records.js';
 import { receiveWebhook } from './webhook.js';
 

@@ -1,9 +1,9 @@
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { authorize, getStanding } from '../groups/access.js';
-import { declineRequests, refundPayments, requestRefund, voidPayments } from './ledger.js';
+import { declineRequests, refundPayments, requestRefund, voidPayments } from '../ledger/ledger.js';
 import { getMyPayment } from './records.js';
-import { withPaymentLocked } from './sellers/index.js';
+import { withPaymentLocked } from './sellers.js';
 
 async function hasStarted(tx, { itemId, userId }, seller) {
   const { startsAt } = await seller.find(tx, itemId, userId);

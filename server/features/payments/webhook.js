@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { Refusal } from '#core/refusal.js';
 import { id } from '#core/schemas/fields.js';
 import { sql } from '#platform/sql.js';
-import { OPEN, refundPayments } from './ledger.js';
+import { OPEN, refundPayments } from '../ledger/ledger.js';
 import { attachPayoutAccount } from './payoutAccount.js';
-import { withPaymentLocked } from './sellers/index.js';
-import { demandProcessor } from './selling.js';
+import { withPaymentLocked } from './sellers.js';
+import { demandProcessor } from '../ledger/selling.js';
 
 const processorEvent = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['paid', 'declined']), paymentId: id }),

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PLUS_ONES } from '#core/queue/spots.js';
+import { insert, sql } from '#platform/sql.js';
+import { STORE_FIRST_GOING } from '../firstGoing.js';
+import { membershipsOf } from '../../groups/access.js';
+import { shortenPayments } from '../../ledger/ledger.js';
+import { POSITION } from './position.js';
+
+const RSVP_FIELDS = [
+  'eventId',
+  'personId',
+  'id',
+  'groupId',
+  'userId',
+  'guestName',
+  'status',
+  'plusOnes',
+  'place',
+  'promoteUntil',
+  'holdExpiresAt',
+  'dueAt',
+  'added',
+  'priceCents',
+  'paymentId',
+  'unpaidHolds',
+  'here',
+  'paid',
+  'createdAt',
+  'updatedAt',
+];
+const HISTORY_FIELDS = [
+  'eventId',
+  'groupId',
+  'personId',
+  'actorId',
+  'action',
+  'reason',
+  'amount',
+  'at',
+];
+const UNLIMITED = 2 ** 31 - 1;
+
+/** The event's group, with the people's memberships, and those whose account was just deleted. */
+export const readGroup = ({ db }, eventId, userIds) =>
+  db.one(sql`
+    select g.visibility, g.payout_account_id, (
+      select json_object_agg(m.user_id, json_build_object('role', m.role, 'status', m.status))
+      from ${membershipsOf(sql`g.id`, userIds)} m
+    ) as memberships, array(
+      select id::text from users where id = any (${userIds}::uuid[]) and deleted_at is not null
+    ) as deleted_people
+    from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
+
+// LIMIT keeps the lateral look-up by key, where a plan made for an average event would scan.
+const rsvpsOf = (eventId, personIds) => sql`
+  select r.* from unnest(${personIds}::uuid[]) person (id), lateral (
+    select * from rsvps where event_id = ${eventId} and person_id = person.id limit 1) r`;
+
+export const readOwnAndDue = ({ db, clock }, eventId, personIds) =>
+  db.all(sql`
+    ${rsvpsOf(eventId, personIds)} union all
+    select * from rsvps where event_id = ${eventId} and due_at <= ${clock.now()}
+      and person_id <> all (${personIds}::uuid[])`);
+
+export const readEveryone = ({ db }, eventId) =>
+  db.all(sql`select * from rsvps where event_id = ${eventId} and status <> 'cancelled'`);
+
+/** Of each party size, the first waiters that `spots` could admit, leaving out `known` people. */
+export const readFirstWaiters = ({ db }, eventId, { spots, known = [], now }) =>
+  db.all(sql`
+    select r.* from generate_series(0, ${MAX_PLUS_ONES}::int) party (plus_ones), lateral (
+      select * from rsvps
+      where event_id = ${eventId} and status = 'waitlist' and plus_ones = party.plus_ones
+        and person_id <> all (${known}::uuid[]) and (promote_until > ${now}) is not false
+      order by place limit ${Math.min(spots, UNLIMITED)}::int / (party.plus_ones + 1)) r`);
+
+/** Starts the statements that store what `runQueue` returned. */
+export function writeQueue({ db }, { event, changed, history }) {
+  const ids = { eventId: event.id, groupId: event.groupId };
+  for (const rsvp of changed) Object.assign(rsvp, ids, { id: rsvp.id ?? randomUUID() });
+  return [
+    db.run(sql`
+      ${insert('rsvps', RSVP_FIELDS, changed)}
+      on conflict (event_id, person_id) do update set
+        (status, plus_ones, place, promote_until, hold_expires_at, due_at, added, price_cents,
+          payment_id, unpaid_holds, here, paid, created_at, updated_at) =
+        (excluded.status, excluded.plus_ones, excluded.place, excluded.promote_until,
+          excluded.hold_expires_at, excluded.due_at, excluded.added, excluded.price_cents,
+          excluded.payment_id, excluded.unpaid_holds, excluded.here, excluded.paid,
+          excluded.created_at, excluded.updated_at)`),
+    db.run(sql`
+      with lines as (${insert(
+        'queue_history',
+        HISTORY_FIELDS,
+        history.map((line) => ({ ...line, ...ids })),
+      )})
+      update events set rsvp_count = ${event.rsvpCount}, held_count = ${event.heldCount},
+        waitlist_count = ${event.waitlistCount}, last_place = ${event.lastPlace},
+        version = version + 1, ${STORE_FIRST_GOING}
+      where id = ${event.id}`),
+  ];
+}
+
+/** Sets `position` on each of the RSVPs. */
+export async function countPositions({ db }, eventId, rsvps) {
+  const waiting = rsvps.filter(({ status }) => status === 'waitlist');
+  const personIds = waiting.map(({ personId }) => personId);
+  const rows =
+    waiting.length === 0
+      ? []
+      : await db.all(sql`
+          select r.person_id, ${POSITION} as position
+          from (${rsvpsOf(eventId, personIds)}) r, events e where e.id = ${eventId}`);
+  const positions = new Map(rows.map(({ personId, position }) => [personId, position]));
+  for (const rsvp of rsvps) rsvp.position = positions.get(rsvp.personId) ?? null;
+}
+
+/** After the start has moved: no hold outlasts it. */
+export async function shortenHolds(tx, { id, startsAt }) {
+  await tx.db.run(sql`
+    update rsvps set hold_expires_at = ${startsAt}, due_at = ${startsAt}
+    where event_id = ${id} and status = 'pending_payment' and hold_expires_at > ${startsAt}`);
+  await shortenPayments(tx, id, startsAt);
+}
+
+export const readRsvp = ({ db }, eventId, personId) =>
+  db.one(sql`
+    select r.*, r.guest_name as display_name, ${POSITION} as position
+    from rsvps r join events e on e.id = r.event_id
+    where r.event_id = ${eventId} and r.person_id = ${personId}`);

@@ -1,0 +1,105 @@
+import { sql } from '#platform/sql.js';
+import { AS_MEMBER } from '../groups/access.js';
+import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
+import { notify } from '../notices/notify.js';
+import { declinedNotice, receiptNotice, refundNotice, requestNotice } from './notices.js';
+import { queueRefunds } from './refundJob.js';
+
+// What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
+
+export const OPEN = sql`paid_at is null and voided_at is null`;
+
+// A series' dates share a title, so a notice about money says which one it means.
+const WITH_EVENT = sql`*, (
+  select json_build_object('startsAt', iso(starts_at), 'timeZone', time_zone)
+  from events where id = item_id) as event`;
+
+/** Records that a payment has bought its item, and gives the membership time that it is for. */
+export async function markPaid(tx, paymentId) {
+  const payment = await tx.db.one(sql`
+    update payments set status = 'succeeded', paid_at = ${tx.clock.now()}
+    where id = ${paymentId} returning *`);
+  if (payment.periodDays) {
+    const { expiresAt } = await extendPaidTime(tx, payment);
+    await tx.db.run(sql`update payments set period_ends_at = ${expiresAt} where id = ${paymentId}`);
+  }
+  if (payment.totalCents > 0) await notify(tx, [receiptNotice(payment)]);
+}
+
+/** Closes these people's open payments for the item, which gives their codes' uses back. */
+export const voidPayments = (tx, itemId, userIds) =>
+  tx.db.run(sql`
+    update payments set status = 'failed', voided_at = ${tx.clock.now()}
+    where item_id = ${itemId} and user_id = any (${userIds}::uuid[]) and ${OPEN}`);
+
+/** Days that have been used stay used, and the periods bought after this one move up. */
+async function takeBackPeriod(tx, { id, groupId, userId }) {
+  const { periodDays, periodEndsAt } = await tx.db.one(sql`
+    select period_ends_at,
+      least(period_days, ceil(extract(epoch from period_ends_at - ${tx.clock.now()}) / 86400))::int
+        as period_days
+    from payments where id = ${id}`);
+  if (periodDays <= 0) return;
+  await revokePaidTime(tx, { groupId, userId, periodDays });
+  await tx.db.run(sql`
+    update payments set period_ends_at = period_ends_at - make_interval(days => ${periodDays})
+    where user_id = ${userId} and group_id = ${groupId} and period_ends_at > ${periodEndsAt}`);
+}
+
+/** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
+export async function refundPayments(tx, paymentIds, reason) {
+  if (paymentIds.length === 0) return;
+  const refunded = await tx.db.all(sql`
+    update payments
+    set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
+      refund_request = case when refund_request is not null then 'approved' end
+    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning ${WITH_EVENT}`);
+  for (const payment of refunded) if (payment.periodEndsAt) await takeBackPeriod(tx, payment);
+
+  const charged = refunded.filter(({ totalCents }) => totalCents > 0);
+  await queueRefunds(tx, charged);
+  await notify(tx, charged.map(refundNotice));
+}
+
+/** For a cancelled item. It includes those who had already given up their spots. */
+export async function refundItem(tx, itemId) {
+  const payments = await tx.db.all(sql`
+    select id from payments where item_id = ${itemId} and status = 'succeeded'`);
+  const paymentIds = payments.map(({ id }) => id);
+  await refundPayments(tx, paymentIds, 'item_cancelled');
+}
+
+/** Asks the organizers to refund a payment, once. Where nothing was charged, it just ends. */
+export async function requestRefund(tx, paymentId, note = null) {
+  const payment = await tx.db.one(sql`
+    update payments
+    set refund_request = 'open', refund_requested_at = ${tx.clock.now()}, refund_note = ${note}
+    where id = ${paymentId} and status = 'succeeded' and refund_request is null
+    returning ${WITH_EVENT}`);
+  if (!payment) return;
+  if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
+
+  const readers = await tx.db.all(sql`
+    select m.user_id as organizer_id, buyer.display_name as buyer_name
+    from memberships m, users buyer
+    where m.group_id = ${payment.groupId} and m.role <> 'member'
+      and m.status in ${AS_MEMBER} and buyer.id = ${payment.userId}`);
+  await notify(
+    tx,
+    readers.map((reader) => requestNotice(payment, reader)),
+  );
+}
+
+/** Declines the open requests of the payments that meet the condition. */
+export async function declineRequests(tx, condition, answer) {
+  const declined = await tx.db.all(sql`
+    update payments set refund_request = 'declined', refund_answer = ${answer}
+    where ${condition} and refund_request = 'open' returning ${WITH_EVENT}`);
+  await notify(tx, declined.map(declinedNotice));
+}
+
+/** For an item whose holds were cut short. */
+export const shortenPayments = ({ db }, itemId, until) =>
+  db.run(sql`
+    update payments set hold_expires_at = ${until}
+    where item_id = ${itemId} and ${OPEN} and hold_expires_at > ${until}`);

@@ -1,0 +1,97 @@
+import { spotsLeft } from '#core/queue/spots.js';
+import { notFound } from '#core/refusal.js';
+import { MAX_QUANTITY } from '#core/schemas/market.js';
+import { sql } from '#platform/sql.js';
+import { describeTime } from '#platform/timeZones.js';
+import { BOOKINGS, endClaims, REGISTRATIONS } from '../claims.js';
+import { confirmSpots, holdSpots, lastClaim } from '../holds.js';
+import { planReminders } from '../reminders.js';
+import { notify } from '../../notices/notify.js';
+import { markPaid } from '../../ledger/ledger.js';
+import { lapsedNotice } from '../../ledger/notices.js';
+import { lockAndLapse } from './lapse.js';
+
+const paidBy = (payments) => sql`and payment_id = any (${payments.map(({ id }) => id)}::uuid[])`;
+
+/** `read(ctx, id)` gives the item with `closed`, the reason if nobody new can get on it. */
+const spotSeller = (kind, { name, read, onConfirmed }) => ({
+  async find(ctx, id, userId) {
+    const [item, claim] = await Promise.all([read(ctx, id), lastClaim(ctx, kind, id, userId)]);
+    if (!item) throw notFound(name);
+    return {
+      ...item,
+      spotsLeft: spotsLeft(item, item.takenCount),
+      minQuantity: 1,
+      maxQuantity: item.isSingle ? 1 : MAX_QUANTITY,
+      claim,
+      held: claim?.status === 'pending_payment' ? claim : null,
+    };
+  },
+
+  async lock(tx, target) {
+    const lapsed = await lockAndLapse(tx, kind.items, target);
+    if (lapsed.length === 0) return;
+    await endClaims(tx, kind, target.itemId, paidBy(lapsed), { refunded: false });
+    await notify(tx, lapsed.map(lapsedNotice));
+  },
+
+  hold: (tx, item, request) => holdSpots(tx, kind, item, request),
+
+  async confirm(tx, payment) {
+    if (!(await confirmSpots(tx, kind, payment))) return false;
+    await markPaid(tx, payment.id);
+    await planReminders(tx, kind, payment.itemId, paidBy([payment]));
+    await onConfirmed?.(tx, payment);
+    return true;
+  },
+
+  release: (tx, payment) =>
+    endClaims(tx, kind, payment.itemId, paidBy([payment]), { refunded: true }),
+});
+
+export const listingSeller = spotSeller(REGISTRATIONS, {
+  name: 'listing',
+  read: ({ db, clock }, id) =>
+    db.one(sql`
+      select l.*, '/listing/' || l.id as link, p.period_days, p.id is not null as is_single,
+        case when l.status = 'cancelled' then 'This listing was cancelled.'
+          when l.status = 'closed' or l.registration_deadline <= ${clock.now()}
+          then 'Registration has closed.' end as closed
+      from listings l left join plans p on p.id = l.plan_id where l.id = ${id}`),
+});
+
+/** A host who is no organizer any more cannot see bookings, so the owner is told instead. */
+async function tellHost(tx, { itemId, userId, groupId, title, link, quantity }) {
+  const { hostId, displayName, startsAt, timeZone } = await tx.db.one(sql`
+    select coalesce(host.user_id, g.owner_id) as host_id, u.display_name, s.starts_at, x.time_zone
+    from slots s join experiences x on x.id = s.experience_id join groups g on g.id = s.group_id
+      left join memberships host
+        on host.group_id = g.id and host.user_id = x.host_id and host.role <> 'member'
+      join users u on u.id = ${userId}
+    where s.id = ${itemId}`);
+  const spots = quantity === 1 ? 'a spot' : `${quantity} spots`;
+  const body = `${displayName || 'Someone'} booked ${spots} on ${describeTime(startsAt, timeZone)}.`;
+  await notify(tx, [
+    {
+      userId: hostId,
+      sourceId: userId,
+      groupId,
+      kind: 'booked',
+      title: `Booked: ${title}`,
+      body,
+      link,
+    },
+  ]);
+}
+
+export const slotSeller = spotSeller(BOOKINGS, {
+  name: 'slot',
+  read: ({ db, clock }, id) =>
+    db.one(sql`
+      select s.*, s.booked_count as taken_count, x.title, x.price_cents, x.time_zone,
+        '/experience/' || x.id as link, x.format = 'one_to_one' as is_single,
+        case when s.cancelled_at is not null then 'This slot was cancelled.'
+          when s.starts_at <= ${clock.now()} then 'This slot has started.' end as closed
+      from slots s join experiences x on x.id = s.experience_id where s.id = ${id}`),
+  onConfirmed: tellHost,
+});
