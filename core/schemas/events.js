@@ -33,20 +33,36 @@ export const capacity = wholeNumber(1, 100_000);
 
 export const cancellation = z.object({ note: text('a note', { max: 500 }).nullish() });
 
+/**
+ * What an organizer sets, apart from the times: its schema and, if it is optional, its `blank`
+ * value. Storing, editing, a series, the event's detail and the form's values all follow this table.
+ */
+export const EVENT_SETTINGS = {
+  title: { schema: line('a title', { min: 1, max: 100 }) },
+  description: { schema: text('a description', { max: 2000 }), blank: '' },
+  activityType: { schema: activityType },
+  venueLabel: { schema: line('the venue’s name', { min: 1, max: 120 }) },
+  lat: { schema: latitude.nullable(), blank: null },
+  lng: { schema: longitude.nullable(), blank: null },
+  capacity: { schema: capacity.nullable(), blank: null },
+  maxPlusOnes: { schema: plusOnes, blank: 0 },
+  priceCents: { schema: priceCents, blank: 0 },
+  venueFeeCents: { schema: priceCents.nullable(), blank: null },
+};
+
+export const SETTING_NAMES = Object.keys(EVENT_SETTINGS);
+
+const eachSetting = (valueOf) =>
+  Object.fromEntries(SETTING_NAMES.map((name) => [name, valueOf(EVENT_SETTINGS[name], name)]));
+
+/** The settings among an event's fields, with the blank value for each that it lacks. */
+export const settingsOf = (fields) => eachSetting(({ blank }, name) => fields[name] ?? blank);
+
 const eventFields = z.object({
-  title: line('a title', { min: 1, max: 100 }),
-  description: text('a description', { max: 2000 }).optional(),
-  activityType,
+  ...eachSetting(({ schema, blank }) => (blank === undefined ? schema : schema.optional())),
   startsAt: when,
   endsAt: when,
   timeZone: z.string(ZONE_MESSAGE).trim().transform(knownTimeZone).optional(),
-  venueLabel: line('the venue’s name', { min: 1, max: 120 }),
-  lat: latitude.nullish(),
-  lng: longitude.nullish(),
-  capacity: capacity.nullish(),
-  maxPlusOnes: plusOnes.optional(),
-  priceCents: priceCents.optional(),
-  venueFeeCents: priceCents.nullish(),
   rsvpOpensAt: when.nullish(),
   rsvpClosesAt: when.nullish(),
   refundUntil: when.nullish(),

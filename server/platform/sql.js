@@ -9,6 +9,10 @@ const snake = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCas
 
 const columnList = (fields) => raw(fields.map(snake).join(', '));
 
+/** The fields as columns of a table or its alias, for a SELECT. */
+export const columnsOf = (table, fields) =>
+  raw(fields.map((field) => `${table}.${snake(field)}`).join(', '));
+
 const toJson = (records, fields) => {
   const columns = fields.map(snake);
   return records.map((record) =>

@@ -16,7 +16,6 @@ import { listNames, withParty } from './describe';
 import { SUGGESTED_OPENING } from './EventFields';
 
 const RARE_FIELDS = ['maxPlusOnes', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil'];
-export const SPOT_FIELDS = ['capacity', 'priceCents', 'venueFeeCents', ...RARE_FIELDS];
 
 function useBeforeStart() {
   const { t } = useTranslation('events');

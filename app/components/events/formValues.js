@@ -1,3 +1,4 @@
+import { settingsOf } from '@activity-group-events/core/schemas/events.js';
 import { DAY, minutesBetween } from '@activity-group-events/core/time.js';
 import { wallClock } from '../../utils/dates';
 import { readPrice, typedPrice } from '../../utils/money';
@@ -6,51 +7,51 @@ import { daysAhead, shiftWallClock } from '../../utils/wallClock';
 
 // In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
 
-export function blankValues(group) {
-  const startsAt = daysAhead(7);
-  return {
-    title: '',
-    description: '',
-    activityType: group.activityTypes[0],
-    startsAt,
-    endsAt: shiftWallClock(startsAt, 90),
-    repeatWeeks: null,
-    venueLabel: '',
-    lat: group.lat,
-    lng: group.lng,
-    capacity: '',
-    maxPlusOnes: 0,
-    cost: 'free',
-    priceCents: '',
-    venueFeeCents: '',
-    rsvpOpensAt: null,
-    rsvpClosesAt: 0,
-    refundUntil: DAY,
-  };
-}
+/** The settings that are typed as a number, and may be left empty. */
+const COUNTS = ['capacity'];
+
+const eachCount = (values, convert) =>
+  Object.fromEntries(COUNTS.map((name) => [name, convert(values[name])]));
 
 function costOf({ priceCents, venueFeeCents }) {
   if (priceCents > 0) return 'card';
   return venueFeeCents > 0 ? 'venue' : 'free';
 }
 
-export function valuesOf(event) {
-  const { title, description, activityType, venueLabel, lat, lng, maxPlusOnes, currency } = event;
+function typedSettings(fields, currency) {
+  const settings = settingsOf(fields);
   return {
-    ...{ title, description, activityType, venueLabel, lat, lng, maxPlusOnes },
-    startsAt: wallClock(event.startsAt, event.utcOffsetMinutes),
-    endsAt: wallClock(event.endsAt, event.endUtcOffsetMinutes),
-    capacity: String(event.capacity ?? ''),
-    cost: costOf(event),
-    priceCents: typedPrice(event.priceCents, currency),
-    venueFeeCents: typedPrice(event.venueFeeCents, currency),
-    rsvpOpensAt: event.rsvpOpensAt && wallClock(event.rsvpOpensAt, event.opensUtcOffsetMinutes),
-    rsvpClosesAt: minutesBetween(event.rsvpClosesAt, event.startsAt),
-    refundUntil: minutesBetween(event.refundUntil, event.startsAt),
-    note: '',
-    scope: 'this',
+    ...settings,
+    ...eachCount(settings, (count) => String(count ?? '')),
+    cost: costOf(settings),
+    priceCents: typedPrice(settings.priceCents, currency),
+    venueFeeCents: typedPrice(settings.venueFeeCents, currency),
   };
 }
+
+export function blankValues({ activityTypes: [activityType], lat, lng, currency }) {
+  const startsAt = daysAhead(7);
+  return {
+    ...typedSettings({ title: '', venueLabel: '', activityType, lat, lng }, currency),
+    startsAt,
+    endsAt: shiftWallClock(startsAt, 90),
+    repeatWeeks: null,
+    rsvpOpensAt: null,
+    rsvpClosesAt: 0,
+    refundUntil: DAY,
+  };
+}
+
+export const valuesOf = (event) => ({
+  ...typedSettings(event, event.currency),
+  startsAt: wallClock(event.startsAt, event.utcOffsetMinutes),
+  endsAt: wallClock(event.endsAt, event.endUtcOffsetMinutes),
+  rsvpOpensAt: event.rsvpOpensAt && wallClock(event.rsvpOpensAt, event.opensUtcOffsetMinutes),
+  rsvpClosesAt: minutesBetween(event.rsvpClosesAt, event.startsAt),
+  refundUntil: minutesBetween(event.refundUntil, event.startsAt),
+  note: '',
+  scope: 'this',
+});
 
 export function toEventInput(values, currency) {
   const { cost, startsAt } = values;
@@ -58,7 +59,7 @@ export function toEventInput(values, currency) {
   const price = (text) => readPrice(text, currency) || NaN;
   return {
     ...values,
-    capacity: readCount(values.capacity),
+    ...eachCount(values, readCount),
     priceCents: cost === 'card' ? price(values.priceCents) : 0,
     venueFeeCents: cost === 'venue' ? price(values.venueFeeCents) : null,
     rsvpClosesAt: shiftWallClock(startsAt, -values.rsvpClosesAt),

@@ -2,7 +2,7 @@ import { newEvent } from '@activity-group-events/core/schemas/events.js';
 import { useTranslation } from 'react-i18next';
 import { RepeatFields, WhatFields, WhenFields } from '../../components/events/EventFields';
 import { blankValues, toEventInput } from '../../components/events/formValues';
-import { SPOT_FIELDS, SpotFields } from '../../components/events/SpotFields';
+import { SpotFields } from '../../components/events/SpotFields';
 import { VenueField } from '../../components/fields/VenueField';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { StepForm, toast } from '../../components/ui';
@@ -45,8 +45,11 @@ function NewEventForm({ group, navigation }) {
       </>,
     ),
     step('where', ['venueLabel', 'lat', 'lng'], <VenueField form={form} group={group} />),
-    step('spots', SPOT_FIELDS, <SpotFields form={form} group={group} />),
   ];
+  const others = Object.keys(newEvent.shape).filter(
+    (name) => !steps.some(({ fields }) => fields.includes(name)),
+  );
+  steps.push(step('spots', others, <SpotFields form={form} group={group} />));
   return (
     <StepForm title={t('form.newTitle')} form={form} steps={steps} submitLabel={t('form.post')} />
   );

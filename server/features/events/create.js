@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { demandFuture } from '#core/refusal.js';
+import { settingsOf } from '#core/schemas/events.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { insert } from '#platform/sql.js';
 import { fromWallClock, readWallClock, toInstant } from '#platform/timeZones.js';
@@ -7,12 +8,11 @@ import { authorizeLocked } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notices/notify.js';
 import { demandSelling } from '../ledger/selling.js';
-import { checkPlainFields, EDITABLE_COLUMNS } from './fields.js';
+import { checkSettings, EDITABLE_COLUMNS } from './fields.js';
 import { DEFAULT_DISTANCES, distancesIn, layOut } from './schedule.js';
 import { aboutEvent, whenAndWhere } from './wording.js';
 
 const COLUMNS = [...EDITABLE_COLUMNS, 'id', 'groupId', 'seriesId', 'authorId', 'createdAt'];
-const DEFAULTS = { description: '', maxPlusOnes: 0, priceCents: 0 };
 
 function weeklyStarts(startsAt, weeks, timeZone) {
   const wallClock = readWallClock(startsAt, timeZone);
@@ -40,7 +40,8 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
   return ctx.transaction(async (tx) => {
     const standing = await authorizeLocked(tx, 'organizer', groupId, userId);
     const now = tx.clock.now();
-    checkPlainFields(fields);
+    const settings = settingsOf(fields);
+    checkSettings(settings);
 
     const timeZone = fields.timeZone ?? (await timeZoneOf(tx, { ...fields, groupId }));
     const starts = weeklyStarts(fields.startsAt, fields.repeatWeeks ?? 1, timeZone);
@@ -51,8 +52,7 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
       ...distancesIn(fields, { startsAt: starts[0], timeZone }),
     };
     const events = starts.map((startsAt, week) => ({
-      ...DEFAULTS,
-      ...fields,
+      ...settings,
       ...layOut({ startsAt, timeZone, distances, handledUntil: now }),
       id: week === 0 ? id : randomUUID(),
       groupId,

@@ -1,5 +1,6 @@
 import { rsvpWindow } from '#core/queue/spots.js';
 import { conflict } from '#core/refusal.js';
+import { SETTING_NAMES } from '#core/schemas/events.js';
 import { sql, update } from '#platform/sql.js';
 import { authorizeLocked } from '../groups/access.js';
 import { demandSelling } from '../ledger/selling.js';
@@ -7,7 +8,7 @@ import { applyToQueue } from './queue/entry.js';
 import { shortenHolds } from './queue/store.js';
 import { authorizeEvent, lockInScope } from './access.js';
 import { readAttendees, tellAttendees } from './attendees.js';
-import { EDITABLE_COLUMNS, PLAIN_FIELDS } from './fields.js';
+import { EDITABLE_COLUMNS } from './fields.js';
 import { announceOpening } from './milestones.js';
 import { planRevision } from './revise.js';
 import { TIME_FIELDS } from './schedule.js';
@@ -56,7 +57,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
     const revise = planRevision(chosen, changes, now);
     const edits = events
       .map((before) => ({ before, after: revise(before) }))
-      .filter((edit) => differs(edit, ...PLAIN_FIELDS, ...TIME_FIELDS, 'startsAt', 'timeZone'))
+      .filter((edit) => differs(edit, ...SETTING_NAMES, ...TIME_FIELDS, 'startsAt', 'timeZone'))
       .map((edit) => ({ ...edit, news: describeMove(edit.before, edit.after) }));
     if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
       demandSelling(tx, standing);

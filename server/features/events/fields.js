@@ -1,22 +1,9 @@
 import { badInput } from '#core/refusal.js';
+import { SETTING_NAMES } from '#core/schemas/events.js';
 import { TIME_FIELDS } from './schedule.js';
 
-/** What an organizer sets, apart from the times. */
-export const PLAIN_FIELDS = [
-  'title',
-  'description',
-  'activityType',
-  'venueLabel',
-  'lat',
-  'lng',
-  'capacity',
-  'maxPlusOnes',
-  'priceCents',
-  'venueFeeCents',
-];
-
 export const EDITABLE_COLUMNS = [
-  ...PLAIN_FIELDS,
+  ...SETTING_NAMES,
   ...TIME_FIELDS,
   'startsAt',
   'timeZone',
@@ -27,7 +14,8 @@ export const EDITABLE_COLUMNS = [
   'updatedAt',
 ];
 
-export function checkPlainFields({ lat, lng, priceCents, venueFeeCents }) {
+/** The rules that span several settings. */
+export function checkSettings({ lat, lng, priceCents, venueFeeCents }) {
   if ((lat == null) !== (lng == null)) {
     throw badInput({
       [lat == null ? 'lat' : 'lng']: 'A position needs a latitude and a longitude.',

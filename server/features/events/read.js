@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { demand, isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
+import { EVENT_SETTINGS, SETTING_NAMES } from '#core/schemas/events.js';
 import { addMinutes } from '#core/time.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
-import { empty, raw, sql } from '#platform/sql.js';
+import { columnsOf, empty, raw, sql } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { shownName } from '../accounts/shownName.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
@@ -14,12 +15,15 @@ import { LONGEST_EVENT } from './schedule.js';
 const RECENT_EVENTS = 200;
 const MAX_VENUES = 8;
 
+// The detail has every setting, whether or not lists show it.
+const OTHER_SETTINGS = SETTING_NAMES.filter((name) => !(name in eventCard.shape));
+const OTHER_COLUMNS = columnsOf('e', OTHER_SETTINGS);
+
 export const eventDetail = eventCard.extend({
-  description: z.string(),
+  ...Object.fromEntries(OTHER_SETTINGS.map((name) => [name, EVENT_SETTINGS[name].schema])),
   note: z.string().nullable().describe('The organizer’s, with the last change or the cancellation'),
   endUtcOffsetMinutes: z.int(),
   opensUtcOffsetMinutes: z.int().nullable(),
-  venueFeeCents: z.int().nullable(),
   refundUntil: instant,
   movedAt: instant.nullable(),
   groupCoverUrl: z.string().nullable(),
@@ -33,8 +37,8 @@ export const eventDetail = eventCard.extend({
 
 export async function getEvent({ db }, eventId, viewerId) {
   const event = await db.one(sql`
-    select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, e.description, e.note,
-      e.end_utc_offset_minutes, e.venue_fee_cents, e.refund_until, e.moved_at, e.version, e.revision,
+    select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
+      e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.version, e.revision,
       g.cover_url as group_cover_url, ${shownName('host')} as host_name,
       host.photo_url as host_photo_url
     from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id

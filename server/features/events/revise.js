@@ -1,7 +1,8 @@
 import { demandFuture } from '#core/refusal.js';
+import { SETTING_NAMES } from '#core/schemas/events.js';
 import { addMinutes, minutesBetween } from '#core/time.js';
 import { fromWallClock, timeZoneAt, toInstant, toWallClock } from '#platform/timeZones.js';
-import { checkPlainFields, PLAIN_FIELDS } from './fields.js';
+import { checkSettings } from './fields.js';
 import { distancesIn, layOut } from './schedule.js';
 
 /** A zone that was the venue's own follows the venue; one that was chosen stays. */
@@ -25,7 +26,7 @@ export function planRevision(chosen, changes, now) {
   );
   const before = distancesIn(chosen, chosen);
   const asked = distancesIn(changes, { startsAt: start, timeZone: zone });
-  const plain = PLAIN_FIELDS.filter((name) => changes[name] !== undefined);
+  const plain = SETTING_NAMES.filter((name) => changes[name] !== undefined);
 
   function startOf(event, timeZone) {
     if (event === chosen) return start;
@@ -54,7 +55,7 @@ export function planRevision(chosen, changes, now) {
       ...layOut({ startsAt, timeZone, distances: distancesOf(event), handledUntil }),
       updatedAt: now,
     };
-    checkPlainFields(revised);
+    checkSettings(revised);
     return revised;
   };
 }
