@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRowsMoving } from '../../hooks/useRowsMoving';
 import { layout, space } from '../../styles/theme';
 import { Failed, hasData, Loaded, Loading } from './States';
 
@@ -16,7 +17,16 @@ function ListEnd({ query }) {
 }
 
 /** The rows of a `usePaged` query, fetching the next page as the end comes near. */
-export function PagedList({ query, items = query.items, header, empty, onRefresh, ...props }) {
+export function PagedList({
+  query,
+  items = query.items,
+  header,
+  empty,
+  onRefresh,
+  renderItem,
+  keyExtractor = keyOf,
+  ...props
+}) {
   const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
   // FlashList measures its rows again only when it is made to draw them again.
   const { width } = useWindowDimensions();
@@ -29,13 +39,15 @@ export function PagedList({ query, items = query.items, header, empty, onRefresh
   }
 
   const rows = hasData(query) ? items : NO_ITEMS;
+  const moving = useRowsMoving(rows.map(keyExtractor));
 
   return (
     <FlashList
       data={rows}
       contentContainerStyle={rows.length > 0 ? styles.rows : layout.grow}
       extraData={width}
-      keyExtractor={keyOf}
+      keyExtractor={keyExtractor}
+      renderItem={(row) => <View style={moving && styles.moving}>{renderItem(row)}</View>}
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={<ListEnd query={query} />}
@@ -49,4 +61,7 @@ export function PagedList({ query, items = query.items, header, empty, onRefresh
   );
 }
 
-const styles = StyleSheet.create({ rows: { paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  rows: { paddingBottom: space.md },
+  moving: { pointerEvents: 'none' },
+});

@@ -1,5 +1,6 @@
 import { isMember } from '#core/access.js';
 import { sql } from '#platform/sql.js';
+import { viewChanged } from './liveViews.js';
 
 // Everyone who becomes a member or stops being one passes through this file, which is what keeps
 // `member_count` exact.
@@ -41,6 +42,11 @@ export async function admit(tx, pairs, { invited = false } = {}) {
     'memberships',
     admitted.map(({ userId }) => userId),
   );
+  viewChanged(
+    tx,
+    'members',
+    admitted.map(({ groupId }) => groupId),
+  );
   return admitted;
 }
 
@@ -55,4 +61,5 @@ export async function dismiss(tx, { groupId, userId }, status) {
     on conflict (group_id, user_id) do update
     set status = excluded.status, role = 'member', muted = false, note = null`);
   tx.publish('memberships', userId);
+  viewChanged(tx, 'members', groupId);
 }
