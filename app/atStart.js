@@ -1,10 +1,8 @@
 // Other modules wait until they are used. These do their work by being loaded.
 
-// Fetches the web app's second file.
-import './components/gestures';
 // Catches links that come before the navigator is ready.
 import './navigation/linking';
 // Gives `useTranslation` its texts.
-import './services/i18n';
+import './locales/i18n';
 // Defines the task that the system runs without drawing the app.
 import './services/notifications/backgroundPoll';

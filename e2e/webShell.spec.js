@@ -1,6 +1,6 @@
 import { button, expect, field, test } from './support/index.js';
 
-const SECOND_FILE = '**/_expo/**/views-*.js';
+const SECOND_FILE = '**/_expo/**/libraries-*.js';
 
 async function newEvent({ account, server, spot }) {
   const { api } = await account('Olga');

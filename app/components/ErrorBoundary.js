@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { i18n } from '../services/i18n';
+import { i18n } from '../locales/i18n';
 import { logger } from '../services/logger';
 import { Failed } from './ui';
 

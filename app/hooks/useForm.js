@@ -1,6 +1,6 @@
 import { fieldMessages } from '@activity-group-events/core/schemas/fields.js';
 import { useEffect, useRef, useState } from 'react';
-import { i18n } from '../services/i18n';
+import { i18n } from '../locales/i18n';
 import { toast } from '../stores/overlays';
 import { useFieldPending } from './useFieldAction';
 import { useLeaveGuard } from './useLeaveGuard';

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { i18n } from '../services/i18n';
+import { i18n } from '../locales/i18n';
 import { confirm } from '../stores/overlays';
 import { useReloadGuard } from './useReloadGuard';
 

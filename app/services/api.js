@@ -4,7 +4,7 @@ import { noteServerTime } from '../stores/clock';
 import { markRefused, useSessionStore } from '../stores/session';
 import { newId } from '../utils/ids';
 import { recheckConnectivity } from './connectivity';
-import { i18n } from './i18n';
+import { i18n } from '../locales/i18n';
 
 const TIMEOUT_MS = 15_000;
 

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { toast } from '../stores/overlays';
-import { i18n } from './i18n';
+import { i18n } from '../locales/i18n';
 
 // Android reads a label up to its first closing bracket.
 const encode = (label) => encodeURIComponent(label).replace(/\(/g, '%28').replace(/\)/g, '%29');

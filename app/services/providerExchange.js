@@ -1,6 +1,6 @@
 import { serverUrl } from '../config';
 import { api } from './api';
-import { i18n } from './i18n';
+import { i18n } from '../locales/i18n';
 import { startSession } from './session';
 
 /** The provider's page, and the secrets that tie its answer to this device. */

@@ -1,4 +1,4 @@
-import { eraseQueue, hideQueue } from '../stores/chatQueue';
+import { eraseQueue, hideQueue } from './chatQueue';
 import { resetDiscover, restoreDiscover } from '../stores/discover';
 import { hideBanner } from '../stores/inbox';
 import { useSessionStore } from '../stores/session';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { serverUrl } from '../config';
 import { toast } from '../stores/overlays';
-import { i18n } from './i18n';
+import { i18n } from '../locales/i18n';
 import { hasShareSheet, openShareSheet } from './shareSheet';
 
 export async function copyText(text, done = i18n.t('copied')) {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@activity-group-events/core/time.js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { dateLocale, i18n } from '../services/i18n';
+import { dateLocale, i18n } from '../locales/i18n';
 
 // Phones disagree about zone names, so a venue's time is worked out from its offset alone.
 // Where `offset` is left out, the time is the reader's own.

@@ -1,4 +1,4 @@
-import { i18n, locale } from '../services/i18n';
+import { i18n, locale } from '../locales/i18n';
 
 export function formatDistance(km) {
   const shown = Math.max(km, 0.1).toLocaleString(locale, {

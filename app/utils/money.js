@@ -1,5 +1,5 @@
 import { formatMoney, parsePrice, priceText } from '@activity-group-events/core/money.js';
-import { locale } from '../services/i18n';
+import { locale } from '../locales/i18n';
 
 export const money = (cents, currency) => formatMoney(cents, currency, locale);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useForm } from '../../hooks/useForm';
 import { useUpload } from '../../hooks/useUpload';
-import { enqueue } from '../../stores/chatQueue';
+import { enqueue } from '../../services/chatQueue';
 import { colors, layout, radius, size } from '../../styles/theme';
 import { IconButton, Picture } from '../ui';
 import { Composer } from './Composer';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
-import { dequeue, enqueue } from '../../stores/chatQueue';
+import { dequeue, enqueue } from '../../services/chatQueue';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
 import { Avatar, Button, FormError, Picture, Tap, Text, useIsNarrow } from '../ui';

@@ -3,7 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { InfoLine } from '../ui';
-import { formatDeadlineOf, isRefundable, windowAt } from './describe';
+import { isRefundable } from '../../utils/refunds';
+import { formatDeadlineOf, windowAt } from './describe';
 
 /** When RSVPs open and close, and what cancelling does to a payment. */
 export function Deadlines({ event, now }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { GROUP_VIEWS, useGroup } from '../../hooks/groups/useGroup';
 import { requestMembership, useJoin } from '../../hooks/groups/useMembership';
 import { refresh } from '../../services/cache';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 import { Button, Card, Text, toast, toastError } from '../ui';
 
 /** For a toast after an RSVP: joins the group, unless I have a standing in it already. */

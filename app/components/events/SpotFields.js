@@ -10,7 +10,7 @@ import { readCount } from '../../utils/numbers';
 import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
 import { OptionalTimeField } from '../fields/OptionalTimeField';
 import { PriceField } from '../fields/PriceField';
-import { PayoutPrompt } from '../market/PayoutPrompt';
+import { PayoutPrompt } from '../items/PayoutPrompt';
 import { Band, Button, ChipGroup, Stepper, Text, TextField } from '../ui';
 import { listNames, withParty } from './describe';
 import { SUGGESTED_OPENING } from './EventFields';

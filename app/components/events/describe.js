@@ -1,6 +1,5 @@
-import { refundGround } from '@activity-group-events/core/queue/playerCommands.js';
 import { rsvpWindow } from '@activity-group-events/core/queue/spots.js';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 import { dayKey, formatDay, formatTime, wallClock } from '../../utils/dates';
 import { money } from '../../utils/money';
 
@@ -13,11 +12,6 @@ function ordinal(position) {
 }
 
 export const windowAt = (event, now) => rsvpWindow(event, new Date(now).toISOString());
-
-/** Whether cancelling now would refund my spot at once. */
-export const isRefundable = (event, now) =>
-  event.myRsvp?.status === 'going' &&
-  Boolean(refundGround(event, event.myRsvp.updatedAt, new Date(now).toISOString()));
 
 /** "Ana", or with plus-ones "Ana +2". */
 export const withParty = (text, plusOnes) => (plusOnes > 0 ? `${text} +${plusOnes}` : text);

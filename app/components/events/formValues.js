@@ -1,5 +1,6 @@
 import { settingsOf } from '@activity-group-events/core/schemas/events.js';
 import { DAY, minutesBetween } from '@activity-group-events/core/time.js';
+import { changesOf } from '../../utils/changes';
 import { wallClock } from '../../utils/dates';
 import { readPrice, typedPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
@@ -70,14 +71,13 @@ export function toEventInput(values, currency) {
 /** Only what was changed, so that a series' other dates keep whatever is their own. */
 export function toEventChanges(values, initial, { currency, hasOpened }) {
   const [before, after] = [initial, values].map((each) => toEventInput(each, currency));
-  const changed = Object.keys(after).filter((name) => after[name] !== before[name]);
-  if (changed.includes('lat') || changed.includes('lng')) changed.push('lat', 'lng');
-  // Left out, the end would move with the start.
-  if (changed.includes('startsAt')) {
-    changed.push('endsAt', 'rsvpClosesAt', 'refundUntil');
-    // An opening that stayed behind must not become the distance for a series' later dates.
-    if (!hasOpened || values.scope === 'this') changed.push('rsvpOpensAt');
-  }
-  const sent = changed.filter((name) => name !== 'rsvpOpensAt' || after[name] || before[name]);
-  return Object.fromEntries(sent.map((name) => [name, after[name]]));
+  // An opening that stayed behind must not become the distance for a series' later dates.
+  const sendsOpening =
+    (!hasOpened || values.scope === 'this') && (after.rsvpOpensAt || before.rsvpOpensAt);
+  return changesOf(before, after, {
+    lat: ['lng'],
+    lng: ['lat'],
+    // Left out, these would move with the start.
+    startsAt: ['endsAt', 'rsvpClosesAt', 'refundUntil', ...(sendsOpening ? ['rsvpOpensAt'] : [])],
+  });
 }

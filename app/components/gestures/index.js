@@ -1,2 +1,5 @@
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
-export { DrawnMap, Sheet } from './views';
+export { bottomSheet, gestureHandler } from './libraries';
+
+/** Marks a component that calls the libraries. A phone has them from the start. */
+export const withGestures = (Component) => Component;

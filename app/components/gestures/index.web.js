@@ -1,28 +1,18 @@
-import { create } from 'zustand';
+import { useEffect } from 'react';
+import { laterFile } from '../../utils/laterFile';
 
-// The libraries for dragging are a third of the app's code. They come in a second file, which is
-// fetched while the first one starts.
+// The libraries for dragging are a third of the app's code, and no first screen needs them.
+const file = laterFile(() => import('./libraries'));
 
-const RETRY_MS = 3000;
+export const bottomSheet = () => file.get().bottomSheet();
+export const gestureHandler = () => file.get().gestureHandler();
 
-const useViewsStore = create(() => ({ views: null }));
-
-const fetchViews = () =>
-  import('./views').then(
-    (views) => useViewsStore.setState({ views }),
-    () => setTimeout(fetchViews, RETRY_MS),
-  );
-
-fetchViews();
-
-const onceFetched = (name) =>
-  function FetchedView(props) {
-    const View = useViewsStore(({ views }) => views?.[name]);
-    return View ? <View {...props} /> : null;
+/** Marks a component that calls the libraries. It is drawn once they have come. */
+export const withGestures = (Component) =>
+  function WithGestures(props) {
+    useEffect(file.want, []);
+    return file.useExports() && <Component {...props} />;
   };
-
-export const DrawnMap = onceFetched('DrawnMap');
-export const Sheet = onceFetched('Sheet');
 
 // A browser needs no root for gestures.
 export { View as GestureRoot } from 'react-native';

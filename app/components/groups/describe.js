@@ -1,5 +1,5 @@
 import { activityOf } from '../../constants/activities';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 
 const NAMED_ACTIVITIES = 2;
 const TONES = {

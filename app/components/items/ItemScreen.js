@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { shareLink } from '../../services/share';
-import { OpenInApp } from '../groups/OpenInApp';
+import { OpenInApp } from './OpenInApp';
 import { hasData, Header, IconButton, Loaded, Screen, Section, Text } from '../ui';
 
 /** Draws `children(item)`, a whole screen, once the query has its item. */

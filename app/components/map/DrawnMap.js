@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useConfig } from '../../hooks/useConfig';
 import { colors, glow, layout, radius, size, space } from '../../styles/theme';
+import { gestureHandler } from '../gestures';
 import { IconButton, Tap } from '../ui';
 import { Landmarks } from './Landmarks';
 import { nameOfPins, PIN_SIZE, PinFace } from './PinFace';
@@ -62,6 +62,7 @@ function Pin({ bunch, selectedIds, onPress }) {
 
 /** The app's own map, for where the system has none. `frame` is its measured size. */
 export function DrawnMap({ frame, center, pins, selectedIds, onPressPin, onMovePin }) {
+  const { GestureDetector } = gestureHandler();
   const { t } = useTranslation('discovery');
   const { tileUrl, tileCredit } = useConfig();
   const fitted = fitView(frame, center, pins, tileUrl ? SPAN_KM.withTiles : SPAN_KM.withLandmarks);

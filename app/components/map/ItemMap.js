@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius } from '../../styles/theme';
-import { DrawnMap } from '../gestures';
+import { withGestures } from '../gestures';
+import { DrawnMap } from './DrawnMap';
 import { SystemMap } from './SystemMap';
 
-const MapOfThisDevice = SystemMap ?? DrawnMap;
+const MapOfThisDevice = SystemMap ?? withGestures(DrawnMap);
 const NONE = [];
 
 /**

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { activityOf } from '../../constants/activities';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 import { colors, glow, layout, radius, size } from '../../styles/theme';
 import { Text } from '../ui';
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { gestureHandler } from '../gestures';
 import { size } from '../../styles/theme';
 import { isInView, panned, toPosition, toScreen, zoomed } from './projection';
 
@@ -10,6 +10,7 @@ const SIDEWAYS = [-10, 10];
  * it. A map that is `inPage` leaves drags that start upright to the page's scrolling.
  */
 export function useMapGestures({ view, changeView, pin, onMovePin, inPage }) {
+  const { Gesture } = gestureHandler();
   const holdingPin = useRef(false);
 
   function movePin(point) {

@@ -7,7 +7,7 @@ import { useApi } from '../../hooks/useApi';
 import { money } from '../../utils/money';
 import { Band, Card, Divider, LinkRow, Section } from '../ui';
 import { ITEM_ICONS } from './describe';
-import { PayoutPrompt } from './PayoutPrompt';
+import { PayoutPrompt } from '../items/PayoutPrompt';
 
 const useSummary = (group) => useApi(`/groups/${group.id}/payments/summary`).data;
 

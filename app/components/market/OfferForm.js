@@ -8,7 +8,7 @@ import { EditForm } from '../fields/EditForm';
 import { PriceField } from '../fields/PriceField';
 import { VenueField } from '../fields/VenueField';
 import { Divider, StepForm, TextField, toast } from '../ui';
-import { PayoutPrompt } from './PayoutPrompt';
+import { PayoutPrompt } from '../items/PayoutPrompt';
 
 /** A price that may be left empty. A group that cannot sell yet is told as soon as one is typed. */
 export function OfferPriceField({ form, group }) {

@@ -7,7 +7,7 @@ import { FormSheet } from '../fields/FormSheet';
 import { PriceField } from '../fields/PriceField';
 import { TextField } from '../ui';
 import { EndButton } from './EndButton';
-import { PayoutPrompt } from './PayoutPrompt';
+import { PayoutPrompt } from '../items/PayoutPrompt';
 
 export function PlanSheet({ group, item: plan, onClose }) {
   const { t } = useTranslation('market');

@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 import { serverNow } from '../../stores/clock';
 import { formatDate, formatWhen } from '../../utils/dates';
 import { money } from '../../utils/money';

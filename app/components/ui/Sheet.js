@@ -2,15 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, size, space } from '../../styles/theme';
+import { bottomSheet, gestureHandler, withGestures } from '../gestures';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
-
-// A default import would load it, and Reanimated with it, for a sheet that is still closed.
-const BottomSheet = require('@gorhom/bottom-sheet').default;
 
 const HANDLE_HEIGHT = 24;
 const SLIDE = { duration: 250 };
@@ -30,6 +27,7 @@ function Panel({ title, footer, onClose, children }) {
   const [height, setHeight] = useState(1);
   const maxHeight = room - top - size.target - HANDLE_HEIGHT;
   const sheet = useRef(null);
+  const BottomSheet = bottomSheet().default;
 
   // `onClose` may ask about unsaved input, and leave the sheet open.
   async function draggedShut() {
@@ -81,8 +79,9 @@ function Panel({ title, footer, onClose, children }) {
 }
 
 /** A bottom sheet. The modal round it holds the focus, and closes on Escape and Android's Back. */
-export function Sheet({ open, ...props }) {
+export const Sheet = withGestures(function Sheet({ open, ...props }) {
   if (!open) return null;
+  const { GestureHandlerRootView } = gestureHandler();
   return (
     <Modal
       transparent
@@ -98,7 +97,7 @@ export function Sheet({ open, ...props }) {
       </GestureHandlerRootView>
     </Modal>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSignedIn } from '../../hooks/useSession';
 import { enterAndReturn } from '../../services/links';
 import { layout, size, space } from '../../styles/theme';
-import { InboxBell } from '../notifications/InboxBell';
+import { InboxBell } from './InboxBell';
 import { IconButton } from './Button';
 import { GlowLine } from './Gradient';
 import { Wordmark } from './Wordmark';

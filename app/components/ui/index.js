@@ -19,7 +19,7 @@ export { RadiusPicker } from './RadiusPicker';
 export { HiddenWhenNarrow, useIsNarrow, useTextScale } from './Narrow';
 export { Screen } from './Screen';
 export { LinkRow, Stepper, Toggle } from './SettingRows';
-export { Sheet } from '../gestures';
+export { Sheet } from './Sheet';
 export { Empty, Failed, hasData, Loaded, Loading, SignInPrompt } from './States';
 export { Question, StepForm, Success } from './StepForm';
 export { Tabs } from './Tabs';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { isWithdrawn } from '../../services/cache';
-import { useChatQueue } from '../../stores/chatQueue';
+import { useChatQueue } from '../../services/chatQueue';
 import { usePaged } from '../useApi';
 import { useFrame, useWatch } from '../useSocket';
 import { catchUp, historyPath } from './chatHistory';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { logger } from '../../services/logger';
-import { dequeue, markUnsendable, restoreQueue, sendQueue } from '../../stores/chatQueue';
+import { dequeue, markUnsendable, restoreQueue, sendQueue } from '../../services/chatQueue';
 import { useMe } from '../useSession';
 import { useFrame } from '../useSocket';
 import { addToHistory, dropFromHistory } from './chatHistory';

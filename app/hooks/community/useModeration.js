@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../components/ui';
 import { api } from '../../services/api';
+import { confirm, toast } from '../../stores/overlays';
 import { useAction } from '../useApi';
 
 const WRITINGS = ['/groups', '/posts', '/me/notifications'];

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { isRefundable } from '../../components/events/describe';
 import { api } from '../../services/api';
 import { patchCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 import { askForNotifications } from '../../services/notifications/display';
 import { serverNow } from '../../stores/clock';
 import { confirm, toastError } from '../../stores/overlays';
+import { isRefundable } from '../../utils/refunds';
 import { useAction } from '../useApi';
 import { eventViews } from './useEvent';
 

@@ -2,19 +2,13 @@ import { useState } from 'react';
 import { api } from '../../services/api';
 import { refresh } from '../../services/cache';
 import { haptics } from '../../services/haptics';
+import { changesOf } from '../../utils/changes';
 import { useForm } from '../useForm';
 import { MARKET_VIEWS } from './views';
 
 // Times are wall-clock at the venue, so they are read anew when it moves.
 const WITH_POSITION = ['lat', 'lng', 'startsAt', 'registrationDeadline'];
-
-/** Only what was changed, so that two organizers do not undo each other's edits. */
-function changesOf(before, after) {
-  const hasMoved = after.lat !== before.lat || after.lng !== before.lng;
-  const isSent = ([name, value]) =>
-    value !== before[name] || (hasMoved && WITH_POSITION.includes(name));
-  return Object.fromEntries(Object.entries(after).filter(isSent));
-}
+const SENT_WITH = { lat: WITH_POSITION, lng: WITH_POSITION };
 
 /**
  * A form that adds one of `kind` ("listings") under the path `parent`, or edits `item`. `schemas`
@@ -26,7 +20,7 @@ export function useOfferForm({ kind, parent, item, schemas, values, toInput, gua
     guard,
     initial,
     schema: schemas[item ? 1 : 0],
-    toInput: item ? (typed) => changesOf(toInput(initial), toInput(typed)) : toInput,
+    toInput: item ? (typed) => changesOf(toInput(initial), toInput(typed), SENT_WITH) : toInput,
     async onSubmit(body) {
       const saved = await (item
         ? api.patch(`/${kind}/${item.id}`, body)

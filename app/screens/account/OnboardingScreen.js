@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useMeQuery } from '../../hooks/useSession';
-import { i18n } from '../../services/i18n';
+import { i18n } from '../../locales/i18n';
 import { continueEntry } from '../../services/links';
 import { homeOf, saveProfile, toProfileChanges } from '../../services/profile';
 import { signOut } from '../../services/session';

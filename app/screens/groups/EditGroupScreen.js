@@ -16,6 +16,7 @@ import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
 import { useForm } from '../../hooks/useForm';
 import { api } from '../../services/api';
 import { refresh, setCached } from '../../services/cache';
+import { changesOf } from '../../utils/changes';
 
 const TURNING = {
   private: { key: 'form.turnPrivate', icon: Lock },
@@ -39,13 +40,7 @@ function GroupForm({ group, navigation }) {
     guard: true,
     schema: groupChanges,
     initial,
-    // Only what I changed is sent, so that another organizer's edit meanwhile stands.
-    toInput: (values) =>
-      toGroupInput(
-        Object.fromEntries(
-          Object.entries(values).filter(([name, value]) => value !== initial[name]),
-        ),
-      ),
+    toInput: (values) => toGroupInput(changesOf(initial, values)),
     async onSubmit(changes) {
       setCached(`/groups/${group.id}`, await api.patch(`/groups/${group.id}`, changes));
       refresh(...GROUP_VIEWS);

@@ -11,7 +11,7 @@ import { GroupEvents } from '../../components/groups/GroupEvents';
 import { GroupIntro } from '../../components/groups/GroupIntro';
 import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
-import { OpenInApp } from '../../components/groups/OpenInApp';
+import { OpenInApp } from '../../components/items/OpenInApp';
 import { GroupOffers, GroupPlans } from '../../components/market/GroupOffers';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
 import { useGroup } from '../../hooks/groups/useGroup';

@@ -3,7 +3,7 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useTranslation } from 'react-i18next';
 import { GroupIntro } from '../../components/groups/GroupIntro';
 import { RemovedNotice } from '../../components/groups/MembershipPanel';
-import { OpenInApp } from '../../components/groups/OpenInApp';
+import { OpenInApp } from '../../components/items/OpenInApp';
 import { Button, Empty, Header, Loaded, Screen, Text, toast } from '../../components/ui';
 import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
 import { requestMembership } from '../../hooks/groups/useMembership';

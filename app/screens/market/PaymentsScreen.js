@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../components/checkout/Totals';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { PaymentEntry } from '../../components/market/PaymentEntry';
-import { PayoutPrompt } from '../../components/market/PayoutPrompt';
+import { PayoutPrompt } from '../../components/items/PayoutPrompt';
 import { Card, Divider, Empty, Header, PagedList, Screen, Tabs } from '../../components/ui';
 import { useApi, usePaged } from '../../hooks/useApi';
 import { refresh } from '../../services/cache';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useInboxStore } from '../../stores/inbox';
-import { i18n } from '../i18n';
+import { i18n } from '../../locales/i18n';
 import { logger } from '../logger';
 import { navigationRef } from '../navigation';
 import { wasRemindedLocally } from './reminders';

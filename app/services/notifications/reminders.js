@@ -1,6 +1,6 @@
 import { serverNow } from '../../stores/clock';
 import { formatTime } from '../../utils/dates';
-import { i18n } from '../i18n';
+import { i18n } from '../../locales/i18n';
 import { storedList } from './storedList';
 import { systemTray } from './systemTray';
 

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import { colors } from '../../styles/theme';
-import { i18n } from '../i18n';
+import { i18n } from '../../locales/i18n';
 
 const CHANNEL = 'updates';
 

@@ -1,15 +1,15 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import account from '../locales/en/account.json';
-import common from '../locales/en/common.json';
-import community from '../locales/en/community.json';
-import discovery from '../locales/en/discovery.json';
-import events from '../locales/en/events.json';
-import following from '../locales/en/following.json';
-import groups from '../locales/en/groups.json';
-import market from '../locales/en/market.json';
-import notifications from '../locales/en/notifications.json';
+import account from './en/account.json';
+import common from './en/common.json';
+import community from './en/community.json';
+import discovery from './en/discovery.json';
+import events from './en/events.json';
+import following from './en/following.json';
+import groups from './en/groups.json';
+import market from './en/market.json';
+import notifications from './en/notifications.json';
 
 const [device] = getLocales();
 

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { goTo } from '../../services/navigation';
 import { useInboxStore } from '../../stores/inbox';
-import { IconButton } from '../ui/Button';
+import { IconButton } from './Button';
 
 export function InboxBell() {
   const { t } = useTranslation('notifications');

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { getCached } from '../services/cache';
-import { logger } from '../services/logger';
-import { socket } from '../services/socket';
+import { getCached } from './cache';
+import { logger } from './logger';
+import { socket } from './socket';
 import { newId } from '../utils/ids';
 
 // Each message has its own entry, so that two browser tabs never overwrite each other's.

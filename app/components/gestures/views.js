@@ -1,2 +1,0 @@
-export { DrawnMap } from '../map/DrawnMap';
-export { Sheet } from '../ui/Sheet';
