@@ -10,7 +10,7 @@ export const gestureHandler = () => file.get().gestureHandler();
 /** Marks a component that calls the libraries. It is drawn once they have come. */
 export const withGestures = (Component) =>
   function WithGestures(props) {
-    useEffect(file.want, []);
+    useEffect(() => file.want(), []);
     return file.useExports() && <Component {...props} />;
   };
 
