@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startTestServer } from '#testing/server.js';
 import { MEMBERS, ORGANIZERS, ROLES } from './audiences.js';
-import { FRAMES, ROUTES } from './table/index.js';
+import { FRAMES, requestOf, ROUTES } from './table/index.js';
 import { buildWorld, HUSH } from './world.js';
 
 const server = await startTestServer((ctx) => {
@@ -50,11 +50,8 @@ function assertNoLeak(world, role, reply) {
 const needsSignIn = (route) => operations[route].security.length === 1;
 
 async function tryRoute(world, role, route, row) {
-  const { query, body, ...params } = await row.prepare(world);
-  const [method, template] = route.split(' ');
-  const path = template.replace(/{(\w+)}/g, (_, name) => params[name]);
-  const url = query ? `${path}?${new URLSearchParams(query)}` : path;
-  const reply = await world.cast[role].try[method.toLowerCase()](url, body);
+  const { verb, url, body } = await requestOf(world, route, row);
+  const reply = await world.cast[role].try[verb](url, body);
   assertNoLeak(world, role, reply.body);
 
   let expected = row.conflicts?.includes(role) ? 409 : 'allowed';

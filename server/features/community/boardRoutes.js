@@ -4,6 +4,7 @@ import { id } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { needsLevel } from '../groups/access.js';
 import { createPost, deletePost, getPost, listPosts, pinPost, postReply } from './board.js';
 import {
   commentReply,
@@ -34,6 +35,7 @@ export function boardRoutes(app, ctx) {
         create: (postId) =>
           createPost(ctx, postId, request.params.id, request.userId, request.body),
         read: (postId) => getPost(ctx, postId, request.userId),
+        authorize: needsLevel(ctx, 'member', request),
       }),
   });
 
@@ -79,6 +81,7 @@ export function boardRoutes(app, ctx) {
         create: (commentId) =>
           createComment(ctx, commentId, request.params.id, request.userId, request.body),
         read: (commentId) => getComment(ctx, commentId),
+        authorize: needsLevel(ctx, 'member', request),
       }),
   });
 

@@ -2,6 +2,7 @@ import { newEmail } from '#core/schemas/community.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
+import { needsLevel } from '../groups/access.js';
 import { createEmail, emailReply, getEmail, listEmails } from './emails.js';
 import { timePageQuery } from './timePages.js';
 
@@ -17,6 +18,7 @@ export function emailRoutes(app, ctx) {
       createOnce(request, reply, {
         create: (id) => createEmail(ctx, id, request.params.id, request.userId, request.body),
         read: (id) => getEmail(ctx, id),
+        authorize: needsLevel(ctx, 'organizer', request),
       }),
   });
 

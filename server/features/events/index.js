@@ -4,7 +4,7 @@ import { id } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
-import { authorize } from '../groups/access.js';
+import { authorize, needsLevel } from '../groups/access.js';
 import { cancelEvent } from './cancel.js';
 import { eventCard } from './card.js';
 import { createEvent } from './create.js';
@@ -37,6 +37,7 @@ export function events(app, ctx) {
       return createOnce(request, reply, {
         create: (id) => createEvent(ctx, { id, groupId: params.id, userId, fields }),
         read: (id) => getEvent(ctx, id, userId),
+        authorize: needsLevel(ctx, 'organizer', request),
       });
     },
   });

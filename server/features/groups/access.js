@@ -32,6 +32,12 @@ export async function authorize(ctx, level, groupId, userId) {
   return standing;
 }
 
+/** For `createOnce`: whether the request's sender has the level in a record's group. */
+export const needsLevel =
+  (ctx, level, { userId }) =>
+  (record) =>
+    authorize(ctx, level, record.groupId, userId);
+
 /** `authorize`, and keeps the standing from being lowered until the transaction ends. */
 export async function authorizeLocked(tx, level, groupId, userId) {
   const { found } = await lockThenRead(tx, { groups: [groupId], people: [userId] }, () =>

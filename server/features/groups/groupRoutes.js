@@ -4,6 +4,7 @@ import { newGroup } from '#core/schemas/groups.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
+import { authorize } from './access.js';
 import { groupCard } from './card.js';
 import { createGroup } from './create.js';
 import { getGroup, groupDetail, listMyGroups } from './read.js';
@@ -18,6 +19,7 @@ export function groupRoutes(app, ctx) {
         create: (groupId) =>
           createGroup(ctx, { ...request.body, id: groupId, ownerId: request.userId }),
         read: (groupId) => getGroup(ctx, groupId, request.userId),
+        authorize: (group) => authorize(ctx, 'organizer', group.id, request.userId),
       }),
   });
 

@@ -4,6 +4,7 @@ import { inviteCode } from '#core/schemas/groups.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { needsLevel } from './access.js';
 import { groupOutline } from './card.js';
 import {
   createInvite,
@@ -24,6 +25,7 @@ export function inviteRoutes(app, ctx) {
         create: (inviteId) =>
           createInvite(ctx, { id: inviteId, groupId: request.params.id, userId: request.userId }),
         read: (inviteId) => getInvite(ctx, inviteId),
+        authorize: needsLevel(ctx, 'organizer', request),
       }),
   });
 

@@ -1,6 +1,7 @@
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { needsLevel } from '../groups/access.js';
 
 const params = ids('id');
 
@@ -16,6 +17,7 @@ export function itemRoutes(app, ctx, { reply: record, read }) {
           return createOnce(request, reply, {
             create: (id) => create(ctx, { id, ...target }, request.body),
             read: (id) => read(ctx, id, request.userId),
+            authorize: needsLevel(ctx, 'organizer', request),
           });
         },
       }),

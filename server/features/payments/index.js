@@ -4,6 +4,7 @@ import * as input from '#core/schemas/market.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
+import { needsLevel } from '../groups/access.js';
 import { itemRoutes } from '../market/itemRoutes.js';
 import { checkOut, quote, startAtProcessor } from './checkout.js';
 import * as discounts from './discounts.js';
@@ -35,6 +36,7 @@ function buyerRoutes(app, ctx) {
         create: (paymentId) =>
           checkOut(ctx, paymentId, { ...request.body, userId: request.userId }),
         read: async (paymentId) => startAtProcessor(ctx, await records.getPayment(ctx, paymentId)),
+        authorize: needsLevel(ctx, 'takePart', request),
       }),
   });
 

@@ -6,6 +6,7 @@ import { open } from './open.js';
 import { personal } from './personal.js';
 
 export { FRAMES } from './frames.js';
+export { requestOf } from './row.js';
 
 /** By method and path, as the OpenAPI document has them: a row, or one for each way to call it. */
 export const ROUTES = { ...open, ...personal, ...groups, ...events, ...market, ...community };

@@ -23,3 +23,12 @@ export const ofNew = (thing, rest) => async (world) => ({
   id: (await world.make[thing]()).id,
   ...rest,
 });
+
+/** Prepares a route's row in the world, and resolves to `{ verb, url, body }`. */
+export async function requestOf(world, route, { prepare }) {
+  const { query, body, ...params } = await prepare(world);
+  const [method, template] = route.split(' ');
+  const path = template.replace(/{(\w+)}/g, (_, name) => params[name]);
+  const url = query ? `${path}?${new URLSearchParams(query)}` : path;
+  return { verb: method.toLowerCase(), url, body };
+}

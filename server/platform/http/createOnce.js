@@ -11,16 +11,24 @@ function idFromKey({ userId, url }, key) {
 /**
  * Answers a creating POST with 201 and the record. An Idempotency-Key decides the record's id, so
  * a repeat, even a simultaneous one, meets the first record's primary key and gets that record.
- * `create(id)` stores it; `read(id)` returns it, or throws a 404 refusal.
+ * `create(id)` stores it; `read(id)` returns it, or throws a 404 refusal. A repeat gets it only
+ * if `authorize(record)` does not throw, since the caller may have lost their access meanwhile.
  */
-export async function createOnce(request, reply, { create, read }) {
+export async function createOnce(request, reply, { create, read, authorize }) {
   const key = request.headers['idempotency-key'];
   const id = key ? idFromKey(request, key) : randomUUID();
-  const readEarlier = () =>
-    key &&
-    read(id).catch((error) => {
-      if (error.status !== 404) throw error;
-    });
+
+  async function readEarlier() {
+    if (!key) return null;
+    try {
+      const earlier = await read(id);
+      await authorize(earlier);
+      return earlier;
+    } catch (error) {
+      if (error.status === 404) return null;
+      throw error;
+    }
+  }
 
   let record = await readEarlier();
   if (!record) {

@@ -38,6 +38,14 @@ const TARGETS = {
   group: (id) => sql`select id as group_id from groups where id = ${id}`,
 };
 
+/** Anyone may report a group, and only members what is in it. Resolves to their standing, if any. */
+export function authorizeReporting(ctx, { targetType, groupId }, reporterId) {
+  if (!groupId) return null;
+  return targetType === 'group'
+    ? getStanding(ctx, groupId, reporterId)
+    : authorize(ctx, 'member', groupId, reporterId);
+}
+
 /** What is reported, if the reporter can see it: `{ group, personId, body }`, each maybe null. */
 async function findTarget(ctx, reporterId, report) {
   const { targetType, targetId } = report;
@@ -45,11 +53,7 @@ async function findTarget(ctx, reporterId, report) {
   if (!target) throw notFound(targetType);
   const { groupId = report.groupId, personId = null, body = null } = target;
   if (personId === reporterId) throw badInput({ targetId: 'You cannot report yourself.' });
-  if (!groupId) return { group: null, personId, body };
-  const group =
-    targetType === 'group'
-      ? await getStanding(ctx, groupId, reporterId)
-      : await authorize(ctx, 'member', groupId, reporterId);
+  const group = await authorizeReporting(ctx, { targetType, groupId }, reporterId);
   return { group, personId, body };
 }
 

@@ -7,6 +7,7 @@ import { timePageQuery } from '../timePages.js';
 import { retractWritings } from '../writing.js';
 import { addBlock, blockReply, listBlocks, removeBlock } from './blocks.js';
 import {
+  authorizeReporting,
   createReport,
   dismissReport,
   getReport,
@@ -26,6 +27,7 @@ export function moderationRoutes(app, ctx) {
       createOnce(request, reply, {
         create: (reportId) => createReport(ctx, reportId, request.userId, request.body),
         read: (reportId) => getReport(ctx, reportId),
+        authorize: (report) => authorizeReporting(ctx, report, request.userId),
       }),
   });
 

@@ -72,6 +72,7 @@ export function queueRoutes(app, ctx) {
         create: add,
         read: async (guestId) =>
           (await readRsvp(ctx, id, guestId)) ?? Promise.reject(notFound('RSVP')),
+        authorize: () => eventFor('organizer', request),
       });
     },
   });
