@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { oneAtATime } from '#core/oneAtATime.js';
 
 const CHANNEL = 'hints';
 const IDS_PER_MESSAGE = 180; // A NOTIFY payload holds 8,000 bytes.
@@ -16,7 +17,6 @@ export async function createBus(engine, log) {
   const subscribers = new Map();
   const deliveries = new Set();
   let waiting = new Map();
-  let flushing = null;
 
   function deliver(topic, ids) {
     for (const subscriber of subscribers.get(topic) ?? []) {
@@ -41,17 +41,13 @@ export async function createBus(engine, log) {
       .catch((error) => log.warn({ err: error }, 'Hints could not be sent'));
   }
 
-  async function flush() {
-    await Promise.resolve();
-    while (waiting.size > 0) {
-      const hints = [...waiting].map(([topic, ids]) => [topic, [...ids]]);
-      waiting = new Map();
-      for (const [topic, ids] of hints) deliver(topic, ids);
-      if (engine.listen) await tellOthers(hints);
-      await sleep(GAP_MS);
-    }
-    flushing = null;
-  }
+  const flushes = oneAtATime(async () => {
+    const hints = [...waiting].map(([topic, ids]) => [topic, [...ids]]);
+    waiting = new Map();
+    for (const [topic, ids] of hints) deliver(topic, ids);
+    if (engine.listen) await tellOthers(hints);
+    await sleep(GAP_MS);
+  });
 
   await engine.listen?.(CHANNEL, {
     onMessage(payload) {
@@ -66,7 +62,7 @@ export async function createBus(engine, log) {
     publish(topic, ids) {
       if (!waiting.has(topic)) waiting.set(topic, new Set());
       for (const id of [ids].flat()) waiting.get(topic).add(id);
-      flushing ??= flush();
+      flushes.ask();
     },
     subscribe(topic, subscriber) {
       subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber]);
@@ -74,7 +70,7 @@ export async function createBus(engine, log) {
     async close() {
       clearInterval(timer);
       subscribers.clear();
-      await Promise.all([flushing, ...deliveries]);
+      await Promise.all([flushes.idle(), ...deliveries]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { oneAtATime } from '#core/oneAtATime.js';
 import { newMessage } from '#core/schemas/community.js';
 import { addMinutes, latest } from '#core/time.js';
 import { sql } from '#platform/sql.js';
@@ -41,7 +42,8 @@ function createRelay(ctx) {
   let since = ctx.clock.now();
   const lanes = new Map();
 
-  async function passOn(groupId, lane) {
+  async function passOn(groupId) {
+    const lane = lanes.get(groupId);
     const after =
       lane.seq ??
       sql`coalesce((
@@ -54,21 +56,12 @@ function createRelay(ctx) {
     lane.seq = messages.at(-1)?.seq ?? lane.seq;
   }
 
-  async function relay(groupId) {
+  const relays = oneAtATime(passOn);
+
+  function relay(groupId) {
     if (!lanes.has(groupId)) lanes.set(groupId, {});
-    const lane = lanes.get(groupId);
-    lane.hintedAt = ctx.clock.now();
-    lane.again = true;
-    if (lane.busy) return;
-    lane.busy = true;
-    try {
-      while (lane.again) {
-        lane.again = false;
-        await passOn(groupId, lane);
-      }
-    } finally {
-      lane.busy = false;
-    }
+    lanes.get(groupId).hintedAt = ctx.clock.now();
+    return relays.ask(groupId);
   }
 
   async function sweep() {
@@ -78,8 +71,9 @@ function createRelay(ctx) {
     const behind = recent.filter(({ groupId, seq }) => lanes.get(groupId)?.seq !== seq);
     await Promise.all(behind.map(({ groupId }) => relay(groupId)));
     const active = new Set(recent.map(({ groupId }) => groupId));
-    for (const [groupId, { busy, hintedAt }] of lanes) {
-      if (!busy && !active.has(groupId) && hintedAt < since) lanes.delete(groupId);
+    for (const [groupId, { hintedAt }] of lanes) {
+      if (!relays.isRunning(groupId) && !active.has(groupId) && hintedAt < since)
+        lanes.delete(groupId);
     }
     since = latest(since, nextSince);
   }

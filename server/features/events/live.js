@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { can } from '#core/access.js';
+import { oneAtATime } from '#core/oneAtATime.js';
 import { spotsLeft } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
 import { membershipsOf } from '../groups/access.js';
@@ -24,7 +25,6 @@ const readForWatchers = ({ db }, eventId, userIds) =>
 
 /** Keeps open event screens current with throttled frames, so that nobody has to refetch. */
 export function streamEvents(ctx) {
-  const streams = new Map();
   const watchers = ctx.sockets.addTopic('event', {
     authorize: (userId, eventId) => authorizeEvent(ctx, 'view', eventId, userId),
     onWatch(connection, eventId) {
@@ -55,17 +55,10 @@ export function streamEvents(ctx) {
     }
   }
 
-  async function refresh(eventId) {
-    const running = streams.has(eventId);
-    streams.set(eventId, 'stale');
-    if (running) return;
-    while (streams.get(eventId) === 'stale') {
-      streams.set(eventId, 'sent');
-      await send(eventId).catch((error) => ctx.log.error({ err: error }, 'An event frame failed'));
-      await sleep(THROTTLE_MS);
-    }
-    streams.delete(eventId);
-  }
+  const { ask: refresh } = oneAtATime(async (eventId) => {
+    await send(eventId).catch((error) => ctx.log.error({ err: error }, 'An event frame failed'));
+    await sleep(THROTTLE_MS);
+  });
 
   /** Which of the events has a watcher who lacks its latest version. */
   async function behind(eventIds) {

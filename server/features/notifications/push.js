@@ -1,3 +1,4 @@
+import { oneAtATime } from '#core/oneAtATime.js';
 import { sql } from '#platform/sql.js';
 import { NOTIFICATION_COLUMNS } from './inbox.js';
 
@@ -33,7 +34,6 @@ export function createPush(ctx) {
   const { people } = ctx.sockets;
   const knownSeqs = new WeakMap();
   const waiting = new Set();
-  let running = null;
 
   function unsent(connection, seqs) {
     const known = knownSeqs.get(connection);
@@ -68,21 +68,15 @@ export function createPush(ctx) {
   }
 
   // One round at a time, or an older count could follow a newer one.
-  async function drain() {
-    try {
-      while (waiting.size > 0) {
-        const userIds = [...waiting].slice(0, PEOPLE_PER_ROUND);
-        for (const userId of userIds) waiting.delete(userId);
-        await pushRound(userIds);
-      }
-    } finally {
-      running = null;
-    }
-  }
+  const rounds = oneAtATime(async () => {
+    const userIds = [...waiting].slice(0, PEOPLE_PER_ROUND);
+    for (const userId of userIds) waiting.delete(userId);
+    if (waiting.size > 0) rounds.ask();
+    await pushRound(userIds);
+  });
 
   return async function push(userIds) {
     for (const userId of people.present(userIds)) waiting.add(userId);
-    if (waiting.size > 0) running ??= drain();
-    return running;
+    if (waiting.size > 0) await rounds.ask();
   };
 }
