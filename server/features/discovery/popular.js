@@ -58,7 +58,10 @@ export const recount = (now, which) => sql`
 /** Saves readers from counting. It takes whole minutes, so a busy event is counted once in each. */
 export const recountJob = {
   name: 'recount popularity',
-  due: sql`select date_trunc('minute', min(recount_at)) + '1 minute' from event_popularity`,
+  // One row for all: a count is plain SQL, which no event can make fail.
+  rows: sql`
+    select 'all' as id, date_trunc('minute', min(recount_at)) + '1 minute' as due_at
+    from event_popularity`,
   run: (ctx) =>
     ctx.transaction(async ({ db, clock }) => {
       const now = clock.now();

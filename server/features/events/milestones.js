@@ -4,8 +4,6 @@ import { announce, notify } from '../notices/notify.js';
 import { nextMilestone, reminderTime } from './schedule.js';
 import { aboutEvent, whenAndWhere } from './wording.js';
 
-const BATCH = 200;
-
 export const announceOpening = (tx, event, actorId = event.authorId) =>
   announce(tx, {
     ...aboutEvent(event),
@@ -46,13 +44,14 @@ async function pass(tx, event, now) {
 /** Announces that RSVPs have opened, sends reminders, and marks events as finished. */
 export const milestonesJob = {
   name: 'event milestones',
-  due: sql`select min(due_at) from events`,
-  run: (ctx) =>
+  rows: sql`select id, due_at from events`,
+  batch: 200,
+  run: (ctx, ids) =>
     ctx.transaction(async (tx) => {
       const now = tx.clock.now();
       const events = await tx.db.all(sql`
-        select * from events where due_at <= ${now}
-        order by due_at limit ${BATCH} for no key update skip locked`);
+        select * from events where id = any (${ids}::uuid[]) and due_at <= ${now}
+        order by due_at for no key update skip locked`);
       if (events.length === 0) return 0;
       const states = [];
       for (const event of events) states.push(await pass(tx, event, now));

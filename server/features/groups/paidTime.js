@@ -3,8 +3,6 @@ import { sql } from '#platform/sql.js';
 import { notify } from '../notices/notify.js';
 import { admit } from './memberships.js';
 
-const BATCH = 500;
-
 /**
  * Adds a period to whatever paid time is left, and resolves to the membership. Paying also joins
  * a public group. The caller has locked their standing.
@@ -46,14 +44,18 @@ const expiryNotice = ({ userId, groupId, groupName }) => ({
 
 export const expiryJob = {
   name: 'paid time',
-  due: sql`select min(expires_at) from memberships where tier = 'paid'`,
-  run: (ctx) =>
+  rows: sql`
+    select group_id || '/' || user_id as id, expires_at as due_at from memberships where tier = 'paid'`,
+  batch: 500,
+  run: (ctx, ids) =>
     ctx.transaction(async (tx) => {
       const ended = await tx.db.all(sql`
         with due as materialized (
-          select group_id, user_id from memberships
-          where tier = 'paid' and expires_at <= ${tx.clock.now()}
-          order by expires_at limit ${BATCH} for no key update skip locked)
+          select m.* from unnest(${ids}::text[]) pair, lateral (
+            select group_id, user_id from memberships
+            where (group_id, user_id) = (split_part(pair, '/', 1)::uuid, split_part(pair, '/', 2)::uuid)
+              and tier = 'paid' and expires_at <= ${tx.clock.now()}
+            for no key update skip locked) m)
         update memberships m
         set tier = 'free', status = case when m.status = 'active' then 'expired' else m.status end
         from due join groups g on g.id = due.group_id

@@ -4,8 +4,6 @@ import { REMINDER_BEFORE } from '../events/schedule.js';
 import { notify } from '../notices/notify.js';
 import { BOOKINGS, REGISTRATIONS } from './claims.js';
 
-const BATCH = 500;
-
 /** Sets when an item's confirmed claims are reminded: never, if that time has passed. */
 export const planReminders = ({ db, clock }, kind, itemId, condition = empty) =>
   db.run(sql`
@@ -26,15 +24,16 @@ const toReminder = ({ userId, groupId, title, link, startsAt, timeZone, venueLab
 
 export const reminderJobs = [REGISTRATIONS, BOOKINGS].map((kind) => ({
   name: `reminders of ${kind.claims}`,
-  due: sql`select min(remind_at) from ${raw(kind.claims)}`,
-  run: (ctx) =>
+  rows: sql`select id, remind_at as due_at from ${raw(kind.claims)}`,
+  batch: 500,
+  run: (ctx, ids) =>
     ctx.transaction(async (tx) => {
       const now = tx.clock.now();
       const due = await tx.db.all(sql`
         update ${raw(kind.claims)} claim set remind_at = null from ${kind.described} item
         where item.id = claim.${kind.itemId} and claim.id = any (array(
-          select id from ${raw(kind.claims)} where remind_at <= ${now}
-          order by remind_at limit ${BATCH} for no key update skip locked))
+          select id from ${raw(kind.claims)} where id = any (${ids}::uuid[]) and remind_at <= ${now}
+          for no key update skip locked))
         returning claim.user_id, claim.group_id, item.*`);
       await notify(tx, due.filter(({ startsAt }) => startsAt > now).map(toReminder));
       return due.length;

@@ -57,11 +57,12 @@ async function tellNextMembers(tx, announcement) {
 /** A batch commits with the job's progress, so a crash neither loses nor doubles a notification. */
 export const announcementsJob = {
   name: ANNOUNCEMENTS_JOB,
-  due: sql`select min(due_at) from announcements`,
-  run: (ctx) =>
+  rows: sql`select id, due_at from announcements`,
+  order: sql`due_at, id`,
+  run: (ctx, [id]) =>
     ctx.transaction(async (tx) => {
       const announcement = await tx.db.one(sql`
-        select * from announcements order by due_at, id limit 1 for no key update skip locked`);
+        select * from announcements where id = ${id} for no key update skip locked`);
       if (!announcement) return 0;
       const { userIds, moreAfter } = await tellNextMembers(tx, announcement);
       // An unfinished one goes to the back, so that a huge group does not hold up the others.
