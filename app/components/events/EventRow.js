@@ -9,7 +9,7 @@ import { formatCountdown, formatWhen } from '../../utils/dates';
 import { placeLine } from '../items/placeLine';
 import { Button, ListRow, Tile, toast } from '../ui';
 import { fullness, myState, rsvpLabel, shutState, windowAt } from './describe';
-import { joinAction } from './JoinOffer';
+import { joinAction } from './JoinSuggestion';
 
 function RowAction({ event, now }) {
   const { t } = useTranslation('events');

@@ -4,7 +4,7 @@ import {
   newDiscount,
 } from '@activity-group-events/core/schemas/market.js';
 import { useTranslation } from 'react-i18next';
-import { useOfferForm } from '../../hooks/market/useOfferForm';
+import { useSaleForm } from '../../hooks/market/useSaleForm';
 import { wallClock } from '../../utils/dates';
 import { readPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
@@ -52,7 +52,7 @@ function CodeFields({ form, currency }) {
 export function DiscountSheet({ group, item: discount, onClose }) {
   const { t } = useTranslation('market');
   const { appliesTo = 'all', maxUses, validUntil, utcOffsetMinutes } = discount ?? {};
-  const form = useOfferForm({
+  const form = useSaleForm({
     kind: 'discounts',
     parent: `/groups/${group.id}`,
     item: discount,

@@ -1,6 +1,6 @@
 import { newPlan, planChanges } from '@activity-group-events/core/schemas/market.js';
 import { useTranslation } from 'react-i18next';
-import { useOfferForm } from '../../hooks/market/useOfferForm';
+import { useSaleForm } from '../../hooks/market/useSaleForm';
 import { readPrice, typedPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
 import { FormSheet } from '../fields/FormSheet';
@@ -11,7 +11,7 @@ import { PayoutPrompt } from '../items/PayoutPrompt';
 
 export function PlanSheet({ group, item: plan, onClose }) {
   const { t } = useTranslation('market');
-  const form = useOfferForm({
+  const form = useSaleForm({
     kind: 'plans',
     parent: `/groups/${group.id}`,
     item: plan,

@@ -1,7 +1,7 @@
 import { newSlot, slotChanges } from '@activity-group-events/core/schemas/market.js';
 import { DAY } from '@activity-group-events/core/time.js';
 import { useTranslation } from 'react-i18next';
-import { useOfferForm } from '../../hooks/market/useOfferForm';
+import { useSaleForm } from '../../hooks/market/useSaleForm';
 import { wallClock } from '../../utils/dates';
 import { readCount } from '../../utils/numbers';
 import { daysAhead, shiftWallClock } from '../../utils/wallClock';
@@ -18,7 +18,7 @@ export function SlotSheet({ experience, slot, onClose }) {
   const last = experience.slots.at(-1);
   const suggested = last ? shiftWallClock(startOf(last), 7 * DAY) : daysAhead(7);
   const isGroup = experience.format === 'group';
-  const form = useOfferForm({
+  const form = useSaleForm({
     kind: 'slots',
     parent: `/experiences/${experience.id}`,
     item: slot,

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../hooks/useApi';
 import { readCount } from '../../utils/numbers';
 import { ChipGroup, TextField } from '../ui';
-import { OfferPriceField } from './OfferForm';
+import { SalePriceField } from './SaleForm';
 
 function FormatField({ form }) {
   const { t } = useTranslation('market');
@@ -39,7 +39,7 @@ function TermFields({ form, group }) {
         inputMode="numeric"
         {...form.field('durationMin')}
       />
-      <OfferPriceField form={form} group={group} />
+      <SalePriceField form={form} group={group} />
     </>
   );
 }

@@ -14,7 +14,7 @@ import { DateTimeField } from '../fields/DateTimeField';
 import { OptionalTimeField } from '../fields/OptionalTimeField';
 import { Button, ChipGroup, TextField } from '../ui';
 import { planTerms } from './describe';
-import { OfferPriceField } from './OfferForm';
+import { SalePriceField } from './SaleForm';
 
 function PlanField({ form, group }) {
   const { t } = useTranslation('market');
@@ -84,7 +84,7 @@ function SpotFields({ form, group }) {
         inputMode="numeric"
         {...form.field('capacity')}
       />
-      {form.values.kind !== 'membership' && <OfferPriceField form={form} group={group} />}
+      {form.values.kind !== 'membership' && <SalePriceField form={form} group={group} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
   CreateListingScreen,
   EditExperienceScreen,
   EditListingScreen,
-} from '../../screens/market/offerForms';
+} from '../../screens/market/saleForms';
 import { PaymentsScreen } from '../../screens/market/PaymentsScreen';
 import { ReceiptScreen } from '../../screens/market/ReceiptScreen';
 import { ReceiptsScreen } from '../../screens/market/ReceiptsScreen';

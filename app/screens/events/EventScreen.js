@@ -8,7 +8,7 @@ import { DropOutButton } from '../../components/demo/DropOutButton';
 import { Deadlines } from '../../components/events/Deadlines';
 import { DeleteEventSheet } from '../../components/events/DeleteEventSheet';
 import { EventIntro } from '../../components/events/EventIntro';
-import { JoinOffer } from '../../components/events/JoinOffer';
+import { JoinSuggestion } from '../../components/events/JoinSuggestion';
 import { MyRsvpCard } from '../../components/events/MyRsvpCard';
 import { PeopleCard } from '../../components/events/PeopleCard';
 import { RsvpBar } from '../../components/events/RsvpBar';
@@ -45,7 +45,7 @@ function EventPage({ event, navigation, onRefresh }) {
       {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
       {isScheduled && <DropOutButton event={event} />}
       {event.status !== 'cancelled' && <PeopleCard event={event} now={now} />}
-      {event.myRsvp && !event.isMember ? <JoinOffer groupId={groupId} /> : null}
+      {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
       <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
       {isScheduled && <Deadlines event={event} now={now} />}
       {event.priceCents > 0 && <MyReceipts itemId={eventId} />}

@@ -12,7 +12,7 @@ import { GroupIntro } from '../../components/groups/GroupIntro';
 import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/items/OpenInApp';
-import { GroupOffers, GroupPlans } from '../../components/market/GroupOffers';
+import { GroupMarket, GroupPlans } from '../../components/market/GroupMarket';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useLeave } from '../../hooks/groups/useMembership';
@@ -49,7 +49,7 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       {isIn || isOpen ? (
         <>
           <GroupEvents group={group} />
-          <GroupOffers group={group} />
+          <GroupMarket group={group} />
         </>
       ) : (
         <Empty icon={Lock} title={t('detail.closedTitle')} body={t('detail.closedBody')} />

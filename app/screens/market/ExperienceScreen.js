@@ -4,7 +4,7 @@ import { ItemGate } from '../../components/items/ItemScreen';
 import { StatePill } from '../../components/items/StatePill';
 import { buyLabel, formatAndLength, ITEM_ICONS, slotState } from '../../components/market/describe';
 import { EndButton } from '../../components/market/EndButton';
-import { OfferPage } from '../../components/market/OfferPage';
+import { SalePage } from '../../components/market/SalePage';
 import { ClaimActions } from '../../components/market/PurchaseActions';
 import { SlotList } from '../../components/market/SlotList';
 import { Button } from '../../components/ui';
@@ -48,7 +48,7 @@ function ExperiencePage({ experience, navigation }) {
   const canChange = experience.canManage && !endedAt;
 
   return (
-    <OfferPage
+    <SalePage
       name="experience"
       item={experience}
       editScreen={canChange && 'EditExperience'}
@@ -73,7 +73,7 @@ function ExperiencePage({ experience, navigation }) {
           onPress={() => navigation.navigate('Bookings', { experienceId: id })}
         />
       )}
-    </OfferPage>
+    </SalePage>
   );
 }
 

@@ -8,7 +8,7 @@ import { StatePill } from '../../components/items/StatePill';
 import { buyLabel, listingState, takesRegistrations } from '../../components/market/describe';
 import { EndButton } from '../../components/market/EndButton';
 import { MyReceipts } from '../../components/market/MyReceipts';
-import { OfferPage } from '../../components/market/OfferPage';
+import { SalePage } from '../../components/market/SalePage';
 import { ClaimActions } from '../../components/market/PurchaseActions';
 import { Button, InfoLine } from '../../components/ui';
 import { useConfirmed } from '../../hooks/market/useConfirmed';
@@ -65,7 +65,7 @@ function ListingPage({ listing, navigation }) {
   );
 
   return (
-    <OfferPage
+    <SalePage
       name="listing"
       item={listing}
       editScreen={canChange && 'EditListing'}
@@ -103,7 +103,7 @@ function ListingPage({ listing, navigation }) {
         </SpotsCard>
       )}
       {!myRegistration && <MyReceipts itemId={id} />}
-    </OfferPage>
+    </SalePage>
   );
 }
 

@@ -14,6 +14,8 @@ export function secureWebApp(app, { tileUrl }) {
   return securePages(app, {
     imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigin],
     connectSrc: ["'self'", 'data:', 'blob:'],
+    // The card page's frame goes on to the processor's page, and from there to any bank's.
+    frameSrc: ["'self'", 'https:'],
   });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOfferForm } from '../../hooks/market/useOfferForm';
+import { useSaleForm } from '../../hooks/market/useSaleForm';
 import { setCached } from '../../services/cache';
 import { readPrice, typedPrice } from '../../utils/money';
 import { EditForm } from '../fields/EditForm';
@@ -11,7 +11,7 @@ import { Divider, StepForm, TextField, toast } from '../ui';
 import { PayoutPrompt } from '../items/PayoutPrompt';
 
 /** A price that may be left empty. A group that cannot sell yet is told as soon as one is typed. */
-export function OfferPriceField({ form, group }) {
+export function SalePriceField({ form, group }) {
   const { t } = useTranslation('market');
   return (
     <>
@@ -44,12 +44,12 @@ function valuesOf(group, item) {
  * Posts a listing or an experience step by step, or edits `item` on one screen. `offer` has what
  * is particular to its kind: `name`, `screen`, `schemas`, `valuesOf`, `toInput` and `steps`.
  */
-export function OfferForm({ offer, group, item }) {
+export function SaleForm({ offer, group, item }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const { name, screen, schemas } = offer;
   const kind = `${name}s`;
-  const form = useOfferForm({
+  const form = useSaleForm({
     kind,
     item,
     schemas,

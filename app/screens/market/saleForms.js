@@ -3,14 +3,14 @@ import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { ItemGate } from '../../components/items/ItemScreen';
 import { experienceForm } from '../../components/market/experienceForm';
 import { listingForm } from '../../components/market/listingForm';
-import { OfferForm } from '../../components/market/OfferForm';
+import { SaleForm } from '../../components/market/SaleForm';
 import { useApi } from '../../hooks/useApi';
 
 function GatedForm({ offer, groupId, item }) {
   const { t } = useTranslation('market');
   return (
     <OrganizerGate groupId={groupId} title={t(`${offer.name}.${item ? 'edit' : 'new'}`)}>
-      {(group) => <OfferForm offer={offer} group={group} item={item} />}
+      {(group) => <SaleForm offer={offer} group={group} item={item} />}
     </OrganizerGate>
   );
 }

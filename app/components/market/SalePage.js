@@ -9,7 +9,7 @@ import { Screen, Section } from '../ui';
 import { priceOf } from './describe';
 
 /** The screen of a listing or an experience. `manage` is drawn last, for its organizers. */
-export function OfferPage({ name, item, editScreen, intro, footer, manage, children }) {
+export function SalePage({ name, item, editScreen, intro, footer, manage, children }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const { data: group } = useGroup(item.groupId);

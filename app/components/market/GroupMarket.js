@@ -53,7 +53,7 @@ export function GroupPlans({ group }) {
   );
 }
 
-export function GroupOffers({ group }) {
+export function GroupMarket({ group }) {
   return (
     <>
       <Offers group={group} kind="listings" style={styles.fullWidth}>

@@ -14,7 +14,7 @@ const SENT_WITH = { lat: WITH_POSITION, lng: WITH_POSITION };
  * A form that adds one of `kind` ("listings") under the path `parent`, or edits `item`. `schemas`
  * are those for a new one and for changes.
  */
-export function useOfferForm({ kind, parent, item, schemas, values, toInput, guard, onSaved }) {
+export function useSaleForm({ kind, parent, item, schemas, values, toInput, guard, onSaved }) {
   const [initial] = useState(values);
   return useForm({
     guard,

@@ -32,7 +32,7 @@ function Offer({ group }) {
 }
 
 /** Invites someone who has RSVPed from outside to follow the group. */
-export function JoinOffer({ groupId }) {
+export function JoinSuggestion({ groupId }) {
   const { data: group } = useGroup(groupId);
   return group ? <Offer group={group} /> : null;
 }
