@@ -1,10 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { eventViews } from '../../hooks/events/useEvent';
-import { useAction, useApi } from '../../hooks/useApi';
+import { useAddToRoster, useMembersToAdd } from '../../hooks/events/useRoster';
 import { useDebounced } from '../../hooks/useDebounced';
-import { api } from '../../services/api';
 import {
   Avatar,
   Card,
@@ -25,33 +23,20 @@ export function AddPersonSheet({ event, roster, onClose }) {
   const [plusOnes, setPlusOnes] = useState(0);
   const name = typed.trim();
   const q = useDebounced(name) || undefined;
-  const members = useApi(`/groups/${event.groupId}/members`, {
-    params: { q, limit: 50 },
-    placeholderData: (previous) => previous,
-    meta: { persist: false },
-  });
+  const members = useMembersToAdd(event, q);
   const absent =
     members.data?.items.filter(({ userId }) => !roster.some((entry) => entry.userId === userId)) ??
     [];
-  const add = useAction(
-    (person) => api.post(`/events/${event.id}/rsvps`, { ...person, plusOnes }),
-    {
-      refreshes: eventViews(event),
-      onError: null,
-      onSuccess({ status }, person) {
-        const added =
-          person.guestName ?? absent.find(({ userId }) => userId === person.userId)?.displayName;
-        toast(
-          t(status === 'waitlist' ? 'roster.add.waiting' : 'roster.add.going', { name: added }),
-        );
-        onClose();
-      },
-    },
-  );
+  const add = useAddToRoster(event, ({ status }, person) => {
+    const added =
+      person.guestName ?? absent.find(({ userId }) => userId === person.userId)?.displayName;
+    toast(t(status === 'waitlist' ? 'roster.add.waiting' : 'roster.add.going', { name: added }));
+    onClose();
+  });
   const choice = (person) => ({
     online: true,
     disabled: add.isPending,
-    onPress: () => add.mutate(person),
+    onPress: () => add.mutate({ ...person, plusOnes }),
   });
 
   return (

@@ -1,9 +1,7 @@
 import { cancellation } from '@activity-group-events/core/schemas/events.js';
 import { useTranslation } from 'react-i18next';
-import { eventViews } from '../../hooks/events/useEvent';
+import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
-import { refresh } from '../../services/cache';
 import { goBack } from '../../services/navigation';
 import { FormSheet } from '../fields/FormSheet';
 import { Note, TextField, toast } from '../ui';
@@ -12,14 +10,14 @@ import { ScopeField } from './EventFields';
 export function DeleteEventSheet({ event, onClose }) {
   const { t } = useTranslation('events');
   const hasPeople = event.rsvpCount + event.waitlistCount > 0;
+  const { callOff } = useEventWrites();
   const form = useForm({
     schema: cancellation,
     initial: { note: '', scope: 'this' },
     async onSubmit(body) {
-      await api.delete(`/events/${event.id}`, { scope: form.values.scope }, body);
+      await callOff(event, body, form.values.scope);
       onClose();
       if (!hasPeople) goBack();
-      refresh(...eventViews(event));
       toast(t('delete.done', { title: event.title }));
     },
   });

@@ -2,10 +2,8 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { eventViews } from '../../hooks/events/useEvent';
-import { useAction } from '../../hooks/useApi';
-import { api } from '../../services/api';
-import { patchCached } from '../../services/cache';
+import { fetchHandover } from '../../hooks/events/useQueuePreview';
+import { useRosterEntry, useTick } from '../../hooks/events/useRoster';
 import { layout, space } from '../../styles/theme';
 import { Avatar, confirm, IconButton, HiddenWhenNarrow, Text, useIsNarrow } from '../ui';
 import { formatDeadlineOf, withParty } from './describe';
@@ -27,41 +25,23 @@ function useDetails(event, entry, now) {
     .join(' · ');
 }
 
-const pathOf = (event, entry) => `/events/${event.id}/rsvps/${entry.personId}`;
-
-/** Shows a tap at once, and keeps showing it while the roster is fetched again. */
 function Mark({ field, event, entry }) {
   const { t } = useTranslation('events');
-  const path = pathOf(event, entry);
-  const mark = useAction((ticked) => api.patch(path, { [field]: ticked }), {
-    refreshes: eventViews(event),
-    scope: { id: path },
-    onSuccess: (saved) => patchCached(entry.id, { [field]: saved[field] }),
-  });
-  return (
-    <Tick
-      caption={t(`roster.${field}`)}
-      name={entry.displayName}
-      value={mark.isPending ? mark.variables : entry[field]}
-      onChange={(ticked) => mark.mutate(ticked)}
-    />
-  );
+  const tick = useTick(event, entry, field);
+  return <Tick caption={t(`roster.${field}`)} name={entry.displayName} {...tick} />;
 }
 
 function Controls({ event, entry }) {
   const { t } = useTranslation('events');
   const { displayName: name, status } = entry;
-  const path = pathOf(event, entry);
-  const refreshes = eventViews(event);
-  const front = useAction(() => api.patch(path, { front: true }), { refreshes });
-  const remove = useAction(() => api.delete(path), { refreshes });
+  const { front, remove } = useRosterEntry(event, entry);
 
   async function askToRemove() {
-    const freesSpot = status !== 'waitlist' && event.waitlistCount > 0;
+    const handover = event.waitlistCount > 0 && (await fetchHandover(event, entry.personId));
     const body = [
       entry.userId && t('roster.remove.told'),
       status === 'going' && entry.priceCents > 0 && t('roster.remove.refunded'),
-      freesSpot && t('roster.remove.moves'),
+      handover && t(`roster.remove.handover.${handover}`, { defaultValue: '' }),
     ];
     const question = {
       title: t('roster.remove.title', { name }),

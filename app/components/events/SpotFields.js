@@ -4,7 +4,7 @@ import { DAY, HOUR } from '@activity-group-events/core/time.js';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useApi';
+import { useCapacityPreview } from '../../hooks/events/useQueuePreview';
 import { useConfig } from '../../hooks/useConfig';
 import { readCount } from '../../utils/numbers';
 import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
@@ -39,11 +39,7 @@ function CapacityEffect({ event, capacity }) {
   const { t } = useTranslation('events');
   const isNew =
     capacity !== event.capacity && capacitySchema.nullable().safeParse(capacity).success;
-  const { data: preview } = useApi(`/events/${event.id}/capacity-preview`, {
-    params: { capacity },
-    enabled: isNew && event.waitlistCount > 0,
-    meta: { persist: false },
-  });
+  const preview = useCapacityPreview(event, capacity, { enabled: isNew });
   if (!isNew) return null;
   if (capacity !== null && capacity < event.rsvpCount)
     return <Band text={t('form.nobodyBumped', { count: event.rsvpCount })} />;

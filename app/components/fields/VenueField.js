@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useApi } from '../../hooks/useApi';
+import { useVenues } from '../../hooks/events/useGroupEvents';
 import { useFieldAction } from '../../hooks/useFieldAction';
 import { locate } from '../../services/location';
 import { layout } from '../../styles/theme';
@@ -46,7 +46,7 @@ export function VenueField({ form, group }) {
     label: venueLabel,
     activityType,
   };
-  const used = useApi(`/groups/${group.id}/venues`).data?.items ?? [];
+  const used = useVenues(group.id);
   const gps = useFieldAction(() => locate());
   const problem = gps.data?.problem;
 

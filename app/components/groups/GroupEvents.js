@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePaged } from '../../hooks/useApi';
+import { useGroupEvents } from '../../hooks/events/useGroupEvents';
 import { space } from '../../styles/theme';
 import { EventRow } from '../events/EventRow';
 import { Button, Empty, Loaded, Section } from '../ui';
@@ -20,7 +20,7 @@ function emptyHint(membership) {
 export function GroupEvents({ group }) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
-  const events = usePaged(`/groups/${group.id}/events`);
+  const events = useGroupEvents(group.id);
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? events.items : events.items.slice(0, AT_FIRST);
   const post = isOrganizer(group.myMembership) && {

@@ -10,6 +10,7 @@ import { confirm, toastError } from '../../stores/overlays';
 import { isRefundable } from '../../utils/refunds';
 import { useAction } from '../useApi';
 import { eventViews } from './useEvent';
+import { fetchHandover } from './useQueuePreview';
 
 function useQueueWrite(event, send, onSuccess) {
   return useAction(send, {
@@ -53,13 +54,10 @@ export function useCancelRsvp(event) {
     () => patchCached(event.id, { myRsvp: null }),
   );
 
-  function consequences({ status, priceCents }) {
+  async function consequences({ userId, status, priceCents }) {
     if (status === 'waitlist') return [t('cancel.backOfLine')];
-    const lines = [
-      t(event.waitlistCount > 0 ? 'cancel.othersWaiting' : 'cancel.nobodyWaiting', {
-        count: event.waitlistCount,
-      }),
-    ];
+    const handover = await fetchHandover(event, userId);
+    const lines = [t(`cancel.handover.${handover}`, { defaultValue: '' })];
     if (status === 'going' && priceCents > 0) {
       lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
     }
@@ -70,7 +68,7 @@ export function useCancelRsvp(event) {
     const question = t(`cancel.${event.myRsvp.status === 'waitlist' ? 'place' : 'spot'}`, {
       returnObjects: true,
     });
-    const body = consequences(event.myRsvp).join(' ');
+    const body = (await consequences(event.myRsvp)).join(' ').trim();
     if (await confirm({ ...question, body, icon: CalendarX, danger: true })) write.mutate();
   }
   return { cancel, busy: write.isPending };

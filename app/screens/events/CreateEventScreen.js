@@ -6,23 +6,20 @@ import { SpotFields } from '../../components/events/SpotFields';
 import { VenueField } from '../../components/fields/VenueField';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { StepForm, toast } from '../../components/ui';
-import { eventViews } from '../../hooks/events/useEvent';
+import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
-import { refresh, setCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 
 function NewEventForm({ group, navigation }) {
   const { t } = useTranslation('events');
+  const { post } = useEventWrites();
   const form = useForm({
     guard: true,
     schema: newEvent,
     initial: blankValues(group),
     toInput: (values) => toEventInput(values, group.currency),
     async onSubmit(body) {
-      const event = await api.post(`/groups/${group.id}/events`, body);
-      setCached(`/events/${event.id}`, event);
-      refresh(...eventViews(event));
+      const event = await post(group.id, body);
       haptics.success();
       toast(t('form.posted', { count: body.repeatWeeks ?? 1 }));
       navigation.replace('Event', { eventId: event.id });

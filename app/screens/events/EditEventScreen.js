@@ -10,10 +10,9 @@ import { VenueField } from '../../components/fields/VenueField';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { ItemGate } from '../../components/items/ItemScreen';
 import { Divider, TextField, toast } from '../../components/ui';
-import { eventViews, useEvent } from '../../hooks/events/useEvent';
+import { useEvent } from '../../hooks/events/useEvent';
+import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
-import { refresh, setCached } from '../../services/cache';
 import { serverNow } from '../../stores/clock';
 
 const TOLD_OF = ['startsAt', 'endsAt', 'venueLabel', 'lat'];
@@ -24,15 +23,14 @@ function EventForm({ event, group, navigation }) {
   const [hasOpened] = useState(() => Date.parse(event.rsvpOpensAt) <= serverNow());
   const toInput = (values) =>
     toEventChanges(values, initial, { currency: group.currency, hasOpened });
+  const { edit } = useEventWrites();
   const form = useForm({
     guard: true,
     schema: eventChanges,
     initial,
     toInput,
     async onSubmit(changes) {
-      const path = `/events/${event.id}`;
-      setCached(path, await api.patch(path, changes, { scope: form.values.scope }));
-      refresh(...eventViews(event));
+      await edit(event, changes, form.values.scope);
       toast(t('form.saved'));
       navigation.popTo('Event', { eventId: event.id });
     },

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventRow } from '../../components/events/EventRow';
 import { Empty, Header, PagedList, Screen, Tabs } from '../../components/ui';
-import { usePaged } from '../../hooks/useApi';
+import { useGroupEvents } from '../../hooks/events/useGroupEvents';
 
 /** A group's events, or one series' dates: those to come, and past ones with their rosters. */
 export function EventDatesScreen({ route }) {
   const { t } = useTranslation('events');
   const { groupId, seriesId } = route.params;
   const [when, setWhen] = useState('upcoming');
-  const events = usePaged(`/groups/${groupId}/events`, { params: { seriesId, when } });
+  const events = useGroupEvents(groupId, { seriesId, when });
   const tabs = ['upcoming', 'past'].map((value) => ({ value, label: t(`dates.${value}`) }));
   return (
     <Screen scroll={false} header={<Header title={t(seriesId ? 'dates.title' : 'dates.all')} />}>

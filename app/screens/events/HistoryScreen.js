@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { asYourTime, titleWithDay, withParty } from '../../components/events/describe';
 import { Empty, Header, PagedList, Screen, Text } from '../../components/ui';
-import { useEvent } from '../../hooks/events/useEvent';
-import { usePaged } from '../../hooks/useApi';
+import { useHistory } from '../../hooks/events/useHistory';
 import { useNow } from '../../hooks/useNow';
 import { layout, space } from '../../styles/theme';
 import { formatDate, formatDay } from '../../utils/dates';
@@ -36,9 +35,7 @@ function HistoryLine({ event, line, now }) {
 
 export function HistoryScreen({ route }) {
   const { t } = useTranslation('events');
-  const path = `/events/${route.params.eventId}/history`;
-  const { data: event } = useEvent(route.params.eventId, [path]);
-  const history = usePaged(path, { params: { limit: 50 } });
+  const { event, history } = useHistory(route.params.eventId);
   const now = useNow();
   const header = (
     <Header

@@ -9,16 +9,10 @@ import { AddPersonSheet } from '../../components/events/AddPersonSheet';
 import { titleWithDay } from '../../components/events/describe';
 import { RosterRow } from '../../components/events/RosterRow';
 import { Empty, Header, IconButton, Loaded, PagedList, Screen, Text } from '../../components/ui';
-import { useEvent } from '../../hooks/events/useEvent';
-import { useAction, usePaged } from '../../hooks/useApi';
+import { useRoster, useRosterExport } from '../../hooks/events/useRoster';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
-import { saveCsv } from '../../services/saveFile';
 import { shareLink } from '../../services/share';
 import { layout, space } from '../../styles/theme';
-import { dayKey } from '../../utils/dates';
-
-const BYTE_ORDER_MARK = '\uFEFF';
 
 const withHeadings = (entries) =>
   entries.flatMap((entry, index) => {
@@ -51,21 +45,11 @@ function Heading({ status, event, roster }) {
 
 export function RosterScreen({ route }) {
   const { t } = useTranslation('events');
-  const path = `/events/${route.params.eventId}/rsvps`;
-  const query = useEvent(route.params.eventId, [path]);
-  const roster = usePaged(path, { params: { limit: 100 } });
+  const { query, roster } = useRoster(route.params.eventId);
   const now = useNow();
   const [isAdding, setAdding] = useState(false);
   const event = query.data;
-
-  const exportCsv = useAction(async () => {
-    // Reading the answer as text may drop the mark that Excel needs.
-    const csv = (await api.get(`${path}.csv`)).replace(BYTE_ORDER_MARK, '');
-    await saveCsv(
-      `roster-${dayKey(event.startsAt, event.utcOffsetMinutes)}.csv`,
-      BYTE_ORDER_MARK + csv,
-    );
-  });
+  const exportCsv = useRosterExport(event);
 
   const share = {
     label: t('common:share'),

@@ -9,6 +9,7 @@ import { cancelEvent } from './cancel.js';
 import { eventCard } from './card.js';
 import { createEvent } from './create.js';
 import { editEvent } from './edit.js';
+import { handoverRoute } from './handover.js';
 import { streamEvents } from './live.js';
 import { milestonesJob } from './milestones.js';
 import { queueRoutes } from './queue/routes.js';
@@ -24,6 +25,7 @@ export function events(app, ctx) {
   ctx.dueWork.add(milestonesJob);
   streamEvents(ctx);
   queueRoutes(app, ctx);
+  handoverRoute(app, ctx);
 
   app.post('/groups/:id/events', {
     schema: {

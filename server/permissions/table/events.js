@@ -22,6 +22,12 @@ const ofAttendee =
     body,
   });
 
+async function ofGuest({ make, cast }) {
+  const { id } = await make.event();
+  const { personId } = await cast.owner.post(`/events/${id}/rsvps`, { guestName: 'Guest' });
+  return { id, userId: personId };
+}
+
 export const events = {
   'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
   'GET /groups/{id}/events': row(viewers, ofGroup()),
@@ -37,6 +43,7 @@ export const events = {
   'POST /events/{id}/rsvps': row(organizers, of('event', { body: { guestName: 'Guest' } })),
   'PATCH /events/{id}/rsvps/{userId}': row(organizers, ofAttendee({ here: true })),
   'DELETE /events/{id}/rsvps/{userId}': row(organizers, ofAttendee()),
+  'GET /events/{id}/rsvps/{userId}/handover': row(organizers, ofGuest),
   'GET /events/{id}/capacity-preview': row(organizers, of('event')),
   'GET /events/{id}/history': row(signedInViewers, of('event')),
 };
