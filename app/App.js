@@ -12,10 +12,10 @@ import { useCommunitySync } from './hooks/community/useCommunitySync';
 import { useFollowingSync } from './hooks/following/useFollowingSync';
 import { useNotificationsSync } from './hooks/notifications/useNotificationsSync';
 import { useFontsReady } from './hooks/useFontsReady';
+import { beginFirstLoad } from './navigation/firstLoad';
 import { RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/cache';
 import { watchConnectivity } from './services/connectivity';
-import { prepareOfflineStart } from './services/offlineStart';
 import { forgetStrayData, restoreSession } from './services/session';
 import { socket } from './services/socket';
 import { useSessionStore } from './stores/session';
@@ -45,7 +45,7 @@ function WhenRestored({ children }) {
 export function App() {
   useEffect(() => {
     restoreSession();
-    prepareOfflineStart();
+    beginFirstLoad();
     return watchConnectivity();
   }, []);
 

@@ -8,9 +8,12 @@ import { APP, expo, ROOT } from './programs.js';
 
 const DIST = path.join(APP, 'dist');
 const STAMP = path.join(DIST, '.built-from');
+const PAGE = path.join(DIST, 'index.html');
 const WORKER = path.join(DIST, 'service-worker.js');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|tests|\..*|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|css)$/;
+
+const addressOf = (file) => `/${path.relative(DIST, file).replaceAll(path.sep, '/')}`;
 
 async function* filesUnder(folder) {
   for (const entry of await readdir(folder, { withFileTypes: true })) {
@@ -41,10 +44,16 @@ async function exportApp(quick) {
   if (!(await exited)) throw new Error('The web app could not be built.');
 }
 
+/** Has the page fetch the other screens beside the first script. A share link's page drops this. */
+async function preloadLaterScreens(files) {
+  const address = addressOf(files.find((file) => path.basename(file).startsWith('laterScreens-')));
+  const link = `<link rel="preload" as="script" href="${address}" />`;
+  await writeFile(PAGE, (await readFile(PAGE, 'utf8')).replace('</head>', `${link}</head>`));
+}
+
 /** Tells the service worker which files to keep. A new id makes browsers install it afresh. */
 async function fillServiceWorker(id, files) {
-  const addresses = files.map((file) => `/${path.relative(DIST, file).replaceAll(path.sep, '/')}`);
-  const build = JSON.stringify({ id, files: addresses });
+  const build = JSON.stringify({ id, files: files.map(addressOf) });
   await writeFile(WORKER, `const BUILD = ${build};\n${await readFile(WORKER, 'utf8')}`);
 }
 
@@ -71,6 +80,7 @@ export async function buildWeb({ quick = false } = {}) {
   await exportApp(quick);
   const files = [];
   for await (const file of filesUnder(DIST)) if (file !== WORKER) files.push(file);
+  await preloadLaterScreens(files);
   await fillServiceWorker(wanted, files);
   if (!quick) await precompress(files);
   await writeFile(STAMP, wanted);

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { i18n } from '../locales/i18n';
+import { removeSummary } from '../services/linkPage';
 import { logger } from '../services/logger';
 import { Failed } from './ui';
 
@@ -13,6 +14,7 @@ export class ErrorBoundary extends Component {
 
   componentDidCatch(error, { componentStack }) {
     logger.error('A screen crashed', error, componentStack);
+    removeSummary();
   }
 
   render() {

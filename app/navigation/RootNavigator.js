@@ -15,7 +15,7 @@ import { moveFocus } from './focus';
 import { SignedInGate } from './gates';
 import { linking } from './linking';
 import { routes } from './routes';
-import { TabNavigator } from './TabNavigator';
+import { screenOf } from './screenOf';
 
 const Stack = createNativeStackNavigator();
 
@@ -52,12 +52,12 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} options={slide('none')} />
-        <Stack.Screen name="Tabs" component={TabNavigator} options={slide('fade')} />
-        {routes.map(({ name, screen, signedIn, sheet }) => (
+        <Stack.Screen name="Tabs" getComponent={() => screenOf('Tabs')} options={slide('fade')} />
+        {routes.map(({ name, signedIn, sheet }) => (
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={screen}
+            getComponent={() => screenOf(name)}
             layout={signedIn ? signedInOnly : undefined}
             options={slide(sheet ? 'slide_from_bottom' : 'slide_from_right')}
           />

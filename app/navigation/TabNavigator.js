@@ -1,10 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { DiscoverScreen } from '../screens/discovery/DiscoverScreen';
+import { ActivitiesScreen } from '../screens/following/ActivitiesScreen';
+import { FollowingScreen } from '../screens/following/FollowingScreen';
 import { Footer } from './Footer';
 import { TabGate } from './gates';
 import { tabs } from './tabs';
 
 const Tab = createBottomTabNavigator();
+// Functions, so that a tab's code runs only when it is opened.
+const SCREENS = {
+  Discover: () => DiscoverScreen,
+  Following: () => FollowingScreen,
+  Activities: () => ActivitiesScreen,
+  Profile: () => ProfileScreen,
+};
 const FADE = {
   animation: 'fade',
   transitionSpec: { animation: 'timing', config: { duration: 150 } },
@@ -21,7 +32,7 @@ export function TabNavigator() {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          getComponent={tab.screen}
+          getComponent={SCREENS[tab.name]}
           layout={({ children }) => <TabGate tab={tab}>{children}</TabGate>}
         />
       ))}

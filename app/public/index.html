@@ -7,7 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <link rel="stylesheet" href="/fonts/montserrat.css" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <link rel="preload" href="/fonts/Regular-latin.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/Medium-latin.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/SemiBold-latin.woff2" as="font" crossorigin />
@@ -64,6 +65,56 @@
         height: 24px;
         border-radius: 50%;
         background: #fff;
+      }
+      /*
+ * Each weight comes whole, and as its Latin letters alone, which are a third of the size and all
+ * that most pages need. The files were made from the phones' with fontTools:
+ *   pyftsubset Montserrat_700Bold.ttf --flavor=woff2 --no-hinting --layout-features+=tnum \
+ *     --name-IDs='*' --unicodes='*'      (or the range below)
+ */
+
+      @font-face {
+        font-family: Montserrat-Regular;
+        src: url(/fonts/Regular.woff2);
+      }
+      @font-face {
+        font-family: Montserrat-Regular;
+        src: url(/fonts/Regular-latin.woff2);
+        font-display: swap;
+        unicode-range: U+0-17F, U+218-21B, U+2000-20BF, U+2122, U+2190-2212;
+      }
+
+      @font-face {
+        font-family: Montserrat-Medium;
+        src: url(/fonts/Medium.woff2);
+      }
+      @font-face {
+        font-family: Montserrat-Medium;
+        src: url(/fonts/Medium-latin.woff2);
+        font-display: swap;
+        unicode-range: U+0-17F, U+218-21B, U+2000-20BF, U+2122, U+2190-2212;
+      }
+
+      @font-face {
+        font-family: Montserrat-SemiBold;
+        src: url(/fonts/SemiBold.woff2);
+      }
+      @font-face {
+        font-family: Montserrat-SemiBold;
+        src: url(/fonts/SemiBold-latin.woff2);
+        font-display: swap;
+        unicode-range: U+0-17F, U+218-21B, U+2000-20BF, U+2122, U+2190-2212;
+      }
+
+      @font-face {
+        font-family: Montserrat-Bold;
+        src: url(/fonts/Bold.woff2);
+      }
+      @font-face {
+        font-family: Montserrat-Bold;
+        src: url(/fonts/Bold-latin.woff2);
+        font-display: swap;
+        unicode-range: U+0-17F, U+218-21B, U+2000-20BF, U+2122, U+2190-2212;
       }
     </style>
   </head>

@@ -2,27 +2,21 @@ import { create } from 'zustand';
 
 const RETRY_MS = 3000;
 
-/**
- * A part of the web app's code that is fetched when first wanted, again and again until it comes.
- * `load` is `() => import(…)`.
- */
+/** A part of the web app's code that comes in a file of its own. `load` is `() => import(…)`. */
 export function laterFile(load) {
   const useStore = create(() => ({ exported: null }));
-  let isWanted = false;
+  let arrival;
 
-  const tryToFetch = () =>
+  function fetchUntilHere(resolve) {
     load().then(
-      (exported) => useStore.setState({ exported }),
-      () => setTimeout(tryToFetch, RETRY_MS),
+      (exported) => resolve(useStore.setState({ exported })),
+      () => setTimeout(fetchUntilHere, RETRY_MS, resolve),
     );
-
-  function want() {
-    if (!isWanted) tryToFetch();
-    isWanted = true;
   }
 
   return {
-    want,
+    /** Resolves once the file has come, however many tries that takes. */
+    fetch: () => (arrival ??= new Promise(fetchUntilHere)),
     get: () => useStore.getState().exported,
     /** What the file exports, or null until it has come. */
     useExports: () => useStore(({ exported }) => exported),

@@ -1,16 +1,15 @@
-import { useEffect } from 'react';
 import { laterFile } from '../../utils/laterFile';
 
 // The libraries for dragging are a third of the app's code, and no first screen needs them.
 const file = laterFile(() => import('./libraries'));
 
+export const fetchGestures = file.fetch;
 export const bottomSheet = () => file.get().bottomSheet();
 export const gestureHandler = () => file.get().gestureHandler();
 
 /** Marks a component that calls the libraries. It is drawn once they have come. */
 export const withGestures = (Component) =>
   function WithGestures(props) {
-    useEffect(() => file.want(), []);
     return file.useExports() && <Component {...props} />;
   };
 

@@ -5,8 +5,5 @@ import { routes as groups } from './groups';
 import { routes as market } from './market';
 import { routes as notifications } from './notifications';
 
-/**
- * Every pushed screen: `{name, path, screen, signedIn?, sheet?}`. `screen()` gives the component,
- * whose code runs only then.
- */
+/** Every pushed screen: `{name, path, signedIn?, sheet?}`. laterScreens.js names its component. */
 export const routes = [account, community, events, groups, market, notifications].flat();

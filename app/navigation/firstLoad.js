@@ -1,0 +1,3 @@
+// An installed app carries all its files, and is sent no page to start from.
+
+export function beginFirstLoad() {}

@@ -1,2 +1,0 @@
-/** An installed app carries its own files, and so already starts offline. */
-export function prepareOfflineStart() {}
