@@ -31,12 +31,15 @@ const wrongMemberCounts = sql`
   select id, member_count from groups g
   where member_count <> (select count(*) from memberships where group_id = g.id and status = 'active')`;
 
+const SUBJECTS = { promoted: 'You’re in', offer: 'Your turn' };
+
 const promotions = sql`
-  select h.person_id as user_id, h.event_id, h.action, u.email, n.titles, r.status
+  select h.person_id as user_id, h.event_id, h.action, u.email, n.kinds, e.title, r.status
   from queue_history h join users u on u.id = h.person_id
+  join events e on e.id = h.event_id
   join rsvps r on r.event_id = h.event_id and r.person_id = h.person_id, lateral (
-    select array(select title from notifications
-      where user_id = h.person_id and event_id = h.event_id and kind in ('promoted', 'offer')) as titles) n
+    select array(select kind from notifications
+      where user_id = h.person_id and event_id = h.event_id and kind in ('promoted', 'offer')) as kinds) n
   where h.action in ('promoted', 'offered')`;
 
 /** Each check as `[claim, how many were looked at, the ones that break it]`. */
@@ -104,12 +107,12 @@ export async function audit(db, { smtp, cards }, acknowledged) {
     check(
       'promotions and offers have exactly one notification',
       promoted,
-      ({ titles }) => titles.length === 1,
+      ({ kinds }) => kinds.length === 1,
     ),
     check(
       'unread promotions were mailed',
       promoted.filter(({ action, status }) => action === 'promoted' && status === 'going'),
-      ({ email, titles }) => mailed.has(`${email} ${titles[0]}`),
+      ({ email, kinds, title }) => mailed.has(`${email} ${SUBJECTS[kinds[0]]}: ${title}`),
     ),
     check('sign-in codes were mailed', acknowledged.codes, (email) => mailed.has(email)),
   ];

@@ -1,4 +1,3 @@
-import { NEWS_KINDS } from '@activity-group-events/core/notificationKinds.js';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../services/api';
@@ -24,11 +23,11 @@ const MY_STANDING = ['/me/activities', '/me/feed', '/me/groups', '/me/payments',
 const ITEMS = ['/events', '/listings', '/experiences'];
 
 /** The API paths that a notification shows to be out of date. */
-function pathsOutdatedBy({ kind, groupId }) {
+function pathsOutdatedBy({ kind, toggle, groupId }) {
   if (kind === 'chat' || kind === 'reminder') return [];
   if (kind === 'board') return [`/groups/${groupId}/posts`, '/posts'];
   // A whole group gets these at once, and Following has a frame of its own.
-  if (NEWS_KINDS.includes(kind)) return [`/groups/${groupId}`];
+  if (toggle === 'newEvents') return [`/groups/${groupId}`];
   return [`/groups/${groupId}`, ...ITEMS, ...MY_STANDING];
 }
 

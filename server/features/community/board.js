@@ -6,7 +6,7 @@ import { empty, sql } from '#platform/sql.js';
 import { authorize, authorizeLocked } from '../groups/access.js';
 import { notBlocked, unreachableBy } from './moderation/blocks.js';
 import { announce } from '../notices/notify.js';
-import { authorizeDeleting, authorName, clearTraces, preview } from './writing.js';
+import { authorizeDeleting, authorName, clearTraces } from './writing.js';
 
 export const authoredReply = z.object({
   id: z.string(),
@@ -52,18 +52,15 @@ export async function getPost(ctx, id, userId, level = 'member') {
 export const createPost = (ctx, id, groupId, authorId, { body, pinned = false }) =>
   ctx.transaction(async (tx) => {
     const level = pinned ? 'organizer' : 'member';
-    const { groupName } = await authorizeLocked(tx, level, groupId, authorId);
-    const { displayName } = await tx.db.one(sql`
+    await authorizeLocked(tx, level, groupId, authorId);
+    await tx.db.run(sql`
       insert into posts (id, group_id, author_id, body, pinned, created_at)
-      values (${id}, ${groupId}, ${authorId}, ${body}, ${pinned}, ${tx.clock.now()})
-      returning (select display_name from users where id = author_id)`);
+      values (${id}, ${groupId}, ${authorId}, ${body}, ${pinned}, ${tx.clock.now()})`);
     await announce(tx, {
       kind: 'board',
       groupId,
       except: await unreachableBy(tx, authorId),
       sourceId: id,
-      title: `New post in ${groupName}`,
-      body: `${displayName}: ${preview(body)}`,
       link: postLink({ groupId, id }),
     });
   });

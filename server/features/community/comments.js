@@ -6,7 +6,7 @@ import { notBlocked } from './moderation/blocks.js';
 import { notify } from '../notices/notify.js';
 import { authorColumns, authoredReply, getPost, postLink } from './board.js';
 import { pageByTime } from './timePages.js';
-import { authorizeDeleting, clearTraces, preview } from './writing.js';
+import { authorizeDeleting, clearTraces } from './writing.js';
 
 export const commentReply = authoredReply.extend({ postId: z.string() });
 
@@ -39,20 +39,17 @@ const followersOf = ({ db }, post, writerId) =>
 export const createComment = (ctx, id, postId, authorId, { body }) =>
   ctx.transaction(async (tx) => {
     const post = await getPost(tx, postId, authorId);
-    const { groupId, groupName } = await authorizeLocked(tx, 'member', post.groupId, authorId);
-    const author = await tx.db.one(sql`
+    const { groupId } = await authorizeLocked(tx, 'member', post.groupId, authorId);
+    const isStored = await tx.db.run(sql`
       insert into comments (id, post_id, group_id, author_id, body, created_at)
       select ${id}, id, group_id, ${authorId}, ${body}, ${tx.clock.now()}
-      from posts where id = ${postId} for key share
-      returning (select display_name from users where id = author_id)`);
-    if (!author) throw notFound('post');
+      from posts where id = ${postId} for key share`);
+    if (!isStored) throw notFound('post');
 
     const notice = {
       kind: 'board',
       groupId,
       sourceId: id,
-      title: `New comment in ${groupName}`,
-      body: `${author.displayName}: ${preview(body)}`,
       link: postLink(post),
     };
     const followers = await followersOf(tx, post, authorId);

@@ -8,7 +8,7 @@ import { sql } from '#platform/sql.js';
 import { authorize, authorizeLocked } from '../groups/access.js';
 import { notBlocked, unreachableBy } from './moderation/blocks.js';
 import { announce } from '../notices/notify.js';
-import { authorizeDeleting, authorName, clearTraces, preview } from './writing.js';
+import { authorizeDeleting, authorName, clearTraces } from './writing.js';
 
 export const MAX_SEQ = 2 ** 31 - 1;
 
@@ -54,7 +54,7 @@ async function refuseFlood({ db, clock, config }, groupId, senderId) {
 export const sendMessage = (ctx, senderId, { groupId, body, imageUrl = null, clientId = null }) =>
   ctx.transaction(async (tx) => {
     const { db } = tx;
-    const { groupName } = await authorizeLocked(tx, 'member', groupId, senderId);
+    await authorizeLocked(tx, 'member', groupId, senderId);
     const [except, , earlier] = await Promise.all([
       unreachableBy(tx, senderId),
       db.run(sql`
@@ -68,20 +68,17 @@ export const sendMessage = (ctx, senderId, { groupId, body, imageUrl = null, cli
     await refuseFlood(tx, groupId, senderId);
 
     const id = randomUUID();
-    const { senderName } = await db.one(sql`
+    await db.run(sql`
       with chat as (
         update chats set last_seq = last_seq + 1 where group_id = ${groupId} returning last_seq)
       insert into messages (id, group_id, seq, sender_id, client_id, body, image_url, created_at)
       values (${id}, ${groupId}, (select last_seq from chat), ${senderId}, ${clientId}, ${body},
-        ${imageUrl}, ${tx.clock.now()})
-      returning (select display_name from users where id = sender_id) as sender_name`);
+        ${imageUrl}, ${tx.clock.now()})`);
     await announce(tx, {
       kind: 'chat',
       groupId,
       except,
       sourceId: id,
-      title: groupName,
-      body: body ? `${senderName}: ${preview(body)}` : `${senderName} sent a picture.`,
       link: `/group/${groupId}/chat`,
     });
     tx.publish('chats', groupId);

@@ -6,17 +6,8 @@ import { retract } from '../notices/notify.js';
 
 // What messages, posts and comments have in common.
 
-const PREVIEW = /^.{140}/u;
-
 /** The name of the author, `users u`. It is always joined, so a deleted account loses it at once. */
 export const authorName = shownName('u');
-
-/** The start of a text, on one line, for a notification. */
-export function preview(text) {
-  const line = text.replace(/\s+/g, ' ');
-  const [start] = PREVIEW.exec(line) ?? [line];
-  return start === line ? line : `${start}…`;
-}
 
 /** People may delete their own words, even after leaving, and organizers anyone's. */
 export async function authorizeDeleting(ctx, { groupId, authorId }, userId) {

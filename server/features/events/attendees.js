@@ -11,7 +11,7 @@ export const readAttendees = ({ db }, events) =>
       and r.status <> 'cancelled' and r.user_id is not null
     group by r.user_id`);
 
-/** Tells each attendee once. `describe(eventId, laterDates, hasPaid)` words it for their first date. */
+/** Tells each attendee once. `describe(eventId, laterDates, hasPaid)` gives the notice of their first date. */
 export function tellAttendees(tx, attendees, describe) {
   const notices = attendees.map(({ userId, eventIds, hasPaid }) => ({
     userId,

@@ -1,16 +1,11 @@
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { authorizeLocked } from '../groups/access.js';
+import { aboutEvent, lastSeen } from '../notices/about.js';
 import { announce } from '../notices/notify.js';
 import { applyToQueue } from './queue/entry.js';
 import { authorizeEvent, lockInScope } from './access.js';
 import { readAttendees, tellAttendees } from './attendees.js';
-import { aboutEvent, andLaterDates, andRefund, whenAndWhere, withNote } from './wording.js';
-
-function describeCancellation(event, laterDates, note, hasPaid) {
-  const body = `${whenAndWhere(event)} is off.${andLaterDates(laterDates)}${andRefund(hasPaid)}`;
-  return { ...aboutEvent(event), title: `Cancelled: ${event.title}`, body: withNote(body, note) };
-}
 
 /** Cancels locked events of one group, and resolves to the ids of the people who were told. */
 async function cancelAll(tx, events, { actorId, note }) {
@@ -28,15 +23,11 @@ async function cancelAll(tx, events, { actorId, note }) {
     tx.publish('events', event.id);
     tx.publish('groupItems', event.groupId);
   }
-  await tellAttendees(tx, attendees, (eventId, laterDates, hasPaid) => ({
-    kind: 'event_cancelled',
-    ...describeCancellation(
-      events.find(({ id }) => id === eventId),
-      laterDates,
-      note,
-      hasPaid,
-    ),
-  }));
+  await tellAttendees(tx, attendees, (eventId, laterDates, hasPaid) => {
+    const event = events.find(({ id }) => id === eventId);
+    const facts = { laterDates, note, hasPaid, seen: lastSeen(event) };
+    return { ...aboutEvent(event), kind: 'event_cancelled', facts };
+  });
   return attendees.map(({ userId }) => userId);
 }
 
@@ -54,7 +45,8 @@ export function cancelEvent(ctx, { eventId, userId, scope, note }) {
     if (!chosen.seriesId || scheduled.length === 0) return;
     // Regulars who had not yet RSVPed would still turn up.
     await announce(tx, {
-      ...describeCancellation(scheduled[0], scheduled.length - 1, note),
+      ...aboutEvent(scheduled[0]),
+      facts: { laterDates: scheduled.length - 1, note },
       kind: 'date_skipped',
       link: `/group/${chosen.groupId}`,
       except: [userId, ...told],

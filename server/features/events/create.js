@@ -6,11 +6,11 @@ import { insert } from '#platform/sql.js';
 import { fromWallClock, readWallClock, toInstant } from '#platform/timeZones.js';
 import { authorizeLocked } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
+import { aboutEvent } from '../notices/about.js';
 import { announce } from '../notices/notify.js';
 import { demandSelling } from '../ledger/selling.js';
 import { checkSettings, EDITABLE_COLUMNS } from './fields.js';
 import { DEFAULT_DISTANCES, distancesIn, layOut } from './schedule.js';
-import { aboutEvent, whenAndWhere } from './wording.js';
 
 const COLUMNS = [...EDITABLE_COLUMNS, 'id', 'groupId', 'seriesId', 'authorId', 'createdAt'];
 
@@ -23,17 +23,13 @@ function weeklyStarts(startsAt, weeks, timeZone) {
   );
 }
 
-function announceNew(tx, { groupName }, upcoming) {
-  const [event] = upcoming;
-  const repeats = upcoming.length > 1 ? `, and weekly for ${upcoming.length} weeks` : '';
-  return announce(tx, {
+const announceNew = (tx, event) =>
+  announce(tx, {
     ...aboutEvent(event),
     kind: 'new_event',
     except: [event.authorId],
-    title: `New in ${groupName}: ${event.title}`,
-    body: `${whenAndWhere(event)}${repeats}.`,
+    facts: event.seriesId && { seriesId: event.seriesId },
   });
-}
 
 /** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
 export function createEvent(ctx, { id, groupId, userId, fields }) {
@@ -66,8 +62,7 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
     await tx.db.run(insert('events', COLUMNS, events));
     await announceNew(
       tx,
-      standing,
-      events.filter(({ startsAt }) => startsAt > now),
+      events.find(({ startsAt }) => startsAt > now),
     );
     tx.publish('groupItems', groupId);
   });

@@ -4,6 +4,7 @@ import { SETTING_NAMES } from '#core/schemas/events.js';
 import { sql, update } from '#platform/sql.js';
 import { authorizeLocked } from '../groups/access.js';
 import { demandSelling } from '../ledger/selling.js';
+import { aboutEvent, movedFrom } from '../notices/about.js';
 import { applyToQueue } from './queue/entry.js';
 import { shortenHolds } from './queue/store.js';
 import { authorizeEvent, lockInScope } from './access.js';
@@ -12,13 +13,12 @@ import { EDITABLE_COLUMNS } from './fields.js';
 import { announceOpening } from './milestones.js';
 import { planRevision } from './revise.js';
 import { TIME_FIELDS } from './schedule.js';
-import { aboutEvent, andLaterDates, describeMove, withNote } from './wording.js';
 
 const differs = ({ before, after }, ...names) => names.some((name) => before[name] !== after[name]);
 
 async function store(tx, edit, { note, actorId }) {
   const { before, after } = edit;
-  if (edit.news) after.note = note || null;
+  if (edit.was) after.note = note || null;
   if (differs(edit, 'startsAt', 'lat', 'lng')) after.movedAt = after.updatedAt;
   await tx.db.run(sql`
     ${update('events', [...EDITABLE_COLUMNS, 'note', 'movedAt'], after)},
@@ -37,9 +37,8 @@ async function tellOfEdits(tx, edits, note) {
     edits.map(({ after }) => after),
   );
   await tellAttendees(tx, attendees, (eventId, laterDates) => {
-    const { after, news } = byId.get(eventId);
-    const body = withNote(news + andLaterDates(laterDates), note);
-    return { ...aboutEvent(after), kind: 'event_changed', title: `Changed: ${after.title}`, body };
+    const { after, was } = byId.get(eventId);
+    return { ...aboutEvent(after), kind: 'event_changed', facts: { was, laterDates, note } };
   });
 }
 
@@ -58,7 +57,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
     const edits = events
       .map((before) => ({ before, after: revise(before) }))
       .filter((edit) => differs(edit, ...SETTING_NAMES, ...TIME_FIELDS, 'startsAt', 'timeZone'))
-      .map((edit) => ({ ...edit, news: describeMove(edit.before, edit.after) }));
+      .map((edit) => ({ ...edit, was: movedFrom(edit.before, edit.after) }));
     if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
       demandSelling(tx, standing);
     }
@@ -66,7 +65,7 @@ export function editEvent(ctx, { eventId, userId, scope, changes }) {
     for (const edit of edits) await store(tx, edit, { note: changes.note, actorId: userId });
     await tellOfEdits(
       tx,
-      edits.filter(({ news }) => news),
+      edits.filter(({ was }) => was),
       changes.note,
     );
     const opened = edits.find(

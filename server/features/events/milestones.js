@@ -1,32 +1,22 @@
 import { rsvpWindow } from '#core/queue/spots.js';
 import { asRows, sql } from '#platform/sql.js';
+import { aboutEvent } from '../notices/about.js';
 import { announce, notify } from '../notices/notify.js';
 import { nextMilestone, reminderTime } from './schedule.js';
-import { aboutEvent, whenAndWhere } from './wording.js';
 
 export const announceOpening = (tx, event, actorId = event.authorId) =>
   announce(tx, {
     ...aboutEvent(event),
     kind: 'rsvp_opened',
     except: [actorId],
-    title: `RSVPs are open: ${event.title}`,
-    body: `${whenAndWhere(event)}.`,
   });
 
 async function remind(tx, event) {
   const going = await tx.db.all(sql`
     select user_id from rsvps where event_id = ${event.id} and status = 'going' and user_id is not null`);
-  const waiting =
-    event.waitlistCount > 0 ? ' Others are waiting, so cancel if you can’t come.' : '';
-  const reminder = {
-    ...aboutEvent(event),
-    kind: 'reminder',
-    title: `Coming up: ${event.title}`,
-    body: `${whenAndWhere(event)}.${waiting}`,
-  };
   await notify(
     tx,
-    going.map(({ userId }) => ({ ...reminder, userId })),
+    going.map(({ userId }) => ({ ...aboutEvent(event), kind: 'reminder', userId })),
   );
 }
 

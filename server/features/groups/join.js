@@ -32,7 +32,7 @@ async function joinByInvite(tx, { groupId, userId, inviteCode }) {
   return true;
 }
 
-async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note }) {
+async function askToJoin(tx, { groupId, userId, note }) {
   const isNew = await tx.db.run(sql`
     insert into memberships as m (group_id, user_id, status, note, joined_at)
     values (${groupId}, ${userId}, 'pending', ${note || null}, ${tx.clock.now()})
@@ -47,9 +47,8 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
     organizers.map((organizer) => ({
       userId: organizer.userId,
       kind: 'join_request',
-      title: `${displayName || 'Someone'} asks to join ${groupName}`,
-      body: note || 'Approve or decline the request.',
       link: `/group/${groupId}/members?status=pending`,
+      actorId: userId,
       sourceId: userId,
       groupId,
     })),
@@ -60,7 +59,7 @@ async function askToJoin(tx, { groupId, groupName }, { userId, displayName, note
 /** Joins a public group or follows an invite; otherwise asks the organizers. */
 const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
   ctx.transaction(async (tx) => {
-    const { displayName } = await lockNewcomer(tx, groupId, userId);
+    await lockNewcomer(tx, groupId, userId);
     const standing = await getStanding(tx, groupId, userId);
     // Whatever the group's visibility, only a ban keeps someone from asking.
     demand('takePart', { ...standing, visibility: 'public' });
@@ -69,7 +68,7 @@ const joinGroup = (ctx, { groupId, userId, inviteCode, note }) =>
       (inviteCode && (await joinByInvite(tx, { groupId, userId, inviteCode })));
     if (!isIn) {
       if (standing.visibility === 'public') await admit(tx, [{ groupId, userId }]);
-      else if (!inviteCode) await askToJoin(tx, standing, { userId, displayName, note });
+      else if (!inviteCode) await askToJoin(tx, { groupId, userId, note });
       else throw inviteEnded();
     }
     return getMembership(tx, groupId, userId);

@@ -159,7 +159,7 @@ test('any history keeps the count exact, one owner, and the removed off events',
   assert.deepEqual(world.succeeded, new Set(MOVE_NAMES));
 });
 
-test('a person is told once of each new role', async () => {
+test('a person is told of a new role once, in place of one that they had not yet read', async () => {
   const [owner, sam] = await server.people(2);
   const { id, name } = await server.group(owner);
   await sam.put(`/groups/${id}/membership`);
@@ -168,6 +168,6 @@ test('a person is told once of each new role', async () => {
   }
   assert.deepEqual(
     (await sam.all('/me/notifications')).map(({ title }) => title),
-    [`You are now the owner of ${name}`, `You are now an admin of ${name}`],
+    [`You are now the owner of ${name}`],
   );
 });

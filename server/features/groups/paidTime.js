@@ -1,5 +1,6 @@
 import { isMember } from '#core/access.js';
 import { sql } from '#platform/sql.js';
+import { aboutGroup } from '../notices/about.js';
 import { notify } from '../notices/notify.js';
 import { admit } from './memberships.js';
 
@@ -33,13 +34,10 @@ export async function revokePaidTime(tx, { groupId, userId, periodDays }) {
   tx.publish('memberships', userId);
 }
 
-const expiryNotice = ({ userId, groupId, groupName }) => ({
+const expiryNotice = ({ userId, groupId }) => ({
+  ...aboutGroup(groupId),
   userId,
   kind: 'membership_expired',
-  title: `Your paid membership of ${groupName} has ended`,
-  body: 'You are still a member, and can renew on the group’s page.',
-  link: `/group/${groupId}`,
-  groupId,
 });
 
 export const expiryJob = {
@@ -60,7 +58,7 @@ export const expiryJob = {
         set tier = 'free', status = case when m.status = 'active' then 'expired' else m.status end
         from due join groups g on g.id = due.group_id
         where m.group_id = due.group_id and m.user_id = due.user_id
-        returning m.group_id, m.user_id, m.status, g.name as group_name, g.deleted_at`);
+        returning m.group_id, m.user_id, m.status, g.deleted_at`);
       const members = ended.filter((membership) => isMember(membership) && !membership.deletedAt);
       await notify(tx, members.map(expiryNotice));
       tx.publish(

@@ -1,6 +1,6 @@
 import { sql } from '#platform/sql.js';
-import { AS_MEMBER } from '../groups/access.js';
 import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
+import { ORGANIZERS } from '../groups/sections.js';
 import { notify } from '../notices/notify.js';
 import { declinedNotice, receiptNotice, refundNotice, requestNotice } from './notices.js';
 import { queueRefunds } from './refundJob.js';
@@ -8,11 +8,6 @@ import { queueRefunds } from './refundJob.js';
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
 
 export const OPEN = sql`paid_at is null and voided_at is null`;
-
-// A series' dates share a title, so a notice about money says which one it means.
-const WITH_EVENT = sql`*, (
-  select json_build_object('startsAt', iso(starts_at), 'timeZone', time_zone)
-  from events where id = item_id) as event`;
 
 /** Records that a payment has bought its item, and gives the membership time that it is for. */
 export async function markPaid(tx, paymentId) {
@@ -53,7 +48,7 @@ export async function refundPayments(tx, paymentIds, reason) {
     update payments
     set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
       refund_request = case when refund_request is not null then 'approved' end
-    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning ${WITH_EVENT}`);
+    where id = any (${paymentIds}::uuid[]) and status = 'succeeded' returning *`);
   for (const payment of refunded) if (payment.periodEndsAt) await takeBackPeriod(tx, payment);
 
   const charged = refunded.filter(({ totalCents }) => totalCents > 0);
@@ -75,15 +70,12 @@ export async function requestRefund(tx, paymentId, note = null) {
     update payments
     set refund_request = 'open', refund_requested_at = ${tx.clock.now()}, refund_note = ${note}
     where id = ${paymentId} and status = 'succeeded' and refund_request is null
-    returning ${WITH_EVENT}`);
+    returning *`);
   if (!payment) return;
   if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
 
   const readers = await tx.db.all(sql`
-    select m.user_id as organizer_id, buyer.display_name as buyer_name
-    from memberships m, users buyer
-    where m.group_id = ${payment.groupId} and m.role <> 'member'
-      and m.status in ${AS_MEMBER} and buyer.id = ${payment.userId}`);
+    select user_id as organizer_id from memberships where group_id = ${payment.groupId} and ${ORGANIZERS}`);
   await notify(
     tx,
     readers.map((reader) => requestNotice(payment, reader)),
@@ -94,7 +86,7 @@ export async function requestRefund(tx, paymentId, note = null) {
 export async function declineRequests(tx, condition, answer) {
   const declined = await tx.db.all(sql`
     update payments set refund_request = 'declined', refund_answer = ${answer}
-    where ${condition} and refund_request = 'open' returning ${WITH_EVENT}`);
+    where ${condition} and refund_request = 'open' returning *`);
   await notify(tx, declined.map(declinedNotice));
 }
 

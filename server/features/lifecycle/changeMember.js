@@ -1,32 +1,31 @@
 import { demand, isMember, isOrganizer } from '#core/access.js';
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
+import { aboutGroup } from '../notices/about.js';
 import { notify } from '../notices/notify.js';
 import { withGroupLocked } from '../groups/access.js';
 import { releaseHoldings } from './holdings.js';
 import { getMember } from '../groups/members.js';
 import { admit, dismiss } from '../groups/memberships.js';
 
-// Each action takes `{ groupId, groupName, userId, actorId }` and the person's membership so far.
+// Each action takes `{ groupId, userId, actorId }` and the person's membership so far.
 // One that is already done changes nothing, so two organizers may tap at once.
 
-const tell = (tx, { userId, groupId }, kind, title, body) =>
-  notify(tx, [{ userId, kind, title, body, link: `/group/${groupId}`, groupId }]);
+const tell = (tx, { userId, groupId, actorId }, kind, facts) =>
+  notify(tx, [{ ...aboutGroup(groupId), userId, actorId, kind, facts }]);
 
 async function approveOrLetBack(tx, target, { status }) {
   if (status === 'removed') await dismiss(tx, target, 'none');
   if (status !== 'pending') return;
   await admit(tx, [target], { invited: true });
-  const body = 'Your request was approved. The group’s events are now in Following.';
-  await tell(tx, target, 'join_approved', `Welcome to ${target.groupName}`, body);
+  await tell(tx, target, 'join_approved');
 }
 
 async function decline(tx, target, member) {
   if (isMember(member)) throw conflict('already_member', 'This person is already a member.');
   if (member.status !== 'pending') return;
   await dismiss(tx, target, 'none');
-  const title = `${target.groupName} declined your request`;
-  await tell(tx, target, 'join_declined', title, 'You can ask again later.');
+  await tell(tx, target, 'join_declined');
 }
 
 async function remove(tx, target, member) {
@@ -34,8 +33,7 @@ async function remove(tx, target, member) {
   const { groupId, userId, actorId } = target;
   await dismiss(tx, target, 'removed');
   await releaseHoldings(tx, { groupId, userIds: [userId], reason: 'removed', actorId });
-  const body = 'Anything upcoming that you had there is cancelled, and refunded if you paid.';
-  await tell(tx, target, 'member_removed', `You were removed from ${target.groupName}`, body);
+  await tell(tx, target, 'member_removed');
 }
 
 const STATUS_ACTIONS = { active: approveOrLetBack, declined: decline, removed: remove };
@@ -46,17 +44,8 @@ async function setRole(tx, groupId, userId, role) {
   tx.publish('memberships', userId);
 }
 
-const ROLE_NEWS = {
-  owner: [
-    'now the owner of',
-    'To sell anything, connect your own payout account on the dashboard.',
-  ],
-  admin: ['now an admin of', 'You can post events and manage members from its dashboard.'],
-  member: ['no longer an admin of', 'You are still a member.'],
-};
-
 async function changeRole(tx, target, member, role) {
-  const { groupId, userId, actorId, groupName } = target;
+  const { groupId, userId, actorId } = target;
   if (!isMember(member)) throw conflict('not_a_member', 'Only a member can be given a role.');
   if (role === member.role) return;
   if (role === 'owner') {
@@ -67,8 +56,7 @@ async function changeRole(tx, target, member, role) {
     tx.publish('groups', groupId);
   }
   await setRole(tx, groupId, userId, role);
-  const [standing, body] = ROLE_NEWS[role];
-  await tell(tx, target, 'role_changed', `You are ${standing} ${groupName}`, body);
+  await tell(tx, target, 'role_changed', { role });
 }
 
 /** An organizer's change to someone's `role` or `status`. Resolves to the membership after it. */
@@ -85,7 +73,7 @@ export const changeMember = (ctx, { groupId, userId, actorId }, { role, status }
         if (role === 'owner') return member;
         throw conflict('owner_stays', 'Make another member the owner first.');
       }
-      const target = { groupId, groupName: actor.groupName, userId, actorId };
+      const target = { groupId, userId, actorId };
       if (role) await changeRole(tx, target, member, role);
       else await STATUS_ACTIONS[status](tx, target, member);
       return getMember(tx, groupId, userId);

@@ -1,18 +1,14 @@
 import { sql } from '#platform/sql.js';
-import { describeTime } from '#platform/timeZones.js';
 import { refundItem } from '../ledger/ledger.js';
+import { lastSeen } from '../notices/about.js';
 import { BOOKINGS, dropClaims, REGISTRATIONS } from './claims.js';
 
-async function dropEveryone(tx, kind, { id, title, startsAt, timeZone }, link) {
-  await dropClaims(tx, kind, id, {
+async function dropEveryone(tx, kind, item, link) {
+  await dropClaims(tx, kind, item.id, {
     reason: 'item_cancelled',
-    notice: {
-      title: `Cancelled: ${title}`,
-      body: `It was to start on ${describeTime(startsAt, timeZone)}. Anything you paid is refunded.`,
-      link,
-    },
+    notice: { link, facts: { seen: lastSeen(item) } },
   });
-  await refundItem(tx, id);
+  await refundItem(tx, item.id);
 }
 
 export async function cancelListing(tx, listing, link = `/listing/${listing.id}`) {

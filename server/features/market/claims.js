@@ -84,7 +84,13 @@ export async function dropClaims(tx, kind, itemId, { userIds, reason, notice }) 
   }
   await notify(
     tx,
-    ended.map(({ userId, groupId }) => ({ kind: 'item_cancelled', userId, groupId, ...notice })),
+    ended.map(({ userId, groupId }) => ({
+      kind: 'item_cancelled',
+      userId,
+      groupId,
+      itemId,
+      ...notice,
+    })),
   );
   await refundPayments(tx, paymentIds, reason);
 }

@@ -2,7 +2,7 @@ import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { demand, isOrganizer } from '#core/access.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { insert, sql, update } from '#platform/sql.js';
-import { describeTime, toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
+import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notices/notify.js';
@@ -112,8 +112,7 @@ export const createListing = (ctx, { id, groupId, userId }, { planId, ...fields 
       groupId,
       except: [userId],
       kind: 'new_listing',
-      title: `${standing.groupName}: ${listing.title}`,
-      body: `Register by ${describeTime(listing.registrationDeadline, listing.timeZone)}.`,
+      itemId: id,
       link: `/listing/${id}`,
     });
     tx.publish('groupItems', groupId);

@@ -1,18 +1,19 @@
 import { raw, sql } from '#platform/sql.js';
-import { describeMove } from '../events/wording.js';
-import { notify } from '../notices/notify.js';
+import { movedFrom } from '../notices/about.js';
+import { notifySelected } from '../notices/notify.js';
 import { LIVE } from './claims.js';
 
 /** Tells those on the listing or the slots of a new time or venue, once each. */
 export async function tellOfMove(tx, kind, itemIds, { before, after, link }) {
-  const body = describeMove(before, after);
-  if (!body) return;
-  const people = await tx.db.all(sql`
-    select distinct user_id, group_id from ${raw(kind.claims)}
-    where ${kind.itemId} = any (${itemIds}::uuid[]) and status in ${LIVE}`);
-  const notice = { kind: 'event_changed', title: `Changed: ${after.title}`, body, link };
-  await notify(
+  const was = movedFrom(before, after);
+  if (!was) return;
+  await notifySelected(
     tx,
-    people.map((person) => ({ ...person, ...notice })),
+    { kind: 'event_changed', link, facts: { was } },
+    sql`
+      select distinct on (user_id) user_id, group_id, ${kind.itemId} as item_id
+      from ${raw(kind.claims)} claim join ${kind.described} item on item.id = ${kind.itemId}
+      where ${kind.itemId} = any (${itemIds}::uuid[]) and status in ${LIVE}
+      order by user_id, item.starts_at`,
   );
 }

@@ -1,14 +1,10 @@
 import { raw, sql } from '#platform/sql.js';
 import { declineRequests, refundPayments, requestRefund } from '../ledger/ledger.js';
+import { lastSeen } from '../notices/about.js';
 import { BOOKINGS, dropClaims, LIVE, REGISTRATIONS } from './claims.js';
 import { cancelListing, cancelSlot } from './cancel.js';
 
 // The callers hold `lockGroup`, which keeps out everything else that touches the group's items.
-
-const WHY = {
-  removed: 'The organizers removed you from the group.',
-  private: 'The group is now for members only.',
-};
 
 const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
   db.all(sql`
@@ -24,15 +20,14 @@ const runningMemberships = ({ db, clock }, groupId, userIds = null) =>
 export async function releasePurchases(tx, { groupId, userIds, reason }) {
   for (const kind of [REGISTRATIONS, BOOKINGS]) {
     const items = await tx.db.all(sql`
-      select distinct item.id, item.title
+      select distinct item.*
       from ${raw(kind.claims)} claim join ${kind.described} item on item.id = claim.${kind.itemId}
       where claim.group_id = ${groupId} and claim.user_id = any (${userIds}::uuid[])
         and claim.status in ${LIVE}
         and (item.starts_at > ${tx.clock.now()} or claim.status = 'pending_payment')`);
     for (const item of items) {
-      const notice = WHY[reason] && {
-        title: `Your spot is cancelled: ${item.title}`,
-        body: WHY[reason],
+      const notice = reason !== 'account_deleted' && {
+        facts: { reason, seen: lastSeen(item) },
         link: `/group/${groupId}`,
       };
       await dropClaims(tx, kind, item.id, { userIds, reason, notice });

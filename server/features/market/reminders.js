@@ -1,5 +1,4 @@
 import { empty, raw, sql } from '#platform/sql.js';
-import { describeTime } from '#platform/timeZones.js';
 import { REMINDER_BEFORE } from '../events/schedule.js';
 import { notify } from '../notices/notify.js';
 import { BOOKINGS, REGISTRATIONS } from './claims.js';
@@ -13,12 +12,11 @@ export const planReminders = ({ db, clock }, kind, itemId, condition = empty) =>
       where id = ${itemId} and due_at > ${clock.now()})
     where ${kind.itemId} = ${itemId} and status = 'confirmed' ${condition}`);
 
-const toReminder = ({ userId, groupId, title, link, startsAt, timeZone, venueLabel }) => ({
+const toReminder = ({ id, userId, groupId, link }) => ({
+  itemId: id,
   userId,
   groupId,
   kind: 'reminder',
-  title: `Coming up: ${title}`,
-  body: `${[describeTime(startsAt, timeZone), venueLabel].filter(Boolean).join(' at ')}.`,
   link,
 });
 

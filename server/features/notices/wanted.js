@@ -1,14 +1,21 @@
 import { join } from 'sql-template-tag';
-import { TOGGLE_OF_KIND } from '#core/notificationKinds.js';
 import { raw, sql } from '#platform/sql.js';
+import { KINDS, kindsWhere } from './kinds/index.js';
 
 const toggleForKind = join(
-  Object.entries(TOGGLE_OF_KIND).map(([kind, toggle]) =>
-    raw(`when '${kind}' then p.${toggle.replace(/[A-Z]/, '_$&')}`),
+  kindsWhere(({ toggle }) => toggle).map((kind) =>
+    raw(`when '${kind}' then p.${KINDS[kind].toggle.replace(/[A-Z]/g, '_$&')}`),
   ),
   ' ',
 );
 
+const MUTABLE = raw(`('${kindsWhere(({ mutable }) => mutable).join("', '")}')`);
+
 /** SQL: whether the person's toggles let a notification of the kind through. */
 export const isWanted = (userId, kind) => sql`
   coalesce((select case ${kind} ${toggleForKind} end from notification_prefs p where p.user_id = ${userId}), true)`;
+
+/** SQL over the notification `n`: whether neither a toggle nor a mute silences it. */
+export const IS_WELCOME = sql`${isWanted(sql`n.user_id`, sql`n.kind`)}
+  and not (n.kind in ${MUTABLE} and exists (
+    select from memberships where group_id = n.group_id and user_id = n.user_id and muted offset 0))`;

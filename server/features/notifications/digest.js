@@ -1,25 +1,18 @@
+import { isMember } from '#core/access.js';
 import { addMinutes, HOUR } from '#core/time.js';
 import { composeMail } from '#platform/mail/layout.js';
 import { trySending } from '#platform/mail/outbox.js';
 import { sql } from '#platform/sql.js';
-import { LISTENS } from './announcements.js';
-import { linkedSection } from './mail.js';
 import { NEWS_LIST, unsubscribeUrls } from '../notices/mailingLists.js';
+import { IS_WELCOME } from '../notices/wanted.js';
+import { linkedSection } from './mail.js';
+import { isWorthMailing, present } from './present.js';
+import { WITH_SUBJECTS } from './subjects.js';
 
 const BATCH = 20;
 const RETRY_MINUTES = 10;
 const MIN_GAP = 12 * HOUR;
 const MAX_SECTIONS = 20;
-
-const stillNews = (now) => sql`case n.kind
-  when 'new_listing' then exists (
-    select from listings l where l.id = substring(n.link from '^/listing/(.{36})')::uuid
-      and l.status = 'open' and l.registration_deadline > ${now})
-  when 'date_skipped' then not exists (
-    select from events e where e.id = n.event_id and e.starts_at <= ${now})
-  else exists (
-    select from events e where e.id = n.event_id and e.status = 'scheduled' and e.starts_at > ${now})
-  end`;
 
 /** People with news that is due. Their settings stay locked, so two processes send one digest. */
 async function lockDuePeople({ db }, now) {
@@ -42,27 +35,34 @@ const postponeForRecentlyMailed = ({ db }, userIds, now) =>
 
 /**
  * Puts off all the waiting news of those who are still due until `retryAt`, as a lease, and
- * returns a row for each of them, whose `news` is what is worth telling, or null.
+ * resolves to `{ userId, email, news }` for each of them, with the news that is worth telling.
  */
-const leaseNews = ({ db }, userIds, now, retryAt) =>
-  db.all(sql`
+async function leaseNews({ db }, userIds, now, retryAt) {
+  const rows = await db.all(sql`
     with leased as (
       update notifications set digest_at = ${retryAt}
       where read_at is null and digest_at is not null and user_id = any (array(
         select user_id from notifications
         where user_id = any (${userIds}::uuid[]) and read_at is null and digest_at <= ${now}))
       returning *)
-    select n.user_id, u.email,
-      json_agg(json_build_object('title', n.title, 'body', n.body, 'link', n.link) order by n.seq)
-        filter (where p.digest and p.new_events and u.email is not null and ${LISTENS}
-          and ${stillNews(now)}) as news
+    select ${WITH_SUBJECTS}, u.email, p.digest and u.email is not null and ${IS_WELCOME} as is_wanted
     from leased n join users u on u.id = n.user_id join notification_prefs p on p.user_id = n.user_id
-    left join memberships m on m.group_id = n.group_id and m.user_id = n.user_id
-    group by n.user_id, u.email`);
+    order by n.seq`);
+  const people = new Map();
+  for (const row of rows) {
+    const { userId, email, isWanted } = row;
+    if (!people.has(userId)) people.set(userId, { userId, email, news: [] });
+    const notice = present(row, now);
+    if (isWanted && isMember(notice.subjects.standing) && isWorthMailing(notice)) {
+      people.get(userId).news.push(notice.notification);
+    }
+  }
+  return [...people.values()];
+}
 
 const finish = (ctx, { userId, news }, retryAt) =>
   ctx.transaction(async ({ db, clock }) => {
-    if (news) {
+    if (news.length > 0) {
       await db.run(sql`
         update notification_prefs set digest_sent_at = ${clock.now()} where user_id = ${userId}`);
     }
@@ -103,7 +103,8 @@ export const digestJob = {
       );
     await Promise.all(
       people.map(async (person) => {
-        if (!person.news || (await send(person)) !== 'retry') await finish(ctx, person, retryAt);
+        if (person.news.length === 0 || (await send(person)) !== 'retry')
+          await finish(ctx, person, retryAt);
       }),
     );
     return count;

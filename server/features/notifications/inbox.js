@@ -4,11 +4,10 @@ import { addMinutes, DAY } from '#core/time.js';
 import { afterCursor, cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
+import { present } from './present.js';
+import { WITH_SUBJECTS } from './subjects.js';
 
 const KEPT_FOR = 90 * DAY;
-
-export const NOTIFICATION_COLUMNS = sql`
-  n.id, n.kind, n.title, n.body, n.link, n.group_id, n.event_id, n.read_at, n.created_at`;
 
 export const unreadReply = z.object({ unreadCount: z.int() });
 
@@ -18,6 +17,8 @@ export const inboxReply = pageOf(
   z.object({
     id: z.string(),
     kind: z.string(),
+    toggle: z.string().nullable().describe('The setting that silences its kind'),
+    isOutdated: z.boolean().describe('It has stopped being true, and its words say why'),
     title: z.string(),
     body: z.string(),
     link: z.string().describe('A path in the app'),
@@ -43,13 +44,15 @@ export const countUnread = ({ db }, userId) =>
 export async function listInbox(ctx, userId, { limit, cursor }) {
   const [rows, unread] = await Promise.all([
     ctx.db.all(sql`
-      select ${NOTIFICATION_COLUMNS}, n.seq from notifications n
+      select ${WITH_SUBJECTS} from notifications n
       where user_id = ${userId}
         ${afterCursor(cursor, sql`created_at, seq`, 'desc')}
       order by created_at desc, seq desc limit ${limit + 1}`),
     countUnread(ctx, userId),
   ]);
-  return { ...toPage(rows, limit, ({ createdAt, seq }) => [createdAt, seq]), ...unread };
+  const page = toPage(rows, limit, ({ createdAt, seq }) => [createdAt, seq]);
+  const now = ctx.clock.now();
+  return { ...page, items: page.items.map((row) => present(row, now).notification), ...unread };
 }
 
 /** Marks the person's notifications that match the selection as read; all, for an empty one. */

@@ -5,7 +5,7 @@ import { sql } from '#platform/sql.js';
 import { createClient } from '#testing/client.js';
 import { club, say } from '#testing/community.js';
 import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
-import { postListing, titles } from '#testing/following.js';
+import { postListing } from '#testing/following.js';
 import { inboxOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 import { announce, notify } from '../notices/notify.js';
@@ -13,14 +13,19 @@ import { announce, notify } from '../notices/notify.js';
 const server = await startTestServer();
 const PREFS = '/me/notification-prefs';
 
+const closedGroup = await server.group(await server.person(), { visibility: 'private' });
+
+/** The cancellation of an event with this title, which the person knows only from the notice. */
 const notice = (person, title, fields) => ({
   userId: person.id,
-  kind: 'booked',
-  title,
-  body: 'Sample text',
+  groupId: closedGroup.id,
+  kind: 'event_cancelled',
   link: '/activities',
+  facts: { seen: { title, startsAt: '2090-01-01T10:00:00.000Z', timeZone: 'Europe/London' } },
   ...fields,
 });
+const nameOf = ({ title }) => title.replace('Cancelled: ', '');
+const titles = (notifications) => notifications.map(nameOf);
 const tell = (...notices) => server.ctx.transaction((tx) => notify(tx, notices));
 const kindsFor = async (person) => (await inboxOf(server, person)).map(({ kind }) => kind);
 const unread = async (person) => titles((await inboxOf(server, person)).filter((n) => !n.readAt));
@@ -30,8 +35,8 @@ const pushed = (socket) => socket.frames.filter(({ type }) => type === 'notifica
 async function pushedSoFar(person, socket) {
   await server.advance(0);
   await tell(notice(person, 'Last'));
-  await socket.next('notification', ({ title }) => title === 'Last');
-  return pushed(socket).filter(({ title }) => title !== 'Last');
+  await socket.next('notification', (frame) => nameOf(frame) === 'Last');
+  return pushed(socket).filter((frame) => nameOf(frame) !== 'Last');
 }
 
 describe('the inbox', () => {
@@ -111,7 +116,7 @@ describe('the socket', () => {
     const socket = await sam.socket();
     assert.equal((await socket.next('inbox')).unreadCount, 2);
     assert.deepEqual(
-      pushed(socket).map(({ title, missed }) => [title, missed]),
+      pushed(socket).map((frame) => [nameOf(frame), frame.missed]),
       [
         ['First', true],
         ['Second', true],
@@ -197,7 +202,7 @@ describe('news of a group', () => {
 
   test('does not reach someone who joined while it was waiting to go out', async () => {
     const { group, at, members } = await club(server, 'Sam');
-    const news = { groupId: group.id, kind: 'board', title: 'Old news', body: '', link: '/' };
+    const news = { groupId: group.id, kind: 'board', link: '/' };
     const newcomer = await server.person();
     const wasDue = await server.now();
     await server.advance(1);
@@ -257,6 +262,6 @@ describe('news of a group', () => {
     for (const [n, member] of members.entries())
       counts.push((await pushedSoFar(member, sockets[n])).length);
     assert.deepEqual(counts, [1, 0, 0]);
-    assert.deepEqual(await kindsFor(members[1]), ['booked']);
+    assert.deepEqual(await kindsFor(members[1]), ['event_cancelled']);
   });
 });

@@ -1,6 +1,7 @@
 import { oneAtATime } from '#core/oneAtATime.js';
 import { sql } from '#platform/sql.js';
-import { NOTIFICATION_COLUMNS } from './inbox.js';
+import { present } from './present.js';
+import { WITH_SUBJECTS } from './subjects.js';
 
 const PEOPLE_PER_ROUND = 500;
 const MAX_CATCH_UP = 50;
@@ -14,15 +15,16 @@ async function unreadSeqsOf({ db }, userIds) {
   return new Map(rows.map(({ userId, seqs }) => [userId, seqs]));
 }
 
-async function loadBySeq({ db }, wanted) {
+async function loadBySeq({ db, clock }, wanted) {
   if (wanted.size === 0) return new Map();
   const rows = await db.all(sql`
-    select ${NOTIFICATION_COLUMNS}, n.seq
+    select ${WITH_SUBJECTS}
     from unnest(${[...wanted.keys()]}::bigint[], ${[...wanted.values()]}::uuid[]) w (seq, user_id)
     cross join lateral (
       select * from notifications where user_id = w.user_id and seq = w.seq and read_at is null
       limit 1) n`);
-  return new Map(rows.map(({ seq, ...notification }) => [seq, notification]));
+  const now = clock.now();
+  return new Map(rows.map((row) => [row.seq, present(row, now).notification]));
 }
 
 /**
@@ -46,7 +48,8 @@ export function createPush(ctx) {
   function send({ connection, seqs, fresh }, notifications) {
     const known = knownSeqs.get(connection);
     for (const notification of fresh.map((seq) => notifications.get(seq))) {
-      if (!notification || isBeingRead(connection.userId, notification)) continue;
+      if (!notification || notification.isOutdated) continue;
+      if (isBeingRead(connection.userId, notification)) continue;
       connection.send({ type: 'notification', ...notification, missed: !known });
     }
     if (known?.size !== seqs.length) connection.send({ type: 'inbox', unreadCount: seqs.length });

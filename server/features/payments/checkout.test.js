@@ -11,6 +11,7 @@ import {
   tryCard,
   tryCheckOut,
 } from '#testing/market.js';
+import { describeTime } from '#platform/timeZones.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -133,7 +134,12 @@ test('a declined card leaves the hold standing, and paying twice gives one recei
   const receipts = await noticesOf(ada, 'receipt');
   assert.deepEqual(
     receipts.map(({ body, link }) => [body, link]),
-    [['You paid £40.00.', `/receipt/${payment.id}`]],
+    [
+      [
+        `You paid £40.00 for ${describeTime(listing.startsAt, listing.timeZone)}.`,
+        `/receipt/${payment.id}`,
+      ],
+    ],
   );
   assert.equal((await shop.owner.try.get(`/payments/${payment.id}`)).status, 404);
   await buy(ada, 'membership', await shop.plan());

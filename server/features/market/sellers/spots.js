@@ -2,10 +2,11 @@ import { spotsLeft } from '#core/queue/spots.js';
 import { notFound } from '#core/refusal.js';
 import { MAX_QUANTITY } from '#core/schemas/market.js';
 import { sql } from '#platform/sql.js';
-import { describeTime } from '#platform/timeZones.js';
 import { BOOKINGS, endClaims, REGISTRATIONS } from '../claims.js';
 import { confirmSpots, holdSpots, lastClaim } from '../holds.js';
 import { planReminders } from '../reminders.js';
+import { ORGANIZERS } from '../../groups/sections.js';
+import { aboutPayment } from '../../notices/about.js';
 import { notify } from '../../notices/notify.js';
 import { markPaid } from '../../ledger/ledger.js';
 import { lapsedNotice } from '../../ledger/notices.js';
@@ -61,24 +62,20 @@ export const listingSeller = spotSeller(REGISTRATIONS, {
 });
 
 /** A host who is no organizer any more cannot see bookings, so the owner is told instead. */
-async function tellHost(tx, { itemId, userId, groupId, title, link, quantity }) {
-  const { hostId, displayName, startsAt, timeZone } = await tx.db.one(sql`
-    select coalesce(host.user_id, g.owner_id) as host_id, u.display_name, s.starts_at, x.time_zone
+async function tellHost(tx, payment) {
+  const { hostId } = await tx.db.one(sql`
+    select coalesce(host.user_id, g.owner_id) as host_id
     from slots s join experiences x on x.id = s.experience_id join groups g on g.id = s.group_id
-      left join memberships host
-        on host.group_id = g.id and host.user_id = x.host_id and host.role <> 'member'
-      join users u on u.id = ${userId}
-    where s.id = ${itemId}`);
-  const spots = quantity === 1 ? 'a spot' : `${quantity} spots`;
-  const body = `${displayName || 'Someone'} booked ${spots} on ${describeTime(startsAt, timeZone)}.`;
+      left join memberships host on host.group_id = g.id and host.user_id = x.host_id and ${ORGANIZERS}
+    where s.id = ${payment.itemId}`);
+  const { userId, link } = payment;
   await notify(tx, [
     {
-      userId: hostId,
-      sourceId: userId,
-      groupId,
+      ...aboutPayment(payment),
       kind: 'booked',
-      title: `Booked: ${title}`,
-      body,
+      userId: hostId,
+      actorId: userId,
+      sourceId: userId,
       link,
     },
   ]);

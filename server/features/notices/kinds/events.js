@@ -1,0 +1,168 @@
+import { describeTime } from '#platform/timeZones.js';
+import {
+  andLaterDates,
+  andRefund,
+  describeMove,
+  sentences,
+  startOf,
+  whenAndWhere,
+  withNote,
+} from './phrases.js';
+import {
+  ifBackOn,
+  ifCancelled,
+  ifNotUpcoming,
+  ifOver,
+  ifSpotGone,
+  unlessSpotIs,
+} from './truths.js';
+
+// Listings and slots share `hold_lapsed`, `event_changed` and `reminder`.
+
+const MY_SPOT = { about: 'item', mail: 'urgent' };
+export const NEWS = { about: 'item', mail: 'digest', toggle: 'newEvents', mutable: true };
+
+const REMOVALS = {
+  organizer: 'An organizer took you off the list.',
+  private: 'The group is now private, so the event is for its members only.',
+  refunded: 'An organizer refunded your payment, which frees your spot.',
+};
+
+const spotsOf = ({ size }) => (size > 1 ? `${size} spots` : 'A spot');
+
+export const eventKinds = {
+  promoted: {
+    ...MY_SPOT,
+    replaces: ['rsvp_added'],
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifOver(s),
+    words: ({ item, spot }) => ({
+      title: `You’re in: ${item.title}`,
+      body: `${spotsOf(spot)} opened up, and you are now going. ${whenAndWhere(item)}. If you can’t make it, please cancel.`,
+    }),
+  },
+  offer: {
+    ...MY_SPOT,
+    replaces: ['rsvp_added'],
+    outdated: (s) =>
+      ifCancelled(s) ||
+      unlessSpotIs(s, 'pending_payment') ||
+      (s.spot.holdExpiresAt <= s.now && 'The time to pay has run out.'),
+    words: ({ item, spot }) => ({
+      title: `Your turn: ${item.title}`,
+      body: `${spotsOf(spot)} opened up. Pay by ${describeTime(spot.holdExpiresAt, item.timeZone)} to go. The event is on ${whenAndWhere(item)}.`,
+    }),
+  },
+  hold_lapsed: {
+    ...MY_SPOT,
+    mail: 'own',
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'cancelled'),
+    words: ({ item }) => ({
+      title: `Your spot was released: ${item.title}`,
+      body: `It was not paid for in time, and you were not charged. ${whenAndWhere(item)}.`,
+    }),
+  },
+  waitlist_ended: {
+    ...MY_SPOT,
+    mail: 'own',
+    replaces: ['rsvp_added'],
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'cancelled'),
+    words: ({ item }) => ({
+      title: `You left the waitlist: ${item.title}`,
+      body: `No spot opened up before the cut-off that you set. ${whenAndWhere(item)}.`,
+    }),
+  },
+  rsvp_added: {
+    ...MY_SPOT,
+    replaces: ['rsvp_added', 'rsvp_removed'],
+    outdated: (s) =>
+      ifCancelled(s) ||
+      unlessSpotIs(s, 'going', 'waitlist') ||
+      (s.item.isOver && 'An organizer added you to its list.'),
+    words: ({ item, spot }) => ({
+      title: `${spot.status === 'going' ? 'You’re in' : 'You’re on the waitlist'}: ${item.title}`,
+      body: `An organizer added you. ${whenAndWhere(item)}.`,
+    }),
+  },
+  rsvp_removed: {
+    ...MY_SPOT,
+    replaces: ['rsvp_removed'],
+    outdated: (s) => unlessSpotIs(s, 'cancelled'),
+    words: ({ item, facts }) => ({
+      title: `You’re no longer on ${item.title}`,
+      body: sentences(REMOVALS[facts.reason], `${whenAndWhere(item)}.`, andRefund(facts.hasPaid)),
+    }),
+  },
+  event_changed: {
+    ...MY_SPOT,
+    outdated: (s) =>
+      ifCancelled(s) ||
+      ifSpotGone(s) ||
+      (s.facts.was && !describeMove(s.facts.was, s.item) && 'The change was undone.'),
+    words: ({ item, facts }) => ({
+      title: `Changed: ${item.title}`,
+      body: withNote(
+        sentences(describeMove(facts.was, item), andLaterDates(facts.laterDates)),
+        facts.note,
+      ),
+    }),
+  },
+  event_cancelled: {
+    ...MY_SPOT,
+    outdated: ifBackOn,
+    words: ({ item, facts }) => ({
+      title: `Cancelled: ${item.title}`,
+      body: withNote(
+        sentences(
+          `${whenAndWhere(item)} is off.`,
+          andLaterDates(facts.laterDates),
+          andRefund(facts.hasPaid),
+        ),
+        facts.note,
+      ),
+    }),
+  },
+  reminder: {
+    about: 'item',
+    mail: 'own',
+    toggle: 'reminders',
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifNotUpcoming(s),
+    words: ({ item }) => ({
+      title: `Coming up: ${item.title}`,
+      body: sentences(
+        `${whenAndWhere(item)}.`,
+        item.waitlistCount > 0 && 'Others are waiting, so cancel if you can’t come.',
+      ),
+    }),
+  },
+  new_event: {
+    ...NEWS,
+    outdated: ifNotUpcoming,
+    words: ({ item, group }) => ({
+      title: `New in ${group.name}: ${item.title}`,
+      body: `${whenAndWhere(item)}${item.datesLeft > 1 ? `, and weekly for ${item.datesLeft} weeks` : ''}.`,
+      link: `/event/${item.id}`,
+    }),
+  },
+  rsvp_opened: {
+    ...NEWS,
+    outdated: (s) =>
+      ifNotUpcoming(s) ||
+      (s.item.closesAt <= s.now && 'RSVPs have closed.') ||
+      (s.item.opensAt > s.now && 'RSVPs open later.'),
+    words: ({ item }) => ({
+      title: `RSVPs are open: ${item.title}`,
+      body: `${whenAndWhere(item)}.`,
+    }),
+  },
+  date_skipped: {
+    ...NEWS,
+    outdated: ifBackOn,
+    words: ({ item, facts }) => ({
+      title: `${facts.laterDates > 0 ? `${facts.laterDates + 1} dates are` : 'One date is'} off: ${item.title}`,
+      body: withNote(
+        sentences(`${startOf(item)} is off.`, andLaterDates(facts.laterDates)),
+        facts.note,
+      ),
+    }),
+  },
+};

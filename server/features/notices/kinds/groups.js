@@ -1,0 +1,101 @@
+import { isMember, isOrganizer } from '#core/access.js';
+import { never } from './truths.js';
+
+const MY_MEMBERSHIP = { about: 'group', mail: 'own' };
+const WRITING = { about: 'writing', mail: 'none', mutable: true, outdated: never };
+
+const ROLE_NEWS = {
+  owner: [
+    'now the owner of',
+    'To sell anything, connect your own payout account on the dashboard.',
+  ],
+  admin: ['now an admin of', 'You can post events and manage members from its dashboard.'],
+  member: ['no longer an admin of', 'You are still a member.'],
+};
+
+const PREVIEW = /^.{140}/u;
+
+/** The author and the start of what they wrote, on one line. */
+function quote({ authorName, body }) {
+  const line = body.replace(/\s+/g, ' ');
+  const [start] = PREVIEW.exec(line) ?? [line];
+  return `${authorName}: ${start === line ? line : `${start}…`}`;
+}
+
+const unlessMember = ({ standing }) => !isMember(standing) && 'You are no longer a member.';
+
+export const groupKinds = {
+  join_request: {
+    about: 'group',
+    mail: 'own',
+    outdated: ({ standing, actor }) =>
+      (!isOrganizer(standing) || actor?.status !== 'pending') &&
+      'A request to join was answered or withdrawn.',
+    words: ({ group, actor }) => ({
+      title: `${actor.name} asks to join ${group.name}`,
+      body: actor.note || 'Approve or decline the request.',
+    }),
+  },
+  join_approved: {
+    ...MY_MEMBERSHIP,
+    outdated: unlessMember,
+    words: ({ group }) => ({
+      title: `Welcome to ${group.name}`,
+      body: 'Your request was approved. The group’s events are now in Following.',
+    }),
+  },
+  join_declined: {
+    ...MY_MEMBERSHIP,
+    outdated: ({ standing }) =>
+      (isMember(standing) && 'You have joined since.') ||
+      (standing.status === 'pending' && 'You have asked again.'),
+    words: ({ group }) => ({
+      title: `${group.name} declined your request`,
+      body: 'You can ask again later.',
+    }),
+  },
+  member_removed: {
+    ...MY_MEMBERSHIP,
+    outdated: ({ standing }) => standing.status !== 'removed' && 'Your removal was lifted.',
+    words: ({ group }) => ({
+      title: `You were removed from ${group.name}`,
+      body: 'Anything upcoming that you had there is cancelled, and refunded if you paid.',
+    }),
+  },
+  role_changed: {
+    ...MY_MEMBERSHIP,
+    replaces: ['role_changed'],
+    outdated: (s) =>
+      unlessMember(s) ||
+      (s.facts.role && s.facts.role !== s.standing.role && 'Your role has changed again.'),
+    words: ({ group, standing }) => {
+      const [news, body] = ROLE_NEWS[standing.role];
+      return { title: `You are ${news} ${group.name}`, body };
+    },
+  },
+  membership_expired: {
+    ...MY_MEMBERSHIP,
+    outdated: (s) =>
+      unlessMember(s) || (s.standing.status !== 'expired' && 'You have renewed your membership.'),
+    words: ({ group }) => ({
+      title: `Your paid membership of ${group.name} has ended`,
+      body: 'You are still a member, and can renew on the group’s page.',
+    }),
+  },
+  chat: {
+    ...WRITING,
+    toggle: 'chat',
+    words: ({ group, writing }) => ({
+      title: group.name,
+      body: writing.body ? quote(writing) : `${writing.authorName} sent a picture.`,
+    }),
+  },
+  board: {
+    ...WRITING,
+    toggle: 'board',
+    words: ({ group, writing }) => ({
+      title: `New ${writing.type} in ${group.name}`,
+      body: quote(writing),
+    }),
+  },
+};

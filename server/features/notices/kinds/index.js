@@ -1,0 +1,26 @@
+import { eventKinds } from './events.js';
+import { groupKinds } from './groups.js';
+import { marketKinds } from './market.js';
+
+/**
+ * Every kind of notification. An entry has:
+ *
+ * - `about`: the subject that its words need: 'item', 'payment', 'writing' or 'group'.
+ * - `mail`: 'urgent' (ahead of other mail), 'own', 'digest' or 'none'.
+ * - `toggle`: the setting that silences it. Without one it is always sent.
+ * - `mutable`: whether muting the group silences it.
+ * - `replaces`: the kinds whose unread notices with the same link it takes the place of.
+ * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
+ * - `words(subjects)`: its `{ title, body }` while it is true, and a `link` if that has moved.
+ *
+ * notifications/subjects.js says what the subjects hold.
+ */
+export const KINDS = { ...eventKinds, ...marketKinds, ...groupKinds };
+
+export function kindOf({ kind }) {
+  if (!Object.hasOwn(KINDS, kind)) throw new Error(`Unknown kind of notification: ${kind}`);
+  return KINDS[kind];
+}
+
+/** The names of the kinds whose entries pass the test. */
+export const kindsWhere = (test) => Object.keys(KINDS).filter((kind) => test(KINDS[kind]));

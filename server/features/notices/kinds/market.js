@@ -1,0 +1,107 @@
+import { formatMoney } from '#core/money.js';
+import { describeTime } from '#platform/timeZones.js';
+import { NEWS } from './events.js';
+import { sentences, startOf } from './phrases.js';
+import { ifCancelled, never, unlessSpotIs } from './truths.js';
+
+const LOSSES = {
+  removed: 'The organizers removed you from the group.',
+  private: 'The group is now for members only.',
+};
+
+/** Why money came back, where that is news. Any other refund is only a receipt. */
+const NEWS_OF_REFUND = {
+  organizer: 'The organizers refunded your payment.',
+  covered: 'Someone else took your spot.',
+  rebought: 'Your new purchase replaces the one that you cancelled.',
+  paid_late: 'Your payment arrived after its hold had ended, so it bought nothing.',
+};
+
+export const newsOfRefund = ({ refundReason, refundRequest }) =>
+  NEWS_OF_REFUND[refundReason] ?? (refundRequest && 'Your request for a refund is settled.');
+
+/** The amount with the date that it paid for, since a series' dates and slots share a title. */
+const sumOf = ({ payment, item }) =>
+  formatMoney(payment.totalCents, payment.currency) +
+  (item && !payment.periodDays ? ` for ${startOf(item)}` : '');
+
+const refundWords = (s) => ({
+  title: `Refunded: ${s.payment.title}`,
+  body: sentences(newsOfRefund(s.payment), `${sumOf(s)} is on its way back to your card.`),
+});
+
+export const marketKinds = {
+  new_listing: {
+    ...NEWS,
+    outdated: (s) =>
+      ifCancelled(s) ||
+      ((s.item.isClosed || s.item.closesAt <= s.now) && 'Registration has closed.'),
+    words: ({ item, group }) => ({
+      title: `${group.name}: ${item.title}`,
+      body: `Register by ${describeTime(item.closesAt, item.timeZone)}.`,
+    }),
+  },
+  item_cancelled: {
+    about: 'item',
+    mail: 'urgent',
+    outdated: (s) => unlessSpotIs(s, 'cancelled'),
+    words: ({ item, facts }) =>
+      LOSSES[facts.reason]
+        ? { title: `Your spot is cancelled: ${item.title}`, body: LOSSES[facts.reason] }
+        : {
+            title: `Cancelled: ${item.title}`,
+            body: `It was to start on ${startOf(item)}. Anything you paid is refunded.`,
+          },
+  },
+  booked: {
+    about: 'item',
+    mail: 'own',
+    outdated: (s) =>
+      ifCancelled(s) || (s.payment?.status !== 'succeeded' && 'The booking no longer stands.'),
+    words: ({ item, payment, actor }) => ({
+      title: `Booked: ${item.title}`,
+      body: `${actor.name} booked ${payment.quantity === 1 ? 'a spot' : `${payment.quantity} spots`} on ${startOf(item)}.`,
+    }),
+  },
+  receipt: {
+    about: 'payment',
+    mail: 'none',
+    toggle: 'receipts',
+    outdated: never,
+    words: (s) =>
+      s.facts.isRefund
+        ? refundWords(s)
+        : { title: `Receipt: ${s.payment.title}`, body: `You paid ${sumOf(s)}.` },
+  },
+  refund_decided: {
+    about: 'payment',
+    mail: 'own',
+    outdated: ({ facts, payment }) =>
+      facts.isDeclined && payment.status === 'refunded' && 'It was refunded after all.',
+    words: (s) =>
+      s.facts.isDeclined
+        ? {
+            title: `No refund: ${s.payment.title}`,
+            body: sentences(
+              `The organizers declined to refund ${sumOf(s)}.`,
+              s.payment.refundAnswer,
+            ),
+          }
+        : refundWords(s),
+  },
+  refund_requested: {
+    about: 'payment',
+    mail: 'own',
+    outdated: ({ payment }) =>
+      payment.refundRequest !== 'open' && 'The request for a refund is settled.',
+    words: (s) => ({
+      title: `Refund request: ${s.payment.title}`,
+      body: sentences(
+        `${s.actor.name} asks for a refund of ${sumOf(s)}.`,
+        s.payment.itemType === 'event' &&
+          'A late cancellation is refunded by itself if new payments fill the event again.',
+        'You can approve or decline it now.',
+      ),
+    }),
+  },
+};

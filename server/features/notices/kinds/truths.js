@@ -1,0 +1,29 @@
+// Parts of `outdated` rules. Each gives the reason that a notice is no longer true, or false.
+
+/** For a notice that records something which happened, and promises nothing. */
+export const never = () => false;
+
+export const ifCancelled = ({ item }) => item.isCancelled && 'It has been cancelled.';
+
+export const ifBackOn = ({ item }) => item.isCancelled === false && 'It is back on.';
+
+export const ifOver = ({ item }) => item.isOver && 'It is over.';
+
+export const ifStarted = ({ item, now }) => item.startsAt <= now && 'It has started.';
+
+export const ifNotUpcoming = (subjects) =>
+  ifCancelled(subjects) || ifOver(subjects) || ifStarted(subjects);
+
+const SPOT_NOW = {
+  going: 'You are going.',
+  pending_payment: 'A spot is held for you.',
+  waitlist: 'You are on the waitlist.',
+  cancelled: 'You are no longer on it.',
+};
+
+/** Outdated unless the reader's spot has one of these statuses. */
+export const unlessSpotIs = ({ spot }, ...statuses) =>
+  !statuses.includes(spot.status) && SPOT_NOW[spot.status];
+
+export const ifSpotGone = (subjects) =>
+  unlessSpotIs(subjects, 'going', 'pending_payment', 'waitlist');

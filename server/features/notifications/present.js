@@ -1,0 +1,40 @@
+import { kindOf } from '../notices/kinds/index.js';
+import { whenAndWhere } from '../notices/kinds/phrases.js';
+import { subjectsOf } from './subjects.js';
+
+const OUT_OF_REACH = 'This is no longer available to you.';
+
+/** What stands in the inbox for a notice that has stopped being true. */
+function outdatedWords({ item, payment, group }, reason, link) {
+  return {
+    title: (item ?? payment)?.title ?? group?.name ?? 'A group',
+    body: item ? `${whenAndWhere(item)}. ${reason}` : reason,
+    link,
+  };
+}
+
+function wordsOf(row, kind, subjects) {
+  const hasSubject = Boolean(subjects[kind.about]);
+  const hasOwnWords = row.title !== null;
+  const reason = hasSubject ? kind.outdated(subjects) : !hasOwnWords && OUT_OF_REACH;
+  if (reason) return { ...outdatedWords(subjects, reason, row.link), isOutdated: true };
+  const { title, body, link = row.link } = hasOwnWords ? row : kind.words(subjects);
+  return { title, body, link, isOutdated: false };
+}
+
+/** A row of `WITH_SUBJECTS` as `{ notification, subjects }`, in words that are true at this moment. */
+export function present(row, now) {
+  const kind = kindOf(row);
+  const subjects = subjectsOf(row, now);
+  const { id, groupId, eventId, readAt, createdAt } = row;
+  const words = wordsOf(row, kind, subjects);
+  const toggle = kind.toggle ?? null;
+  return {
+    notification: { id, kind: row.kind, toggle, ...words, groupId, eventId, readAt, createdAt },
+    subjects,
+  };
+}
+
+/** Nobody needs a mail about what is untrue, or about a game that is over. */
+export const isWorthMailing = ({ notification, subjects }) =>
+  !notification.isOutdated && !(kindOf(notification).about === 'item' && subjects.item?.isOver);

@@ -1,0 +1,27 @@
+-- A notification holds ids, and is worded when it is read. Only older rows have their own words.
+alter table notifications
+  alter title drop not null,
+  alter body drop not null,
+  -- The listing or slot that it is about, or whatever its payment bought.
+  add item_id uuid,
+  add payment_id uuid,
+  -- The person whose doing it is.
+  add actor_id uuid,
+  -- What cannot be looked up later, such as the time that an event had before.
+  add facts jsonb;
+
+alter table announcements
+  alter title drop not null,
+  alter body drop not null,
+  add item_id uuid,
+  add actor_id uuid,
+  add facts jsonb;
+
+update notifications set item_id = substring(link from '^/listing/(.{36})')::uuid
+where digest_at is not null and kind = 'new_listing';
+update announcements set item_id = substring(link from '^/listing/(.{36})')::uuid
+where kind = 'new_listing';
+update notifications set actor_id = source_id
+where source_id is not null and kind = 'join_request' and read_at is null;
+
+alter table notification_mail add is_urgent boolean not null default false;
