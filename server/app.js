@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { trimLink } from '#core/links.js';
 import { PRODUCT_NAME } from '#core/product.js';
 import { createContext } from '#platform/context.js';
 import { applyConventions, sendError } from '#platform/http/conventions.js';
@@ -13,6 +14,9 @@ import { serviceRoutes } from './serviceRoutes.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_FRAME_BYTES = 16 * 1024;
+
+/** A query may end in a person's own punctuation, so only a bare path is trimmed. */
+const rewriteUrl = ({ url }) => (url.includes('?') ? url : trimLink(url));
 
 /** A broken or oversized frame is the sender's fault, and `ws` is already closing with the reason. */
 function dropSocket(error, socket, request) {
@@ -26,7 +30,12 @@ function dropSocket(error, socket, request) {
  * the mailer, the payment processor, limits and stand-ins. Closing the app closes the engine.
  */
 export async function buildApp({ engine, config, mode, fastifyOptions }) {
-  const app = Fastify({ bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError, ...fastifyOptions });
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: sendError,
+    rewriteUrl,
+    ...fastifyOptions,
+  });
   const ctx = await createContext({ engine, config, log: app.log });
   app.decorate('ctx', ctx);
   app.addHook('onReady', async () => ctx.dueWork.start());

@@ -22,12 +22,14 @@ export function useForm({
   const [saved, setSaved] = useState(initial);
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState({});
+  const [unfinished, setUnfinished] = useState({});
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
   const isShown = useRef(false);
   const isFieldPending = useFieldPending();
-  const dirty = JSON.stringify(values) !== JSON.stringify(saved);
+  const dirty =
+    JSON.stringify(values) !== JSON.stringify(saved) || Object.keys(unfinished).length > 0;
 
   useLeaveGuard(guard && dirty, () => submitting.current);
 
@@ -46,6 +48,17 @@ export function useForm({
 
   const set = (name, value) => setMany({ [name]: value });
 
+  function markUnfinished(name, fault) {
+    const others = (faults) => keepFields(faults, (other) => other !== name);
+    setUnfinished((current) => (fault ? { ...current, [name]: fault } : others(current)));
+    if (!fault) setErrors(others);
+  }
+
+  const faultsOf = ({ error: failure }) => ({
+    ...fieldMessages(failure?.issues ?? []),
+    ...unfinished,
+  });
+
   /** Faults that belong to no input on screen become the whole form's. */
   function showFaults(faults, otherwise = null) {
     const names = Object.keys(faults);
@@ -57,8 +70,8 @@ export function useForm({
 
   /** Shows the faults of the named fields alone, and says whether they have none. */
   function check(names) {
-    const { error: failure } = schema.safeParse(toInput(values));
-    const faults = keepFields(fieldMessages(failure?.issues ?? []), (name) => names.includes(name));
+    const parsed = schema.safeParse(toInput(values));
+    const faults = keepFields(faultsOf(parsed), (name) => names.includes(name));
     setErrors(faults);
     return Object.keys(faults).length === 0;
   }
@@ -69,8 +82,9 @@ export function useForm({
     const entered = { ...values, ...changes };
     setMany(changes);
     const parsed = schema.safeParse(toInput(entered));
-    showFaults(fieldMessages(parsed.error?.issues ?? []));
-    if (!parsed.success) return false;
+    const faults = faultsOf(parsed);
+    showFaults(faults);
+    if (!parsed.success || Object.keys(faults).length > 0) return false;
 
     submitting.current = true;
     setBusy(true);
@@ -114,6 +128,7 @@ export function useForm({
       value: values[name],
       error: errors[name],
       onChange: (value) => set(name, value),
+      onUnfinished: (fault) => markUnfinished(name, fault),
     }),
   };
 }

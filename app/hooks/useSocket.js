@@ -1,12 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { socket } from '../services/socket';
+import { useStable } from './useStable';
 
 export function useFrame(type, handler) {
-  const latest = useRef(handler);
-  useEffect(() => {
-    latest.current = handler;
-  });
-  useEffect(() => socket.on(type, (frame) => latest.current(frame)), [type]);
+  const handle = useStable(handler);
+  useEffect(() => socket.on(type, handle), [type, handle]);
 }
 
 export function useWatch(topic) {

@@ -1,15 +1,31 @@
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 15_000;
 const GREETING_TIMEOUT_MS = 15_000;
+// A dead connection can look open for minutes, so silence is met with a ping, sooner after sending.
+const SILENCE_MS = 15_000;
+const SILENCE_AFTER_SENDING_MS = 2000;
+const PING_TIMEOUT_MS = 4000;
 
 /**
- * A WebSocket that is opened again whenever it closes, until `stop()`. `onClose` is told of every
- * loss, with the close code where the server gave one.
+ * A WebSocket that is opened again whenever it closes or stops answering `ping`, until `stop()`.
+ * `onClose` is told of every loss, with the close code where the server gave one.
  */
-export function keepConnected(url, { onOpen, onMessage, onClose }) {
+export function keepConnected(url, { ping, onOpen, onMessage, onClose }) {
   let current = null;
   let failures = 0;
+  let isIdle = false;
   let timer;
+
+  function expectAnswer(withinMs, otherwise) {
+    clearTimeout(timer);
+    isIdle = false;
+    timer = setTimeout(otherwise, withinMs);
+  }
+
+  function probe() {
+    current.send(ping);
+    expectAnswer(PING_TIMEOUT_MS, retry);
+  }
 
   function stop() {
     clearTimeout(timer);
@@ -28,15 +44,21 @@ export function keepConnected(url, { onOpen, onMessage, onClose }) {
   }
 
   function open() {
-    timer = setTimeout(retry, GREETING_TIMEOUT_MS);
+    expectAnswer(GREETING_TIMEOUT_MS, retry);
     current = new WebSocket(url);
     current.onopen = onOpen;
     current.onclose = retry;
     current.onmessage = ({ data }) => {
-      clearTimeout(timer);
+      expectAnswer(SILENCE_MS, probe);
+      isIdle = true;
       failures = 0;
       onMessage(data);
     };
+  }
+
+  function send(text) {
+    current.send(text);
+    if (isIdle) expectAnswer(SILENCE_AFTER_SENDING_MS, probe);
   }
 
   function renew() {
@@ -46,5 +68,5 @@ export function keepConnected(url, { onOpen, onMessage, onClose }) {
   }
 
   open();
-  return { send: (text) => current.send(text), renew, stop };
+  return { send, renew, stop };
 }

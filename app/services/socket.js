@@ -49,6 +49,7 @@ function receive(data) {
 /** Stays connected as this person until the returned function is called. */
 function connect(token) {
   const link = keepConnected(serverUrl('/ws').replace(/^http/, 'ws'), {
+    ping: JSON.stringify({ type: 'ping' }),
     onOpen: () => link.send(JSON.stringify({ type: 'auth', token })),
     onMessage: receive,
     onClose(code) {

@@ -56,6 +56,8 @@ export function createSockets(log) {
     await topic.onWatch?.(connection, itemId);
   }
 
+  // Browsers cannot send the protocol's own ping.
+  frames.set('ping', { schema: z.object({}), handle: ({ send }) => send({ type: 'pong' }) });
   frames.set('watch', { schema: watchFrame, handle: watch });
   frames.set('unwatch', {
     schema: watchFrame,

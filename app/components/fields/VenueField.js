@@ -7,15 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVenues } from '../../hooks/events/useGroupEvents';
 import { useFieldAction } from '../../hooks/useFieldAction';
+import { useUnfinished } from '../../hooks/useUnfinished';
 import { locate } from '../../services/location';
 import { layout } from '../../styles/theme';
 import { townOf } from '../../utils/places';
 import { ItemMap } from '../map/ItemMap';
 import { Chip, Field, TextField } from '../ui';
 
-function PastedCoordinates({ onChange }) {
+function PastedCoordinates({ onChange, onUnfinished }) {
   const { t } = useTranslation('events');
   const [text, setText] = useState('');
+  const fault = text.trim() && !parseCoordinates(text) ? t('fields.coordinatesUnreadable') : null;
+  useUnfinished(onUnfinished, fault);
   function change(typed) {
     setText(typed);
     const position = parseCoordinates(typed);
@@ -29,7 +32,7 @@ function PastedCoordinates({ onChange }) {
       autoCorrect={false}
       value={text}
       onChange={change}
-      error={text.trim() && !parseCoordinates(text) ? t('fields.coordinatesUnreadable') : null}
+      error={fault}
     />
   );
 }
@@ -90,7 +93,7 @@ export function VenueField({ form, group }) {
           <Chip icon={Building2} label={townOf(group.city)} onPress={() => move(group)} />
         </View>
       </Field>
-      <PastedCoordinates onChange={move} />
+      <PastedCoordinates onChange={move} onUnfinished={form.field('lng').onUnfinished} />
     </>
   );
 }

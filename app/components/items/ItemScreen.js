@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { shareLink } from '../../services/share';
 import { OpenInApp } from './OpenInApp';
-import { hasData, Header, IconButton, Loaded, Screen, Section, Text } from '../ui';
+import { hasData, Header, IconButton, Loaded, Screen, Section, Writing } from '../ui';
 
 /** Draws `children(item)`, a whole screen, once the query has its item. */
 export function ItemGate({ query, title, children }) {
@@ -34,7 +34,7 @@ export function ItemAbout({ item: { description } }) {
   if (!description) return null;
   return (
     <Section title={t('about')}>
-      <Text selectable>{description}</Text>
+      <Writing selectable>{description}</Writing>
     </Section>
   );
 }

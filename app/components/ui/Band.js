@@ -3,6 +3,7 @@ import { colors, layout, radius, size, space } from '../../styles/theme';
 import { HiddenWhenNarrow, useIsNarrow } from './Narrow';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { Writing } from './Writing';
 
 /** Something that needs the person's attention, in yellow. */
 export function Band({ icon: Icon, text, action, style }) {
@@ -12,9 +13,9 @@ export function Band({ icon: Icon, text, action, style }) {
       <HiddenWhenNarrow>
         {Icon && <Icon size={size.icon} color={colors.onBright} />}
       </HiddenWhenNarrow>
-      <Text variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
+      <Writing variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
         {text}
-      </Text>
+      </Writing>
       {action && (
         <Tap {...action} style={styles.action}>
           <Text variant="label" color="warning">

@@ -7,6 +7,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useFieldAction } from '../../hooks/useFieldAction';
+import { useUnfinished } from '../../hooks/useUnfinished';
 import { api } from '../../services/api';
 import { locate } from '../../services/location';
 import { colors, layout, size, space } from '../../styles/theme';
@@ -53,10 +54,11 @@ function Matches({ search, onChoose }) {
 }
 
 /** Chooses a `{label, lat, lng}` from the device's position or the server's list of towns. */
-export function PlacePicker({ label, value, onChange, error }) {
+export function PlacePicker({ label, value, onChange, onUnfinished, error }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
+  useUnfinished(onUnfinished, typed.trim() && t('place.notPicked'));
 
   function choose(place) {
     setTyped('');

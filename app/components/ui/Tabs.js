@@ -4,6 +4,7 @@ import { useIsNarrow } from './Narrow';
 import { CountPill } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { UnreadMark } from './UnreadMark';
 
 /** Tabs share the width, and scroll sideways where their labels would not fit. */
 export function Tabs({ tabs, value, onChange }) {
@@ -30,6 +31,7 @@ export function Tabs({ tabs, value, onChange }) {
                   {tab.label}
                 </Text>
                 {tab.count > 0 && <CountPill count={tab.count} quiet={!selected} />}
+                {tab.unread && <UnreadMark />}
               </Tap>
             );
           })}

@@ -28,4 +28,6 @@ export { Tap } from './Tap';
 export { Note, Text } from './Text';
 export { SearchField, TextField } from './TextField';
 export { TopHeader } from './TopHeader';
+export { UnreadMark } from './UnreadMark';
 export { Logo } from './Wordmark';
+export { Writing } from './Writing';

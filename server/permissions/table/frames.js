@@ -9,6 +9,7 @@ export const FRAMES = {
     row(signedInViewers, eventTopic),
     row(members, ({ groupId }) => ({ topic: `chat:${groupId}` })),
   ],
+  ping: row(signedIn),
   unwatch: row(signedIn, eventTopic),
   send: row(members, ({ groupId, text }) => ({ groupId, body: text })),
   ack: row(signedIn, () => ({ id: randomUUID() })),
