@@ -1,14 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import { tooMany } from '#core/refusal.js';
 import { MINUTE_MS } from '#core/time.js';
+import { networkOf } from '#platform/http/network.js';
 
 // Visitors, pictures and the web app's files are counted by network, which a whole club may share.
 const PEOPLE_ON_A_NETWORK = 10;
 const CALLERS_REMEMBERED = 100_000;
 const SOCKETS_FOR_A_PERSON = 20;
 const TRY_AGAIN_LATER = 1013;
-
-export const networkOf = (request) => rateLimit.normalizeIP(request.ip, 64);
 
 /** Each process counts for itself, so that the limit costs no query. */
 export function limitRequests(app, { requestsPerMinute }) {

@@ -1,12 +1,15 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { tooMany } from '#core/refusal.js';
 import { addMinutes, DAY, HOUR, minutesBetween } from '#core/time.js';
+import { networkOf } from '#platform/http/network.js';
 import { sql } from '#platform/sql.js';
 import { hashSecret } from '../features/accounts/sessions.js';
-import { networkOf } from './limits.js';
 
 const person = ({ userId }) => userId;
-const address = ({ body }) => body.email;
+// sam+1@ and sam+2@ are two accounts, but one mailbox. A count over all networks would let a
+// stranger keep its owner out.
+const mailboxAndNetwork = (request) =>
+  `${request.body.email.replace(/\+[^@]*|\./g, '')} ${networkOf(request)}`;
 
 const CODE = ['/auth/email-code'];
 const ITEMS = ['events', 'listings', 'experiences', 'plans', 'discounts'].map(
@@ -15,12 +18,11 @@ const ITEMS = ['events', 'listings', 'experiences', 'plans', 'discounts'].map(
 
 /**
  * How often the POST routes that send mail or store things may be called: `max` times in `minutes`
- * for each `by(request)`, over all processes. A code has five tries, so these bound guessing too.
+ * for each `by(request)`, over all processes.
  */
 export const QUOTAS = [
   { what: 'sign-in codes', routes: CODE, by: networkOf, max: 300, minutes: HOUR },
-  { what: 'sign-in codes', routes: CODE, by: address, max: 5, minutes: 15 },
-  { what: 'sign-in codes', routes: CODE, by: address, max: 20, minutes: DAY },
+  { what: 'sign-in codes', routes: CODE, by: mailboxAndNetwork, max: 20, minutes: DAY },
   { what: 'new groups', routes: ['/groups'], by: person, max: 20, minutes: DAY },
   { what: 'new events and offers', routes: ITEMS, by: person, max: 300, minutes: DAY },
   { what: 'new slots', routes: ['/experiences/:id/slots'], by: person, max: 1000, minutes: DAY },

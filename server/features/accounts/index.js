@@ -1,8 +1,11 @@
 import * as z from 'zod';
-import { codeEntry, codeRequest } from '#core/schemas/accounts.js';
+import { codeEntry, codeRequest, linkEntry } from '#core/schemas/accounts.js';
+import { networkOf } from '#platform/http/network.js';
 import { noContent, withNoContent } from '#platform/http/schemas.js';
-import { clearExpiredCodes, redeemCode, sendCode } from './emailCodes.js';
+import { clearExpiredCodes, redeemCode, redeemLink, sendCode } from './emailCodes.js';
+import { clearOldMisses } from './guesses.js';
 import { createOidcProvider } from './oidc.js';
+import { clearUnprovedAddresses, proveAddress } from './providerAddresses.js';
 import {
   CALLBACK_PATH,
   returnAddress,
@@ -20,20 +23,41 @@ export function accounts(app, ctx) {
   if (ctx.config.oidc) ctx.config.provider = createOidcProvider(ctx.config.oidc, ctx.log);
   ctx.dueWork.addChore({ name: 'expired sessions', run: clearExpiredSessions });
   ctx.dueWork.addChore({ name: 'expired codes', run: clearExpiredCodes });
+  ctx.dueWork.addChore({ name: 'old wrong guesses', run: clearOldMisses });
+  ctx.dueWork.addChore({ name: 'unproved addresses', run: clearUnprovedAddresses });
   ctx.subscribe('sessions', (userIds) => closeEndedSockets(ctx, userIds));
 
   app.post('/auth/email-code', {
     config: { auth: 'none' },
-    schema: { summary: 'Mail a sign-in code', body: codeRequest, response: { 204: noContent } },
-    handler: withNoContent(({ body }) => sendCode(ctx, body.email)),
+    schema: {
+      summary: 'Mail a sign-in code and link',
+      body: codeRequest,
+      response: { 204: noContent },
+    },
+    handler: withNoContent(({ body }) => sendCode(ctx, body)),
   });
 
   app.post('/auth/verify', {
     config: { auth: 'none' },
     schema: { summary: 'Sign in with a mailed code', body: codeEntry, response: { 200: signedIn } },
+    async handler(request) {
+      const { email, code, ticket } = request.body;
+      await redeemCode(ctx, { email, code, network: networkOf(request) });
+      if (ticket) await proveAddress(ctx, email, ticket);
+      return signInByEmail(ctx, email);
+    },
+  });
+
+  app.post('/auth/verify-link', {
+    config: { auth: 'none' },
+    schema: {
+      summary: 'Sign in with the address and token of a mailed link',
+      body: linkEntry,
+      response: { 200: signedIn.extend({ returnTo: z.string().nullable() }) },
+    },
     async handler({ body }) {
-      await redeemCode(ctx, body);
-      return signInByEmail(ctx, body.email);
+      const returnTo = await redeemLink(ctx, body);
+      return { ...(await signInByEmail(ctx, body.email)), returnTo };
     },
   });
 

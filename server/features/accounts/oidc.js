@@ -5,6 +5,13 @@ import { Refusal } from '#core/refusal.js';
 const TIMEOUT_SECONDS = 5;
 
 /**
+ * `client_secret_basic`. The library also percent-encodes "-", "_" and ".", which Google's ids
+ * and secrets contain and Google does not decode. Providers that do decode read both forms alike.
+ */
+const basicAuth = (id, secret) => (server, metadata, body, headers) =>
+  headers.set('authorization', `Basic ${btoa([id, secret].map(encodeURIComponent).join(':'))}`);
+
+/**
  * A sign-in provider that speaks OpenID Connect. `pageUrl` gives the page where the person signs
  * in; `identify` trades the answer for their claims, and throws unless it was meant for us.
  */
@@ -17,7 +24,7 @@ export function createOidcProvider({ issuer, clientId, clientSecret, name }, log
   // Not at start-up: a provider that is down must not stop the server or email sign-in.
   const configuration = () =>
     (discovered ??= client
-      .discovery(server, clientId, {}, client.ClientSecretBasic(clientSecret), {
+      .discovery(server, clientId, {}, basicAuth(clientId, clientSecret), {
         execute: [...execute, client.enableNonRepudiationChecks],
         timeout: TIMEOUT_SECONDS,
       })
@@ -52,7 +59,9 @@ export function createOidcProvider({ issuer, clientId, clientSecret, name }, log
         expectedNonce: nonce,
       });
       const claims = tokens.claims();
-      return claims.email ? claims : client.fetchUserInfo(config, tokens.access_token, claims.sub);
+      if (claims.email) return claims;
+      const info = await client.fetchUserInfo(config, tokens.access_token, claims.sub);
+      return { ...info, iss: claims.iss };
     },
   };
 }

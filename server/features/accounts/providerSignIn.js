@@ -1,15 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { LINK_SCHEME } from '#core/product.js';
 import { badInput, conflict, forbidden, Refusal } from '#core/refusal.js';
 import { email } from '#core/schemas/accounts.js';
+import { claimAddress } from './providerAddresses.js';
+import { newSecret } from './sessions.js';
 import { signInByEmail } from './users.js';
 
 export const CALLBACK_PATH = '/auth/provider/callback';
 
 const RETURN_ADDRESSES = ['/sign-in', `${LINK_SCHEME}://provider-return`];
 const EXPO_GO_RETURN = /^exp:\/\/[\w.:-]+\/--\/provider-return$/;
-
-const randomText = () => randomBytes(32).toString('base64url');
 
 function providerOf({ config }) {
   if (!config.provider) throw conflict('no_provider', 'This server signs people in by email only.');
@@ -28,9 +27,9 @@ function checkReturn({ config }, returnTo) {
 /** The caller keeps the secrets and sends them back with the code, so nothing is stored here. */
 export async function startProviderSignIn(ctx, { returnTo }) {
   const secrets = {
-    state: `${randomText()}.${Buffer.from(checkReturn(ctx, returnTo)).toString('base64url')}`,
-    nonce: randomText(),
-    codeVerifier: randomText(),
+    state: `${newSecret()}.${Buffer.from(checkReturn(ctx, returnTo)).toString('base64url')}`,
+    nonce: newSecret(),
+    codeVerifier: newSecret(),
   };
   const redirectUri = ctx.config.publicUrl + CALLBACK_PATH;
   return { url: await providerOf(ctx).pageUrl({ redirectUri, ...secrets }), ...secrets };
@@ -40,6 +39,23 @@ export async function startProviderSignIn(ctx, { returnTo }) {
 export function returnAddress(ctx, answer) {
   const returnTo = Buffer.from(answer.state.split('.').pop(), 'base64url').toString();
   return `${checkReturn(ctx, returnTo)}?${new URLSearchParams(answer)}`;
+}
+
+/** An unverified address could be anybody's, and would open that person's account. */
+async function provenAddress(ctx, { name }, claims) {
+  const address = email.safeParse(claims.email).data;
+  if (!address) {
+    throw forbidden('email_unverified', `${name} gave no email address. Continue with email.`);
+  }
+  // Google's docs show the claim as a string too.
+  if ([true, 'true'].includes(claims.email_verified)) return address;
+  const ticket = await claimAddress(ctx, address, claims);
+  if (!ticket) return address;
+  throw forbidden(
+    'email_unverified',
+    `${name} has not confirmed that this address is yours. Confirm it once with a mailed code.`,
+    { email: address, ticket },
+  );
 }
 
 export async function signInByProvider(ctx, answer) {
@@ -54,13 +70,5 @@ export async function signInByProvider(ctx, answer) {
     throw new Refusal(400, 'provider_refused', `${provider.name} did not sign you in. Try again.`);
   });
 
-  // An unverified address could be anybody's, and would open that person's account.
-  const address = email.safeParse(claims.email).data;
-  if (!address || claims.email_verified !== true) {
-    throw forbidden(
-      'email_unverified',
-      `${provider.name} has not verified your email address. Continue with email instead.`,
-    );
-  }
-  return signInByEmail(ctx, address);
+  return signInByEmail(ctx, await provenAddress(ctx, provider, claims));
 }

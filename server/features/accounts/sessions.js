@@ -5,10 +5,12 @@ import { sql } from '#platform/sql.js';
 const LIFETIME = 365 * DAY;
 const RENEW_AFTER = 7 * DAY;
 
+export const newSecret = () => randomBytes(32).toString('base64url');
+
 export const hashSecret = (secret) => hash('sha256', secret, 'base64url');
 
 export async function createSession({ db, clock }, userId) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await db.run(sql`
     insert into sessions (token_hash, user_id, expires_at)
     values (${hashSecret(token)}, ${userId}, ${addMinutes(clock.now(), LIFETIME)})`);

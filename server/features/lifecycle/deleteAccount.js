@@ -16,6 +16,7 @@ async function emptyProfile({ db, clock }, { id, email }) {
     where id = ${id}`);
   await db.run(sql`
     with codes as (delete from sign_in_codes where email = ${email}),
+      proofs as (delete from provider_addresses where email = ${email}),
       unsent as (delete from outbox where recipient = ${email})
     delete from demo_mailbox where recipient = ${email}`);
 }

@@ -26,6 +26,7 @@ const unsubscribing = guessed(({ cast }) => ({
 export const personal = {
   'POST /auth/email-code': row(anyone, newAddress),
   'POST /auth/verify': row(anyone, newAddress),
+  'POST /auth/verify-link': guessed(() => ({ body: { ...newAddress().body, token: GUESS } }), 400),
   'POST /auth/provider/start': row(anyone, () => ({ body: { returnTo: '/sign-in' } })),
   'GET /auth/provider/callback': guessed(() => ({ query: { state: GUESS, code: GUESS } }), 400),
   'POST /auth/provider': guessed(() => ({ body: { code: GUESS } }), 400),
