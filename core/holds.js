@@ -4,12 +4,15 @@ import { addMinutes, DAY, earliest, HOUR, latest, minutesBetween } from './time.
 export const HOLD_MINUTES = 15;
 
 const MAX_UNPAID_HOLDS = 2;
-const COOL_OFF = HOUR;
+export const COOL_OFF = HOUR;
 const LONGEST_OFFER = 12 * HOUR;
 const NIGHT = { from: '22:00', until: '08:00', answerBy: '09:00' };
 
 /** When a spot that is held now for payment is released. No hold outlasts the start. */
 export const holdExpiry = (now, startsAt) => earliest(addMinutes(now, HOLD_MINUTES), startsAt);
+
+/** Whether leaving this hold unpaid, after so many others, starts the wait. */
+export const isLastHold = (unpaidHolds) => unpaidHolds + 1 >= MAX_UNPAID_HOLDS;
 
 /**
  * Throws while someone who let two holds on an item go unpaid has to wait, since holding again

@@ -19,8 +19,8 @@ export { DashboardScreen as Dashboard } from '../screens/groups/DashboardScreen'
 export { EditGroupScreen as EditGroup } from '../screens/groups/EditGroupScreen';
 export { MembersScreen as Members } from '../screens/groups/MembersScreen';
 export {
-  AttendeesScreen as Registrations,
-  AttendeesScreen as Bookings,
+  RegistrationsScreen as Registrations,
+  BookingsScreen as Bookings,
 } from '../screens/market/AttendeesScreen';
 export { CheckoutScreen as Checkout } from '../screens/market/CheckoutScreen';
 export { PaymentsScreen as Payments } from '../screens/market/PaymentsScreen';
@@ -33,6 +33,10 @@ export {
   CreateExperienceScreen as CreateExperience,
   EditExperienceScreen as EditExperience,
 } from '../screens/market/saleForms';
+export {
+  GroupListingsScreen as GroupListings,
+  GroupSlotsScreen as GroupSlots,
+} from '../screens/market/schedules';
 export { InboxScreen as Inbox } from '../screens/notifications/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '../screens/notifications/NotificationSettingsScreen';
 export { TabNavigator as Tabs } from './TabNavigator';

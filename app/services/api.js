@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@activity-group-events/core/time.js';
 import axios from 'axios';
 import { API_URL } from '../config';
 import { noteServerTime } from '../stores/clock';
@@ -38,13 +39,18 @@ async function request(config, { token = useSessionStore.getState().token, ...op
   throw failure(reply.status, 'server', reply.data?.code ? reply.data : {});
 }
 
-/** The keys of submissions that have had no definite answer, so that a retry is known as one. */
+// After this long, the same request is a new wish rather than a retry.
+const RETRY_WITHIN_MS = 10 * MINUTE_MS;
+
+/** The submissions that have had no definite answer, so that a retry is known as one. */
 const openSubmissions = new Map();
 
 async function post(url, data = {}, params) {
   const submission = JSON.stringify([url, data, params]);
-  if (!openSubmissions.has(submission)) openSubmissions.set(submission, newId());
-  const headers = { 'Idempotency-Key': openSubmissions.get(submission) };
+  const last = openSubmissions.get(submission);
+  const key = Date.now() - last?.sentAt < RETRY_WITHIN_MS ? last.key : newId();
+  openSubmissions.set(submission, { key, sentAt: Date.now() });
+  const headers = { 'Idempotency-Key': key };
   try {
     const created = await request({ method: 'post', url, data, params, headers });
     openSubmissions.delete(submission);

@@ -38,6 +38,8 @@ export const ROUTES = {
   Experience: { path: '/experience/:experience', write: 'Book ·' },
   EditExperience: { path: '/experience/:experience/edit', write: 'Save' },
   Bookings: { path: '/experience/:experience/bookings' },
+  GroupListings: { path: '/group/:group/listings' },
+  GroupSlots: { path: '/group/:group/lessons' },
   Plans: { path: '/group/:group/plans', write: 'Add a plan' },
   Discounts: { path: '/group/:group/discounts', write: 'Add a code' },
   Payments: { path: '/group/:group/payments', write: 'Refund:' },

@@ -15,7 +15,7 @@ import { Totals } from './Totals';
 const ADVISED = ['processor_unavailable', 'payout_required', 'full'];
 
 function refusalOf(error, t) {
-  if (!error || error.fields?.code) return null;
+  if (!error) return null;
   return ADVISED.includes(error.code)
     ? t(`checkout.refused.${error.code}`, { reason: error.message })
     : error.message;
@@ -73,9 +73,13 @@ function RefundTerms({ item }) {
 /** What is being bought and what it costs, for a `useOrder` that has its quote. */
 export function OrderStep({ itemType, order }) {
   const { t } = useTranslation('market');
-  const { payment, codeField, applyCode } = order;
+  const { payment, codeField, applyCode, hasUnappliedCode } = order;
   const { data: quote, isPlaceholderData: isRepricing } = order.quote;
   const { totalCents, currency, holdExpiresAt } = quote;
+
+  const payLabel = t(totalCents > 0 ? 'checkout.pay' : 'checkout.confirm', {
+    amount: money(totalCents, currency),
+  });
 
   const footer = (
     <>
@@ -83,12 +87,10 @@ export function OrderStep({ itemType, order }) {
       <Button
         online
         kind="gradient"
-        label={t(totalCents > 0 ? 'checkout.pay' : 'checkout.confirm', {
-          amount: money(totalCents, currency),
-        })}
+        label={hasUnappliedCode ? t('checkout.applyCode') : payLabel}
         busy={payment.isPending}
         disabled={isRepricing}
-        onPress={() => payment.mutate()}
+        onPress={hasUnappliedCode ? applyCode : () => payment.mutate()}
       />
     </>
   );

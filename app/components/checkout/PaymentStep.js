@@ -1,20 +1,16 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../config';
-import { MARKET_VIEWS } from '../../hooks/market/views';
-import { useApi } from '../../hooks/useApi';
+import { usePaymentUnderWay } from '../../hooks/market/usePayments';
 import { useOnline } from '../../hooks/useOnline';
-import { refresh } from '../../services/cache';
 import { layout, space } from '../../styles/theme';
 import { Empty, FormError, Header, Loaded, Screen } from '../ui';
 import { CardPage } from './CardPage';
 import { Confirmation } from './Confirmation';
 import { HoldTimer } from './HoldTimer';
-
-const ASK_EVERY_MS = 1500;
 
 /** Offline, paying would end on a browser's error page. Hidden, the page keeps what was typed. */
 function ConnectedCardPage({ url }) {
@@ -32,18 +28,15 @@ function ConnectedCardPage({ url }) {
   );
 }
 
-/** The card page, until the server says how the payment ended. `onBack` returns to the order. */
-export function PaymentStep({ paymentId, onBack }) {
+/**
+ * The card page, until the server says how the payment ended. `onBack` returns to the order, and
+ * `instead` is the screen for a payment that ended because it was no longer needed.
+ */
+export function PaymentStep({ paymentId, instead, onBack }) {
   const { t } = useTranslation('market');
-  const query = useApi(`/payments/${paymentId}`, {
-    refetchInterval: ({ state }) => Boolean(state.data?.isOpen) && ASK_EVERY_MS,
-  });
-  const hasEnded = query.data?.isOpen === false;
-  useEffect(() => {
-    if (hasEnded) refresh(...MARKET_VIEWS);
-  }, [hasEnded]);
-
+  const query = usePaymentUnderWay(paymentId);
   if (query.data?.status === 'succeeded') return <Confirmation payment={query.data} />;
+  if (instead && query.data?.isOpen === false && !query.data.paidAt) return instead;
 
   function body({ isOpen, status, itemType, holdExpiresAt, pageUrl }) {
     if (!isOpen) {

@@ -9,7 +9,7 @@ import { goTo } from '../../services/navigation';
 import { formatDate, formatWhen } from '../../utils/dates';
 import { formatDeadline } from '../events/describe';
 import { EventRow } from '../events/EventRow';
-import { PurchaseActions, cancelAction } from '../market/PurchaseActions';
+import { PurchaseActions, cancelEffect } from '../market/PurchaseActions';
 import { Button, ListRow, Tile } from '../ui';
 
 const TONES = {
@@ -21,8 +21,9 @@ const TONES = {
   calledOff: 'danger',
 };
 
-function stateOf({ itemType, status, calledOff, missedOut }) {
+function stateOf({ itemType, status, calledOff, removed, missedOut }) {
   if (calledOff) return 'calledOff';
+  if (removed) return 'removed';
   if (missedOut) return 'missedOut';
   if (status === 'confirmed') return itemType;
   // The money has a tag of its own.
@@ -35,7 +36,12 @@ function tagsOf(activity, t, now) {
   const time = holdExpiresAt && formatDeadline(holdExpiresAt, now);
   const refund = paymentStatus === 'refunded' ? totalCents > 0 && 'done' : refundRequest;
   return [
-    { label: t(`activities.state.${state}`, { time }), tone: TONES[state] ?? 'muted' },
+    {
+      label: t(state === 'removed' ? 'market:state.removed' : `activities.state.${state}`, {
+        time,
+      }),
+      tone: TONES[state] ?? 'muted',
+    },
     refund && {
       label: t(`activities.refund.${refund}`),
       tone: refund === 'open' ? 'warning' : 'muted',
@@ -88,7 +94,7 @@ export function ActivityRow({ activity }) {
       <EventRow event={event} extraAction={canCancel && <CancelRsvp key={id} event={event} />} />
     );
   }
-  const way = cancelAction(activity, now);
+  const effect = cancelEffect(activity, now);
   return (
     <ListRow
       overline={activity.groupName}
@@ -102,8 +108,8 @@ export function ActivityRow({ activity }) {
         />
       }
       action={
-        (way || activity.totalCents > 0) && (
-          <PurchaseActions key={id} activity={activity} way={way} />
+        (effect || activity.totalCents > 0) && (
+          <PurchaseActions key={id} activity={activity} effect={effect} />
         )
       }
       onPress={() => goTo(activity.link)}

@@ -2,23 +2,19 @@ import { isOwner } from '@activity-group-events/core/access.js';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useAction } from '../../hooks/useApi';
+import { useConnectPayout } from '../../hooks/market/useGroupPayments';
 import { useConfig } from '../../hooks/useConfig';
-import { api } from '../../services/api';
 import { Band, toast } from '../ui';
 
 /** Says why the group cannot sell yet, and lets its owner mend that without leaving the screen. */
 export function PayoutPrompt({ group, form }) {
   const { t } = useTranslation('market');
   const { selling } = useConfig();
-  const connect = useAction(() => api.post(`/groups/${group.id}/payout-account`), {
-    refreshes: [`/groups/${group.id}`],
-    onSuccess({ connected }) {
-      if (!connected) return;
-      toast(t('payout.connected'));
-      // Clears the refusal that an earlier try left on the form.
-      form?.setMany({});
-    },
+  const connect = useConnectPayout(group.id, ({ connected }) => {
+    if (!connected) return;
+    toast(t('payout.connected'));
+    // Clears the refusal that an earlier try left on the form.
+    form?.setMany({});
   });
   const band = (text, action) => <Band icon={Wallet} text={t(`payout.${text}`)} action={action} />;
 

@@ -3,17 +3,15 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useApi';
+import { useTakings } from '../../hooks/market/useGroupPayments';
 import { money } from '../../utils/money';
 import { Band, Card, Divider, LinkRow, Section } from '../ui';
 import { ITEM_ICONS } from './describe';
 import { PayoutPrompt } from '../items/PayoutPrompt';
 
-const useSummary = (group) => useApi(`/groups/${group.id}/payments/summary`).data;
-
 export function RefundsWaiting({ group, onReview }) {
   const { t } = useTranslation('market');
-  const count = useSummary(group)?.openRequests;
+  const count = useTakings(group.id)?.openRequests;
   if (!count) return null;
   const action = { label: t('selling.review'), onPress: onReview };
   return <Band icon={Undo2} text={t('selling.requests', { count })} action={action} />;
@@ -22,7 +20,7 @@ export function RefundsWaiting({ group, onReview }) {
 export function DashboardSelling({ group }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const summary = useSummary(group);
+  const summary = useTakings(group.id);
   const opens = (screen) => () => navigation.navigate(screen, { groupId: group.id });
 
   return (
@@ -35,6 +33,20 @@ export function DashboardSelling({ group }) {
           hint={t('selling.paymentsHint')}
           value={summary && money(summary.netCents, summary.currency)}
           onPress={opens('Payments')}
+        />
+        <Divider />
+        <LinkRow
+          icon={ITEM_ICONS.listing}
+          label={t('schedule.listings.title')}
+          hint={t('schedule.listings.hint')}
+          onPress={opens('GroupListings')}
+        />
+        <Divider />
+        <LinkRow
+          icon={ITEM_ICONS.experience}
+          label={t('schedule.slots.title')}
+          hint={t('schedule.slots.hint')}
+          onPress={opens('GroupSlots')}
         />
         <Divider />
         <LinkRow

@@ -1,10 +1,6 @@
-import {
-  DISCOUNT_TARGETS,
-  discountChanges,
-  newDiscount,
-} from '@activity-group-events/core/schemas/market.js';
+import { DISCOUNT_TARGETS } from '@activity-group-events/core/schemas/market.js';
 import { useTranslation } from 'react-i18next';
-import { useSaleForm } from '../../hooks/market/useSaleForm';
+import { useDiscountForm, useEndDiscount } from '../../hooks/market/useDiscounts';
 import { wallClock } from '../../utils/dates';
 import { readPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
@@ -52,11 +48,8 @@ function CodeFields({ form, currency }) {
 export function DiscountSheet({ group, item: discount, onClose }) {
   const { t } = useTranslation('market');
   const { appliesTo = 'all', maxUses, validUntil, utcOffsetMinutes } = discount ?? {};
-  const form = useSaleForm({
-    kind: 'discounts',
-    parent: `/groups/${group.id}`,
+  const form = useDiscountForm(group, {
     item: discount,
-    schemas: [newDiscount, discountChanges],
     values: {
       ...{ code: '', off: 'percent', percentOff: '', amountOffCents: '', appliesTo },
       maxUses: String(maxUses ?? ''),
@@ -91,7 +84,7 @@ export function DiscountSheet({ group, item: discount, onClose }) {
         suggested={daysAhead(30)}
         {...form.field('validUntil')}
       />
-      {discount && <EndButton name="discount" item={discount} onDone={onClose} />}
+      {discount && <EndButton useEnd={useEndDiscount} item={discount} onDone={onClose} />}
     </FormSheet>
   );
 }

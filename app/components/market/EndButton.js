@@ -1,9 +1,6 @@
-import { useConfirmed } from '../../hooks/market/useConfirmed';
-import { api } from '../../services/api';
 import { Button } from '../ui';
 
-/** Cancels or ends a listing, experience, slot, plan or discount, after saying what follows. */
-export function EndButton({ name, item, onDone }) {
-  const end = useConfirmed(name, () => api.delete(`/${name}s/${item.id}`), { onDone });
-  return <Button small kind="danger" {...end} />;
+/** Cancels or ends `item` through its resource's hook `useEnd`, which first says what follows. */
+export function EndButton({ useEnd, item, onDone }) {
+  return <Button small kind="danger" {...useEnd(item, onDone)} />;
 }

@@ -3,11 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
-import { formatDay, formatWhen } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { fullness } from '../events/describe';
 import { placeLine } from '../items/placeLine';
 import { ListRow, Tile } from '../ui';
-import { ITEM_ICONS, listingState, priceOf } from './describe';
+import { ITEM_ICONS, listingState, listingWhen, priceOf } from './describe';
 
 /** A listing in any list. `tags` come before its own. */
 export function ListingRow({ listing, tags = [] }) {
@@ -17,22 +17,22 @@ export function ListingRow({ listing, tags = [] }) {
   const { registrationDeadline, deadlineUtcOffsetMinutes, spotsLeft, planId } = listing;
   const day = formatDay(registrationDeadline, deadlineUtcOffsetMinutes, now);
   const state = listingState(listing, now);
-  const offer = [{ label: priceOf(listing), tone: 'success' }, spotsLeft && fullness(listing)];
+  const terms = [{ label: priceOf(listing), tone: 'success' }, spotsLeft && fullness(listing)];
 
   return (
     <ListRow
       overline={listing.groupName}
       title={listing.title}
       lines={[
-        { icon: CalendarDays, text: formatWhen(listing, now) },
+        { icon: CalendarDays, text: listingWhen(listing, now) },
         placeLine(listing.venueLabel, listing.distanceKm),
         !state &&
-          registrationDeadline !== listing.startsAt && {
+          (planId || registrationDeadline !== listing.startsAt) && {
             icon: Hourglass,
             text: t('listing.closes', { time: day }),
           },
       ]}
-      tags={[...tags, ...(state ? [state] : offer)]}
+      tags={[...tags, ...(state ? [state] : terms)]}
       tile={
         <Tile
           activityType={listing.activityTypes[0]}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useApi';
-import { useSignedIn } from '../../hooks/useSession';
+import { useReceipts } from '../../hooks/market/usePayments';
 import { money } from '../../utils/money';
 import { Card, LinkRow } from '../ui';
 import { paymentState } from './describe';
@@ -11,11 +10,11 @@ import { paymentState } from './describe';
 export function MyReceipts({ itemId }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const { data } = useApi('/me/payments', { params: { itemId }, enabled: useSignedIn() });
-  if (!data?.items.length) return null;
+  const { items } = useReceipts(itemId);
+  if (items.length === 0) return null;
   return (
     <Card flush>
-      {data.items.map((payment) => (
+      {items.map((payment) => (
         <LinkRow
           key={payment.id}
           icon={ReceiptText}

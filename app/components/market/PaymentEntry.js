@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConfirmed } from '../../hooks/market/useConfirmed';
-import { api } from '../../services/api';
-import { serverNow } from '../../stores/clock';
+import { useDeclineRefund, useRefund } from '../../hooks/market/useGroupPayments';
 import { layout } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
@@ -17,13 +15,12 @@ export function PaymentEntry({ payment }) {
   const name = payment.buyerName || t('deletedAccount');
   const values = { name, title, amount: money(payment.totalCents, payment.currency) };
   const isRequested = payment.refundRequest === 'open';
-  const isToCome = Date.parse(payment.startsAt) > serverNow();
   const undoing = payment.totalCents > 0 ? 'refund' : 'revoke';
-  const refund = useConfirmed(
-    isRequested ? 'approve' : undoing,
-    () => api.post(`/payments/${id}/refund`),
-    { values, of: name, danger: !isRequested },
-  );
+  const refund = useRefund(id, isRequested ? 'approve' : undoing, {
+    values,
+    of: name,
+    danger: !isRequested,
+  });
 
   return (
     <Entry
@@ -35,7 +32,8 @@ export function PaymentEntry({ payment }) {
         [t('payment.paidOn', { date: formatDate(payment.paidAt) }), code]
           .filter(Boolean)
           .join(' · '),
-        isRequested && isToCome && t('payment.settlesItself'),
+        isRequested && payment.awaitsCover && t('payment.settlesItself'),
+        payment.refundFailed && t('payment.payByHand'),
         refundNote && t('quoted', { note: refundNote }),
       ]}
       tag={paymentState(payment)}
@@ -48,7 +46,8 @@ export function PaymentEntry({ payment }) {
               name="decline"
               values={values}
               of={name}
-              path={`/payments/${id}/decline-refund`}
+              useNote={useDeclineRefund}
+              paymentId={id}
             />
           )}
         </View>

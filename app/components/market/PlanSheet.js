@@ -1,6 +1,5 @@
-import { newPlan, planChanges } from '@activity-group-events/core/schemas/market.js';
 import { useTranslation } from 'react-i18next';
-import { useSaleForm } from '../../hooks/market/useSaleForm';
+import { useEndPlan, usePlanForm } from '../../hooks/market/usePlans';
 import { readPrice, typedPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
 import { FormSheet } from '../fields/FormSheet';
@@ -11,11 +10,8 @@ import { PayoutPrompt } from '../items/PayoutPrompt';
 
 export function PlanSheet({ group, item: plan, onClose }) {
   const { t } = useTranslation('market');
-  const form = useSaleForm({
-    kind: 'plans',
-    parent: `/groups/${group.id}`,
+  const form = usePlanForm(group, {
     item: plan,
-    schemas: [newPlan, planChanges],
     values: {
       name: plan?.name ?? '',
       priceCents: typedPrice(plan?.priceCents, group.currency),
@@ -39,7 +35,7 @@ export function PlanSheet({ group, item: plan, onClose }) {
       />
       <PriceField label={t('form.price')} currency={group.currency} {...form.field('priceCents')} />
       <TextField label={t('plans.days')} inputMode="numeric" {...form.field('periodDays')} />
-      {plan && <EndButton name="plan" item={plan} onDone={onClose} />}
+      {plan && <EndButton useEnd={useEndPlan} item={plan} onDone={onClose} />}
     </FormSheet>
   );
 }

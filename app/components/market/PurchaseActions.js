@@ -1,35 +1,34 @@
+import { cancelling } from '@activity-group-events/core/cancelling.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConfirmed } from '../../hooks/market/useConfirmed';
 import { useGoToCheckout } from '../../hooks/market/useOnSale';
-import { useApi } from '../../hooks/useApi';
+import { useGiveUp, usePayment, useRefundRequest } from '../../hooks/market/usePayments';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
 import { layout } from '../../styles/theme';
 import { money } from '../../utils/money';
 import { Button, Tag } from '../ui';
 import { paymentState } from './describe';
 import { NoteButton } from './NoteButton';
 
-/** What the buyer can still do about an entry of My activities: 'refund', 'cancel' or null. */
-export function cancelAction(
-  { itemType, paymentStatus, totalCents, refundRequest, status, startsAt },
-  now,
-) {
-  if (status === 'pending_payment') return itemType === 'event' ? null : 'cancel';
-  if (paymentStatus !== 'succeeded' || refundRequest) return null;
-  if (totalCents > 0) return 'refund';
-  return status === 'confirmed' && now < Date.parse(startsAt) ? 'cancel' : null;
+/** What cancelling an entry of My activities would do: 'release', 'request' or nothing. */
+export function cancelEffect(activity, now) {
+  const { itemType, status, paymentStatus, startsAt } = activity;
+  const payment = {
+    ...activity,
+    status: paymentStatus,
+    isOpen: status === 'pending_payment',
+    startsAt: itemType === 'membership' ? null : startsAt,
+  };
+  return cancelling(payment, new Date(now).toISOString()).effect;
 }
 
-export function PurchaseActions({ activity, way, style }) {
+export function PurchaseActions({ activity, effect, style }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const checkOut = useGoToCheckout();
   const { itemType, itemId, paymentId, paymentStatus, title, totalCents, currency } = activity;
-  const path = `/payments/${paymentId}/cancel`;
-  const cancel = useConfirmed('cancel', () => api.post(path), { of: title });
+  const cancel = useGiveUp(activity);
   const named = (key) => ({ label: t(key), 'aria-label': `${t(key)}: ${title}`, style });
 
   return (
@@ -50,13 +49,14 @@ export function PurchaseActions({ activity, way, style }) {
           onPress={() => navigation.navigate('Receipt', { paymentId })}
         />
       )}
-      {way === 'cancel' && <Button small kind="quiet" style={style} {...cancel} />}
-      {way === 'refund' && (
+      {effect === 'release' && <Button small kind="quiet" style={style} {...cancel} />}
+      {effect === 'request' && (
         <NoteButton
           name="request"
           values={{ amount: money(totalCents, currency) }}
           of={title}
-          path={path}
+          useNote={useRefundRequest}
+          paymentId={paymentId}
           style={style}
         />
       )}
@@ -65,14 +65,19 @@ export function PurchaseActions({ activity, way, style }) {
 }
 
 /** The same actions for my registration or booking, on its item's own screen. */
-export function ClaimActions({ claim: { paymentId, status }, startsAt }) {
+export function ClaimActions({ claim }) {
   const now = useNow();
-  const { data: payment } = useApi(`/payments/${paymentId}`);
+  const { data: payment } = usePayment(claim.paymentId);
   if (!payment) return null;
-  const activity = { ...payment, paymentId, paymentStatus: payment.status, status, startsAt };
+  const itemType = payment.periodEndsAt ? 'membership' : payment.itemType;
+  const activity = { ...payment, ...claim, itemType, paymentStatus: payment.status };
   return (
     <View style={layout.wrap}>
-      <PurchaseActions activity={activity} way={cancelAction(activity, now)} style={layout.grow} />
+      <PurchaseActions
+        activity={activity}
+        effect={cancelEffect(activity, now)}
+        style={layout.grow}
+      />
       {payment.refundRequest && (
         <View>
           <Tag {...paymentState(payment)} />

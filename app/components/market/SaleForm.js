@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaleForm } from '../../hooks/market/useSaleForm';
-import { setCached } from '../../services/cache';
 import { readPrice, typedPrice } from '../../utils/money';
 import { EditForm } from '../fields/EditForm';
 import { PriceField } from '../fields/PriceField';
@@ -41,29 +39,25 @@ function valuesOf(group, item) {
 }
 
 /**
- * Posts a listing or an experience step by step, or edits `item` on one screen. `offer` has what
- * is particular to its kind: `name`, `screen`, `schemas`, `valuesOf`, `toInput` and `steps`.
+ * Posts a listing or an experience step by step, or edits `item` on one screen. `kind` has what
+ * is particular to it: `name`, `screen`, `useItem`, `useItemForm`,
+ * `valuesOf`, `toInput` and `steps`.
  */
-export function SaleForm({ offer, group, item }) {
+export function SaleForm({ kind, group, item }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const { name, screen, schemas } = offer;
-  const kind = `${name}s`;
-  const form = useSaleForm({
-    kind,
+  const { name, screen, useItemForm } = kind;
+  const form = useItemForm(group, {
     item,
-    schemas,
     guard: true,
-    parent: `/groups/${group.id}`,
-    values: { ...valuesOf(group, item), ...offer.valuesOf(item, group) },
+    values: { ...valuesOf(group, item), ...kind.valuesOf(item, group) },
     toInput: (values) => ({
       ...values,
       priceCents: readPrice(values.priceCents, group.currency),
       venueLabel: values.venueLabel.trim() || null,
-      ...offer.toInput(values),
+      ...kind.toInput(values),
     }),
     onSaved(saved) {
-      setCached(`/${kind}/${saved.id}`, saved);
       toast(t(item ? 'form.saved' : `${name}.published`));
       navigation[item ? 'popTo' : 'replace'](screen, { [`${name}Id`]: saved.id });
     },
@@ -79,7 +73,7 @@ export function SaleForm({ offer, group, item }) {
       <TextField multiline label={t('events:form.description')} {...form.field('description')} />
     </>
   );
-  const steps = offer
+  const steps = kind
     .steps({ form, group, item, what })
     .map(({ name: step, ...rest }) => ({ title: t(`${name}.steps.${step}`), ...rest }));
   steps.splice(-1, 0, {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../hooks/groups/useGroup';
-import { refresh } from '../../services/cache';
 import { VenueSection } from '../events/VenueSection';
 import { ItemIntro } from '../items/ItemIntro';
 import { ItemAbout, ItemHeader } from '../items/ItemScreen';
@@ -9,7 +8,7 @@ import { Screen, Section } from '../ui';
 import { priceOf } from './describe';
 
 /** The screen of a listing or an experience. `manage` is drawn last, for its organizers. */
-export function SalePage({ name, item, editScreen, intro, footer, manage, children }) {
+export function SalePage({ name, item, editScreen, intro, footer, manage, onRefresh, children }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const { data: group } = useGroup(item.groupId);
@@ -23,7 +22,7 @@ export function SalePage({ name, item, editScreen, intro, footer, manage, childr
     <Screen
       header={<ItemHeader title={item.title} path={`/${name}/${item.id}`} edit={edit} />}
       footer={footer}
-      onRefresh={() => refresh(`/${name}s/${item.id}`, '/payments')}
+      onRefresh={onRefresh}
     >
       <ItemIntro
         item={item}

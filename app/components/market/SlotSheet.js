@@ -1,7 +1,6 @@
-import { newSlot, slotChanges } from '@activity-group-events/core/schemas/market.js';
 import { DAY } from '@activity-group-events/core/time.js';
 import { useTranslation } from 'react-i18next';
-import { useSaleForm } from '../../hooks/market/useSaleForm';
+import { useCancelSlot, useSlotForm } from '../../hooks/market/useExperiences';
 import { wallClock } from '../../utils/dates';
 import { readCount } from '../../utils/numbers';
 import { daysAhead, shiftWallClock } from '../../utils/wallClock';
@@ -18,11 +17,8 @@ export function SlotSheet({ experience, slot, onClose }) {
   const last = experience.slots.at(-1);
   const suggested = last ? shiftWallClock(startOf(last), 7 * DAY) : daysAhead(7);
   const isGroup = experience.format === 'group';
-  const form = useSaleForm({
-    kind: 'slots',
-    parent: `/experiences/${experience.id}`,
+  const form = useSlotForm(experience, {
     item: slot,
-    schemas: [newSlot, slotChanges],
     values: {
       startsAt: slot ? startOf(slot) : suggested,
       capacity: String((slot ?? last)?.capacity ?? ''),
@@ -48,7 +44,13 @@ export function SlotSheet({ experience, slot, onClose }) {
           {...form.field('capacity')}
         />
       )}
-      {slot && <EndButton name="slot" item={slot} onDone={onClose} />}
+      {slot && (
+        <EndButton
+          useEnd={useCancelSlot}
+          item={{ ...slot, currency: experience.currency }}
+          onDone={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

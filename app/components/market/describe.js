@@ -1,3 +1,4 @@
+import { registrationState } from '@activity-group-events/core/listings.js';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -34,26 +35,37 @@ function claimState({ status, quantity, holdExpiresAt }, confirmed, now) {
   return { label: withParty(t(`state.${confirmed}`), quantity - 1), tone: 'success' };
 }
 
-export const takesRegistrations = ({ status, registrationDeadline }, now) =>
-  status === 'open' && now < Date.parse(registrationDeadline);
+export const registrationAt = (listing, now) =>
+  registrationState(listing, new Date(now).toISOString());
+
+/** A listing's start, or the length of the membership that it sells. */
+export const listingWhen = (listing, now) =>
+  listing.periodDays ? t('listing.lasts', { count: listing.periodDays }) : formatWhen(listing, now);
 
 /** Where I stand on a listing, or why I cannot register, as `{ label, tone }`. Null if I can. */
 export function listingState(listing, now) {
-  const { status, myRegistration, spotsLeft } = listing;
-  if (status === 'cancelled') return { label: t('state.cancelled'), tone: 'danger' };
-  if (myRegistration) return claimState(myRegistration, 'registered', now);
-  if (!takesRegistrations(listing, now)) return { label: t('state.closed'), tone: 'muted' };
-  return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
+  if (listing.myRegistration) return claimState(listing.myRegistration, 'registered', now);
+  const state = registrationAt(listing, now);
+  if (state === 'open') return null;
+  return { label: t(`state.${state}`), tone: state === 'cancelled' ? 'danger' : 'muted' };
 }
 
-/** When the event that a payment was for takes place, since a series' dates share a title. */
+/** When the thing that a payment was for takes place. A membership has no such date. */
 export const paidForDate = (payment) => payment.startsAt && formatWhen(payment, serverNow());
 
 /** What became of a payment, as `{ label, tone }`. */
-export function paymentState({ status, paidAt, refundRequest, refundSent, totalCents }) {
+export function paymentState({
+  status,
+  paidAt,
+  refundRequest,
+  refundSent,
+  refundFailed,
+  totalCents,
+}) {
   const state = (name, tone) => ({ label: t(`payment.${name}`), tone });
   if (status === 'refunded') {
     if (totalCents === 0) return state('cancelled', 'muted');
+    if (refundFailed) return state('refundFailed', 'danger');
     return state(refundSent ? 'refunded' : 'refunding', 'muted');
   }
   if (!paidAt) return state('unpaid', 'muted');
@@ -64,9 +76,10 @@ export function paymentState({ status, paidAt, refundRequest, refundSent, totalC
 export const planTerms = (plan) =>
   t('plans.terms', { price: priceOf(plan), count: plan.periodDays });
 
-/** My booking of a slot, or that it is full, as `{ label, tone }`. Null if I can book it. */
-export function slotState({ myBooking, spotsLeft }, now) {
+/** My booking of a slot, or why it has no room, as `{ label, tone }`. Null if I can book it. */
+export function slotState({ myBooking, spotsLeft, isHostBusy }, now) {
   if (myBooking) return claimState(myBooking, 'booked', now);
+  if (isHostBusy) return { label: t('state.hostBusy'), tone: 'muted' };
   return spotsLeft === 0 ? { label: t('state.full'), tone: 'muted' } : null;
 }
 

@@ -1,11 +1,6 @@
-import { isOrganizer } from '@activity-group-events/core/access.js';
-import {
-  EXPERIENCE_FORMATS,
-  experienceChanges,
-  newExperience,
-} from '@activity-group-events/core/schemas/market.js';
+import { EXPERIENCE_FORMATS } from '@activity-group-events/core/schemas/market.js';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useApi';
+import { useExperience, useExperienceForm, useHosts } from '../../hooks/market/useExperiences';
 import { readCount } from '../../utils/numbers';
 import { ChipGroup, TextField } from '../ui';
 import { SalePriceField } from './SaleForm';
@@ -23,9 +18,7 @@ function FormatField({ form }) {
 
 function TermFields({ form, group }) {
   const { t } = useTranslation('market');
-  // Organizers lead the list of members.
-  const members = useApi(`/groups/${group.id}/members`, { params: { limit: 50 } }).data?.items;
-  const hosts = (members ?? []).filter(isOrganizer);
+  const hosts = useHosts(group.id);
   return (
     <>
       <ChipGroup
@@ -47,7 +40,8 @@ function TermFields({ form, group }) {
 export const experienceForm = {
   name: 'experience',
   screen: 'Experience',
-  schemas: [newExperience, experienceChanges],
+  useItem: useExperience,
+  useItemForm: useExperienceForm,
 
   valuesOf: (experience, group) => ({
     format: experience?.format ?? EXPERIENCE_FORMATS[0],

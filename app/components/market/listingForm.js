@@ -1,12 +1,9 @@
-import {
-  LISTING_KINDS,
-  listingChanges,
-  newListing,
-} from '@activity-group-events/core/schemas/market.js';
+import { LISTING_KINDS } from '@activity-group-events/core/schemas/market.js';
 import { DAY } from '@activity-group-events/core/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useApi';
+import { useListing, useListingForm } from '../../hooks/market/useListings';
+import { usePlans } from '../../hooks/market/usePlans';
 import { wallClock } from '../../utils/dates';
 import { readCount } from '../../utils/numbers';
 import { daysAhead, shiftWallClock } from '../../utils/wallClock';
@@ -19,7 +16,7 @@ import { SalePriceField } from './SaleForm';
 function PlanField({ form, group }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const plans = useApi(`/groups/${group.id}/plans`).data?.items ?? [];
+  const plans = usePlans(group.id).items;
   return (
     <>
       <ChipGroup
@@ -57,6 +54,16 @@ function KindFields({ form, group }) {
 
 function TimeFields({ form }) {
   const { t } = useTranslation('market');
+  // A membership runs from the day it is bought, so its one date is the end of the sale.
+  if (form.values.kind === 'membership') {
+    return (
+      <DateTimeField
+        label={t('listing.soldUntil')}
+        hint={t('listing.soldUntilHint')}
+        {...form.field('startsAt')}
+      />
+    );
+  }
   return (
     <>
       <DateTimeField
@@ -89,27 +96,36 @@ function SpotFields({ form, group }) {
   );
 }
 
+const deadlineOf = (listing) =>
+  wallClock(listing.registrationDeadline, listing.deadlineUtcOffsetMinutes);
+
+function startOf(listing) {
+  if (!listing) return daysAhead(28);
+  return listing.planId
+    ? deadlineOf(listing)
+    : wallClock(listing.startsAt, listing.utcOffsetMinutes);
+}
+
 export const listingForm = {
   name: 'listing',
   screen: 'Listing',
-  schemas: [newListing, listingChanges],
+  useItem: useListing,
+  useItemForm: useListingForm,
 
   valuesOf: (listing) => ({
     kind: listing?.kind ?? LISTING_KINDS[0],
     planId: listing?.planId ?? null,
     capacity: String(listing?.capacity ?? ''),
-    startsAt: listing ? wallClock(listing.startsAt, listing.utcOffsetMinutes) : daysAhead(28),
+    startsAt: startOf(listing),
     // Null stands for the start.
     registrationDeadline:
-      listing?.registrationDeadline === listing?.startsAt
-        ? null
-        : wallClock(listing.registrationDeadline, listing.deadlineUtcOffsetMinutes),
+      listing?.registrationDeadline === listing?.startsAt ? null : deadlineOf(listing),
   }),
 
   toInput: ({ kind, capacity, startsAt, registrationDeadline }) => ({
     capacity: readCount(capacity),
     registrationDeadline: registrationDeadline ?? startsAt,
-    ...(kind === 'membership' && { priceCents: undefined }),
+    ...(kind === 'membership' && { priceCents: undefined, registrationDeadline: startsAt }),
   }),
 
   steps: ({ what, item, ...props }) => [
@@ -124,7 +140,7 @@ export const listingForm = {
       ),
     },
     {
-      name: 'when',
+      name: props.form.values.kind === 'membership' ? 'until' : 'when',
       fields: ['startsAt', 'registrationDeadline'],
       content: <TimeFields {...props} />,
     },

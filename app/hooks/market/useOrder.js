@@ -16,11 +16,12 @@ async function fetchQuote(order) {
   }
 }
 
-/** An order as the server prices it. `pay` takes the hold, and passes the payment to `onStarted`. */
+/** An order as the server prices it. `payment` takes the hold, and is passed to `onStarted`. */
 export function useOrder(item, onStarted) {
   const [quantity, setQuantity] = useState();
-  const [typedCode, setTypedCode] = useState('');
-  const [isApplied, setApplied] = useState(false);
+  // Until the field is touched, the server prices with the code of my open payment, if any.
+  const [typedCode, setTypedCode] = useState();
+  const [isApplied, setApplied] = useState(true);
   const order = { ...item, quantity, code: isApplied ? typedCode : null };
   const quote = useQuery({
     queryKey: ['/payments/quote', order],
@@ -30,27 +31,29 @@ export function useOrder(item, onStarted) {
     meta: { persist: false },
   });
 
-  // A code that was typed and never applied was still meant, so it goes with the payment.
-  const code = isApplied ? quote.data?.code : typedCode;
-  const payment = useAction(
-    () => api.post('/payments', { ...item, quantity: quote.data.quantity, code }),
-    {
-      refreshes: MARKET_VIEWS,
-      onSuccess(started) {
-        setCached(`/payments/${started.id}`, started);
-        onStarted(started);
-      },
-      onError: (error) => error.fields?.code && setApplied(true),
+  /** Exactly what is on screen is sent, so the server refuses if it would charge anything else. */
+  function pay() {
+    const { quantity: spots, code, totalCents } = quote.data;
+    return api.post('/payments', { ...item, quantity: spots, code, totalCents });
+  }
+  const payment = useAction(pay, {
+    refreshes: MARKET_VIEWS,
+    onSuccess(started) {
+      setCached(`/payments/${started.id}`, started);
+      onStarted(started);
     },
-  );
+    // The screen shows it above the button.
+    onError: null,
+  });
 
   return {
     quote,
     setQuantity,
     payment,
+    hasUnappliedCode: !isApplied && typedCode.trim() !== '',
     applyCode: () => setApplied(true),
     codeField: {
-      value: typedCode,
+      value: typedCode ?? quote.data?.code ?? '',
       error: isApplied ? quote.data?.codeFault : null,
       onChange(text) {
         setTypedCode(text);

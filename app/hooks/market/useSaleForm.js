@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { api } from '../../services/api';
-import { refresh } from '../../services/cache';
+import { refresh, setCached } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 import { changesOf } from '../../utils/changes';
 import { useForm } from '../useForm';
@@ -14,7 +14,7 @@ const SENT_WITH = { lat: WITH_POSITION, lng: WITH_POSITION };
  * A form that adds one of `kind` ("listings") under the path `parent`, or edits `item`. `schemas`
  * are those for a new one and for changes.
  */
-export function useSaleForm({ kind, parent, item, schemas, values, toInput, guard, onSaved }) {
+export function useSaleForm(kind, parent, schemas, { item, values, toInput, guard, onSaved }) {
   const [initial] = useState(values);
   return useForm({
     guard,
@@ -25,6 +25,7 @@ export function useSaleForm({ kind, parent, item, schemas, values, toInput, guar
       const saved = await (item
         ? api.patch(`/${kind}/${item.id}`, body)
         : api.post(`${parent}/${kind}`, body));
+      setCached(`/${kind}/${saved.id}`, saved);
       refresh(...MARKET_VIEWS);
       haptics.success();
       onSaved(saved);

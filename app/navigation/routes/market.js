@@ -12,6 +12,8 @@ export const routes = [
   form('EditExperience', 'experience/:experienceId/edit'),
   page('Bookings', 'experience/:experienceId/bookings'),
 
+  page('GroupListings', 'group/:groupId/listings'),
+  page('GroupSlots', 'group/:groupId/lessons'),
   page('Plans', 'group/:groupId/plans'),
   page('Discounts', 'group/:groupId/discounts'),
   page('Payments', 'group/:groupId/payments'),

@@ -2,10 +2,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Entry } from '../../components/market/Entry';
 import { Button, Empty, Header, PagedList, Screen } from '../../components/ui';
-import { useConfirmed } from '../../hooks/market/useConfirmed';
-import { useApi, usePaged } from '../../hooks/useApi';
+import { useBookings, useExperience } from '../../hooks/market/useExperiences';
+import { useRefund } from '../../hooks/market/useGroupPayments';
+import { useListing, useRegistrations } from '../../hooks/market/useListings';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
 import { shareLink } from '../../services/share';
 import { formatWhen } from '../../utils/dates';
 
@@ -15,7 +15,7 @@ function Attendee({ attendee, timeZone }) {
   const { paymentId, quantity, startsAt } = attendee;
   const name = attendee.displayName || t('deletedAccount');
   const isConfirmed = attendee.status === 'confirmed';
-  const remove = useConfirmed('remove', () => api.post(`/payments/${paymentId}/refund`), {
+  const remove = useRefund(paymentId, 'remove', {
     values: { name },
     of: name,
   });
@@ -36,16 +36,8 @@ function Attendee({ attendee, timeZone }) {
   );
 }
 
-/** Who has registered for a listing, or booked an experience. */
-export function AttendeesScreen({ route }) {
+function Attendees({ kind, item, link, query }) {
   const { t } = useTranslation('market');
-  const { listingId, experienceId } = route.params;
-  const [path, kind, link] = listingId
-    ? [`/listings/${listingId}`, 'registrations', `/listing/${listingId}`]
-    : [`/experiences/${experienceId}`, 'bookings', `/experience/${experienceId}`];
-  const { data: item } = useApi(path);
-  const query = usePaged(`${path}/${kind}`);
-
   const share = {
     label: t('common:share'),
     onPress: () => shareLink({ title: item?.title, path: link }),
@@ -63,4 +55,16 @@ export function AttendeesScreen({ route }) {
       />
     </Screen>
   );
+}
+
+export function RegistrationsScreen({ route }) {
+  const { listingId: id } = route.params;
+  const [item, query] = [useListing(id).data, useRegistrations(id)];
+  return <Attendees kind="registrations" item={item} link={`/listing/${id}`} query={query} />;
+}
+
+export function BookingsScreen({ route }) {
+  const { experienceId: id, slotId } = route.params;
+  const [item, query] = [useExperience(id).data, useBookings(id, slotId)];
+  return <Attendees kind="bookings" item={item} link={`/experience/${id}`} query={query} />;
 }

@@ -8,7 +8,8 @@ import { SalePage } from '../../components/market/SalePage';
 import { ClaimActions } from '../../components/market/PurchaseActions';
 import { SlotList } from '../../components/market/SlotList';
 import { Button } from '../../components/ui';
-import { useGoToCheckout, useOnSale } from '../../hooks/market/useOnSale';
+import { useEndExperience, useExperience } from '../../hooks/market/useExperiences';
+import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { useNow } from '../../hooks/useNow';
 
 function BookingBar({ experience, slot, now }) {
@@ -31,12 +32,12 @@ function BookingBar({ experience, slot, now }) {
   return (
     <>
       <StatePill {...state} />
-      {slot.myBooking && <ClaimActions claim={slot.myBooking} startsAt={slot.startsAt} />}
+      {slot.myBooking && <ClaimActions claim={slot.myBooking} />}
     </>
   );
 }
 
-function ExperiencePage({ experience, navigation }) {
+function ExperiencePage({ experience, navigation, onRefresh }) {
   const { t } = useTranslation('market');
   const now = useNow();
   const [chosenId, choose] = useState(null);
@@ -61,8 +62,9 @@ function ExperiencePage({ experience, navigation }) {
           detail: t(`experience.formatHints.${format}`),
         },
       }}
+      onRefresh={onRefresh}
       footer={<BookingBar experience={experience} slot={chosen} now={now} />}
-      manage={canChange && <EndButton name="experience" item={experience} />}
+      manage={canChange && <EndButton useEnd={useEndExperience} item={experience} />}
     >
       {!endedAt && <SlotList experience={experience} chosen={chosen} onChoose={choose} now={now} />}
       {canChange && (
@@ -78,9 +80,12 @@ function ExperiencePage({ experience, navigation }) {
 }
 
 export function ExperienceScreen({ route, navigation }) {
+  const query = useExperience(route.params.experienceId);
   return (
-    <ItemGate query={useOnSale(`/experiences/${route.params.experienceId}`)}>
-      {(experience) => <ExperiencePage experience={experience} navigation={navigation} />}
+    <ItemGate query={query}>
+      {(experience) => (
+        <ExperiencePage experience={experience} navigation={navigation} onRefresh={query.refresh} />
+      )}
     </ItemGate>
   );
 }

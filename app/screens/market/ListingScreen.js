@@ -5,29 +5,31 @@ import { fullness, spotsTaken } from '../../components/events/describe';
 import { ItemGate } from '../../components/items/ItemScreen';
 import { SpotsCard } from '../../components/items/SpotsCard';
 import { StatePill } from '../../components/items/StatePill';
-import { buyLabel, listingState, takesRegistrations } from '../../components/market/describe';
+import {
+  buyLabel,
+  listingState,
+  listingWhen,
+  registrationAt,
+} from '../../components/market/describe';
 import { EndButton } from '../../components/market/EndButton';
 import { MyReceipts } from '../../components/market/MyReceipts';
 import { SalePage } from '../../components/market/SalePage';
 import { ClaimActions } from '../../components/market/PurchaseActions';
 import { Button, InfoLine } from '../../components/ui';
-import { useConfirmed } from '../../hooks/market/useConfirmed';
-import { useGoToCheckout, useOnSale } from '../../hooks/market/useOnSale';
+import {
+  useCancelListing,
+  useListing,
+  useToggleRegistration,
+} from '../../hooks/market/useListings';
+import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
 import { formatWhen } from '../../utils/dates';
 
-function CloseButton({ listing: { id, status } }) {
-  const isOpen = status === 'open';
-  const change = useConfirmed(
-    isOpen ? 'close' : 'reopen',
-    () => api.patch(`/listings/${id}`, { status: isOpen ? 'closed' : 'open' }),
-    { danger: false },
-  );
-  return <Button small kind="quiet" {...change} />;
+function CloseButton({ listing }) {
+  return <Button small kind="quiet" {...useToggleRegistration(listing)} />;
 }
 
-function ListingPage({ listing, navigation }) {
+function ListingPage({ listing, navigation, onRefresh }) {
   const { t } = useTranslation('market');
   const now = useNow();
   const checkOut = useGoToCheckout();
@@ -37,18 +39,19 @@ function ListingPage({ listing, navigation }) {
   const canChange = listing.canManage && !isCancelled && now < Date.parse(startsAt);
   const beforeDeadline = now < Date.parse(registrationDeadline);
   const deadline = { ...listing, utcOffsetMinutes: listing.deadlineUtcOffsetMinutes };
-
-  const isOpen = takesRegistrations(listing, now);
+  const registration = registrationAt(listing, now);
 
   function closing() {
-    if (!isOpen) return beforeDeadline ? 'listing.closedEarly' : 'listing.closed';
-    return registrationDeadline === startsAt ? 'listing.closesAtStart' : 'listing.closes';
+    if (registration === 'full') return 'listing.full';
+    if (registration === 'closed') return beforeDeadline ? 'listing.closedEarly' : 'listing.closed';
+    const closesAtStart = registrationDeadline === startsAt && !listing.planId;
+    return closesAtStart ? 'listing.closesAtStart' : 'listing.closes';
   }
 
   const footer = state ? (
     <>
       <StatePill {...state} />
-      {myRegistration && <ClaimActions claim={myRegistration} startsAt={startsAt} />}
+      {myRegistration && <ClaimActions claim={myRegistration} />}
     </>
   ) : (
     <Button
@@ -60,7 +63,7 @@ function ListingPage({ listing, navigation }) {
   const manage = canChange && (
     <>
       {beforeDeadline && <CloseButton listing={listing} />}
-      <EndButton name="listing" item={listing} />
+      <EndButton useEnd={useCancelListing} item={listing} />
     </>
   );
 
@@ -72,8 +75,9 @@ function ListingPage({ listing, navigation }) {
       intro={{
         host: { displayName: listing.groupName },
         byline: t(`listing.bylines.${listing.kind}`),
-        fact: { icon: CalendarDays, text: formatWhen(listing, now), detail: listing.venueLabel },
+        fact: { icon: CalendarDays, text: listingWhen(listing, now), detail: listing.venueLabel },
       }}
+      onRefresh={onRefresh}
       footer={footer}
       manage={manage}
     >
@@ -81,7 +85,7 @@ function ListingPage({ listing, navigation }) {
         <SpotsCard
           item={listing}
           taken={takenCount}
-          tag={isOpen && fullness(listing)}
+          tag={registration !== 'closed' && fullness(listing)}
           text={
             capacity === null
               ? t('listing.registered', { count: takenCount })
@@ -108,9 +112,12 @@ function ListingPage({ listing, navigation }) {
 }
 
 export function ListingScreen({ route, navigation }) {
+  const query = useListing(route.params.listingId);
   return (
-    <ItemGate query={useOnSale(`/listings/${route.params.listingId}`)}>
-      {(listing) => <ListingPage listing={listing} navigation={navigation} />}
+    <ItemGate query={query}>
+      {(listing) => (
+        <ListingPage listing={listing} navigation={navigation} onRefresh={query.refresh} />
+      )}
     </ItemGate>
   );
 }

@@ -7,8 +7,7 @@ import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { PaymentEntry } from '../../components/market/PaymentEntry';
 import { PayoutPrompt } from '../../components/items/PayoutPrompt';
 import { Card, Divider, Empty, Header, PagedList, Screen, Tabs } from '../../components/ui';
-import { useApi, usePaged } from '../../hooks/useApi';
-import { refresh } from '../../services/cache';
+import { useGroupPayments, useTakings } from '../../hooks/market/useGroupPayments';
 import { layout, space } from '../../styles/theme';
 import { money } from '../../utils/money';
 
@@ -30,11 +29,12 @@ function Summary({ summary: { currency, grossCents, refundedCents, netCents, byT
 
 function Payments({ group }) {
   const { t } = useTranslation('market');
-  const path = `/groups/${group.id}/payments`;
-  const { data: summary } = useApi(`${path}/summary`);
+  const summary = useTakings(group.id);
   const [chosenTab, setTab] = useState(null);
-  const tab = chosenTab ?? (summary?.openRequests > 0 ? 'requests' : 'all');
-  const query = usePaged(path, { params: tab === 'requests' ? { refundRequest: 'open' } : {} });
+  // Chosen once, so that a request which comes or goes does not change the list being read.
+  if (summary && !chosenTab) setTab(summary.openRequests > 0 ? 'requests' : 'all');
+  const tab = chosenTab ?? 'all';
+  const query = useGroupPayments(group.id, tab === 'requests' ? { refundRequest: 'open' } : {});
   const tabs = [
     { value: 'all', label: t('payments.tabs.all') },
     { value: 'requests', label: t('payments.tabs.requests'), count: summary?.openRequests },
@@ -56,7 +56,7 @@ function Payments({ group }) {
         header={header}
         renderItem={({ item }) => <PaymentEntry key={item.id} payment={item} />}
         empty={<Empty icon={Wallet} {...t(`payments.empty.${tab}`, { returnObjects: true })} />}
-        onRefresh={() => refresh(path)}
+        onRefresh={query.refresh}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { Figure, Totals } from '../../components/checkout/Totals';
 import { StatePill } from '../../components/items/StatePill';
 import { ITEM_ICONS, paidForDate, paymentState } from '../../components/market/describe';
 import { Card, Header, LinkRow, Loaded, Screen, Text } from '../../components/ui';
-import { useApi } from '../../hooks/useApi';
+import { usePayment } from '../../hooks/market/usePayments';
 import { goTo } from '../../services/navigation';
 import { formatDate } from '../../utils/dates';
 
@@ -33,6 +33,7 @@ function Receipt({ payment }) {
             {t(`receipt.${name}`, { note: payment[name] })}
           </Text>
         ))}
+        {payment.refundFailed && <Text variant="detail">{t('receipt.refundFailed')}</Text>}
         <Text selectable variant="small" color="muted">
           {t('receipt.reference', { id: payment.id, name: payment.buyerName })}
         </Text>
@@ -43,7 +44,7 @@ function Receipt({ payment }) {
 
 export function ReceiptScreen({ route }) {
   const { t } = useTranslation('market');
-  const query = useApi(`/payments/${route.params.paymentId}`);
+  const query = usePayment(route.params.paymentId);
   return (
     <Screen
       header={<Header title={t('receipt.title')} />}

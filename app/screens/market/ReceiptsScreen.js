@@ -2,13 +2,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { ITEM_ICONS, paidForDate, paymentState } from '../../components/market/describe';
 import { Divider, Empty, Header, LinkRow, PagedList, Screen } from '../../components/ui';
-import { usePaged } from '../../hooks/useApi';
+import { useReceipts } from '../../hooks/market/usePayments';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
 
 export function ReceiptsScreen({ navigation }) {
   const { t } = useTranslation('market');
-  const query = usePaged('/me/payments');
+  const query = useReceipts();
   return (
     <Screen scroll={false} header={<Header title={t('receipts.title')} />}>
       <PagedList

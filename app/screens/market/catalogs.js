@@ -7,11 +7,12 @@ import { discountTerms, ITEM_ICONS, planTerms } from '../../components/market/de
 import { DiscountSheet } from '../../components/market/DiscountSheet';
 import { PlanSheet } from '../../components/market/PlanSheet';
 import { Button, Divider, Empty, Header, LinkRow, PagedList, Screen } from '../../components/ui';
-import { usePaged } from '../../hooks/useApi';
+import { useDiscounts } from '../../hooks/market/useDiscounts';
+import { usePlans } from '../../hooks/market/usePlans';
 
-function Catalog({ group, kind, icon, rowOf, Editor, startsAdding }) {
+function Catalog({ group, kind, icon, useItems, rowOf, Editor, startsAdding }) {
   const { t } = useTranslation('market');
-  const query = usePaged(`/groups/${group.id}/${kind}`);
+  const query = useItems(group.id);
   const [editing, setEditing] = useState(startsAdding ? {} : null);
   return (
     <Screen
@@ -45,6 +46,7 @@ const catalogScreen = (catalog) =>
 
 export const PlansScreen = catalogScreen({
   kind: 'plans',
+  useItems: usePlans,
   icon: ITEM_ICONS.membership,
   rowOf: (plan) => ({ label: plan.name, hint: planTerms(plan) }),
   Editor: PlanSheet,
@@ -52,6 +54,7 @@ export const PlansScreen = catalogScreen({
 
 export const DiscountsScreen = catalogScreen({
   kind: 'discounts',
+  useItems: useDiscounts,
   icon: BadgePercent,
   rowOf: (discount) => ({ label: discount.code, hint: discountTerms(discount) }),
   Editor: DiscountSheet,

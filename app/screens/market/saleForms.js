@@ -4,29 +4,29 @@ import { ItemGate } from '../../components/items/ItemScreen';
 import { experienceForm } from '../../components/market/experienceForm';
 import { listingForm } from '../../components/market/listingForm';
 import { SaleForm } from '../../components/market/SaleForm';
-import { useApi } from '../../hooks/useApi';
 
-function GatedForm({ offer, groupId, item }) {
+function GatedForm({ kind, groupId, item }) {
   const { t } = useTranslation('market');
   return (
-    <OrganizerGate groupId={groupId} title={t(`${offer.name}.${item ? 'edit' : 'new'}`)}>
-      {(group) => <SaleForm offer={offer} group={group} item={item} />}
+    <OrganizerGate groupId={groupId} title={t(`${kind.name}.${item ? 'edit' : 'new'}`)}>
+      {(group) => <SaleForm kind={kind} group={group} item={item} />}
     </OrganizerGate>
   );
 }
 
-const createScreenOf = (offer) =>
-  function CreateOfferScreen({ route }) {
-    return <GatedForm offer={offer} groupId={route.params.groupId} />;
+const createScreenOf = (kind) =>
+  function CreateScreen({ route }) {
+    return <GatedForm kind={kind} groupId={route.params.groupId} />;
   };
 
-const editScreenOf = (offer) =>
-  function EditOfferScreen({ route }) {
+const editScreenOf = (kind) =>
+  function EditScreen({ route }) {
     const { t } = useTranslation('market');
-    const query = useApi(`/${offer.name}s/${route.params[`${offer.name}Id`]}`);
+    const { name, useItem } = kind;
+    const query = useItem(route.params[`${name}Id`]);
     return (
-      <ItemGate query={query} title={t(`${offer.name}.edit`)}>
-        {(item) => <GatedForm offer={offer} groupId={item.groupId} item={item} />}
+      <ItemGate query={query} title={t(`${name}.edit`)}>
+        {(item) => <GatedForm kind={kind} groupId={item.groupId} item={item} />}
       </ItemGate>
     );
   };
