@@ -1,3 +1,5 @@
+import { pastFault } from './timeRules.js';
+
 /** A request that is turned down for a reason that the person can be shown. */
 export class Refusal extends Error {
   constructor(status, code, message, details) {
@@ -12,7 +14,8 @@ export const badInput = (fields, code = 'bad_input') =>
   new Refusal(400, code, Object.values(fields)[0], { fields });
 
 export function demandFuture(field, instant, now) {
-  if (instant <= now) throw badInput({ [field]: 'Choose a time that is still to come.' });
+  const fault = pastFault(instant, now);
+  if (fault) throw badInput({ [field]: fault });
 }
 
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in to continue.');

@@ -3,6 +3,7 @@ import { demand, isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { EVENT_SETTINGS, SETTING_NAMES } from '#core/schemas/events.js';
 import { addMinutes } from '#core/time.js';
+import { LONGEST_EVENT } from '#core/timeRules.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { columnsOf, empty, raw, sql } from '#platform/sql.js';
@@ -10,7 +11,6 @@ import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { shownName } from '../accounts/shownName.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
-import { LONGEST_EVENT } from './schedule.js';
 
 const RECENT_EVENTS = 200;
 const MAX_VENUES = 8;

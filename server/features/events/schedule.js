@@ -1,11 +1,11 @@
 import { badInput } from '#core/refusal.js';
 import { addMinutes, DAY, minutesBetween } from '#core/time.js';
+import { lengthFault } from '#core/timeRules.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 
 // An event's other times are handled as distances from its start, in minutes, so that they follow
 // it through edits and through the weeks of a series.
 
-export const LONGEST_EVENT = 31 * DAY;
 export const REMINDER_BEFORE = DAY;
 
 export const DEFAULT_DISTANCES = { rsvpOpensAt: null, rsvpClosesAt: 0, refundUntil: -DAY };
@@ -23,8 +23,7 @@ export function distancesIn(fields, { startsAt, timeZone }) {
 
 function checkDistances({ endsAt, rsvpOpensAt, rsvpClosesAt, refundUntil }) {
   const faults = {};
-  if (endsAt <= 0) faults.endsAt = 'The end must be after the start.';
-  if (endsAt > LONGEST_EVENT) faults.endsAt = `An event lasts at most ${LONGEST_EVENT / DAY} days.`;
+  if (lengthFault(endsAt)) faults.endsAt = lengthFault(endsAt);
   if (rsvpClosesAt > 0) faults.rsvpClosesAt = 'RSVPs must close by the start.';
   if (refundUntil > 0) faults.refundUntil = 'Refunds must end by the start.';
   if (rsvpOpensAt !== null && rsvpOpensAt >= rsvpClosesAt) {

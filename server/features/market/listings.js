@@ -1,5 +1,6 @@
 import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { demand, isOrganizer } from '#core/access.js';
+import { deadlineFault } from '#core/timeRules.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
@@ -70,9 +71,8 @@ async function timesAfter(tx, before, changes) {
   for (const [field, time] of Object.entries({ startsAt, registrationDeadline })) {
     if (time !== before[field]) demandFuture(field, time, tx.clock.now());
   }
-  if (registrationDeadline > startsAt) {
-    throw badInput({ registrationDeadline: 'Registration must close by the start.' });
-  }
+  const fault = deadlineFault(registrationDeadline, startsAt);
+  if (fault) throw badInput({ registrationDeadline: fault });
   return {
     timeZone,
     startsAt,
