@@ -12,7 +12,7 @@ export const isOwner = (standing) => isMember(standing) && standing.role === 'ow
 
 export const isOrganizer = (standing) => isMember(standing) && standing.role !== 'member';
 
-const membersOnly = ({ groupId }) =>
+export const membersOnly = ({ groupId }) =>
   forbidden('members_only', 'This is for members of the group.', { groupId });
 
 const RULES = {

@@ -1,20 +1,15 @@
 import { checkUnpaidHolds } from '../holds.js';
 import { badInput, conflict } from '../refusal.js';
-import { freeSpots, partySize, rsvpWindow } from './spots.js';
-
-const WINDOW_REFUSALS = {
-  cancelled: ['event_cancelled', 'This event has been cancelled.'],
-  started: ['rsvp_closed', 'This event has already started.'],
-  closed: ['rsvp_closed', 'RSVPs for this event have closed.'],
-  not_open: ['rsvp_not_open', 'RSVPs for this event are not open yet.'],
-};
+import { windowRefusal } from './admission.js';
+import { FRESH } from './rsvp.js';
+import { freeSpots, partySize } from './spots.js';
 
 const ARRIVALS = { going: 'joined', pending_payment: 'held', waitlist: 'queued' };
 
 /** Throws unless RSVPs are open, or are shut only in one of the `tolerated` ways. */
 export function demandOpen({ event, now }, ...tolerated) {
-  const window = rsvpWindow(event, now);
-  if (window !== 'open' && !tolerated.includes(window)) throw conflict(...WINDOW_REFUSALS[window]);
+  const refusal = windowRefusal(event, now, ...tolerated);
+  if (refusal) throw refusal;
 }
 
 export function demandPartyAllowed({ maxPlusOnes, capacity }, plusOnes) {
@@ -29,43 +24,45 @@ export function demandPartyAllowed({ maxPlusOnes, capacity }, plusOnes) {
   }
 }
 
-/** Puts someone who is not on the event into it, or at the back of its queue. */
-export function arrive(queue, { personId, actorId, mayWait = true, ...details }) {
-  const { event, now } = queue;
-  const earlier = queue.rsvps.get(personId);
-  const rsvp = {
-    id: earlier?.id,
-    personId,
-    userId: personId,
-    guestName: null,
-    status: 'cancelled',
-    promoteUntil: null,
-    holdExpiresAt: null,
-    added: false,
-    priceCents: 0,
-    paymentId: null,
-    unpaidHolds: 0,
-    here: false,
-    paid: false,
-    createdAt: now,
-    ...details,
-  };
-  demandPartyAllowed(event, rsvp.plusOnes);
-  if (earlier && queue.mustPay(rsvp)) {
-    rsvp.unpaidHolds = checkUnpaidHolds(earlier.unpaidHolds, earlier.updatedAt, now);
-  }
-
+function hasRoom({ event }, party) {
   // Nobody waiting fits the free spots, unless selling is paused: then they are kept for them.
   const keptForOthers = event.sellingPaused && event.waitlistCount > 0;
-  const fits = partySize(rsvp) <= freeSpots(event) && !keptForOthers;
+  return partySize(party) <= freeSpots(event) && !keptForOthers;
+}
+
+/** Gives the party its spots if they can be had now, and else the last place in line. */
+export function enter(queue, rsvp, expiry) {
+  const cannotPay = queue.event.sellingPaused && queue.mustPay(rsvp);
+  if (hasRoom(queue, rsvp) && !cannotPay) queue.giveSpots(rsvp, expiry);
+  else queue.set(rsvp, { status: 'waitlist', place: queue.nextPlace() });
+}
+
+/** Puts someone who has no spot and no place in line into the event, or at the back of its queue. */
+export function arrive(queue, { personId, actorId, reason, mayWait = true, ...details }) {
+  const { event, now } = queue;
+  const rsvp = queue.rsvpOf(personId);
+  const party = { ...FRESH, unpaidHolds: 0, createdAt: now, ...details };
+  demandPartyAllowed(event, party.plusOnes);
+  if (queue.mustPay(party)) {
+    party.unpaidHolds = checkUnpaidHolds(rsvp.unpaidHolds, rsvp.updatedAt, now);
+  }
+  const fits = hasRoom(queue, party);
   if (!fits && !mayWait) throw conflict('full', 'There are not enough spots left.');
-  if (fits && event.sellingPaused && queue.mustPay(rsvp)) {
+  if (fits && event.sellingPaused && queue.mustPay(party)) {
     throw conflict('selling_paused', 'This group cannot take payments at the moment.');
   }
 
-  queue.changed.delete(earlier);
-  if (fits) queue.admit(rsvp);
-  else queue.set(rsvp, { status: 'waitlist', place: queue.nextPlace() });
-  queue.record(ARRIVALS[rsvp.status], rsvp, { actorId });
+  queue.set(rsvp, party);
+  enter(queue, rsvp);
+  queue.record(ARRIVALS[rsvp.status], rsvp, { actorId, reason });
+  return rsvp;
+}
+
+/** Notes that someone wants a spot when the date opens. It takes none. */
+export function ask(queue, { personId, actorId, reason, ...details }) {
+  const rsvp = queue.rsvpOf(personId);
+  const place = queue.nextPlace();
+  queue.set(rsvp, { ...FRESH, ...details, status: 'asked', place, createdAt: queue.now });
+  queue.record('asked', rsvp, { actorId, reason });
   return rsvp;
 }

@@ -1,39 +1,66 @@
+import { offerExpiry } from '../holds.js';
 import { conflict, notFound } from '../refusal.js';
+import { audienceRefusal } from './admission.js';
 import { arrive, demandOpen } from './arrival.js';
+import { letIn } from './letIn.js';
 import { refundGround } from './playerCommands.js';
+import { OWN_CHOICE } from './rsvp.js';
 import { isOn } from './spots.js';
 
-const OWN_CHOICE = ['left', 'account_deleted'];
 // Removal from the group has a notification of its own.
 const TOLD_HERE = ['organizer', 'private', 'refunded'];
 
-function findOn(queue, personId) {
-  const rsvp = queue.rsvps.get(personId);
-  if (!isOn(rsvp)) throw notFound('RSVP');
-  return rsvp;
-}
-
-function remove(queue, { personIds, actorId, reason }) {
+export function remove(queue, { personIds, actorId, reason }) {
   for (const rsvp of personIds.map((personId) => queue.rsvps.get(personId)).filter(isOn)) {
     const refund = OWN_CHOICE.includes(reason)
       ? refundGround(queue.event, rsvp.updatedAt, queue.now)
       : 'removed';
-    queue.end(rsvp, { refund });
+    queue.end(rsvp, reason, { refund });
     queue.record('removed', rsvp, { actorId, reason });
     if (TOLD_HERE.includes(reason)) queue.tell('rsvp_removed', rsvp, reason);
   }
 }
 
+function tick(queue, rsvp, { here = rsvp.here, paid = rsvp.paid }) {
+  if (here !== rsvp.here || paid !== rsvp.paid) queue.set(rsvp, { here, paid });
+}
+
+function mayReturn(queue, { userId, added }) {
+  if (!userId) return true;
+  const person = queue.person(userId);
+  return person.mayTakePart && (added ? person.isMember : !audienceRefusal(queue.event, person));
+}
+
+function bringBack(queue, rsvp) {
+  const { endedFrom, priceCents } = rsvp;
+  queue.set(rsvp, { endedFrom: null, endReason: null, priceCents: 0 });
+  const hadSpots = endedFrom === 'going' || endedFrom === 'pending_payment';
+  if (!hadSpots || priceCents === 0) return queue.set(rsvp, { status: endedFrom });
+  if (queue.event.sellingPaused) {
+    return queue.set(rsvp, { status: 'waitlist', place: -queue.nextPlace() });
+  }
+  const { place } = rsvp;
+  queue.giveSpots(rsvp, offerExpiry);
+  queue.set(rsvp, { place });
+  if (rsvp.status === 'pending_payment') queue.tell('offer', rsvp);
+}
+
 /** What organizers, or changes to the group and the event, do. */
 export const ORGANIZER_COMMANDS = {
-  /** A member, or with `guestName` a guest. RSVPs need not be open, but the queue still counts. */
-  add(queue, { personId, guestName = null, plusOnes = 0, actorId }) {
-    const current = queue.rsvps.get(personId);
-    if (isOn(current)) return current;
+  /**
+   * A member, or with `guestName` a guest. RSVPs need not be open, but until the start the queue
+   * still counts. From then on they are a walk-up.
+   */
+  add(queue, { personId, guestName = null, plusOnes = 0, inPlaceOf, actorId }) {
+    const current = queue.rsvpOf(personId);
+    const { status } = current;
+    if (isOn(current) && status !== (queue.started ? 'waitlist' : 'asked')) return current;
     demandOpen(queue, 'not_open', 'closed', 'started');
-    const userId = guestName ? null : personId;
-    const rsvp = arrive(queue, { personId, userId, guestName, plusOnes, actorId, added: true });
-    if (userId !== actorId) queue.tell('rsvp_added', rsvp);
+    const party = { personId, userId: guestName ? null : personId, guestName, plusOnes, actorId };
+    if (queue.started) return letIn(queue, { ...party, inPlaceOf });
+    const answered = status === 'asked' || personId === actorId;
+    const rsvp = arrive(queue, { ...party, added: true, answered });
+    if (personId !== actorId) queue.tell('rsvp_added', rsvp);
     return rsvp;
   },
 
@@ -49,16 +76,31 @@ export const ORGANIZER_COMMANDS = {
     return rsvp;
   },
 
-  /** Ticks Here or Paid, or moves someone to the front of the queue. */
-  mark(queue, { personId, actorId, front, ...ticks }) {
-    const rsvp = findOn(queue, personId);
-    if (front) {
-      if (rsvp.status !== 'waitlist') throw conflict('not_waiting', 'They are not waiting.');
+  /** Ticks Here or Paid, moves someone who waits to the front, or with `admit` lets them in. */
+  mark(queue, { personId, actorId, front, admit, inPlaceOf, ...ticks }) {
+    const rsvp = queue.rsvps.get(personId);
+    // Ticks outlast an RSVP, so they can be put right after it.
+    if (!rsvp || (!isOn(rsvp) && !rsvp.endedFrom)) throw notFound('RSVP');
+    const letsIn = admit && rsvp.status !== 'going';
+    if ((front || letsIn) && rsvp.status !== 'waitlist') {
+      throw conflict('not_waiting', 'They are not waiting.');
+    }
+    if (letsIn) letIn(queue, { personId, inPlaceOf, actorId });
+    else if (front) {
       queue.set(rsvp, { place: -queue.nextPlace() });
       queue.record('fronted', rsvp, { actorId });
     }
-    queue.set(rsvp, { here: ticks.here ?? rsvp.here, paid: ticks.paid ?? rsvp.paid });
+    tick(queue, rsvp, ticks);
     return rsvp;
+  },
+
+  /** Ticks those of the people who are going, or everyone who is. A card payment stays Paid. */
+  markGoing(queue, { personIds = [...queue.rsvps.keys()], here, paid }) {
+    const going = personIds
+      .map((personId) => queue.rsvpOf(personId))
+      .filter(({ status }) => status === 'going');
+    for (const rsvp of going) tick(queue, rsvp, rsvp.paymentId ? { here } : { here, paid });
+    return going;
   },
 
   /** Notes a capacity that the event already has. */
@@ -66,11 +108,25 @@ export const ORGANIZER_COMMANDS = {
     queue.record('capacity', undefined, { actorId, amount: queue.event.capacity });
   },
 
-  /** Needs every RSVP of the event. */
   cancelEvent(queue, { actorId }) {
     for (const rsvp of [...queue.rsvps.values()].filter(isOn)) {
-      queue.end(rsvp, { refund: 'event_cancelled' });
+      queue.end(rsvp, 'event_cancelled', { refund: 'event_cancelled' });
       queue.record('event_cancelled', rsvp, { actorId });
     }
+  },
+
+  /** Those who came off with the call-off return to their old places, if they still may. */
+  restoreEvent(queue, { actorId }) {
+    const calledOff = [...queue.rsvps.values()].filter(
+      ({ endReason }) => endReason === 'event_cancelled',
+    );
+    // From the back, since whoever cannot be offered a spot just now goes to the front of the line.
+    for (const rsvp of calledOff.sort((a, b) => b.place - a.place)) {
+      const returns = mayReturn(queue, rsvp);
+      if (returns) bringBack(queue, rsvp);
+      else queue.set(rsvp, { endReason: 'audience' });
+      queue.record(returns ? 'restored' : 'removed', rsvp, { actorId, reason: rsvp.endReason });
+    }
+    return calledOff.filter(isOn);
   },
 };

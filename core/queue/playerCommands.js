@@ -1,5 +1,7 @@
-import { conflict, demandFuture } from '../refusal.js';
-import { arrive, demandOpen, demandPartyAllowed } from './arrival.js';
+import { membersOnly } from '../access.js';
+import { badInput, conflict, demandFuture } from '../refusal.js';
+import { nextStep } from './admission.js';
+import { arrive, ask, demandOpen, demandPartyAllowed } from './arrival.js';
 import { freeSpots, isOn } from './spots.js';
 
 /** Why a cancellation now is refunded at once, or nothing if it has to be asked for. */
@@ -8,18 +10,27 @@ export function refundGround({ refundUntil, movedAt }, paidAt, now) {
   if (movedAt && movedAt > paidAt) return 'event_changed';
 }
 
-function readCutOff({ venue, now }, promoteUntil, current = null) {
+function readCutOff({ event, venue, now }, promoteUntil, current = null) {
   if (promoteUntil === undefined) return current;
   const cutOff = promoteUntil && venue.toInstant(promoteUntil);
-  if (cutOff && cutOff !== current) demandFuture('promoteUntil', cutOff, now);
+  if (!cutOff || cutOff === current) return cutOff;
+  demandFuture('promoteUntil', cutOff, now);
+  if (cutOff > event.startsAt) throw badInput({ promoteUntil: 'Choose a time before the start.' });
   return cutOff;
+}
+
+function demandAlone(plusOnes) {
+  if (plusOnes > 0) {
+    throw badInput({ plusOnes: 'You can ask only for yourself.' }, 'too_many_plus_ones');
+  }
 }
 
 function demandResizable(queue, rsvp, plusOnes) {
   const { event } = queue;
   const growth = plusOnes - rsvp.plusOnes;
   const going = rsvp.status === 'going';
-  if (rsvp.priceCents > 0 || (going && growth > 0 && queue.mustPay(rsvp))) {
+  const wouldGoUnpaid = growth > 0 && event.priceCents > 0 && (going || rsvp.added);
+  if (rsvp.priceCents > 0 || wouldGoUnpaid) {
     throw conflict(
       'party_fixed',
       'On a paid event, a party cannot change once its spots are held.',
@@ -38,34 +49,52 @@ function amend(queue, rsvp, { plusOnes = rsvp.plusOnes, promoteUntil }) {
   const actorId = rsvp.userId;
   const cutOff = readCutOff(queue, promoteUntil, rsvp.promoteUntil);
   if (plusOnes !== rsvp.plusOnes) {
+    if (rsvp.status === 'asked') demandAlone(plusOnes);
     demandResizable(queue, rsvp, plusOnes);
+    const previousAmount = rsvp.plusOnes;
     queue.set(rsvp, { plusOnes });
-    queue.record('plus_ones', rsvp, { actorId });
+    queue.record('plus_ones', rsvp, { actorId, previousAmount });
   }
   if (cutOff !== rsvp.promoteUntil) queue.set(rsvp, { promoteUntil: cutOff });
+  if (!rsvp.answered) queue.set(rsvp, { answered: true });
+  // Asked for by hand, it outlasts turning every week off.
+  if (rsvp.status === 'asked' && rsvp.everyWeek) queue.set(rsvp, { everyWeek: false });
   return rsvp;
 }
 
 function signUp(queue, { userId, plusOnes, promoteUntil }, mayWait) {
   const current = queue.rsvps.get(userId);
   if (isOn(current)) return amend(queue, current, { plusOnes, promoteUntil });
-  demandOpen(queue);
-  return arrive(queue, {
-    personId: userId,
-    actorId: userId,
-    plusOnes: plusOnes ?? 0,
-    promoteUntil: readCutOff(queue, promoteUntil),
-    mayWait,
-  });
+  const { action, refusal } = nextStep(queue.event, queue.person(userId), queue.now);
+  if (refusal) throw refusal;
+  const own = { personId: userId, actorId: userId, promoteUntil: readCutOff(queue, promoteUntil) };
+  if (action === 'rsvp') return arrive(queue, { ...own, plusOnes: plusOnes ?? 0, mayWait });
+  demandAlone(plusOnes);
+  return ask(queue, own);
+}
+
+function demandNotStarted(queue) {
+  if (queue.started) throw conflict('event_started', 'This event has already started.');
+}
+
+function cancel(queue, { userId }) {
+  const rsvp = queue.rsvps.get(userId);
+  if (!isOn(rsvp)) return rsvp;
+  demandNotStarted(queue);
+  queue.end(rsvp, 'cancelled', { refund: refundGround(queue.event, rsvp.updatedAt, queue.now) });
+  queue.set(rsvp, { declinedAt: queue.now });
+  queue.record('cancelled', rsvp, { actorId: userId });
+  return rsvp;
 }
 
 /** What people do for themselves. Each refuses before it changes anything. */
 export const PLAYER_COMMANDS = {
   rsvp: (queue, command) => signUp(queue, command, true),
 
-  /** Checkout: takes a hold or uses the one that stands, and never queues. */
-  hold(queue, command) {
-    const status = queue.rsvps.get(command.userId)?.status;
+  /** Takes a hold or uses the one that stands, and never queues or asks. */
+  checkOut(queue, command) {
+    const { status } = queue.rsvpOf(command.userId);
+    if (status === 'asked' || status === 'cancelled') demandOpen(queue);
     if (status === 'going') throw conflict('already_going', 'You are already going.');
     if (status === 'waitlist') {
       throw conflict('full', 'You are on the waitlist. Nobody pays until a spot is offered.');
@@ -76,7 +105,7 @@ export const PLAYER_COMMANDS = {
     return signUp(queue, command, false);
   },
 
-  confirm(queue, { userId, paymentId }) {
+  pay(queue, { userId, paymentId }) {
     const rsvp = queue.rsvps.get(userId);
     if (rsvp?.status !== 'pending_payment') {
       throw conflict('hold_lapsed', 'Your spot is no longer held.');
@@ -93,12 +122,30 @@ export const PLAYER_COMMANDS = {
     return rsvp;
   },
 
-  cancel(queue, { userId }) {
+  cancel,
+
+  /** "Can't go", which also cancels. Someone who is no member needs to have been on the date. */
+  decline(queue, { userId }) {
+    const rsvp = queue.rsvpOf(userId);
+    if (isOn(rsvp)) return cancel(queue, { userId });
+    if (!queue.rsvps.has(userId) && !queue.person(userId).isMember) {
+      throw membersOnly(queue.event);
+    }
+    if (rsvp.declinedAt) return rsvp;
+    demandNotStarted(queue);
+    demandOpen(queue, 'not_open', 'closed');
+    queue.set(rsvp, { declinedAt: queue.now, place: queue.nextPlace() });
+    queue.record('declined', rsvp, { actorId: userId });
+    return rsvp;
+  },
+
+  /** "I'm coming", after a late promotion or being added. */
+  confirm(queue, { userId }) {
     const rsvp = queue.rsvps.get(userId);
-    if (!isOn(rsvp)) return rsvp;
-    if (queue.started) throw conflict('event_started', 'This event has already started.');
-    queue.end(rsvp, { refund: refundGround(queue.event, rsvp.updatedAt, queue.now) });
-    queue.record('cancelled', rsvp, { actorId: userId });
+    if (rsvp?.status !== 'going') throw conflict('not_going', 'You have no spot on this date.');
+    if (rsvp.confirmed && rsvp.answered) return rsvp;
+    queue.set(rsvp, { confirmed: true, answered: true });
+    queue.record('confirmed', rsvp, { actorId: userId });
     return rsvp;
   },
 };

@@ -35,13 +35,19 @@ function createWorld(fields) {
       refundUntil: addMinutes(START, -DAY),
       maxPlusOnes: MODEL_MAX_PLUS_ONES,
       priceCents: 0,
-      ...{ rsvpCount: 0, heldCount: 0, waitlistCount: 0, lastPlace: 0 },
+      ...{ rsvpCount: 0, heldCount: 0, waitlistCount: 0, askedCount: 0, lastPlace: 0 },
       ...fields,
     },
     run(...commands) {
       const rsvps = [...world.rsvps.values()].map(Object.freeze);
       const outcome = runQueue(
-        { event: Object.freeze(world.event), rsvps, venue, now: world.now },
+        {
+          event: Object.freeze(world.event),
+          rsvps,
+          people: { get: () => ({}) },
+          venue,
+          now: world.now,
+        },
         commands,
       );
       world.event = outcome.event;
@@ -71,7 +77,7 @@ function play(world, { type, person, plusOnes, cutOffHours, capacity }) {
     add: { type, personId: userId, plusOnes },
     remove: { type, personIds: [userId], reason: 'organizer' },
     front: { type: 'mark', personId: userId, front: true },
-    confirm: { type, userId, paymentId: `payment ${world.money.length}` },
+    pay: { type, userId, paymentId: `payment ${world.money.length}` },
   };
   return world.run(commands[type] ?? { type, userId, plusOnes, promoteUntil });
 }
@@ -121,7 +127,7 @@ test('any sequence of commands keeps the queue as it would be on paper', () => {
 
 test('on a paid event every payment keeps a spot, or is refunded or asked back once', () => {
   const payer = fc.record({
-    type: fc.constantFrom('confirm', 'confirm', 'hold'),
+    type: fc.constantFrom('pay', 'pay', 'checkOut'),
     person: fc.nat(MODEL_PEOPLE - 1),
   });
   const property = fc.property(
@@ -154,7 +160,7 @@ test('on a paid event every payment keeps a spot, or is refunded or asked back o
 
 test('holding again does not extend a hold, and two unpaid holds mean an hour’s wait', () => {
   const world = createWorld({ capacity: 1, priceCents: 500 });
-  const hold = () => world.run({ type: 'hold', userId: 'a' });
+  const hold = () => world.run({ type: 'checkOut', userId: 'a' });
   hold();
   world.wait(10);
   assert.equal(hold().rsvp.holdExpiresAt, addMinutes(BEGINNING, 15));

@@ -1,7 +1,13 @@
+import { addMinutes, DAY } from '../time.js';
+
 export const MAX_PLUS_ONES = 5;
+
+/** A promotion or a drop-out is late from this many minutes before the start. */
+export const LATE = DAY;
 
 export const partySize = (rsvp) => 1 + rsvp.plusOnes;
 
+/** Going, held, waiting or asking. */
 export const isOn = (rsvp) => rsvp !== undefined && rsvp.status !== 'cancelled';
 
 export const takesSpots = (rsvp) => rsvp.status === 'going' || rsvp.status === 'pending_payment';
@@ -23,6 +29,12 @@ export function firstThatFit(waiting, free) {
       return fits;
     });
 }
+
+export const isLate = ({ startsAt }, now) => now >= addMinutes(startsAt, -LATE);
+
+/** From the start until a day after the end, organizers decide who gets in. */
+export const isAtPitch = ({ status, startsAt, endsAt }, now) =>
+  status !== 'cancelled' && now >= startsAt && now < addMinutes(endsAt, DAY);
 
 /** Whether the event takes RSVPs now: 'open', 'not_open', 'closed', 'started' or 'cancelled'. */
 export function rsvpWindow(event, now) {

@@ -7,7 +7,7 @@ export { empty, raw } from 'sql-template-tag';
 
 const snake = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-const columnList = (fields) => raw(fields.map(snake).join(', '));
+export const columnList = (fields) => raw(fields.map(snake).join(', '));
 
 /** The fields as columns of a table or its alias, for a SELECT. */
 export const columnsOf = (table, fields) =>

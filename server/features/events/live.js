@@ -4,8 +4,9 @@ import { oneAtATime } from '#core/oneAtATime.js';
 import { spotsLeft } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
 import { membershipsOf } from '../groups/access.js';
+import { HAS_ANSWERED } from './queue/answers.js';
 import { authorizeEvent, standingOf } from './access.js';
-import { rsvpJson } from './card.js';
+import { answerOf, rsvpJson } from './card.js';
 
 const THROTTLE_MS = 150;
 
@@ -13,13 +14,13 @@ const THROTTLE_MS = 150;
 const readForWatchers = ({ db }, eventId, userIds) =>
   db.one(sql`
     select e.id, e.group_id, g.visibility, e.version, e.revision, e.status, e.capacity,
-      e.rsvp_count, e.waitlist_count, e.going, (
+      e.rsvp_count, e.waitlist_count, e.asked_count, e.going, (
         select json_object_agg(m.user_id, json_build_object('myRole', m.role, 'myStatus', m.status))
         from ${membershipsOf(sql`g.id`, userIds)} m where g.visibility = 'private') as memberships, (
         select json_object_agg(r.user_id, ${rsvpJson(sql`case when r.status = 'waitlist' then r.n end`)})
         from (
           select *, row_number() over (partition by status order by place) as n
-          from rsvps where event_id = e.id and status <> 'cancelled') r
+          from rsvps r where event_id = e.id and ${HAS_ANSWERED}) r
         join unnest(${userIds}::uuid[]) watcher (id) on watcher.id = r.user_id) as rsvps
     from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
 
@@ -50,7 +51,7 @@ export function streamEvents(ctx) {
         watchers.remove(eventId, connection);
       } else if (seen?.version < event.version) {
         seen.version = event.version;
-        connection.send({ ...frame, myRsvp: rsvps?.[connection.userId] ?? null });
+        connection.send({ ...frame, ...answerOf(rsvps?.[connection.userId]) });
       }
     }
   }

@@ -27,14 +27,14 @@ export const eventSeller = {
   lock: (tx, { itemId, userId }) => lockQueue(tx, itemId, [userId]),
 
   async hold(tx, item, { userId, quantity }) {
-    const command = { type: 'hold', userId, plusOnes: quantity - 1 };
+    const command = { type: 'checkOut', userId, plusOnes: quantity - 1 };
     const [{ rsvp, refusal }] = await applyToQueue(tx, item.id, [command]);
     if (refusal) throw refusal;
     return rsvp;
   },
 
   async confirm(tx, { id: paymentId, itemId, userId }) {
-    const [{ refusal }] = await applyToQueue(tx, itemId, [{ type: 'confirm', userId, paymentId }]);
+    const [{ refusal }] = await applyToQueue(tx, itemId, [{ type: 'pay', userId, paymentId }]);
     return !refusal;
   },
 

@@ -2,7 +2,7 @@ import { isMember, isOwner } from '#core/access.js';
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { releaseUnpaidClaims } from '../market/release.js';
-import { releaseRsvps } from '../events/queue/release.js';
+import { releaseAsks, releaseRsvps } from '../events/queue/release.js';
 import { getStanding } from '../groups/access.js';
 import { lockGroup, lockPerson } from '../groups/locks.js';
 import { holdings, releaseHoldings } from './holdings.js';
@@ -21,10 +21,10 @@ export async function leaveGroup(ctx, { groupId, userId }) {
       throw conflict('owner_cannot_leave', 'Make another member the owner before you leave.');
     }
     await dismiss(tx, { groupId, userId }, 'none');
-    if (standing.visibility === 'private') {
-      await releaseRsvps(tx, { groupId, userIds: [userId], reason: 'left', actorId: userId });
-      await releaseUnpaidClaims(tx, { groupId, userId });
-    }
+    const loss = { groupId, userIds: [userId], reason: 'left', actorId: userId };
+    if (standing.visibility === 'public') return releaseAsks(tx, loss);
+    await releaseRsvps(tx, loss);
+    await releaseUnpaidClaims(tx, { groupId, userId });
   });
 }
 

@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import * as z from 'zod';
 import { isOrganizer } from '#core/access.js';
 import { firstThatFit, freeSpots } from '#core/queue/spots.js';
 import { toPage } from '#platform/http/paging.js';
@@ -8,19 +9,32 @@ import { shownName } from '../../accounts/shownName.js';
 import { POSITION } from './position.js';
 import { readFirstWaiters } from './store.js';
 
-const SECTIONS = ['going', 'pending_payment', 'waitlist'];
+const SECTIONS = ['going', 'pending_payment', 'waitlist', 'asked'];
+export const ROSTER_KEY = [z.int().min(1).max(SECTIONS.length), z.int()];
 const FROM_THE_TOP = [1, Number.MIN_SAFE_INTEGER];
 const NAMED_IN_PREVIEW = 20;
-const STATUS_LABELS = { going: 'Going', pending_payment: 'Spot held', waitlist: 'Waiting' };
+const STATUS_LABELS = {
+  going: 'Going',
+  pending_payment: 'Spot held',
+  waitlist: 'Waiting',
+  asked: 'Asked',
+};
 
-/** One statement, so that the positions agree with the rows. A null limit reads everyone. */
-async function readRoster({ db }, eventId, { sections, after: [section, place], limit }) {
+/**
+ * One statement, so that the positions agree with the rows. A null limit reads everyone. A date
+ * that was called off lists those who had been on it.
+ */
+async function readRoster({ db }, event, { sections, after: [section, place], limit }) {
+  const inSection =
+    event.status === 'cancelled'
+      ? sql`status = 'cancelled' and end_reason = 'event_cancelled' and ended_from = section.status`
+      : sql`status = section.status`;
   const rows = await db.all(sql`
     with page as (
       select r.*, section.n as section
       from unnest(${sections}::text[]) with ordinality section (status, n), lateral (
         select * from rsvps
-        where event_id = ${eventId} and status = section.status and section.n >= ${section}
+        where event_id = ${event.id} and ${inSection} and section.n >= ${section}
           and place > case when section.n = ${section} then ${place}::bigint else ${FROM_THE_TOP[1]}::bigint end
         order by place limit ${limit}) r
       order by section, place limit ${limit})
@@ -46,6 +60,7 @@ const SHOWN_TO_EVERYONE = [
   'status',
   'position',
   'plusOnes',
+  'endedFrom',
 ];
 
 const forEveryone = (rsvp) =>
@@ -55,13 +70,13 @@ const forEveryone = (rsvp) =>
 export async function listRoster(ctx, event, { limit, cursor = FROM_THE_TOP }) {
   const organizer = isOrganizer(event.standing);
   const sections = organizer ? SECTIONS : ['going'];
-  const rows = await readRoster(ctx, event.id, { sections, after: cursor, limit: limit + 1 });
+  const rows = await readRoster(ctx, event, { sections, after: cursor, limit: limit + 1 });
   const page = toPage(rows, limit, ({ section, place }) => [section, place]);
   return organizer ? page : { ...page, items: page.items.map(forEveryone) };
 }
 
 export async function rosterAsCsv(ctx, event) {
-  const rows = await readRoster(ctx, event.id, {
+  const rows = await readRoster(ctx, event, {
     sections: SECTIONS,
     after: FROM_THE_TOP,
     limit: null,
@@ -70,7 +85,7 @@ export async function rosterAsCsv(ctx, event) {
   return stringify(
     rows.map((rsvp) => [
       rsvp.displayName,
-      STATUS_LABELS[rsvp.status],
+      STATUS_LABELS[rsvp.endedFrom ?? rsvp.status],
       rsvp.position,
       rsvp.plusOnes,
       yesNo(!rsvp.userId),

@@ -7,7 +7,7 @@ import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas
 import { authorizeEvent } from '../access.js';
 import { createQueueEntry } from './entry.js';
 import { listHistory } from './history.js';
-import { queueJob } from './job.js';
+import { openingsJob, queueJob } from './job.js';
 import { readRsvp } from './store.js';
 import { capacityPreview, historyLine, myRsvp, rosterEntry } from './replies.js';
 import { listRoster, previewCapacity, rosterAsCsv } from './roster.js';
@@ -17,6 +17,7 @@ const personParams = ids('id', 'userId');
 
 export function queueRoutes(app, ctx) {
   ctx.dueWork.add(queueJob);
+  ctx.dueWork.add(openingsJob);
   const send = createQueueEntry(ctx);
   const eventFor = (level, request) =>
     authorizeEvent(ctx, level, request.params.id, request.userId);

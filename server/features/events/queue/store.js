@@ -1,32 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { blankRsvp } from '#core/queue/rsvp.js';
 import { MAX_PLUS_ONES } from '#core/queue/spots.js';
-import { insert, sql } from '#platform/sql.js';
+import { columnList, columnsOf, insert, sql } from '#platform/sql.js';
 import { STORE_FIRST_GOING } from '../firstGoing.js';
-import { membershipsOf } from '../../groups/access.js';
 import { shortenPayments } from '../../ledger/ledger.js';
 import { POSITION } from './position.js';
 
-const RSVP_FIELDS = [
-  'eventId',
-  'personId',
-  'id',
-  'groupId',
-  'userId',
-  'guestName',
-  'status',
-  'plusOnes',
-  'place',
-  'promoteUntil',
-  'holdExpiresAt',
-  'dueAt',
-  'added',
-  'priceCents',
-  'paymentId',
-  'unpaidHolds',
-  'here',
-  'paid',
-  'createdAt',
-  'updatedAt',
+const FIXED_FIELDS = ['eventId', 'personId', 'id', 'groupId', 'userId', 'guestName'];
+const CHANGING_FIELDS = [
+  ...Object.keys(blankRsvp()).filter((name) => !FIXED_FIELDS.includes(name)),
+  'startsAt',
+  'endsAt',
 ];
 const HISTORY_FIELDS = [
   'eventId',
@@ -36,20 +20,11 @@ const HISTORY_FIELDS = [
   'action',
   'reason',
   'amount',
+  'previousAmount',
+  'turn',
   'at',
 ];
 const UNLIMITED = 2 ** 31 - 1;
-
-/** The event's group, with the people's memberships, and those whose account was just deleted. */
-export const readGroup = ({ db }, eventId, userIds) =>
-  db.one(sql`
-    select g.visibility, g.payout_account_id, (
-      select json_object_agg(m.user_id, json_build_object('role', m.role, 'status', m.status))
-      from ${membershipsOf(sql`g.id`, userIds)} m
-    ) as memberships, array(
-      select id::text from users where id = any (${userIds}::uuid[]) and deleted_at is not null
-    ) as deleted_people
-    from events e join groups g on g.id = e.group_id where e.id = ${eventId}`);
 
 // LIMIT keeps the lateral look-up by key, where a plan made for an average event would scan.
 const rsvpsOf = (eventId, personIds) => sql`
@@ -62,8 +37,8 @@ export const readOwnAndDue = ({ db, clock }, eventId, personIds) =>
     select * from rsvps where event_id = ${eventId} and due_at <= ${clock.now()}
       and person_id <> all (${personIds}::uuid[])`);
 
-export const readEveryone = ({ db }, eventId) =>
-  db.all(sql`select * from rsvps where event_id = ${eventId} and status <> 'cancelled'`);
+export const readWhere = ({ db }, eventId, condition) =>
+  db.all(sql`select * from rsvps where event_id = ${eventId} and ${condition}`);
 
 /** Of each party size, the first waiters that `spots` could admit, leaving out `known` people. */
 export const readFirstWaiters = ({ db }, eventId, { spots, known = [], now }) =>
@@ -77,17 +52,15 @@ export const readFirstWaiters = ({ db }, eventId, { spots, known = [], now }) =>
 /** Starts the statements that store what `runQueue` returned. */
 export function writeQueue({ db }, { event, changed, history }) {
   const ids = { eventId: event.id, groupId: event.groupId };
-  for (const rsvp of changed) Object.assign(rsvp, ids, { id: rsvp.id ?? randomUUID() });
+  const { startsAt, endsAt } = event;
+  for (const rsvp of changed) {
+    Object.assign(rsvp, ids, { id: rsvp.id ?? randomUUID(), startsAt, endsAt });
+  }
   return [
     db.run(sql`
-      ${insert('rsvps', RSVP_FIELDS, changed)}
-      on conflict (event_id, person_id) do update set
-        (status, plus_ones, place, promote_until, hold_expires_at, due_at, added, price_cents,
-          payment_id, unpaid_holds, here, paid, created_at, updated_at) =
-        (excluded.status, excluded.plus_ones, excluded.place, excluded.promote_until,
-          excluded.hold_expires_at, excluded.due_at, excluded.added, excluded.price_cents,
-          excluded.payment_id, excluded.unpaid_holds, excluded.here, excluded.paid,
-          excluded.created_at, excluded.updated_at)`),
+      ${insert('rsvps', [...FIXED_FIELDS, ...CHANGING_FIELDS], changed)}
+      on conflict (event_id, person_id) do update
+      set (${columnList(CHANGING_FIELDS)}) = (${columnsOf('excluded', CHANGING_FIELDS)})`),
     db.run(sql`
       with lines as (${insert(
         'queue_history',
@@ -95,8 +68,8 @@ export function writeQueue({ db }, { event, changed, history }) {
         history.map((line) => ({ ...line, ...ids })),
       )})
       update events set rsvp_count = ${event.rsvpCount}, held_count = ${event.heldCount},
-        waitlist_count = ${event.waitlistCount}, last_place = ${event.lastPlace},
-        version = version + 1, ${STORE_FIRST_GOING}
+        waitlist_count = ${event.waitlistCount}, asked_count = ${event.askedCount},
+        last_place = ${event.lastPlace}, version = version + 1, ${STORE_FIRST_GOING}
       where id = ${event.id}`),
   ];
 }
@@ -115,6 +88,11 @@ export async function countPositions({ db }, eventId, rsvps) {
   for (const rsvp of rsvps) rsvp.position = positions.get(rsvp.personId) ?? null;
 }
 
+export const readRsvp = ({ db }, eventId, personId) =>
+  db.one(sql`
+    select r.*, r.guest_name as display_name, ${POSITION} as position
+    from rsvps r join events e on e.id = r.event_id
+    where r.event_id = ${eventId} and r.person_id = ${personId}`);
 /** After the start has moved: no hold outlasts it. */
 export async function shortenHolds(tx, { id, startsAt }) {
   await tx.db.run(sql`
@@ -122,9 +100,3 @@ export async function shortenHolds(tx, { id, startsAt }) {
     where event_id = ${id} and status = 'pending_payment' and hold_expires_at > ${startsAt}`);
   await shortenPayments(tx, id, startsAt);
 }
-
-export const readRsvp = ({ db }, eventId, personId) =>
-  db.one(sql`
-    select r.*, r.guest_name as display_name, ${POSITION} as position
-    from rsvps r join events e on e.id = r.event_id
-    where r.event_id = ${eventId} and r.person_id = ${personId}`);
