@@ -13,6 +13,7 @@ import {
 } from './fields.js';
 
 export const MAX_WEEKS = 52;
+export const MAX_EVENT_MESSAGES = 10;
 
 const ZONE_MESSAGE = 'Choose a time zone, such as Europe/London.';
 
@@ -45,6 +46,7 @@ export const EVENT_SETTINGS = {
   lat: { schema: latitude.nullable(), blank: null },
   lng: { schema: longitude.nullable(), blank: null },
   capacity: { schema: capacity.nullable(), blank: null },
+  minimum: { schema: capacity.nullable(), blank: null },
   maxPlusOnes: { schema: plusOnes, blank: 0 },
   priceCents: { schema: priceCents, blank: 0 },
   venueFeeCents: { schema: priceCents.nullable(), blank: null },
@@ -71,6 +73,13 @@ const eventFields = z.object({
 export const newEvent = eventFields.extend({ repeatWeeks: wholeNumber(2, MAX_WEEKS).nullish() });
 
 export const eventChanges = eventFields.partial().extend(cancellation.shape);
+
+export const addedWeeks = z.object({ weeks: wholeNumber(1, MAX_WEEKS) });
+
+export const eventMessage = z.object({
+  body: text('a message', { min: 1, max: 1000 }),
+  to: z.enum(['going', 'waiting', 'all'], 'Choose "going", "waiting" or "all".'),
+});
 
 export const rsvpChanges = z.object({
   plusOnes: plusOnes.optional(),

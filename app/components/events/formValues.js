@@ -9,7 +9,7 @@ import { daysAhead, shiftWallClock } from '../../utils/wallClock';
 // In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
 
 /** The settings that are typed as a number, and may be left empty. */
-const COUNTS = ['capacity'];
+const COUNTS = ['capacity', 'minimum'];
 
 const eachCount = (values, convert) =>
   Object.fromEntries(COUNTS.map((name) => [name, convert(values[name])]));
@@ -69,15 +69,12 @@ export function toEventInput(values, currency) {
 }
 
 /** Only what was changed, so that a series' other dates keep whatever is their own. */
-export function toEventChanges(values, initial, { currency, hasOpened }) {
+export function toEventChanges(values, initial, currency) {
   const [before, after] = [initial, values].map((each) => toEventInput(each, currency));
-  // An opening that stayed behind must not become the distance for a series' later dates.
-  const sendsOpening =
-    (!hasOpened || values.scope === 'this') && (after.rsvpOpensAt || before.rsvpOpensAt);
   return changesOf(before, after, {
     lat: ['lng'],
     lng: ['lat'],
-    // Left out, these would move with the start.
-    startsAt: ['endsAt', 'rsvpClosesAt', 'refundUntil', ...(sendsOpening ? ['rsvpOpensAt'] : [])],
+    // Left out, the end would move with the start.
+    startsAt: ['endsAt'],
   });
 }

@@ -21,8 +21,7 @@ function EventForm({ event, group, navigation }) {
   const { t } = useTranslation('events');
   const [initial] = useState(() => valuesOf(event));
   const [hasOpened] = useState(() => Date.parse(event.rsvpOpensAt) <= serverNow());
-  const toInput = (values) =>
-    toEventChanges(values, initial, { currency: group.currency, hasOpened });
+  const toInput = (values) => toEventChanges(values, initial, group.currency);
   const { edit } = useEventWrites();
   const form = useForm({
     guard: true,

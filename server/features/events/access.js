@@ -25,16 +25,3 @@ export async function authorizeEvent({ db }, level, eventId, userId, { evenDelet
   demand(level, event.standing);
   return event;
 }
-
-/** Locks the event or, for the scope 'following', it and its series' later dates, by id. */
-export async function lockInScope({ db }, event, scope) {
-  const events = await db.all(sql`
-    select * from events
-    where (id = ${event.id} or (series_id = ${scope === 'following' ? event.seriesId : null}
-      and starts_at > ${event.startsAt} and status = 'scheduled'))
-    order by id for no key update`);
-  return {
-    chosen: events.find(({ id }) => id === event.id),
-    events: events.sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
-  };
-}

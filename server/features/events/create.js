@@ -1,35 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { demandFuture } from '#core/refusal.js';
 import { settingsOf } from '#core/schemas/events.js';
-import { addMinutes, DAY } from '#core/time.js';
-import { insert } from '#platform/sql.js';
-import { fromWallClock, readWallClock, toInstant } from '#platform/timeZones.js';
+import { readWallClock, toInstant } from '#platform/timeZones.js';
 import { authorizeLocked } from '../groups/access.js';
 import { timeZoneOf } from '../groups/timeZone.js';
+import { demandSelling } from '../ledger/selling.js';
 import { aboutEvent } from '../notices/about.js';
 import { announce } from '../notices/notify.js';
-import { demandSelling } from '../ledger/selling.js';
-import { checkSettings, EDITABLE_COLUMNS } from './fields.js';
-import { DEFAULT_DISTANCES, distancesIn, layOut } from './schedule.js';
-
-const COLUMNS = [...EDITABLE_COLUMNS, 'id', 'groupId', 'seriesId', 'authorId', 'createdAt'];
-
-function weeklyStarts(startsAt, weeks, timeZone) {
-  const wallClock = readWallClock(startsAt, timeZone);
-  return Array.from({ length: weeks }, (_, week) =>
-    week === 0
-      ? toInstant(startsAt, timeZone)
-      : fromWallClock(addMinutes(wallClock, week * 7 * DAY), timeZone),
-  );
-}
-
-const announceNew = (tx, event) =>
-  announce(tx, {
-    ...aboutEvent(event),
-    kind: 'new_event',
-    except: [event.authorId],
-    facts: event.seriesId && { seriesId: event.seriesId },
-  });
+import { planEndingNotice } from './series/ending.js';
+import { insertSeries } from './series/store.js';
+import { insertDates, newDate } from './dates.js';
+import { checkSettings } from './fields.js';
+import { startInWeek } from './pattern.js';
+import { DEFAULT_DISTANCES, distancesIn, instantsIn } from './schedule.js';
 
 /** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
 export function createEvent(ctx, { id, groupId, userId, fields }) {
@@ -40,30 +22,42 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
     checkSettings(settings);
 
     const timeZone = fields.timeZone ?? (await timeZoneOf(tx, { ...fields, groupId }));
-    const starts = weeklyStarts(fields.startsAt, fields.repeatWeeks ?? 1, timeZone);
-    // A series may be entered after it has begun.
-    demandFuture('startsAt', starts.at(-1), now);
-    const distances = {
-      ...DEFAULT_DISTANCES,
-      ...distancesIn(fields, { startsAt: starts[0], timeZone }),
-    };
-    const events = starts.map((startsAt, week) => ({
+    const startsAt = toInstant(fields.startsAt, timeZone);
+    const pattern = {
       ...settings,
-      ...layOut({ startsAt, timeZone, distances, handledUntil: now }),
-      id: week === 0 ? id : randomUUID(),
-      groupId,
-      seriesId: starts.length > 1 ? id : null,
-      authorId: userId,
-      createdAt: now,
-      updatedAt: now,
-    }));
-    if (fields.priceCents > 0) demandSelling(tx, standing);
+      ...DEFAULT_DISTANCES,
+      ...distancesIn(fields, { startsAt, timeZone }),
+      timeZone,
+      startsAt: readWallClock(fields.startsAt, timeZone),
+    };
+    const weeks = fields.repeatWeeks ?? 1;
+    const seriesId = weeks > 1 ? id : null;
+    // A series may be entered after it has begun.
+    demandFuture('startsAt', seriesId ? startInWeek(pattern, weeks - 1) : startsAt, now);
 
-    await tx.db.run(insert('events', COLUMNS, events));
-    await announceNew(
-      tx,
-      events.find(({ startsAt }) => startsAt > now),
+    const first = { id, startsAt, fixed: instantsIn(fields, timeZone) };
+    const dates = Array.from({ length: weeks }, (_, week) =>
+      newDate(pattern, {
+        groupId,
+        seriesId,
+        week,
+        authorId: userId,
+        now,
+        ...(week === 0 && first),
+      }),
     );
-    tx.publish('groupItems', groupId);
+    if (settings.priceCents > 0) demandSelling(tx, standing);
+
+    await insertDates(tx, dates);
+    if (seriesId) {
+      await insertSeries(tx, { id, groupId, pattern, weeks });
+      await planEndingNotice(tx, seriesId);
+    }
+    await announce(tx, {
+      ...aboutEvent(dates.find((date) => date.startsAt > now)),
+      kind: 'new_event',
+      facts: seriesId && { seriesId },
+      except: [userId],
+    });
   });
 }

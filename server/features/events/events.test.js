@@ -94,7 +94,10 @@ test('a series keeps its wall-clock time across a clock change, and is one piece
     dates.map(({ startsAt }) => startsAt.slice(5, 16)),
     ['03-20T19:00', '03-27T19:00', '04-03T18:00', '04-10T18:00'],
   );
-  assert.ok(dates.every((date) => minutesBetween(date.rsvpOpensAt, date.startsAt) === 6 * DAY));
+  assert.deepEqual(
+    dates.map(({ rsvpOpensAt }) => rsvpOpensAt.slice(5, 16)),
+    ['03-14T19:00', '03-21T19:00', '03-28T19:00', '04-04T18:00'],
+  );
   await server.advance(0);
   assert.equal((await noticesOf(member, 'new_event')).length, 1);
   assert.equal((await noticesOf(owner, 'new_event')).length, 0);
@@ -182,7 +185,11 @@ test('a deleted event stays readable for those on it, and nobody is promoted on 
       [0, 0],
     ],
   );
-  assert.deepEqual(await datesOf(owner, group), []);
+  assert.deepEqual(await datesOf(players[0], group), []);
+  assert.deepEqual(
+    (await datesOf(owner, group)).map((date) => date.status),
+    ['cancelled'],
+  );
   assert.equal((await owner.try.patch(path, { title: 'Back on' })).status, 409);
 });
 
@@ -201,7 +208,7 @@ test('cancelling dates of a series tells those on them, and the other members, o
   await owner.delete(`/events/${dates[1].id}?scope=following`);
   await server.advance(0);
   assert.deepEqual(
-    (await datesOf(owner, group)).map(({ id }) => id),
+    (await datesOf(regular, group)).map(({ id }) => id),
     [dates[0].id],
   );
   const kinds = async (person) =>

@@ -9,17 +9,21 @@ export const EDITABLE_COLUMNS = [
   'timeZone',
   'utcOffsetMinutes',
   'endUtcOffsetMinutes',
+  'ownFields',
   'dueAt',
   'handledUntil',
   'updatedAt',
 ];
 
 /** The rules that span several settings. */
-export function checkSettings({ lat, lng, priceCents, venueFeeCents }) {
+export function checkSettings({ lat, lng, priceCents, venueFeeCents, capacity, minimum }) {
   if ((lat == null) !== (lng == null)) {
     throw badInput({
       [lat == null ? 'lat' : 'lng']: 'A position needs a latitude and a longitude.',
     });
+  }
+  if (capacity !== null && minimum > capacity) {
+    throw badInput({ minimum: `The minimum cannot be more than the ${capacity} spots.` });
   }
   if (priceCents > 0 && venueFeeCents > 0) {
     throw badInput({ venueFeeCents: 'An event has a price or a fee at the venue, not both.' });

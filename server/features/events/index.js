@@ -8,16 +8,31 @@ import { authorize, needsLevel } from '../groups/access.js';
 import { cancelEvent } from './cancel.js';
 import { eventCard } from './card.js';
 import { createEvent } from './create.js';
-import { editEvent } from './edit.js';
+import { editEvent, previewEdit } from './edit.js';
 import { handoverRoute } from './handover.js';
 import { streamEvents } from './live.js';
+import { messageRoutes } from './messages.js';
 import { milestonesJob } from './milestones.js';
 import { queueRoutes } from './queue/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
+import { seriesRoutes } from './series/routes.js';
 
 const params = ids('id');
 const scoped = z.object({
   scope: z.enum(['this', 'following'], 'Choose "this" or "following".').default('this'),
+});
+const differing = z
+  .array(
+    eventCard
+      .pick({ id: true, title: true, startsAt: true, utcOffsetMinutes: true })
+      .extend({ fields: z.array(z.string()) }),
+  )
+  .describe('The later dates that keep these fields, since they were given them for themselves');
+const editOf = ({ params, userId, query, body }) => ({
+  eventId: params.id,
+  userId,
+  scope: query.scope,
+  changes: body,
 });
 const venue = z.object({ label: z.string(), lat: z.number(), lng: z.number() });
 
@@ -26,6 +41,8 @@ export function events(app, ctx) {
   streamEvents(ctx);
   queueRoutes(app, ctx);
   handoverRoute(app, ctx);
+  messageRoutes(app, ctx);
+  seriesRoutes(app, ctx);
 
   app.post('/groups/:id/events', {
     schema: {
@@ -56,8 +73,8 @@ export function events(app, ctx) {
       response: { 200: pageOf(eventCard) },
     },
     async handler({ params, userId, query }) {
-      await authorize(ctx, 'view', params.id, userId);
-      return listGroupEvents(ctx, params.id, userId, query);
+      const standing = await authorize(ctx, 'view', params.id, userId);
+      return listGroupEvents(ctx, standing, userId, query);
     },
   });
 
@@ -81,12 +98,23 @@ export function events(app, ctx) {
       params,
       querystring: scoped,
       body: eventChanges,
-      response: { 200: eventDetail },
+      response: { 200: eventDetail.extend({ differing }) },
     },
-    async handler({ params, userId, query, body }) {
-      await editEvent(ctx, { eventId: params.id, userId, scope: query.scope, changes: body });
-      return getEvent(ctx, params.id, userId);
+    async handler(request) {
+      const outcome = await editEvent(ctx, editOf(request));
+      return { ...(await getEvent(ctx, request.params.id, request.userId)), ...outcome };
     },
+  });
+
+  app.post('/events/:id/edit-preview', {
+    schema: {
+      summary: 'What the same PATCH would do, without saving it',
+      params,
+      querystring: scoped,
+      body: eventChanges,
+      response: { 200: z.object({ dateCount: z.int(), differing }) },
+    },
+    handler: (request) => previewEdit(ctx, editOf(request)),
   });
 
   app.delete('/events/:id', {

@@ -2,6 +2,7 @@ import { rsvpWindow } from '#core/queue/spots.js';
 import { asRows, sql } from '#platform/sql.js';
 import { aboutEvent } from '../notices/about.js';
 import { announce, notify } from '../notices/notify.js';
+import { watchMinimum } from './minimum.js';
 import { nextMilestone, reminderTime } from './schedule.js';
 
 export const announceOpening = (tx, event, actorId = event.authorId) =>
@@ -28,6 +29,7 @@ async function pass(tx, event, now) {
   if (reached(event.rsvpOpensAt) && rsvpWindow(event, now) === 'open')
     await announceOpening(tx, event);
   if (reached(reminderTime(event)) && event.rsvpCount > 0) await remind(tx, event);
+  await watchMinimum(tx, event);
   return { id, status: 'scheduled', dueAt: nextMilestone(event, now) };
 }
 

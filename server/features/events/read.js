@@ -3,6 +3,7 @@ import { demand, isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { EVENT_SETTINGS, SETTING_NAMES } from '#core/schemas/events.js';
 import { addMinutes } from '#core/time.js';
+import { messageReply, readMessages } from './messages.js';
 import { LONGEST_EVENT } from '#core/timeRules.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
@@ -26,6 +27,7 @@ export const eventDetail = eventCard.extend({
   opensUtcOffsetMinutes: z.int().nullable(),
   refundUntil: instant,
   movedAt: instant.nullable(),
+  newestMessage: messageReply.nullable().describe('Of those meant for me; of all, for organizers'),
   groupCoverUrl: z.string().nullable(),
   hostName: z.string(),
   hostPhotoUrl: z.string().nullable(),
@@ -35,11 +37,11 @@ export const eventDetail = eventCard.extend({
   revision: z.int().describe('Rises with every edit'),
 });
 
-export async function getEvent({ db }, eventId, viewerId) {
-  const event = await db.one(sql`
+export async function getEvent(ctx, eventId, viewerId) {
+  const event = await ctx.db.one(sql`
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
       e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.version, e.revision,
-      g.cover_url as group_cover_url, ${shownName('host')} as host_name,
+      e.message_count, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
       host.photo_url as host_photo_url
     from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id
     ${standingJoin(viewerId)}
@@ -51,13 +53,19 @@ export async function getEvent({ db }, eventId, viewerId) {
     event.rsvpOpensAt && utcOffsetMinutes(event.rsvpOpensAt, event.timeZone);
   event.isMember = isMember(standing);
   event.isOrganizer = isOrganizer(standing);
+  const messages =
+    event.messageCount > 0 ? await readMessages(ctx, eventId, viewerId, standing) : [];
+  event.newestMessage = messages[0] ?? null;
   return toEventCard(event);
 }
 
-/** Upcoming events, those under way included, soonest first; or past ones, latest first. */
+/**
+ * Upcoming events, those under way included, soonest first; or past ones, latest first. Organizers
+ * also get the called-off ones.
+ */
 export async function listGroupEvents(
   { db, clock },
-  groupId,
+  standing,
   viewerId,
   { when, seriesId, limit, cursor },
 ) {
@@ -68,7 +76,8 @@ export async function listGroupEvents(
       : [sql`e.ends_at > ${now} and e.starts_at > ${addMinutes(now, -LONGEST_EVENT)}`, 'asc'];
   const rows = await db.all(sql`
     select ${eventCardColumns(viewerId)} from events e join groups g on g.id = e.group_id
-    where e.group_id = ${groupId} and e.status <> 'cancelled' and ${period}
+    where e.group_id = ${standing.groupId} and ${period}
+      and ${isOrganizer(standing) ? sql`e.deleted_at is null` : sql`e.status <> 'cancelled'`}
       ${seriesId ? sql`and e.series_id = ${seriesId}` : empty}
       ${afterCursor(cursor, sql`e.starts_at, e.id`, order)}
     order by e.starts_at ${raw(order)}, e.id ${raw(order)} limit ${limit + 1}`);

@@ -28,6 +28,10 @@ async function ofGuest({ make, cast }) {
   return { id, userId: personId };
 }
 
+const ofNewSeries =
+  (body) =>
+  async ({ make }) => ({ id: (await make.event({ repeatWeeks: 2 })).seriesId, body });
+
 export const events = {
   'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
   'GET /groups/{id}/events': row(viewers, ofGroup()),
@@ -35,6 +39,14 @@ export const events = {
   'GET /events/{id}': row(viewers, of('event')),
   'PATCH /events/{id}': row(organizers, of('event', { body: { capacity: 50 } })),
   'DELETE /events/{id}': row(organizers, ofNew('event')),
+  'POST /events/{id}/edit-preview': row(organizers, of('event', { body: { capacity: 50 } })),
+  'POST /events/{id}/messages': row(
+    organizers,
+    ofNew('event', { body: { body: 'Bring bibs', to: 'all' } }),
+  ),
+  'GET /events/{id}/messages': row(signedInViewers, of('event')),
+  'GET /series/{id}': row(organizers, ofNewSeries()),
+  'POST /series/{id}/dates': row(organizers, ofNewSeries({ weeks: 1 })),
 
   'PUT /events/{id}/rsvp': row(participants, of('event', { body: {} })),
   'DELETE /events/{id}/rsvp': row(signedInViewers, of('event')),

@@ -64,6 +64,7 @@ export async function createWorld(server) {
   const items = {
     groups: group,
     events: event,
+    series: { id: event.seriesId },
     blocks: stranger,
     ...(await sell(organizer, group, startsAt)),
     ...(await talk(organizer, member, group)),

@@ -1,6 +1,6 @@
 import { describeTime } from '#platform/timeZones.js';
 import {
-  andLaterDates,
+  andOtherDates,
   andRefund,
   describeMove,
   sentences,
@@ -14,12 +14,13 @@ import {
   ifNotUpcoming,
   ifOver,
   ifSpotGone,
+  ifUndone,
   unlessSpotIs,
 } from './truths.js';
 
 // Listings and slots share `hold_lapsed`, `event_changed` and `reminder`.
 
-const MY_SPOT = { about: 'item', mail: 'urgent' };
+export const MY_SPOT = { about: 'item', mail: 'urgent' };
 export const NEWS = { about: 'item', mail: 'digest', toggle: 'newEvents', mutable: true };
 
 const REMOVALS = {
@@ -94,16 +95,10 @@ export const eventKinds = {
   },
   event_changed: {
     ...MY_SPOT,
-    outdated: (s) =>
-      ifCancelled(s) ||
-      ifSpotGone(s) ||
-      (s.facts.was && !describeMove(s.facts.was, s.item) && 'The change was undone.'),
+    outdated: (s) => ifCancelled(s) || ifSpotGone(s) || ifUndone(s),
     words: ({ item, facts }) => ({
       title: `Changed: ${item.title}`,
-      body: withNote(
-        sentences(describeMove(facts.was, item), andLaterDates(facts.laterDates)),
-        facts.note,
-      ),
+      body: withNote(sentences(describeMove(facts.was, item), andOtherDates(facts)), facts.note),
     }),
   },
   event_cancelled: {
@@ -112,11 +107,7 @@ export const eventKinds = {
     words: ({ item, facts }) => ({
       title: `Cancelled: ${item.title}`,
       body: withNote(
-        sentences(
-          `${whenAndWhere(item)} is off.`,
-          andLaterDates(facts.laterDates),
-          andRefund(facts.hasPaid),
-        ),
+        sentences(`${whenAndWhere(item)} is off.`, andOtherDates(facts), andRefund(facts.hasPaid)),
         facts.note,
       ),
     }),
@@ -159,10 +150,7 @@ export const eventKinds = {
     outdated: ifBackOn,
     words: ({ item, facts }) => ({
       title: `${facts.laterDates > 0 ? `${facts.laterDates + 1} dates are` : 'One date is'} off: ${item.title}`,
-      body: withNote(
-        sentences(`${startOf(item)} is off.`, andLaterDates(facts.laterDates)),
-        facts.note,
-      ),
+      body: withNote(sentences(`${startOf(item)} is off.`, andOtherDates(facts)), facts.note),
     }),
   },
 };

@@ -1,3 +1,4 @@
+import { dateKinds } from './dates.js';
 import { eventKinds } from './events.js';
 import { groupKinds } from './groups.js';
 import { marketKinds } from './market.js';
@@ -15,7 +16,7 @@ import { marketKinds } from './market.js';
  *
  * notifications/subjects.js says what the subjects hold.
  */
-export const KINDS = { ...eventKinds, ...marketKinds, ...groupKinds };
+export const KINDS = { ...eventKinds, ...dateKinds, ...marketKinds, ...groupKinds };
 
 export function kindOf({ kind }) {
   if (!Object.hasOwn(KINDS, kind)) throw new Error(`Unknown kind of notification: ${kind}`);

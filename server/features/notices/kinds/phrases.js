@@ -11,8 +11,13 @@ export const andRefund = (hasPaid) => hasPaid && 'Anything you paid is refunded 
 
 export const withNote = (text, note) => (note ? `${text}\nFrom the organizer: ${note}` : text);
 
-export const andLaterDates = (count) =>
-  count > 0 && `The same goes for ${count} later ${count === 1 ? 'date' : 'dates'}.`;
+/** For a change to several dates, of which the notice names one. */
+export function andOtherDates({ earlierDates, laterDates }) {
+  const dates = (count, which) =>
+    count > 0 && `${count} ${which} ${count === 1 ? 'date' : 'dates'}`;
+  const others = [dates(earlierDates, 'earlier'), dates(laterDates, 'later')].filter(Boolean);
+  return others.length > 0 && `The same goes for ${others.join(' and ')}.`;
+}
 
 /** An item's time or venue beside what it `was` (see `movedFrom`), or '' if they are the same. */
 export function describeMove(was, item) {

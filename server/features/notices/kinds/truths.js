@@ -1,3 +1,5 @@
+import { describeMove } from './phrases.js';
+
 // Parts of `outdated` rules. Each gives the reason that a notice is no longer true, or false.
 
 /** For a notice that records something which happened, and promises nothing. */
@@ -13,6 +15,9 @@ export const ifStarted = ({ item, now }) => item.startsAt <= now && 'It has star
 
 export const ifNotUpcoming = (subjects) =>
   ifCancelled(subjects) || ifOver(subjects) || ifStarted(subjects);
+
+export const ifUndone = ({ facts, item }) =>
+  facts.was && !describeMove(facts.was, item) && 'The change was undone.';
 
 const SPOT_NOW = {
   going: 'You are going.',

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cancelRsvp, setUpGame } from '#testing/events.js';
+import { noticesOf } from '#testing/inbox.js';
+import { startTestServer } from '#testing/server.js';
+
+const server = await startTestServer();
+
+test('a message reaches those it is meant for, and whoever is promoted later', async () => {
+  const { owner, event, path, players, told } = await setUpGame(server, { capacity: 1 }, 2);
+  const [going, waiting] = players;
+  const newest = (people) =>
+    Promise.all(people.map(async (person) => (await person.get(path)).newestMessage?.body));
+
+  await owner.post(`${path}/messages`, { body: 'Gate code 1234', to: 'going' });
+  await owner.post(`${path}/messages`, { body: 'Stay close', to: 'waiting' });
+  assert.deepEqual(await told('event_message'), [1, 1]);
+  assert.deepEqual(await newest([going, waiting, owner, await server.person(), server.visitor]), [
+    'Gate code 1234',
+    'Stay close',
+    'Stay close',
+    undefined,
+    undefined,
+  ]);
+  await server.advance(2);
+  assert.ok((await server.mail(going.email)).some(({ text }) => text.includes('Gate code 1234')));
+
+  await cancelRsvp(going, event);
+  assert.deepEqual(await newest(players), [undefined, 'Gate code 1234']);
+  assert.deepEqual(await going.all(`${path}/messages`), []);
+});
+
+test('someone who has blocked the writer neither gets nor sees a message', async () => {
+  const { owner, path, players } = await setUpGame(server, {}, 2);
+  await players[0].put(`/me/blocks/${owner.id}`);
+  await owner.post(`${path}/messages`, { body: 'Bring bibs', to: 'all' });
+  assert.deepEqual(await noticesOf(players[0], 'event_message'), []);
+  assert.equal((await players[0].get(path)).newestMessage, null);
+  assert.equal((await players[1].get(path)).newestMessage.authorName, 'Olga');
+});
+
+test('a date takes ten messages, however many are sent at once', async () => {
+  const { owner, path, told } = await setUpGame(server, {}, 1);
+  const send = () => owner.try.post(`${path}/messages`, { body: 'Hello', to: 'all' });
+  const answers = await Promise.all(Array.from({ length: 12 }, send));
+  const refusals = answers.filter(({ status }) => status !== 201).map(({ body }) => body.code);
+  assert.deepEqual(refusals, ['too_many_messages', 'too_many_messages']);
+  assert.deepEqual(await told('event_message'), [10]);
+});

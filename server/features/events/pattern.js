@@ -1,0 +1,31 @@
+import { settingsOf } from '#core/schemas/events.js';
+import { addMinutes, DAY } from '#core/time.js';
+import { fromWallClock, toWallClock } from '#platform/timeZones.js';
+import { distancesIn } from './schedule.js';
+
+// A pattern is an event in a form that any week can share: its settings, its `timeZone`, its other
+// times as distances, and as `startsAt` the wall-clock start that it would have in week 0.
+
+const WEEK = 7 * DAY;
+
+/** Fields that mean nothing apart, so a date that has one for itself has them all. */
+const TOGETHER = [
+  ['venueLabel', 'lat', 'lng', 'timeZone'],
+  ['priceCents', 'venueFeeCents'],
+];
+
+export const inFirstWeek = (wallClock, week) => addMinutes(wallClock, -week * WEEK);
+
+export const startInWeek = ({ startsAt, timeZone }, week) =>
+  fromWallClock(addMinutes(startsAt, week * WEEK), timeZone);
+
+export const patternOf = (event) => ({
+  ...settingsOf(event),
+  ...distancesIn(event, event),
+  timeZone: event.timeZone,
+  startsAt: inFirstWeek(toWallClock(event.startsAt, event.timeZone), event.week),
+});
+
+/** Whether the date was given this field for itself. */
+export const isOwn = ({ ownFields }, name) =>
+  (TOGETHER.find((names) => names.includes(name)) ?? [name]).some((one) => ownFields.includes(one));
