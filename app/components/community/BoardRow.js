@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { colors, layout, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
-import { Avatar, IconButton, HiddenWhenNarrow, Tag, Text } from '../ui';
+import { Avatar, IconButton, HiddenWhenNarrow, Tag, Text, Writing } from '../ui';
 import { authorOf, boardTarget } from './targets';
 
 /** A post or a comment. Its children go beneath the text. */
@@ -38,7 +38,7 @@ export function BoardRow({ writing, onOptions, children }) {
           style={styles.options}
         />
       </View>
-      <Text>{writing.body}</Text>
+      <Writing>{writing.body}</Writing>
       {children}
     </View>
   );

@@ -4,7 +4,8 @@ import { useOnline } from '../../hooks/useOnline';
 import { dequeue, enqueue } from '../../services/chatQueue';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatTime } from '../../utils/dates';
-import { Avatar, Button, FormError, Picture, Tap, Text, useIsNarrow } from '../ui';
+import { webAddressesIn } from '../../utils/webAddresses';
+import { Avatar, Button, FormError, Picture, Tap, Text, useIsNarrow, Writing } from '../ui';
 import { senderOf } from './targets';
 
 const AVATAR = 32;
@@ -21,7 +22,7 @@ function Content({ message, name, caption, mine }) {
       {message.imageUrl ? (
         <Picture url={message.imageUrl} label={t('chat.picture')} style={styles.picture} />
       ) : null}
-      {message.body ? <Text selectable={!message.id}>{message.body}</Text> : null}
+      <Writing selectable={!message.id}>{message.body}</Writing>
       <Text variant="caption" color={mine ? 'text' : 'muted'} style={styles.caption}>
         {caption}
       </Text>
@@ -41,6 +42,8 @@ export function MessageBubble({ message, mine, leads, onPress }) {
         </View>
       )}
       <Tap
+        // A button may not hold links.
+        role={webAddressesIn(message.body).length > 0 ? 'group' : 'button'}
         onPress={onPress}
         onLongPress={onPress}
         style={[styles.bubble, cramped && styles.wide, mine ? styles.mine : styles.theirs]}

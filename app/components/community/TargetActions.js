@@ -5,12 +5,11 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { usePin } from '../../hooks/community/useBoard';
 import { useBlock, useDeleteWriting } from '../../hooks/community/useModeration';
-import { useAction } from '../../hooks/useApi';
 import { useMe } from '../../hooks/useSession';
-import { api } from '../../services/api';
 import { copyText } from '../../services/share';
-import { Card, LinkRow, Note } from '../ui';
+import { Card, LinkRow, Writing } from '../ui';
 import { WholePicture } from './WholePicture';
 
 const Action = (props) => <LinkRow online right={null} {...props} />;
@@ -20,15 +19,12 @@ export function TargetActions({ target, organizer, onReport, onDone, onDeleted }
   const { t } = useTranslation('community');
   const { targetType, targetId, person, body, imageUrl, pinned } = target;
   const mine = person.id === useMe()?.id;
-  const block = useBlock(onDone);
+  const block = useBlock(onDone, { organizer });
   const deleteWriting = useDeleteWriting(() => {
     onDone();
     onDeleted?.(target);
   });
-  const pin = useAction(() => api.patch(`/posts/${targetId}`, { pinned: !pinned }), {
-    refreshes: ['/groups', '/posts'],
-    onSuccess: onDone,
-  });
+  const pin = usePin(onDone);
 
   function copy() {
     copyText(body);
@@ -38,18 +34,22 @@ export function TargetActions({ target, organizer, onReport, onDone, onDeleted }
   return (
     <>
       <WholePicture url={imageUrl} />
-      <Note numberOfLines={3}>{body}</Note>
+      <Writing variant="detail" color="muted" numberOfLines={3}>
+        {body}
+      </Writing>
       <Card flush>
         {body ? <Action online={false} icon={Copy} label={t('copy')} onPress={copy} /> : null}
         {organizer && targetType === 'post' && (
           <Action
             icon={pinned ? PinOff : Pin}
             label={t(pinned ? 'board.unpin' : 'board.pin')}
-            onPress={pin.mutate}
+            onPress={() => pin.mutate({ postId: targetId, pinned: !pinned })}
           />
         )}
         {!mine && <Action icon={Flag} label={t(`report.title.${targetType}`)} onPress={onReport} />}
-        {!mine && <Action icon={Ban} label={t('block.action')} onPress={() => block(person)} />}
+        {!mine && !person.isDeleted && (
+          <Action icon={Ban} label={t('block.action')} onPress={() => block(person)} />
+        )}
         {(mine || organizer) && targetType !== 'person' && (
           <Action
             icon={Trash}

@@ -1,8 +1,8 @@
 import { newReport, REPORT_REASONS } from '@activity-group-events/core/schemas/community.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sendReport } from '../../hooks/community/useReports';
 import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
 import { Button, ChipGroup, FormError, Note, Sheet, TextField, toast } from '../ui';
 import { TargetActions } from './TargetActions';
 
@@ -36,7 +36,7 @@ function TargetSheet({ target, open, onClose, ...actionProps }) {
     initial: { reason: null, note: '' },
     toInput: (values) => ({ ...values, targetType, targetId, groupId }),
     async onSubmit(report) {
-      await api.post('/reports', report);
+      await sendReport(report);
       form.reset();
       close();
       toast(t('report.done'));

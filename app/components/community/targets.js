@@ -4,12 +4,14 @@ export const senderOf = (message) => ({
   id: message.senderId,
   displayName: message.senderName,
   photoUrl: message.senderPhotoUrl,
+  isDeleted: message.senderDeleted,
 });
 
 export const authorOf = (writing) => ({
   id: writing.authorId,
   displayName: writing.authorName,
   photoUrl: writing.authorPhotoUrl,
+  isDeleted: writing.authorDeleted,
 });
 
 export const messageTarget = (message) => ({

@@ -3,7 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, layout, size } from '../../styles/theme';
-import { Avatar, AvatarStack, Card, Divider, HiddenWhenNarrow, Section, Tap, Text } from '../ui';
+import {
+  Avatar,
+  AvatarStack,
+  Card,
+  Divider,
+  HiddenWhenNarrow,
+  Section,
+  Tap,
+  Text,
+  Writing,
+} from '../ui';
 
 /** The description, and as many of the people as the server lets me see. */
 export function GroupAbout({ group }) {
@@ -14,7 +24,7 @@ export function GroupAbout({ group }) {
 
   return (
     <Section title={t('detail.about')}>
-      {description ? <Text selectable>{description}</Text> : null}
+      <Writing selectable>{description}</Writing>
       {owner && (
         <Card rim>
           <View style={layout.between}>

@@ -3,9 +3,8 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction, usePaged } from '../../hooks/useApi';
+import { useInvites } from '../../hooks/groups/useInvites';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
 import { shareLink } from '../../services/share';
 import { layout } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
@@ -56,10 +55,7 @@ function InviteCard({ invite, onShare, onRevoke }) {
 
 export function InviteLinks({ group }) {
   const { t } = useTranslation('groups');
-  const path = `/groups/${group.id}/invites`;
-  const invites = usePaged(path);
-  const make = useAction(() => api.post(path, {}), { refreshes: [path] });
-  const revoke = useAction((code) => api.delete(`${path}/${code}`), { refreshes: [path] });
+  const { invites, make, revoke } = useInvites(group.id);
 
   const share = ({ url }) =>
     shareLink({ title: t('invite.shareTitle', { name: group.name }), url });

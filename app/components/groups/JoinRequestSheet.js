@@ -1,8 +1,7 @@
 import { joinRequest } from '@activity-group-events/core/schemas/groups.js';
 import { useTranslation } from 'react-i18next';
-import { requestMembership } from '../../hooks/groups/useMembership';
+import { askToJoin } from '../../hooks/groups/useMembership';
 import { useForm } from '../../hooks/useForm';
-import { refresh } from '../../services/cache';
 import { Button, FormError, Sheet, TextField } from '../ui';
 
 /** Stays mounted while closed, so that a note which was begun is still there. */
@@ -12,7 +11,7 @@ export function JoinRequestSheet({ group, open, onClose }) {
     schema: joinRequest,
     initial: { note: '' },
     async onSubmit(body) {
-      await requestMembership(group, body).finally(() => refresh(`/groups/${group.id}`));
+      await askToJoin(group, body);
       onClose();
     },
   });

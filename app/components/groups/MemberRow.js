@@ -2,10 +2,20 @@ import { isMember, isOrganizer, isOwner } from '@activity-group-events/core/acce
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { actionsOn } from '../../hooks/groups/useMemberActions';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 import { ReportButton } from '../community/ReportButton';
-import { Avatar, Button, IconButton, HiddenWhenNarrow, Tag, Text, useIsNarrow } from '../ui';
+import {
+  Avatar,
+  Button,
+  IconButton,
+  HiddenWhenNarrow,
+  Tag,
+  Text,
+  useIsNarrow,
+  Writing,
+} from '../ui';
 import { membershipTag } from './describe';
 
 const ROOM_FOR_AVATAR = 340;
@@ -15,15 +25,6 @@ const QUICK_ACTIONS = {
   pending: { approve: 'main', decline: 'quiet' },
   removed: { letBack: 'quiet' },
 };
-
-/** The other actions that `mine`, my own membership, allows on this person. */
-export function actionsOn(member, mine) {
-  if (!isOrganizer(mine) || isOwner(member) || member.status === 'removed') return [];
-  if (isOwner(mine) && isMember(member)) {
-    return [isOrganizer(member) ? 'demote' : 'promote', 'transfer', 'remove'];
-  }
-  return isOrganizer(member) ? [] : ['remove'];
-}
 
 export function MemberRow({ member, mine, now, onAct, onManage }) {
   const { t } = useTranslation('groups');
@@ -68,9 +69,9 @@ export function MemberRow({ member, mine, now, onAct, onManage }) {
         )}
       </View>
       {note ? (
-        <Text variant="detail" style={styles.note}>
+        <Writing variant="detail" style={styles.note}>
           {note}
-        </Text>
+        </Writing>
       ) : null}
       {QUICK_ACTIONS[status] && (
         <View style={layout.wrap}>

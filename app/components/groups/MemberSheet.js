@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MEMBER_ACTIONS } from '../../hooks/groups/useMemberActions';
+import { actionsOn, MEMBER_ACTIONS } from '../../hooks/groups/useMemberActions';
 import { Card, LinkRow, Sheet } from '../ui';
-import { actionsOn } from './MemberRow';
 
 export function MemberSheet({ member, mine, onAct, onClose }) {
   const { t } = useTranslation('groups');

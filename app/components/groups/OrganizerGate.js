@@ -2,15 +2,15 @@ import { isOrganizer } from '@activity-group-events/core/access.js';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useGroup } from '../../hooks/groups/useGroup';
+import { useLiveGroup } from '../../hooks/groups/useGroup';
 import { Empty, hasData, Header, Loaded, Screen } from '../ui';
 
-/** Draws `children(group)` for an organizer, and for anyone else a screen that says why not. */
+/** Draws `children(group, query)` for an organizer, and for anyone else a screen that says why not. */
 export function OrganizerGate({ groupId, title, children }) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
-  const query = useGroup(groupId);
-  if (hasData(query) && isOrganizer(query.data.myMembership)) return children(query.data);
+  const query = useLiveGroup(groupId);
+  if (hasData(query) && isOrganizer(query.data.myMembership)) return children(query.data, query);
 
   const view = {
     label: t('dashboard.view'),

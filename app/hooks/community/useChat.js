@@ -1,24 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { isWithdrawn } from '../../services/cache';
 import { useChatQueue } from '../../services/chatQueue';
 import { usePaged } from '../useApi';
+import { useInFront } from '../useInFront';
 import { useFrame, useWatch } from '../useSocket';
 import { catchUp, historyPath } from './chatHistory';
+import { useMarkRead } from './useUnread';
 
 const PARAMS = { limit: 40 };
-
-const onAppFocus = (notify) => focusManager.subscribe(notify);
 
 /** A group's chat, newest first: my unsent messages, which have no `id`, and then its history. */
 export function useChat(groupId) {
   const query = usePaged(historyPath(groupId), { params: PARAMS });
   const unsent = useChatQueue((queue) => queue.unsent);
-  const appInFront = useSyncExternalStore(onAppFocus, () => focusManager.isFocused());
-  const screenInFront = useIsFocused();
+  const isReading = useInFront();
+  const chatSeq = query.items[0]?.seq;
 
-  useWatch(appInFront && screenInFront ? `chat:${groupId}` : null);
+  useMarkRead(groupId, { chatSeq }, { version: chatSeq, isReading });
+  useWatch(isReading ? `chat:${groupId}` : null);
   useFrame('ready', () => catchUp(groupId));
 
   const withdrawn = isWithdrawn(query.error);

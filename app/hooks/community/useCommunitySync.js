@@ -4,6 +4,7 @@ import { dequeue, markUnsendable, restoreQueue, sendQueue } from '../../services
 import { useMe } from '../useSession';
 import { useFrame } from '../useSocket';
 import { addToHistory, dropFromHistory } from './chatHistory';
+import { useUnreadSync } from './useUnread';
 
 /** Sends the queue and keeps chats up to date, whichever screen is open. */
 export function useCommunitySync() {
@@ -11,6 +12,7 @@ export function useCommunitySync() {
   useEffect(() => {
     if (myId) restoreQueue(myId).catch(logger.error);
   }, [myId]);
+  useUnreadSync();
   useFrame('ready', sendQueue);
   useFrame('message', (message) => {
     addToHistory(message);

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { confirm, toast } from '../../stores/overlays';
-import { useAction } from '../useApi';
+import { useAction, usePaged } from '../useApi';
 
 const WRITINGS = ['/groups', '/posts', '/me/notifications'];
 
@@ -33,7 +33,7 @@ export function useDeleteWriting(onDeleted) {
 const BLOCKING = [...WRITINGS, '/me/blocks'];
 
 /** `block({ id, displayName })` asks first. */
-export function useBlock(onBlocked) {
+export function useBlock(onBlocked, { organizer }) {
   const { t } = useTranslation('community');
   const action = useAction(({ id }) => api.put(`/me/blocks/${id}`), {
     refreshes: BLOCKING,
@@ -46,7 +46,7 @@ export function useBlock(onBlocked) {
   return async (person) => {
     const agreed = await confirm({
       title: t('block.title', { name: person.displayName }),
-      body: t('block.body'),
+      body: t('block.body', { context: organizer ? 'organizer' : undefined }),
       confirmLabel: t('block.confirm'),
       icon: Ban,
       danger: true,
@@ -55,5 +55,7 @@ export function useBlock(onBlocked) {
   };
 }
 
-export const useUnblock = () =>
-  useAction((userId) => api.delete(`/me/blocks/${userId}`), { refreshes: BLOCKING });
+export const useBlocked = () => ({
+  blocked: usePaged('/me/blocks'),
+  unblock: useAction((userId) => api.delete(`/me/blocks/${userId}`), { refreshes: BLOCKING }),
+});

@@ -1,4 +1,4 @@
-import { isMember } from '@activity-group-events/core/access.js';
+import { isMember, isOrganizer, isOwner } from '@activity-group-events/core/access.js';
 import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -22,6 +22,15 @@ export const MEMBER_ACTIONS = {
   remove: { change: { status: 'removed' }, icon: UserMinus, ask: true, danger: true },
 };
 
+/** The actions, besides answering a request or letting back, that `mine`, my own membership, allows on this person. */
+export function actionsOn(member, mine) {
+  if (!isOrganizer(mine) || isOwner(member) || member.status === 'removed') return [];
+  if (isOwner(mine) && isMember(member)) {
+    return [isOrganizer(member) ? 'demote' : 'promote', 'transfer', 'remove'];
+  }
+  return isOrganizer(member) ? [] : ['remove'];
+}
+
 /** Gives `act(action, member)`, for the names in MEMBER_ACTIONS. */
 export function useMemberActions(groupId) {
   const { t } = useTranslation('groups');
@@ -35,14 +44,14 @@ export function useMemberActions(groupId) {
 
   const change = useAction(
     ({ action, member }) =>
-      api.patch(`/groups/${groupId}/members/${member.userId}`, MEMBER_ACTIONS[action].change),
+      api.patch(`/groups/${groupId}/members/${member.userId}`, {
+        ...MEMBER_ACTIONS[action].change,
+        from: member.status,
+      }),
     {
       refreshes: [`/groups/${groupId}`, '/me/groups', '/events'],
       onSuccess(after, { action }) {
         const name = after.displayName;
-        if (action === 'approve' && !isMember(after)) {
-          return toast(t('people.overtaken', { name }), { tone: 'warning' });
-        }
         toast(t(`people.${action}.done`, { name }));
         if (action === 'remove' && after.tier === 'paid') offerRefund(after);
       },

@@ -4,16 +4,16 @@ import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { patchCached, queryClient } from '../../services/cache';
+import { patchCached, queryClient, refresh } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 import { askForNotifications } from '../../services/notifications/display';
 import { confirm, toast, toastError } from '../../stores/overlays';
 import { useAction } from '../useApi';
-import { GROUP_VIEWS } from './useGroup';
+import { GROUP_VIEWS, groupPath } from './useGroup';
 
 const NEWCOMER = { role: 'member', tier: 'free', status: 'active', muted: false };
 
-const pathOf = (group) => `/groups/${group.id}/membership`;
+const pathOf = (group) => `${groupPath(group.id)}/membership`;
 
 /** Shows `myMembership`, and the count that goes with it, wherever the group is on screen. */
 const showMembership = (group, myMembership) =>
@@ -28,7 +28,7 @@ const useMembershipChange = (group, send, { expected, ...options }) =>
     refreshes: GROUP_VIEWS,
     onMutate(input) {
       // A read that is under way would bring the old state back.
-      queryClient.cancelQueries({ queryKey: [`/groups/${group.id}`] });
+      queryClient.cancelQueries({ queryKey: [groupPath(group.id)] });
       return showMembership(group, expected(input));
     },
     onError(error, _input, undo) {
@@ -48,6 +48,9 @@ export async function requestMembership(group, body) {
   return membership;
 }
 
+export const askToJoin = (group, request) =>
+  requestMembership(group, request).finally(() => refresh(groupPath(group.id)));
+
 export function useJoin(group) {
   const { t } = useTranslation('groups');
   return useMembershipChange(group, () => requestMembership(group, {}), {
@@ -64,7 +67,7 @@ export function useMute(group) {
   const { t } = useTranslation('groups');
   return useMembershipChange(group, (muted) => api.patch(pathOf(group), { muted }), {
     expected: (muted) => ({ ...group.myMembership, muted }),
-    refreshes: [`/groups/${group.id}`, '/me/groups'],
+    refreshes: [groupPath(group.id), '/me/groups'],
     onSuccess: ({ muted }) => toast(t(muted ? 'join.muted' : 'join.unmuted')),
   });
 }

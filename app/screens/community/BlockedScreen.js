@@ -12,15 +12,12 @@ import {
   Text,
   useIsNarrow,
 } from '../../components/ui';
-import { useUnblock } from '../../hooks/community/useModeration';
-import { usePaged } from '../../hooks/useApi';
+import { useBlocked } from '../../hooks/community/useModeration';
 import { layout, space } from '../../styles/theme';
 
 export function BlockedScreen() {
   const { t } = useTranslation('community');
-  const blocked = usePaged('/me/blocks');
-  const unblock = useUnblock();
-
+  const { blocked, unblock } = useBlocked();
   const cramped = useIsNarrow();
 
   const renderPerson = ({ item: person }) => (

@@ -8,26 +8,26 @@ import { BoardComposer } from '../../components/community/BoardComposer';
 import { BoardRow } from '../../components/community/BoardRow';
 import { useTargetSheet } from '../../components/community/TargetSheet';
 import { Button, Empty, Header, PagedList, Screen } from '../../components/ui';
+import { useBoard } from '../../hooks/community/useBoard';
 import { useGroupRole } from '../../hooks/community/useGroupRole';
-import { usePaged } from '../../hooks/useApi';
+import { useShowMine } from '../../hooks/community/useShowMine';
 import { isWithdrawn } from '../../services/cache';
 
 export function BoardScreen({ route, navigation }) {
   const { groupId } = route.params;
   const { t } = useTranslation('community');
   const { groupName, organizer } = useGroupRole(groupId);
-  const path = `/groups/${groupId}/posts`;
-  const posts = usePaged(path);
+  const { posts, addPost } = useBoard(groupId);
   const { sheet, openFor } = useTargetSheet({ organizer });
   const list = useRef(null);
+  const send = useShowMine(posts.items, addPost, () => list.current?.scrollToOffset({ offset: 0 }));
 
   const composer = (
     <BoardComposer
-      path={path}
       schema={newPost}
       label={t('board.field')}
       sendLabel={t('board.send')}
-      onSent={() => list.current?.scrollToOffset({ offset: 0 })}
+      onSend={send}
     />
   );
 

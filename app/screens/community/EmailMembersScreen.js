@@ -17,21 +17,17 @@ import {
   Text,
   TextField,
   toast,
+  Writing,
 } from '../../components/ui';
+import { useEmails } from '../../hooks/community/useEmails';
 import { useGroupRole } from '../../hooks/community/useGroupRole';
-import { usePaged } from '../../hooks/useApi';
 import { useForm } from '../../hooks/useForm';
 import { useNow } from '../../hooks/useNow';
-import { api } from '../../services/api';
-import { isWithdrawn, refresh } from '../../services/cache';
+import { isWithdrawn } from '../../services/cache';
 import { layout } from '../../styles/theme';
 import { formatAgo } from '../../utils/dates';
 
 const TONES = { queued: 'warning', sent: 'success', failed: 'danger' };
-const POLL_MS = 2000;
-
-const whileQueued = ({ state }) =>
-  state.data?.pages[0].items.some(({ status }) => status === 'queued') ? POLL_MS : false;
 
 function EarlierEmail({ email }) {
   const { t } = useTranslation('community');
@@ -45,9 +41,9 @@ function EarlierEmail({ email }) {
         </Text>
         <Tag label={t(`email.status.${email.status}`)} tone={TONES[email.status]} />
       </View>
-      <Text variant="detail" numberOfLines={3}>
+      <Writing variant="detail" numberOfLines={3}>
         {email.body}
-      </Text>
+      </Writing>
       <Text variant="small" color="muted">
         {[
           email.senderName,
@@ -81,17 +77,15 @@ export function EmailMembersScreen({ route }) {
   const { groupId } = route.params;
   const { t } = useTranslation('community');
   const { groupName } = useGroupRole(groupId);
-  const path = `/groups/${groupId}/emails`;
-  const emails = usePaged(path, { refetchInterval: whileQueued });
+  const { emails, sendEmail } = useEmails(groupId);
   const form = useForm({
     schema: newEmail,
     initial: { subject: '', body: '' },
     guard: true,
     async onSubmit(email) {
-      const { recipientCount: count } = await api.post(path, email);
+      const { recipientCount: count } = await sendEmail(email);
       form.reset();
       toast(t('email.done', { count }));
-      refresh(path);
     },
   });
   const header = <Header title={t('email.title')} subtitle={groupName} />;

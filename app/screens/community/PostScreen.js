@@ -5,21 +5,21 @@ import { BoardComposer } from '../../components/community/BoardComposer';
 import { BoardRow } from '../../components/community/BoardRow';
 import { useTargetSheet } from '../../components/community/TargetSheet';
 import { Empty, Header, Loaded, PagedList, Screen } from '../../components/ui';
+import { usePost } from '../../hooks/community/useBoard';
 import { useGroupRole } from '../../hooks/community/useGroupRole';
-import { useApi, usePaged } from '../../hooks/useApi';
-import { isWithdrawn, refresh } from '../../services/cache';
+import { useShowMine } from '../../hooks/community/useShowMine';
+import { isWithdrawn } from '../../services/cache';
 import { goBack } from '../../services/navigation';
-
-const PARAMS = { limit: 100 };
 
 export function PostScreen({ route }) {
   const { groupId, postId } = route.params;
   const { t } = useTranslation('community');
   const { groupName, organizer } = useGroupRole(groupId);
-  const path = `/posts/${postId}`;
-  const post = useApi(path);
-  const comments = usePaged(`${path}/comments`, { params: PARAMS });
+  const { post, comments, addComment, reload } = usePost(groupId, postId);
   const list = useRef(null);
+  const send = useShowMine(comments.items, addComment, () =>
+    list.current?.scrollToEnd({ animated: false }),
+  );
   const { sheet, openFor } = useTargetSheet({
     organizer,
     onDeleted: ({ targetId }) => targetId === postId && goBack(),
@@ -27,11 +27,10 @@ export function PostScreen({ route }) {
 
   const composer = (
     <BoardComposer
-      path={`${path}/comments`}
       schema={newComment}
       label={t('post.field')}
       sendLabel={t('post.send')}
-      onSent={() => list.current?.scrollToEnd()}
+      onSend={send}
     />
   );
 
@@ -46,7 +45,7 @@ export function PostScreen({ route }) {
           <PagedList
             ref={list}
             query={comments}
-            onRefresh={() => refresh(path)}
+            onRefresh={reload}
             header={<BoardRow writing={writing} onOptions={openFor} />}
             renderItem={({ item }) => <BoardRow writing={item} onOptions={openFor} />}
             empty={<Empty {...t('post.empty', { returnObjects: true })} />}

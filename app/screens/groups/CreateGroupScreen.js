@@ -7,10 +7,9 @@ import {
   VisibilityField,
 } from '../../components/groups/GroupFields';
 import { ActivityPicker, PlacePicker, StepForm, toast } from '../../components/ui';
+import { createGroup } from '../../hooks/groups/useGroup';
 import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useSession';
-import { api } from '../../services/api';
-import { refresh, setCached } from '../../services/cache';
 import { homeOf } from '../../services/profile';
 
 export function CreateGroupScreen({ navigation }) {
@@ -29,9 +28,7 @@ export function CreateGroupScreen({ navigation }) {
     },
     toInput: toGroupInput,
     async onSubmit(body) {
-      const group = await api.post('/groups', body);
-      setCached(`/groups/${group.id}`, group);
-      refresh('/groups', '/me/groups');
+      const group = await createGroup(body);
       toast(t('form.created', { name: group.name }));
       navigation.replace('Dashboard', { groupId: group.id });
     },

@@ -2,11 +2,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Header, Loaded, MoreButton, Note, OptionCard, Screen } from '../../components/ui';
-import { usePaged } from '../../hooks/useApi';
+import { useOrganizedGroups } from '../../hooks/groups/useGroup';
 
 export function CreateScreen({ navigation }) {
   const { t } = useTranslation('groups');
-  const groups = usePaged('/me/groups', { params: { role: 'organizer' } });
+  const groups = useOrganizedGroups();
 
   return (
     <Screen header={<Header close title={t('create.title')} />}>

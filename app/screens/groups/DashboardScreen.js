@@ -25,21 +25,15 @@ import {
   Section,
   toast,
 } from '../../components/ui';
-import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
-import { useAction } from '../../hooks/useApi';
-import { api } from '../../services/api';
-import { refresh } from '../../services/cache';
+import { useDeleteGroup } from '../../hooks/groups/useGroup';
 import { goHome } from '../../services/navigation';
 
 function DeleteGroup({ group: { id, name } }) {
   const { t } = useTranslation('groups');
   const wording = t('dashboard.delete', { name, returnObjects: true });
-  const remove = useAction(() => api.delete(`/groups/${id}`), {
-    refreshes: GROUP_VIEWS,
-    onSuccess() {
-      toast(t('dashboard.deleted', { name }));
-      goHome();
-    },
+  const remove = useDeleteGroup(id, () => {
+    toast(t('dashboard.deleted', { name }));
+    goHome();
   });
 
   async function ask() {
@@ -57,7 +51,7 @@ function DeleteGroup({ group: { id, name } }) {
   );
 }
 
-function Dashboard({ group, navigation }) {
+function Dashboard({ group, navigation, onRefresh }) {
   const { t } = useTranslation('groups');
   const groupId = group.id;
   const opens = (screen, params) => () => navigation.navigate(screen, { groupId, ...params });
@@ -73,7 +67,7 @@ function Dashboard({ group, navigation }) {
     </Header>
   );
   return (
-    <Screen header={header} onRefresh={() => refresh(`/groups/${groupId}`)}>
+    <Screen header={header} onRefresh={onRefresh}>
       {group.requestCount > 0 && (
         <Band
           icon={UserPlus}
@@ -82,6 +76,13 @@ function Dashboard({ group, navigation }) {
             label: t('dashboard.review'),
             onPress: opens('Members', { status: 'pending' }),
           }}
+        />
+      )}
+      {group.reportCount > 0 && (
+        <Band
+          icon={Flag}
+          text={t('dashboard.openReports', { count: group.reportCount })}
+          action={{ label: t('dashboard.seeReports'), onPress: opens('Reports') }}
         />
       )}
       <RefundsWaiting group={group} onReview={opens('Payments')} />
@@ -118,7 +119,9 @@ export function DashboardScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   return (
     <OrganizerGate groupId={route.params.groupId} title={t('dashboard.title')}>
-      {(group) => <Dashboard group={group} navigation={navigation} />}
+      {(group, { reload }) => (
+        <Dashboard group={group} onRefresh={reload} navigation={navigation} />
+      )}
     </OrganizerGate>
   );
 }

@@ -12,10 +12,8 @@ import {
 } from '../../components/groups/GroupFields';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
 import { ActivityPicker, confirm, Field, PlacePicker, TextField, toast } from '../../components/ui';
-import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
+import { saveGroup } from '../../hooks/groups/useGroup';
 import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
-import { refresh, setCached } from '../../services/cache';
 import { changesOf } from '../../utils/changes';
 
 const TURNING = {
@@ -42,8 +40,7 @@ function GroupForm({ group, navigation }) {
     initial,
     toInput: (values) => toGroupInput(changesOf(initial, values)),
     async onSubmit(changes) {
-      setCached(`/groups/${group.id}`, await api.patch(`/groups/${group.id}`, changes));
-      refresh(...GROUP_VIEWS);
+      await saveGroup(group.id, changes);
       toast(t('form.saved'));
       navigation.popTo('Dashboard', { groupId: group.id });
     },

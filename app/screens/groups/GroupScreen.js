@@ -14,18 +14,16 @@ import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/items/OpenInApp';
 import { GroupMarket, GroupPlans } from '../../components/market/GroupMarket';
 import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
-import { useGroup } from '../../hooks/groups/useGroup';
+import { useLiveGroup } from '../../hooks/groups/useGroup';
 import { useLeave } from '../../hooks/groups/useMembership';
-import { useFrame } from '../../hooks/useSocket';
-import { refresh } from '../../services/cache';
 import { shareLink } from '../../services/share';
 
-function MemberTabs({ onOpen }) {
+function MemberTabs({ unread, onOpen }) {
   const { t } = useTranslation('groups');
   const tabs = [
     { value: 'Group', label: t('detail.overview') },
-    { value: 'Board', label: t('detail.board') },
-    { value: 'Chat', label: t('detail.chat') },
+    { value: 'Board', label: t('detail.board'), unread: unread?.board },
+    { value: 'Chat', label: t('detail.chat'), unread: unread?.chat },
   ];
   return <Tabs tabs={tabs} value="Group" onChange={onOpen} />;
 }
@@ -41,7 +39,10 @@ function GroupBody({ group, navigation, asking, setAsking }) {
       <GroupIntro group={group} />
       <MembershipPanel group={group} onAsk={() => setAsking(true)} />
       {isIn && (
-        <MemberTabs onOpen={(screen) => navigation.navigate(screen, { groupId: group.id })} />
+        <MemberTabs
+          unread={group.unread}
+          onOpen={(screen) => navigation.navigate(screen, { groupId: group.id })}
+        />
       )}
       {/* A newcomer first wants to know what the group is and costs, and a member what is on. */}
       {!isIn && <GroupAbout group={group} />}
@@ -73,13 +74,9 @@ function GroupBody({ group, navigation, asking, setAsking }) {
 export function GroupScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   const { groupId } = route.params;
-  const query = useGroup(groupId);
+  const query = useLiveGroup(groupId);
   // Kept here because signing in, on the way to asking, reloads the body.
   const [asking, setAsking] = useState(false);
-  useFrame('following', () => {
-    query.refetch();
-    refresh(`/groups/${groupId}/events`, `/groups/${groupId}/listings`);
-  });
 
   const header = (
     <Header>
@@ -94,7 +91,7 @@ export function GroupScreen({ route, navigation }) {
     </Header>
   );
   return (
-    <Screen header={header} onRefresh={() => refresh(`/groups/${groupId}`)}>
+    <Screen header={header} onRefresh={query.reload}>
       <Loaded query={query}>
         {(group) => (
           <GroupBody group={group} navigation={navigation} asking={asking} setAsking={setAsking} />

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { GroupIntro } from '../../components/groups/GroupIntro';
 import { RemovedNotice } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/items/OpenInApp';
-import { Button, Empty, Header, Loaded, Screen, Text, toast } from '../../components/ui';
-import { GROUP_VIEWS } from '../../hooks/groups/useGroup';
-import { requestMembership } from '../../hooks/groups/useMembership';
-import { useAction, useApi } from '../../hooks/useApi';
+import { Button, Empty, Header, Loaded, Screen, Text, toast, Writing } from '../../components/ui';
+import { useInvite } from '../../hooks/groups/useInvites';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { haptics } from '../../services/haptics';
 import { goTo } from '../../services/navigation';
@@ -15,16 +13,11 @@ import { goTo } from '../../services/navigation';
 export function InviteScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   const { code } = route.params;
-  const query = useApi(`/invites/${encodeURIComponent(code)}`);
-
   const open = (groupId) => navigation.replace('Group', { groupId });
-  const accept = useAction((group) => requestMembership(group, { inviteCode: code }), {
-    refreshes: GROUP_VIEWS,
-    onSuccess(_membership, { id, name }) {
-      haptics.success();
-      toast(t('join.joined', { name }));
-      open(id);
-    },
+  const { query, accept } = useInvite(code, ({ id, name }) => {
+    haptics.success();
+    toast(t('join.joined', { name }));
+    open(id);
   });
   const invitedTo = query.data?.group;
   const acceptInvite = useSignedInAction('invite', invitedTo && (() => accept.mutate(invitedTo)));
@@ -78,7 +71,7 @@ export function InviteScreen({ route, navigation }) {
         {({ group }) => (
           <>
             <GroupIntro group={group} />
-            <Text>{group.description}</Text>
+            <Writing>{group.description}</Writing>
           </>
         )}
       </Loaded>

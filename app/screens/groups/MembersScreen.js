@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { MemberRow } from '../../components/groups/MemberRow';
 import { MemberSheet } from '../../components/groups/MemberSheet';
 import { Empty, Header, PagedList, Screen, SearchField, Tabs } from '../../components/ui';
-import { useGroup } from '../../hooks/groups/useGroup';
+import { useLiveGroup } from '../../hooks/groups/useGroup';
 import { useMemberActions } from '../../hooks/groups/useMemberActions';
-import { usePaged } from '../../hooks/useApi';
+import { useMembers } from '../../hooks/groups/useMembers';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../styles/theme';
@@ -21,17 +21,14 @@ export function MembersScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
   const { groupId, status } = route.params;
   const tab = TABS.includes(status) ? status : 'members';
-  const { data: group } = useGroup(groupId);
+  const { data: group } = useLiveGroup(groupId);
   const mine = group?.myMembership;
   const now = useNow();
   const act = useMemberActions(groupId);
   const [managed, setManaged] = useState(null);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim()) || undefined;
-  const people = usePaged(`/groups/${groupId}/members`, {
-    params: { status: STATUS_OF_TAB[tab], q, limit: 50 },
-    meta: { persist: !q },
-  });
+  const people = useMembers(groupId, { status: STATUS_OF_TAB[tab], q });
 
   const tabs = TABS.map((value) => ({
     value,
