@@ -6,6 +6,7 @@ import {
   longitude,
   text,
   uploadUrl,
+  wholeNumber,
   wholePosition,
 } from './fields.js';
 
@@ -44,10 +45,23 @@ export const joinRequest = z.object({
 
 export const membershipChanges = z.object({ muted: z.boolean('Choose true or false.') });
 
+export const MAX_SEQ = 2 ** 31 - 1;
+
+export const readMarks = z.object({
+  chatSeq: wholeNumber(0, MAX_SEQ).default(0).describe('The newest message that I have seen'),
+  board: z.boolean('Choose true or false.').default(false).describe('I have seen the board'),
+});
+
 export const memberChanges = z
   .object({
     role: z.enum(['owner', 'admin', 'member'], 'Choose owner, admin or member.'),
     status: z.enum(['active', 'declined', 'removed'], 'Choose active, declined or removed.'),
+    from: z
+      .enum(
+        ['active', 'expired', 'pending', 'removed', 'none'],
+        'Choose active, expired, pending, removed or none.',
+      )
+      .describe('The status that the caller saw; 409 if it is no longer that'),
   })
   .partial()
   .refine(({ role, status }) => !role !== !status, 'Send either a role or a status.');

@@ -59,6 +59,8 @@ export function useMemberActions(groupId) {
   );
 
   return async function act(action, member) {
+    // The second half of a double tap, before the row has gone.
+    if (change.variables?.member === member && !change.isError) return;
     const { ask, icon, danger } = MEMBER_ACTIONS[action];
     const question = { ...wording(action, { name: member.displayName }), icon, danger };
     if (!ask || (await confirm(question))) change.mutate({ action, member });

@@ -4,7 +4,9 @@ import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
 import { authorize, authorizeLocked } from '../groups/access.js';
-import { notBlocked, unreachableBy } from './moderation/blocks.js';
+import { isShown } from '../groups/audience.js';
+import { viewChanged } from '../groups/liveViews.js';
+import { unreachableBy } from './moderation/blocks.js';
 import { announce } from '../notices/notify.js';
 import { authorizeDeleting, authorName, clearTraces } from './writing.js';
 
@@ -14,22 +16,25 @@ export const authoredReply = z.object({
   authorId: z.string(),
   authorName: z.string(),
   authorPhotoUrl: z.string().nullable(),
+  authorDeleted: z.boolean(),
   body: z.string(),
   createdAt: instant,
 });
 
 export const postReply = authoredReply.extend({ pinned: z.boolean(), commentCount: z.int() });
 
-export const authorColumns = sql`${authorName} as author_name, u.photo_url as author_photo_url`;
+export const authorColumns = sql`
+  ${authorName} as author_name, u.photo_url as author_photo_url,
+  u.deleted_at is not null as author_deleted`;
 
 export const postLink = ({ groupId, id }) => `/group/${groupId}/board/${id}`;
 
 const selectPosts = (viewerId) => sql`
   select p.*, ${authorColumns}, (
       select count(*) from comments c
-      where c.post_id = p.id and ${notBlocked(viewerId, sql`c.author_id`)}) as comment_count
+      where c.post_id = p.id and ${isShown(sql`p.group_id`, sql`c.author_id`, viewerId)}) as comment_count
   from posts p join users u on u.id = p.author_id
-  where ${notBlocked(viewerId, sql`p.author_id`)}`;
+  where ${isShown(sql`p.group_id`, sql`p.author_id`, viewerId)}`;
 
 export async function listPosts(ctx, groupId, userId, { limit, cursor }) {
   await authorize(ctx, 'member', groupId, userId);
@@ -63,11 +68,13 @@ export const createPost = (ctx, id, groupId, authorId, { body, pinned = false })
       sourceId: id,
       link: postLink({ groupId, id }),
     });
+    viewChanged(tx, 'board', groupId);
   });
 
 export async function pinPost(ctx, id, userId, { pinned }) {
   const post = await getPost(ctx, id, userId, 'organizer');
   await ctx.db.run(sql`update posts set pinned = ${pinned} where id = ${id}`);
+  viewChanged(ctx, 'board', post.groupId);
   return { ...post, pinned };
 }
 
@@ -78,5 +85,6 @@ export const deletePost = (ctx, id, userId) =>
     await authorizeDeleting(tx, post, userId);
     const comments = await tx.db.all(sql`delete from comments where post_id = ${id} returning id`);
     await tx.db.run(sql`delete from posts where id = ${id}`);
-    await clearTraces(tx, [id, ...comments.map((comment) => comment.id)]);
+    await clearTraces(tx, post, [id, ...comments.map((comment) => comment.id)], userId);
+    viewChanged(tx, 'board', post.groupId);
   });

@@ -1,7 +1,8 @@
 import { wholeNumber } from '#core/schemas/fields.js';
+import { MAX_SEQ } from '#core/schemas/groups.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas.js';
-import { deleteMessage, listMessages, MAX_SEQ, messageReply } from './messages.js';
+import { deleteMessage, listMessages, messageReply } from './messages.js';
 
 const seq = wholeNumber(0, MAX_SEQ);
 

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { AS_MEMBER, authorizeLocked } from '../groups/access.js';
+import { isShown } from '../groups/audience.js';
+import { viewChanged } from '../groups/liveViews.js';
 import { notBlocked } from './moderation/blocks.js';
 import { notify } from '../notices/notify.js';
 import { authorColumns, authoredReply, getPost, postLink } from './board.js';
@@ -14,9 +16,9 @@ const selectComments = sql`
   select c.*, ${authorColumns} from comments c join users u on u.id = c.author_id`;
 
 export async function listComments(ctx, postId, userId, page) {
-  await getPost(ctx, postId, userId);
+  const { groupId } = await getPost(ctx, postId, userId);
   const visible = sql`
-    ${selectComments} where c.post_id = ${postId} and ${notBlocked(userId, sql`c.author_id`)}`;
+    ${selectComments} where c.post_id = ${postId} and ${isShown(groupId, sql`c.author_id`, userId)}`;
   return pageByTime(ctx, 'c', { ...page, oldestFirst: true }, visible);
 }
 
@@ -45,6 +47,7 @@ export const createComment = (ctx, id, postId, authorId, { body }) =>
       select ${id}, id, group_id, ${authorId}, ${body}, ${tx.clock.now()}
       from posts where id = ${postId} for key share`);
     if (!isStored) throw notFound('post');
+    viewChanged(tx, 'board', groupId);
 
     const notice = {
       kind: 'board',
@@ -65,5 +68,6 @@ export const deleteComment = (ctx, id, userId) =>
     if (!comment) return;
     await authorizeDeleting(tx, comment, userId);
     await tx.db.run(sql`delete from comments where id = ${id}`);
-    await clearTraces(tx, [id]);
+    await clearTraces(tx, comment, [id], userId);
+    viewChanged(tx, 'board', comment.groupId);
   });

@@ -3,6 +3,7 @@ import { newMessage } from '#core/schemas/community.js';
 import { addMinutes, latest } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
+import { blockHides } from '../groups/audience.js';
 import { connectedMembers } from '../groups/connected.js';
 import { selectMessages, sendMessage } from './messages.js';
 
@@ -18,7 +19,8 @@ async function broadcast(ctx, groupId, messages, toFrame) {
   const [members, blocks] = await Promise.all([
     connectedMembers(ctx, groupId),
     ctx.db.all(sql`
-      select * from blocks where blocked_id = any (${messages.map((m) => m.senderId)}::uuid[])`),
+      select * from blocks
+      where blocked_id = any (${messages.map((m) => m.senderId)}::uuid[]) and ${blockHides(groupId)}`),
   ]);
   const frames = messages.map((message) => ({
     json: JSON.stringify(toFrame(message)),
@@ -51,8 +53,8 @@ function createRelay(ctx) {
         order by seq desc limit 1), 0)`;
     const messages = await ctx.db.all(sql`
       ${selectMessages} where m.group_id = ${groupId} and m.seq > ${after} order by m.seq`);
-    const standing = messages.filter(({ deletedAt }) => !deletedAt);
-    await broadcast(ctx, groupId, standing, messageFrame);
+    const kept = messages.filter(({ deletedAt }) => !deletedAt);
+    await broadcast(ctx, groupId, kept, messageFrame);
     lane.seq = messages.at(-1)?.seq ?? lane.seq;
   }
 

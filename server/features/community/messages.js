@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { tooMany } from '#core/refusal.js';
+import { MAX_SEQ } from '#core/schemas/groups.js';
 import { addMinutes } from '#core/time.js';
 import { toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
 import { authorize, authorizeLocked } from '../groups/access.js';
-import { notBlocked, unreachableBy } from './moderation/blocks.js';
+import { isShown } from '../groups/audience.js';
+import { dropPictures } from '../uploads/uses.js';
+import { unreachableBy } from './moderation/blocks.js';
 import { announce } from '../notices/notify.js';
 import { authorizeDeleting, authorName, clearTraces } from './writing.js';
-
-export const MAX_SEQ = 2 ** 31 - 1;
 
 export const messageReply = z.object({
   id: z.string(),
@@ -19,6 +20,7 @@ export const messageReply = z.object({
   senderId: z.string(),
   senderName: z.string(),
   senderPhotoUrl: z.string().nullable(),
+  senderDeleted: z.boolean(),
   body: z.string(),
   imageUrl: z.string().nullable(),
   clientId: z.string().nullable(),
@@ -27,7 +29,8 @@ export const messageReply = z.object({
 
 export const selectMessages = sql`
   select m.id, m.group_id, m.seq, m.sender_id, ${authorName} as sender_name,
-    u.photo_url as sender_photo_url, m.body, m.image_url, m.client_id, m.created_at, m.deleted_at
+    u.photo_url as sender_photo_url, u.deleted_at is not null as sender_deleted,
+    m.body, m.image_url, m.client_id, m.created_at, m.deleted_at
   from messages m join users u on u.id = m.sender_id`;
 
 export async function listMessages(ctx, groupId, userId, { limit, after, cursor = [MAX_SEQ] }) {
@@ -35,7 +38,7 @@ export async function listMessages(ctx, groupId, userId, { limit, after, cursor 
   const messages = await ctx.db.all(sql`
     ${selectMessages}
     where m.group_id = ${groupId} and m.seq > ${after} and m.seq < ${cursor[0]}
-      and m.deleted_at is null and ${notBlocked(userId, sql`m.sender_id`)}
+      and m.deleted_at is null and ${isShown(groupId, sql`m.sender_id`, userId)}
     order by m.seq desc limit ${limit + 1}`);
   return toPage(messages, limit, ({ seq }) => [seq]);
 }
@@ -88,13 +91,14 @@ export const sendMessage = (ctx, senderId, { groupId, body, imageUrl = null, cli
 export const deleteMessage = (ctx, id, userId) =>
   ctx.transaction(async (tx) => {
     const message = await tx.db.one(sql`
-      select group_id, sender_id as author_id from messages
+      select group_id, sender_id as author_id, image_url from messages
       where id = ${id} and deleted_at is null`);
     if (!message) return;
     await authorizeDeleting(tx, message, userId);
     await tx.db.run(sql`
       update messages set body = '', image_url = null, deleted_at = ${tx.clock.now()}
       where id = ${id}`);
-    await clearTraces(tx, [id]);
+    await dropPictures(tx, [message.imageUrl]);
+    await clearTraces(tx, message, [id], userId);
     tx.publish('deletedMessages', id);
   });

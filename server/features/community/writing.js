@@ -2,7 +2,9 @@ import { demand } from '#core/access.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { getStanding } from '../groups/access.js';
+import { viewChanged } from '../groups/liveViews.js';
 import { retract } from '../notices/notify.js';
+import { closeReports } from './moderation/review.js';
 
 // What messages, posts and comments have in common.
 
@@ -14,12 +16,14 @@ export async function authorizeDeleting(ctx, { groupId, authorId }, userId) {
   if (authorId !== userId) demand('organizer', await getStanding(ctx, groupId, userId));
 }
 
-/** Deleted words leave the notifications that quote them, and settle their reports. */
-export async function clearTraces(tx, writingIds) {
+/**
+ * Deleted words leave the notifications that quote them. Their reports are settled only when an
+ * organizer deletes someone else's words, so that no writer can erase a report.
+ */
+export async function clearTraces(tx, { groupId, authorId }, writingIds, deleterId) {
   await retract(tx, writingIds);
-  await tx.db.run(sql`
-    update reports set closed_at = ${tx.clock.now()}
-    where target_id = any (${writingIds}::uuid[]) and closed_at is null`);
+  if (authorId !== deleterId) await closeReports(tx, groupId, writingIds, deleterId);
+  viewChanged(tx, 'reports', groupId);
 }
 
 /** Takes back the notifications that quote an author: one reader's, or without one everyone's. */

@@ -5,9 +5,8 @@ import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
 import { authorize } from './access.js';
-import { groupCard } from './card.js';
 import { createGroup } from './create.js';
-import { getGroup, groupDetail, listMyGroups } from './read.js';
+import { getGroup, groupDetail, listMyGroups, myGroupCard } from './read.js';
 
 const params = ids('id');
 
@@ -35,7 +34,7 @@ export function groupRoutes(app, ctx) {
       querystring: pageQuery(text('a name', { max: 1000 }), id).extend({
         role: z.literal('organizer', 'Choose organizer, or leave this out.').optional(),
       }),
-      response: { 200: pageOf(groupCard) },
+      response: { 200: pageOf(myGroupCard) },
     },
     handler: ({ userId, query }) => listMyGroups(ctx, userId, query),
   });

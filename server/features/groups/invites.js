@@ -7,6 +7,7 @@ import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { authorize, authorizeLocked } from './access.js';
 import { GROUP_CARD_COLUMNS, groupCardJoins, toGroupCard } from './card.js';
+import { viewChanged } from './liveViews.js';
 
 const CODE_BYTES = 12;
 
@@ -33,6 +34,7 @@ export const createInvite = (ctx, { id, groupId, userId }) =>
     await tx.db.run(sql`
       insert into invites (id, group_id, code, author_id, created_at)
       values (${id}, ${groupId}, ${code}, ${userId}, ${tx.clock.now()})`);
+    viewChanged(tx, 'invites', groupId);
   });
 
 export async function getInvite(ctx, id) {
@@ -51,12 +53,21 @@ export async function listInvites(ctx, { groupId, userId }, { limit, cursor }) {
   return toPage(invites, limit, (invite) => [invite.createdAt, invite.id]);
 }
 
+async function revoke(ctx, groupId, which) {
+  const count = await ctx.db.run(sql`
+    update invites set revoked_at = ${ctx.clock.now()}
+    where group_id = ${groupId} and ${which} and revoked_at is null`);
+  if (count > 0) viewChanged(ctx, 'invites', groupId);
+}
+
 export async function revokeInvite(ctx, { groupId, userId }, code) {
   await authorize(ctx, 'organizer', groupId, userId);
-  await ctx.db.run(sql`
-    update invites set revoked_at = ${ctx.clock.now()}
-    where group_id = ${groupId} and code = ${code} and revoked_at is null`);
+  await revoke(ctx, groupId, sql`code = ${code}`);
 }
+
+/** For someone who is no longer an organizer, and so may no longer let people in. */
+export const revokeInvitesBy = (tx, { groupId, userId }) =>
+  revoke(tx, groupId, sql`author_id = ${userId}`);
 
 /** The group that a working link leads to. */
 export async function previewInvite({ db }, code, viewerId) {

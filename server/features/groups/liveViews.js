@@ -1,12 +1,9 @@
-import { sql } from '#platform/sql.js';
+import { organizerIds } from './access.js';
 import { connectedMembers } from './connected.js';
-import { ORGANIZERS } from './sections.js';
 
-async function connectedOrganizers({ db, sockets }, groupId) {
-  if (sockets.people.present(null).length === 0) return [];
-  const organizers = await db.all(sql`
-    select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`);
-  return sockets.people.present(organizers.map(({ userId }) => userId));
+async function connectedOrganizers(ctx, groupId) {
+  const { people } = ctx.sockets;
+  return people.present(null).length > 0 ? people.present(await organizerIds(ctx, groupId)) : [];
 }
 
 /** The views of a group that open screens follow, and who may hear that each has changed. */

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { id, line, wholeNumber } from '#core/schemas/fields.js';
-import { joinRequest, membershipChanges } from '#core/schemas/groups.js';
+import { joinRequest, membershipChanges, readMarks } from '#core/schemas/groups.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
 import { membershipReply } from './card.js';
 import { createJoiner } from './join.js';
 import { LISTED_STATUSES, listMembers, memberReply, setMuted } from './members.js';
+import { markRead, unreadReply } from './unread.js';
 
 const params = ids('id');
 
@@ -36,6 +37,16 @@ export function memberRoutes(app, ctx) {
     },
     handler: ({ params, userId, body }) =>
       setMuted(ctx, { groupId: params.id, userId }, body.muted),
+  });
+
+  app.put('/groups/:id/read', {
+    schema: {
+      summary: 'Say how far I have read a group’s chat or board',
+      params,
+      body: readMarks,
+      response: { 200: unreadReply },
+    },
+    handler: ({ params, userId, body }) => markRead(ctx, { groupId: params.id, userId }, body),
   });
 
   app.get('/groups/:id/members', {

@@ -1,5 +1,6 @@
-import { isMember } from '#core/access.js';
+import { isMember, isOrganizer } from '#core/access.js';
 import { sql } from '#platform/sql.js';
+import { revokeInvitesBy } from './invites.js';
 import { viewChanged } from './liveViews.js';
 
 // Everyone who becomes a member or stops being one passes through this file, which is what keeps
@@ -52,7 +53,9 @@ export async function admit(tx, pairs, { invited = false } = {}) {
 
 /** Ends a membership, request or ban, leaving `status`: none or removed. Under `lockGroup`. */
 export async function dismiss(tx, { groupId, userId }, status) {
-  if (isMember(await getMembership(tx, groupId, userId))) {
+  const before = await getMembership(tx, groupId, userId);
+  if (isOrganizer(before)) await revokeInvitesBy(tx, { groupId, userId });
+  if (isMember(before)) {
     await tx.db.run(sql`update groups set member_count = member_count - 1 where id = ${groupId}`);
   }
   await tx.db.run(sql`
@@ -60,6 +63,16 @@ export async function dismiss(tx, { groupId, userId }, status) {
     values (${groupId}, ${userId}, ${status}, ${tx.clock.now()})
     on conflict (group_id, user_id) do update
     set status = excluded.status, role = 'member', muted = false, note = null`);
+  tx.publish('memberships', userId);
+  viewChanged(tx, 'members', groupId);
+}
+
+/** Gives a member a role. Under `lockGroup`. */
+export async function setRole(tx, { groupId, userId }, role) {
+  const after = await tx.db.one(sql`
+    update memberships set role = ${role}
+    where group_id = ${groupId} and user_id = ${userId} returning role, status`);
+  if (!isOrganizer(after)) await revokeInvitesBy(tx, { groupId, userId });
   tx.publish('memberships', userId);
   viewChanged(tx, 'members', groupId);
 }

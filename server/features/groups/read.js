@@ -4,6 +4,7 @@ import { notFound } from '#core/refusal.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
 import { AS_MEMBER } from './access.js';
+import { isOpenFor } from './audience.js';
 import {
   groupCard,
   GROUP_CARD_COLUMNS,
@@ -12,34 +13,39 @@ import {
   toGroupCard,
 } from './card.js';
 import { hasSold } from './currency.js';
-import { MEMBERS, REQUESTS } from './sections.js';
+import { MEMBERS, ORGANIZERS, REQUESTS } from './sections.js';
+import { getUnread, UNREAD, unreadReply } from './unread.js';
 
-const FIRST_GOING_COUNT = 4;
+const FIRST_MEMBERS_COUNT = 4;
 
 const person = z.object({ displayName: z.string(), photoUrl: z.string().nullable() });
 
-export const groupDetail = groupCard
+export const myGroupCard = groupCard.extend({ unread: unreadReply });
+
+export const groupDetail = myGroupCard
   .extend({
     owner: person,
     faces: z.array(person).describe('The first few members; for members'),
     payoutAccountId: z.string().nullable().describe('For organizers'),
     requestCount: z.int().describe('People asking to join; for organizers'),
+    reportCount: z.int().describe('Open reports; for organizers'),
     currencyFixed: z.boolean().describe('For organizers'),
   })
   .partial()
   .extend(groupOutline.shape);
 
-const firstGoingOf = ({ db }, groupId) =>
+const firstMembersOf = ({ db }, groupId) =>
   db.all(sql`
     select u.display_name, u.photo_url from memberships m join users u on u.id = m.user_id
     where m.group_id = ${groupId} and ${MEMBERS}
-    order by m.section, m.joined_at, m.user_id limit ${FIRST_GOING_COUNT}`);
+    order by m.section, m.joined_at, m.user_id limit ${FIRST_MEMBERS_COUNT}`);
 
-async function organizerFacts(ctx, groupId) {
+async function organizerFacts(ctx, groupId, viewerId) {
   const [facts, currencyFixed] = await Promise.all([
     ctx.db.one(sql`
       select payout_account_id,
-        (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count
+        (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count,
+        (select count(*) from reports r where r.group_id = g.id and ${isOpenFor(viewerId)}) as report_count
       from groups g where id = ${groupId}`),
     hasSold(ctx, groupId),
   ]);
@@ -58,19 +64,21 @@ export async function getGroup(ctx, groupId, viewerId) {
   if (!isMember(group.myMembership)) {
     return group.visibility === 'private' ? groupOutline.parse(group) : group;
   }
-  const [faces, facts] = await Promise.all([
-    firstGoingOf(ctx, groupId),
-    isOrganizer(group.myMembership) && organizerFacts(ctx, groupId),
+  const [faces, facts, unread] = await Promise.all([
+    firstMembersOf(ctx, groupId),
+    isOrganizer(group.myMembership) && organizerFacts(ctx, groupId, viewerId),
+    getUnread(ctx, groupId, viewerId),
   ]);
-  return { ...group, faces, ...facts };
+  return { ...group, faces, unread, ...facts };
 }
 
 /** The groups that the person is a member of, by name. */
 export async function listMyGroups({ db }, userId, { role, limit, cursor }) {
   const rows = await db.all(sql`
-    select ${GROUP_CARD_COLUMNS}, g.folded_name from groups g ${groupCardJoins(userId)}
+    select ${GROUP_CARD_COLUMNS}, g.folded_name, ${UNREAD} as unread
+    from groups g ${groupCardJoins(userId)}
     where mine.status in ${AS_MEMBER} and g.deleted_at is null
-      ${role ? sql`and mine.role <> 'member'` : empty}
+      ${role ? sql`and ${ORGANIZERS}` : empty}
       ${afterCursor(cursor, sql`g.folded_name, g.id`)}
     order by g.folded_name, g.id limit ${limit + 1}`);
   return toPage(rows.map(toGroupCard), limit, (group) => [group.foldedName, group.id]);

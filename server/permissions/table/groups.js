@@ -36,6 +36,7 @@ export const groups = {
     ),
   ],
   'PATCH /groups/{id}/membership': row(members, ofGroup({ body: { muted: false } })),
+  'PUT /groups/{id}/read': row(members, ofGroup({ body: { board: true } })),
   'DELETE /groups/{id}/membership': row(signedIn, ofGroup(), { ...ownWorld, conflicts: ['owner'] }),
   'GET /groups/{id}/members': [
     row(members, ofGroup()),

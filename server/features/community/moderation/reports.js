@@ -4,10 +4,11 @@ import { badInput, notFound } from '#core/refusal.js';
 import { REPORT_REASONS, REPORT_TARGETS } from '#core/schemas/community.js';
 import { instant } from '#platform/http/schemas.js';
 import { queueMail } from '#platform/mail/outbox.js';
-import { sql } from '#platform/sql.js';
-import { pageByTime } from '../timePages.js';
-import { authorName } from '../writing.js';
-import { authorize, getStanding } from '../../groups/access.js';
+import { insert, sql } from '#platform/sql.js';
+import { authorize, getStanding, organizerIds } from '../../groups/access.js';
+import { viewChanged } from '../../groups/liveViews.js';
+import { notify } from '../../notices/notify.js';
+import { copyPicture } from '../../uploads/uses.js';
 
 export const reportReply = z.object({
   id: z.string(),
@@ -19,17 +20,11 @@ export const reportReply = z.object({
   createdAt: instant,
 });
 
-/** For organizers, who are not told who made the report. */
-export const openReportReply = reportReply.extend({
-  personId: z.string(),
-  personName: z.string(),
-  body: z.string().nullable(),
-  imageUrl: z.string().nullable(),
-});
+const STORED = [...Object.keys(reportReply.shape), 'reporterId', 'personId', 'body', 'imageUrl'];
 
 const TARGETS = {
   message: (id) => sql`
-    select group_id, sender_id as person_id, body from messages
+    select group_id, sender_id as person_id, body, image_url from messages
     where id = ${id} and deleted_at is null`,
   post: (id) => sql`select group_id, author_id as person_id, body from posts where id = ${id}`,
   comment: (id) =>
@@ -46,15 +41,15 @@ export function authorizeReporting(ctx, { targetType, groupId }, reporterId) {
     : authorize(ctx, 'member', groupId, reporterId);
 }
 
-/** What is reported, if the reporter can see it: `{ group, personId, body }`, each maybe null. */
+/** What is reported, if the reporter can see it: `{ group, personId, body, imageUrl }`, each maybe null. */
 async function findTarget(ctx, reporterId, report) {
   const { targetType, targetId } = report;
   const target = await ctx.db.one(TARGETS[targetType](targetId));
   if (!target) throw notFound(targetType);
-  const { groupId = report.groupId, personId = null, body = null } = target;
+  const { groupId = report.groupId, personId = null, body = null, imageUrl } = target;
   if (personId === reporterId) throw badInput({ targetId: 'You cannot report yourself.' });
   const group = await authorizeReporting(ctx, { targetType, groupId }, reporterId);
-  return { group, personId, body };
+  return { group, personId, body, imageUrl };
 }
 
 /** Organizers deal with what their members write, but are not left to judge themselves. */
@@ -62,12 +57,16 @@ async function concernsOperator(ctx, { group, personId, body }) {
   return body === null || isOrganizer(await getStanding(ctx, group.groupId, personId));
 }
 
-function mailOperator(ctx, { targetType, reason, note }, { group, personId, body }) {
+function mailOperator(ctx, { targetType, reason, note }, { group, personId, body, imageUrl }) {
   const { operatorEmail, publicUrl } = ctx.config;
   const sections = [
     { text: `Reason: ${reason}` },
     note && { text: `The reporter’s note:\n${note}` },
     body && { text: `What an organizer wrote:\n${body}` },
+    imageUrl && {
+      text: 'It had a picture.',
+      link: { label: 'See the picture', url: publicUrl + imageUrl },
+    },
     personId && { text: `The reported person’s id: ${personId}` },
     group && {
       text: `Group: ${group.groupName} (id ${group.groupId})`,
@@ -81,48 +80,42 @@ function mailOperator(ctx, { targetType, reason, note }, { group, personId, body
   });
 }
 
-export const createReport = (ctx, id, reporterId, report) =>
+async function tellOrganizers(
+  tx,
+  { id, targetType, reporterId },
+  { group: { groupId }, personId },
+) {
+  const link = `/group/${groupId}/reports`;
+  const notice = { kind: 'report', link, groupId, sourceId: id, facts: { targetType } };
+  const organizers = await organizerIds(tx, groupId);
+  const others = organizers.filter((userId) => userId !== personId && userId !== reporterId);
+  await notify(
+    tx,
+    others.map((userId) => ({ ...notice, userId })),
+  );
+}
+
+/** Stores the report with a copy of what was written. Further reports of it share the picture. */
+export const createReport = (ctx, id, reporterId, fields) =>
   ctx.transaction(async (tx) => {
-    const target = await findTarget(tx, reporterId, report);
-    await tx.db.run(sql`
-      insert into reports
-        (id, reporter_id, group_id, target_type, target_id, person_id, reason, note, created_at)
-      values (${id}, ${reporterId}, ${target.group?.groupId ?? null}, ${report.targetType},
-        ${report.targetId}, ${target.personId}, ${report.reason}, ${report.note}, ${tx.clock.now()})`);
+    const found = await findTarget(tx, reporterId, fields);
+    const groupId = found.group?.groupId ?? null;
+    const earlier = await tx.db.one(sql`
+      select image_url from reports
+      where target_id = ${fields.targetId} and group_id = ${groupId} and closed_at is null limit 1`);
+    const imageUrl =
+      found.imageUrl && (earlier?.imageUrl ?? (await copyPicture(tx, found.imageUrl)));
+    const target = { ...found, imageUrl };
+    const report = { ...fields, ...target, id, reporterId, groupId, createdAt: tx.clock.now() };
+    await tx.db.run(insert('reports', STORED, report));
     if (await concernsOperator(tx, target)) await mailOperator(tx, report, target);
+    if (!groupId || !target.personId) return;
+    if (!earlier) await tellOrganizers(tx, report, target);
+    viewChanged(tx, 'reports', groupId);
   });
 
 export async function getReport({ db }, id) {
   const report = await db.one(sql`select * from reports where id = ${id}`);
   if (!report) throw notFound('report');
   return report;
-}
-
-// A note can give its writer away, so nobody sees reports of themselves or of their whole group.
-const shownTo = (userId) => sql`r.closed_at is null and r.person_id <> ${userId}`;
-
-export async function listReports(ctx, groupId, userId, page) {
-  await authorize(ctx, 'organizer', groupId, userId);
-  return pageByTime(
-    ctx,
-    'r',
-    page,
-    sql`
-    select r.*, ${authorName} as person_name, coalesce(m.body, p.body, c.body) as body, m.image_url
-    from reports r join users u on u.id = r.person_id
-      left join messages m on m.id = r.target_id
-      left join posts p on p.id = r.target_id
-      left join comments c on c.id = r.target_id
-    where r.group_id = ${groupId} and ${shownTo(userId)}`,
-  );
-}
-
-/** Closes the report, and the group's other reports of the same thing. */
-export async function dismissReport(ctx, id, userId) {
-  const { groupId, targetId } = await getReport(ctx, id);
-  if (!groupId) throw notFound('report');
-  await authorize(ctx, 'organizer', groupId, userId);
-  await ctx.db.run(sql`
-    update reports r set closed_at = ${ctx.clock.now()}
-    where r.target_id = ${targetId} and r.group_id = ${groupId} and ${shownTo(userId)}`);
 }

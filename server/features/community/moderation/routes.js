@@ -6,15 +6,8 @@ import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { timePageQuery } from '../timePages.js';
 import { retractWritings } from '../writing.js';
 import { addBlock, blockReply, listBlocks, removeBlock } from './blocks.js';
-import {
-  authorizeReporting,
-  createReport,
-  dismissReport,
-  getReport,
-  listReports,
-  openReportReply,
-  reportReply,
-} from './reports.js';
+import { authorizeReporting, createReport, getReport, reportReply } from './reports.js';
+import { dismissReport, listReports, openReportReply } from './review.js';
 
 export function moderationRoutes(app, ctx) {
   app.post('/reports', {

@@ -62,6 +62,26 @@ export const groupKinds = {
       body: 'Anything upcoming that you had there is cancelled, and refunded if you paid.',
     }),
   },
+  let_back: {
+    ...MY_MEMBERSHIP,
+    replaces: ['let_back'],
+    outdated: ({ standing }) =>
+      (standing.status === 'removed' && 'You were removed again.') ||
+      (isMember(standing) && 'You have joined since.'),
+    words: ({ group }) => ({
+      title: `You can join ${group.name} again`,
+      body: 'The organizers have lifted your removal.',
+    }),
+  },
+  report: {
+    about: 'group',
+    mail: 'own',
+    outdated: ({ standing }) => !isOrganizer(standing) && 'You are no longer an organizer.',
+    words: ({ group, facts }) => ({
+      title: `A ${facts.targetType} was reported in ${group.name}`,
+      body: 'Have a look, and decide what to do about it.',
+    }),
+  },
   role_changed: {
     ...MY_MEMBERSHIP,
     replaces: ['role_changed'],
