@@ -4,6 +4,7 @@ import { badInput, Refusal } from '#core/refusal.js';
 import { clearUnusedPictures, readPicture, storePicture } from './store.js';
 
 const MAX_MEGABYTES = 15;
+const FOR_A_YEAR = 'private, max-age=31536000, immutable';
 
 async function readFile(request) {
   try {
@@ -44,13 +45,13 @@ export async function uploads(app, ctx) {
       params: z.object({ name: z.string().regex(/^[\w.-]+$/) }),
       querystring: z.object({ size: z.enum(['large', 'small']).default('large') }),
     },
-    async handler({ params, query }, reply) {
-      const bytes = await readPicture(ctx, `/uploads/${params.name}`, query.size);
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, max-age=31536000, immutable')
-        .header('x-content-type-options', 'nosniff')
-        .send(bytes);
+    async handler({ params, query, headers }, reply) {
+      const { bytes, isLasting } = await readPicture(ctx, `/uploads/${params.name}`, query.size);
+      // A chat picture may be deleted, so a browser asks each time whether it is still there.
+      const etag = `"${params.name}"`;
+      reply.headers({ etag, 'cache-control': isLasting ? FOR_A_YEAR : 'private, no-cache' });
+      if (headers['if-none-match'] === etag) return reply.code(304).send();
+      return reply.type('image/jpeg').header('x-content-type-options', 'nosniff').send(bytes);
     },
   });
 }
