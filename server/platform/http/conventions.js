@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { badInput, notFound, Refusal, SERVER_FAULT } from '#core/refusal.js';
 import { fieldMessages } from '#core/schemas/fields.js';
 import { isOutage, UNAVAILABLE } from '../database/outage.js';
+import { sendErrorPage, wantsPage } from './pages.js';
 
 const CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_many_requests' };
 
@@ -43,18 +44,29 @@ function flattenNullable({ jsonSchema }) {
 const serializerCompiler = ({ schema }) =>
   compileSerializer(z.toJSONSchema(schema, { target: 'draft-7', override: flattenNullable }));
 
-export function sendError(error, request, reply) {
+function errorBody(error, request, reply) {
   if (error instanceof Refusal) {
     const { status, code, message, details } = error;
-    return reply.code(status).send({ code, message, ...details });
+    reply.code(status);
+    return { code, message, ...details };
   }
   const status = error.statusCode;
   if (status >= 400 && status < 500) {
-    return reply.code(status).send({ code: CODES[status] ?? 'bad_input', message: error.message });
+    reply.code(status);
+    return { code: CODES[status] ?? 'bad_input', message: error.message };
   }
-  if (isOutage(error)) return reply.code(503).header('retry-after', 2).send(UNAVAILABLE);
+  if (isOutage(error)) {
+    reply.code(503).header('retry-after', 2);
+    return UNAVAILABLE;
+  }
   request.log.error({ err: error }, 'A request failed');
-  return reply.code(500).send(SERVER_FAULT);
+  reply.code(500);
+  return SERVER_FAULT;
+}
+
+export function sendError(error, request, reply) {
+  const body = errorBody(error, request, reply);
+  return wantsPage(request) ? sendErrorPage(reply, body) : reply.send(body);
 }
 
 /** What holds for every route: zod schemas in and out, one error shape, the server's time. */

@@ -30,3 +30,17 @@ export const securePages = (app, directives) =>
 /** A plain page in the app's colours. `content` is a Mustache template, so values are escaped. */
 export const sendPage = (reply, content, view) =>
   reply.type('text/html; charset=utf-8').send(Mustache.render(LAYOUT, view, { content }));
+
+/** Whether a browser is opening the address, rather than a program calling it. */
+export const wantsPage = (request) => Boolean(request.headers.accept?.includes('text/html'));
+
+const BAD_LINK = {
+  title: 'This link does not work',
+  text: 'It may have been cut short or have ended. Open it again from where you got it.',
+};
+
+/** A refusal or a fault, for a person in a browser. */
+export function sendErrorPage(reply, { code, message }) {
+  const view = code === 'not_found' ? BAD_LINK : { title: 'That did not work', text: message };
+  return sendPage(reply, '<p>{{text}}</p>', view);
+}
