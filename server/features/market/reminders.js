@@ -1,5 +1,5 @@
+import { REMINDER_LEAD } from '#core/reminders.js';
 import { empty, raw, sql } from '#platform/sql.js';
-import { REMINDER_BEFORE } from '../events/schedule.js';
 import { notify } from '../notices/notify.js';
 import { BOOKINGS, REGISTRATIONS } from './claims.js';
 
@@ -8,7 +8,7 @@ export const planReminders = ({ db, clock }, kind, itemId, condition = empty) =>
   db.run(sql`
     update ${raw(kind.claims)} set remind_at = (
       select due_at from ${raw(kind.items)},
-        lateral (select starts_at - make_interval(mins => ${REMINDER_BEFORE}) as due_at) reminder
+        lateral (select starts_at - make_interval(mins => ${REMINDER_LEAD}) as due_at) reminder
       where id = ${itemId} and due_at > ${clock.now()})
     where ${kind.itemId} = ${itemId} and status = 'confirmed' ${condition}`);
 
