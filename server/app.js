@@ -40,8 +40,9 @@ export async function buildApp({ engine, config, mode, fastifyOptions }) {
   app.decorate('ctx', ctx);
   app.addHook('onReady', async () => ctx.dueWork.start());
   app.addHook('onClose', async () => {
-    await ctx.close();
+    // First, since due work waits for its mail, and a mail server may take minutes to answer.
     ctx.mailer.close?.();
+    await ctx.close();
     await engine.close();
   });
   ctx.dueWork.add(outboxJob);

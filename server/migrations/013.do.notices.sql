@@ -25,3 +25,4 @@ update notifications set actor_id = source_id
 where source_id is not null and kind = 'join_request' and read_at is null;
 
 alter table notification_mail add is_urgent boolean not null default false;
+create index on notification_mail (is_urgent desc, due_at);

@@ -22,7 +22,7 @@ export function createDueWork(ctx) {
 
   // Each job has its own lane, so that slow mail never delays a lapsing hold.
   const lanes = oneAtATime(async (job) => {
-    const count = stopped ? 0 : await job.runRound();
+    const count = stopped ? 0 : await job.runRound(() => stopped);
     if (!count) return;
     rowsDone.set(job, (rowsDone.get(job) ?? 0) + count);
     lanes.ask(job);
@@ -58,11 +58,7 @@ export function createDueWork(ctx) {
   };
 
   return {
-    add: ({ due, ...job }) =>
-      jobs.set(
-        job.name,
-        createJob(ctx, { rows: sql`select 'all' as id, (${due}) as due_at`, ...job }),
-      ),
+    add: (job) => jobs.set(job.name, createJob(ctx, job)),
     addChore: ({ name, run }) => chores.push({ name, runRound: () => run(ctx).then(() => 0) }),
     schedule,
     /** Does all that is due of one job, and resolves to how many rows that was. */

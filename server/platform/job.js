@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isOutage } from './database/outage.js';
 import { raw, sql } from './sql.js';
 
+const LOOK_AGAIN_MS = 250;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 10 * 60_000;
 
@@ -19,9 +21,9 @@ export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order
   /** By id. Each process finds out for itself, so a restart retries everything. */
   const failures = new Map();
 
-  function rowsNotAside() {
+  function rowsNotAside(underWay = []) {
     const now = ctx.clock.millis();
-    const aside = [];
+    const aside = [...underWay];
     for (const [id, { retryAt }] of failures) {
       if (retryAt > now) aside.push(id);
       else if (retryAt < now - LONGEST_RETRY_MS) failures.delete(id);
@@ -50,20 +52,42 @@ export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order
     }
   }
 
+  async function nextIds(calls) {
+    const underWay = [...calls.values()].flat();
+    const due = await ctx.db.all(sql`
+      select id::text as row_id from ${rowsNotAside(underWay)} and due_at <= ${ctx.clock.now()}
+      order by ${order} limit ${raw(String(batch * parallel))}`);
+    return [...new Set(due.map(({ rowId }) => rowId))];
+  }
+
+  /** While any call runs, a place that comes free is filled, so a slow call holds up only itself. */
+  async function runRound(isStopped) {
+    const calls = new Map();
+    let total = 0;
+    let outage;
+    const noteOutage = (error) => void (outage ??= error);
+    function start(ids) {
+      const call = attempt(ids)
+        .then((count) => (total += count), noteOutage)
+        .finally(() => calls.delete(call));
+      calls.set(call, ids);
+    }
+    do {
+      const hasRoom = () => calls.size < parallel && !outage && !isStopped();
+      const ids = hasRoom() ? await nextIds(calls).catch(noteOutage) : [];
+      while (hasRoom() && ids.length > 0) start(ids.splice(0, batch));
+      if (calls.size === 0) break;
+      await Promise.race([...calls.keys(), sleep(LOOK_AGAIN_MS, null, { ref: false })]);
+    } while (calls.size > 0);
+    if (outage) throw outage;
+    return total;
+  }
+
   return {
     name,
     /** SQL for the earliest time at which there is work. */
     nextDueAt: () => sql`select due_at from ${rowsNotAside()} order by due_at limit 1`,
-    /** Does the first rows that are due, and resolves to how many it did or put aside. */
-    async runRound() {
-      const due = await ctx.db.all(sql`
-        select id::text as row_id from ${rowsNotAside()} and due_at <= ${ctx.clock.now()}
-        order by ${order} limit ${raw(String(batch * parallel))}`);
-      const ids = [...new Set(due.map(({ rowId }) => rowId))];
-      const calls = [];
-      while (ids.length > 0) calls.push(attempt(ids.splice(0, batch)));
-      await Promise.allSettled(calls);
-      return (await Promise.all(calls)).reduce((sum, count) => sum + count, 0);
-    },
+    /** Does rows that are due, and resolves to how many it did or put aside. */
+    runRound,
   };
 }

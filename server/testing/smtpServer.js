@@ -3,8 +3,16 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './eventually.js';
 
-/** A real SMTP server on loopback that keeps its `mails`. It can `stop` and `start` again. */
-export async function startSmtpServer() {
+function toRefusal(reply) {
+  const [, code, text] = /^(\d+) (.*)/.exec(reply);
+  return Object.assign(new Error(text), { responseCode: Number(code) });
+}
+
+/**
+ * A real SMTP server on loopback that keeps its `mails`. It can `stop` and `start` again. `options`
+ * are those of the smtp-server package.
+ */
+export async function startSmtpServer(options) {
   const mails = [];
   const refusals = new Map();
   const taken = new Set();
@@ -16,15 +24,15 @@ export async function startSmtpServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onRcptTo({ address }, session, done) {
-        const responseCode = refusals.get(address);
-        done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
-      },
+      onRcptTo: ({ address }, session, done) =>
+        done(refusals.has(address) ? toRefusal(refusals.get(address)) : null),
       onData: (stream, { envelope }, done) =>
-        simpleParser(stream).then((mail) => {
+        simpleParser(stream).then(async (mail) => {
           mails.push({ ...mail, to: envelope.rcptTo.map(({ address }) => address).join() });
+          await smtp.beforeAnswer(mails.at(-1));
           done();
         }, done),
+      ...options,
     });
     // A sender that is killed drops its connection.
     server.on('error', () => {});
@@ -33,11 +41,13 @@ export async function startSmtpServer() {
   }
   await start();
 
-  return {
+  const smtp = {
     url: `smtp://127.0.0.1:${port}`,
     mails,
-    /** Addresses to refuse, each with its response code. */
+    /** Addresses to refuse, each with its reply, such as '550 5.1.1 No such user'. */
     refusals,
+    /** Replace this to make the server slow to say that it has taken a mail. */
+    beforeAnswer: () => {},
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
     /** The first mail to the address that no earlier call returned. */
@@ -49,4 +59,5 @@ export async function startSmtpServer() {
         return mail;
       }),
   };
+  return smtp;
 }

@@ -1,12 +1,11 @@
-import { leaseDue } from '#platform/lease.js';
+import { leasedJob } from '#platform/lease.js';
 import { composeMail } from '#platform/mail/layout.js';
-import { trySending } from '#platform/mail/outbox.js';
+import { MAILS_AT_ONCE, trySending } from '#platform/mail/send.js';
 import { sql } from '#platform/sql.js';
 import { AS_MEMBER } from '../groups/access.js';
 import { notBlocked } from './moderation/blocks.js';
 import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notices/mailingLists.js';
 
-const BATCH = 20;
 // With the lease's growing waits, the last try comes about four hours after the first.
 const MAX_ATTEMPTS = 10;
 
@@ -44,12 +43,9 @@ async function deliver(ctx, { id, blastId, userId, attempts }) {
 }
 
 /** A queue apart from the outbox, so that a big group's mail never delays a sign-in code. */
-export const deliveriesJob = {
+export const deliveriesJob = leasedJob({
   name: 'member mail',
-  due: sql`select min(due_at) from email_deliveries`,
-  async run(ctx) {
-    const deliveries = await leaseDue(ctx, 'email_deliveries', BATCH);
-    await Promise.all(deliveries.map((delivery) => deliver(ctx, delivery)));
-    return deliveries.length;
-  },
-};
+  table: 'email_deliveries',
+  parallel: MAILS_AT_ONCE.members,
+  work: deliver,
+});

@@ -67,7 +67,10 @@ test('unsubscribing stops one group’s mail, as blocking its sender does', asyn
 test('a busy mailbox is retried, a dead one is counted, and someone who has left is dropped', async () => {
   const { owner, members, at } = await club(server, 'Busy', 'Dead', 'Leaver');
   const [busy, dead, leaver] = members;
-  refusals.set(busy.email, 451).set(dead.email, 550).set(leaver.email, 451);
+  refusals
+    .set(busy.email, '451 4.3.0 Busy')
+    .set(dead.email, '550 5.1.1 No such user')
+    .set(leaver.email, '451 4.3.0 Busy');
   await owner.post(`${at}/emails`, NEWS);
   assert.deepEqual(await latestAfter(0, owner, at), ['queued', 4, 1, 1]);
 
@@ -82,7 +85,7 @@ test('a busy mailbox is retried, a dead one is counted, and someone who has left
 
 test('an email that reaches nobody after hours of trying has failed', async () => {
   const { owner, at } = await club(server);
-  refusals.set(owner.email, 451);
+  refusals.set(owner.email, '451 4.3.0 Busy');
   await owner.post(`${at}/emails`, NEWS);
   assert.deepEqual(await latestAfter(DAY, owner, at), ['failed', 1, 0, 1]);
 });

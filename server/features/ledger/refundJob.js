@@ -1,8 +1,6 @@
-import { leaseDue } from '#platform/lease.js';
+import { leasedJob } from '#platform/lease.js';
 import { sql } from '#platform/sql.js';
 import { callProcessor, toCharge } from './processor.js';
-
-const BATCH = 20;
 
 /** Stores the payments' refunds, to be sent after the commit and retried until they are taken. */
 export async function queueRefunds(tx, payments) {
@@ -23,12 +21,9 @@ async function sendRefund(ctx, { id }) {
     update refunds set due_at = null, provider_ref = ${sent.refundRef} where id = ${id}`);
 }
 
-export const refundJob = {
+export const refundJob = leasedJob({
   name: 'refunds',
-  due: sql`select min(due_at) from refunds`,
-  async run(ctx) {
-    const refunds = await leaseDue(ctx, 'refunds', BATCH);
-    await Promise.all(refunds.map((refund) => sendRefund(ctx, refund)));
-    return refunds.length;
-  },
-};
+  table: 'refunds',
+  parallel: 20,
+  work: sendRefund,
+});

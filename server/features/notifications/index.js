@@ -12,13 +12,13 @@ import {
   readSelection,
   unreadReply,
 } from './inbox.js';
-import { notificationMailJob } from './mail.js';
+import { notificationMailJobs } from './mail.js';
 import { changePrefs, getPrefs, prefsChanges, prefsReply } from './prefs.js';
 import { createPush } from './push.js';
 import { unsubscribeRoutes } from './unsubscribe.js';
 
 export function notifications(app, ctx) {
-  for (const job of [announcementsJob, notificationMailJob, digestJob]) ctx.dueWork.add(job);
+  for (const job of [announcementsJob, ...notificationMailJobs, digestJob]) ctx.dueWork.add(job);
   ctx.dueWork.addChore(clearOldNotifications);
 
   const push = createPush(ctx);

@@ -1,7 +1,9 @@
+import { addMinutes, DAY } from '#core/time.js';
 import { kindOf } from '../notices/kinds/index.js';
 import { whenAndWhere } from '../notices/kinds/phrases.js';
 import { subjectsOf } from './subjects.js';
 
+const MAILED_WITHIN = 3 * DAY;
 const OUT_OF_REACH = 'This is no longer available to you.';
 
 /** What stands in the inbox for a notice that has stopped being true. */
@@ -35,6 +37,8 @@ export function present(row, now) {
   };
 }
 
-/** Nobody needs a mail about what is untrue, or about a game that is over. */
-export const isWorthMailing = ({ notification, subjects }) =>
-  !notification.isOutdated && !(kindOf(notification).about === 'item' && subjects.item?.isOver);
+/** Nobody needs a mail about what is untrue, days old, or about a game that is over. */
+export const isWorthMailing = ({ notification, subjects: { item, now } }) =>
+  !notification.isOutdated &&
+  notification.createdAt > addMinutes(now, -MAILED_WITHIN) &&
+  !(kindOf(notification).about === 'item' && item?.isOver);

@@ -1,9 +1,8 @@
 import { addMinutes, DAY } from '#core/time.js';
-import { leaseDue } from '../lease.js';
+import { leasedJob } from '../lease.js';
 import { jsonb, sql } from '../sql.js';
 import { composeMail } from './layout.js';
-
-const BATCH = 20;
+import { MAILS_AT_ONCE, trySending } from './send.js';
 
 /** Stores a mail (see `composeMail`) to be sent after the commit, and retried until it expires. */
 export async function queueMail(ctx, mail, { expiresInMinutes = 3 * DAY } = {}) {
@@ -14,31 +13,12 @@ export async function queueMail(ctx, mail, { expiresInMinutes = 3 * DAY } = {}) 
   ctx.afterCommit(() => ctx.dueWork.wake(outboxJob.name));
 }
 
-/** Resolves to 'sent', to 'refused' when there is no such address, or else to 'retry'. */
-export async function trySending({ mailer, log }, message) {
-  try {
-    await mailer.send(message);
-    return 'sent';
-  } catch ({ code, command, responseCode }) {
-    // A refusal of the sender or the login is the operator's to mend; one of the address is final.
-    const noSuchAddress = command === 'RCPT TO' && responseCode >= 550 && responseCode <= 553;
-    const outcome = noSuchAddress ? 'refused' : 'retry';
-    log.warn({ code, responseCode, outcome }, 'A mail was not sent');
-    return outcome;
-  }
-}
-
-export const outboxJob = {
+export const outboxJob = leasedJob({
   name: 'outbox',
-  due: sql`select min(due_at) from outbox`,
-  async run(ctx) {
-    const mails = await leaseDue(ctx, 'outbox', BATCH);
-    await Promise.all(
-      mails.map(async ({ id, message, expiresAt }) => {
-        if (expiresAt > ctx.clock.now() && (await trySending(ctx, message)) === 'retry') return;
-        await ctx.db.run(sql`delete from outbox where id = ${id}`);
-      }),
-    );
-    return mails.length;
+  table: 'outbox',
+  parallel: MAILS_AT_ONCE.outbox,
+  async work(ctx, { id, message, expiresAt }) {
+    if (expiresAt > ctx.clock.now() && (await trySending(ctx, message)) === 'retry') return;
+    await ctx.db.run(sql`delete from outbox where id = ${id}`);
   },
-};
+});
