@@ -32,7 +32,9 @@ test('an invite link leads a visitor through sign-in and onboarding into a priva
   await button(olga.page, 'New invite link').click();
   await button(olga.page, 'Share invite link').click();
   await expect(shown(olga.page, 'Link copied')).toBeVisible();
-  const link = await olga.page.evaluate(() => navigator.clipboard.readText());
+  const shared = await olga.page.evaluate(() => navigator.clipboard.readText());
+  const [invitation, link] = shared.split('\n');
+  expect(invitation).toMatch(/^Join /);
 
   await page.goto(link);
   await expect(page.getByRole('heading', { name: 'Sunday Five' })).toBeVisible();

@@ -11,8 +11,9 @@ test('the share sheet gets a link that opens the same event on a friend’s phon
   await phone.see('Floodlit final');
   await phone.tap('Share');
   await expectShared(phone, 1);
-  const [title, link] = phone.device.shared[0].message.split('\n');
+  const [title, facts, link] = phone.device.shared[0].message.split('\n');
   expect([title, link]).toEqual(['Floodlit final', `${server.url}/event/${event.id}`]);
+  expect(facts).toMatch(/ · \d+:\d\d/);
   await phone.close();
 
   const friend = createPhone();

@@ -56,6 +56,13 @@ export function formatWhen(item, now, time = item.startsAt) {
   return withZone(`${formatDay(time, offset, now)} · ${formatTime(time, offset)}`, item, time);
 }
 
+/** "Wed 10 Mar · 19:00" at the item's venue, for a text that may be read on another day. */
+export function formatDateAndTime(item) {
+  const { startsAt, utcOffsetMinutes: offset } = item;
+  const day = formatDate(startsAt, offset, { weekday: 'short', day: 'numeric', month: 'short' });
+  return withZone(`${day} · ${formatTime(startsAt, offset)}`, item, startsAt);
+}
+
 /** "19:00 – 20:30", with the last day where it is a later one. */
 export function formatSpan(item) {
   const { startsAt, endsAt, utcOffsetMinutes: offset } = item;

@@ -42,7 +42,24 @@ function watchForFaults(context, faults) {
   });
 }
 
+/** Runs in the page. Otherwise a test would take a share link's summary for the app's screen. */
+function dropSummary() {
+  const observer = new MutationObserver(() => document.getElementById('summary')?.remove());
+  observer.observe(document, { childList: true, subtree: true });
+  addEventListener('DOMContentLoaded', () => observer.disconnect());
+}
+
 export const test = base.extend({
+  /** Whether a share link's page keeps the summary that it shows before the app. */
+  showsSummary: [false, { option: true }],
+
+  /** What every browser of a test is given. */
+  prepareContext: ({ faults, showsSummary }, use) =>
+    use(async (context) => {
+      watchForFaults(context, faults);
+      if (!showsSummary) await context.addInitScript(dropSummary);
+    }),
+
   /** A demo server for each worker, with the shortcuts of `createScene`. */
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
@@ -74,8 +91,8 @@ export const test = base.extend({
     expect(faults, 'page errors and requests to other hosts').toEqual([]);
   },
 
-  async context({ context, faults }, use) {
-    watchForFaults(context, faults);
+  async context({ context, prepareContext }, use) {
+    await prepareContext(context);
     await use(context);
   },
 
@@ -88,7 +105,7 @@ export const test = base.extend({
     }),
 
   /** Makes an account, and a browser of their own in which they are signed in. */
-  async person({ account, browser, server, faults }, use) {
+  async person({ account, browser, server, prepareContext }, use) {
     const contexts = [];
     await use(async (name, profile, contextOptions) => {
       const someone = await account(name, profile);
@@ -96,7 +113,7 @@ export const test = base.extend({
       const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
       const context = await browser.newContext({ storageState, ...contextOptions });
       contexts.push(context);
-      watchForFaults(context, faults);
+      await prepareContext(context);
       return { ...someone, context, page: await context.newPage() };
     });
     await Promise.all(contexts.map((context) => context.close()));

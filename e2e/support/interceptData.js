@@ -13,7 +13,8 @@ export async function interceptData(page) {
   await page.route('**/*', (route) => {
     const request = route.request();
     const { pathname } = new URL(request.url());
-    if (request.resourceType() !== 'xhr' || NEEDED_BY_ALL.includes(pathname)) route.continue();
+    const isData = ['xhr', 'fetch'].includes(request.resourceType());
+    if (!isData || NEEDED_BY_ALL.includes(pathname)) route.continue();
     else answer(route);
   });
   // A saved copy would be shown, and a socket's frames would make a screen load again by itself.

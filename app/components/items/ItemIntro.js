@@ -3,17 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space, tint } from '../../styles/theme';
 import { Avatar, Cover, IconDisc, Note, HiddenWhenNarrow, Tag, Tap, Text } from '../ui';
 
-/** The top of an event's, listing's or experience's screen. `fact` is `{ icon, text, detail }`. */
+/**
+ * The top of an event's, listing's or experience's screen. `fact` is `{ icon, text, detail }`. The
+ * summary of a share link (server/features/sharing/pageBody.js) has its title and time in the same place.
+ */
 export function ItemIntro({ item, cover, cost, host, byline, fact }) {
   const navigation = useNavigation();
   return (
     <>
-      <Cover {...cover} height={120} style={styles.cover}>
-        <View style={styles.cost}>
-          <Tag label={cost} tone="success" />
-        </View>
-      </Cover>
       <Text variant="title">{item.title}</Text>
+      <View style={styles.capsule}>
+        <Fact {...fact} />
+      </View>
       <Tap
         onPress={() => navigation.navigate('Group', { groupId: item.groupId })}
         style={styles.host}
@@ -30,9 +31,11 @@ export function ItemIntro({ item, cover, cost, host, byline, fact }) {
           </Text>
         </View>
       </Tap>
-      <View style={styles.capsule}>
-        <Fact {...fact} />
-      </View>
+      <Cover {...cover} height={120} style={styles.cover}>
+        <View style={styles.cost}>
+          <Tag label={cost} tone="success" />
+        </View>
+      </Cover>
     </>
   );
 }

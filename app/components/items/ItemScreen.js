@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
-import { shareLink } from '../../services/share';
+import { shareItem } from '../../services/share';
 import { OpenInApp } from './OpenInApp';
 import { hasData, Header, IconButton, Loaded, Screen, Section, Writing } from '../ui';
 
@@ -18,13 +18,13 @@ export function ItemGate({ query, title, children }) {
 }
 
 /** `edit` is `{ label, onPress }`, for someone who may. */
-export function ItemHeader({ title, path, edit }) {
+export function ItemHeader({ kind, item, edit }) {
   const { t } = useTranslation();
   return (
     <Header>
       <OpenInApp />
       {edit ? <IconButton online icon={Pencil} {...edit} /> : null}
-      <IconButton icon={Share2} label={t('share')} onPress={() => shareLink({ title, path })} />
+      <IconButton icon={Share2} label={t('share')} onPress={() => shareItem(kind, item)} />
     </Header>
   );
 }

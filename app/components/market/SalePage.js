@@ -20,7 +20,7 @@ export function SalePage({ name, item, editScreen, intro, footer, manage, onRefr
 
   return (
     <Screen
-      header={<ItemHeader title={item.title} path={`/${name}/${item.id}`} edit={edit} />}
+      header={<ItemHeader kind={name} item={item} edit={edit} />}
       footer={footer}
       onRefresh={onRefresh}
     >

@@ -28,7 +28,7 @@ function EventPage({ event, navigation, onRefresh }) {
   const rsvp = useRsvp(event);
   const [plusOnes, setPlusOnes] = useState(0);
   const [isDeleting, setDeleting] = useState(false);
-  const { id: eventId, groupId, seriesId, title } = event;
+  const { id: eventId, groupId, seriesId } = event;
   const isScheduled = event.status === 'scheduled';
   const canChange = event.isOrganizer && isScheduled;
   const mine = { event, now, rsvp, plusOnes };
@@ -37,7 +37,7 @@ function EventPage({ event, navigation, onRefresh }) {
     label: t('form.editTitle'),
     onPress: () => navigation.navigate('EditEvent', { eventId }),
   };
-  const header = <ItemHeader title={title} path={`/event/${eventId}`} edit={edit} />;
+  const header = <ItemHeader kind="event" item={event} edit={edit} />;
 
   return (
     <Screen header={header} footer={<RsvpBar {...mine} />} onRefresh={onRefresh}>

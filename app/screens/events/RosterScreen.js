@@ -11,7 +11,7 @@ import { RosterRow } from '../../components/events/RosterRow';
 import { Empty, Header, IconButton, Loaded, PagedList, Screen, Text } from '../../components/ui';
 import { useRoster, useRosterExport } from '../../hooks/events/useRoster';
 import { useNow } from '../../hooks/useNow';
-import { shareLink } from '../../services/share';
+import { shareItem } from '../../services/share';
 import { layout, space } from '../../styles/theme';
 
 const withHeadings = (entries) =>
@@ -53,7 +53,7 @@ export function RosterScreen({ route }) {
 
   const share = {
     label: t('common:share'),
-    onPress: () => shareLink({ title: event.title, path: `/event/${event.id}` }),
+    onPress: () => shareItem('event', event),
   };
 
   const renderItem = ({ item: { key, entry } }) =>

@@ -6,7 +6,7 @@ import { useBookings, useExperience } from '../../hooks/market/useExperiences';
 import { useRefund } from '../../hooks/market/useGroupPayments';
 import { useListing, useRegistrations } from '../../hooks/market/useListings';
 import { useNow } from '../../hooks/useNow';
-import { shareLink } from '../../services/share';
+import { shareItem } from '../../services/share';
 import { formatWhen } from '../../utils/dates';
 
 function Attendee({ attendee, timeZone }) {
@@ -36,11 +36,12 @@ function Attendee({ attendee, timeZone }) {
   );
 }
 
-function Attendees({ kind, item, link, query }) {
+function Attendees({ kind, item, query }) {
   const { t } = useTranslation('market');
   const share = {
     label: t('common:share'),
-    onPress: () => shareLink({ title: item?.title, path: link }),
+    disabled: !item,
+    onPress: () => shareItem(kind === 'bookings' ? 'experience' : 'listing', item),
   };
   return (
     <Screen scroll={false} header={<Header title={t(`${kind}.title`)} subtitle={item?.title} />}>
@@ -60,11 +61,11 @@ function Attendees({ kind, item, link, query }) {
 export function RegistrationsScreen({ route }) {
   const { listingId: id } = route.params;
   const [item, query] = [useListing(id).data, useRegistrations(id)];
-  return <Attendees kind="registrations" item={item} link={`/listing/${id}`} query={query} />;
+  return <Attendees kind="registrations" item={item} query={query} />;
 }
 
 export function BookingsScreen({ route }) {
   const { experienceId: id, slotId } = route.params;
   const [item, query] = [useExperience(id).data, useBookings(id, slotId)];
-  return <Attendees kind="bookings" item={item} link={`/experience/${id}`} query={query} />;
+  return <Attendees kind="bookings" item={item} query={query} />;
 }

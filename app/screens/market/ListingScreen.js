@@ -21,8 +21,8 @@ import {
   useListing,
   useToggleRegistration,
 } from '../../hooks/market/useListings';
-import { useGoToCheckout } from '../../hooks/market/useOnSale';
 import { useNow } from '../../hooks/useNow';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { formatWhen } from '../../utils/dates';
 
 function CloseButton({ listing }) {
@@ -32,9 +32,10 @@ function CloseButton({ listing }) {
 function ListingPage({ listing, navigation, onRefresh }) {
   const { t } = useTranslation('market');
   const now = useNow();
-  const checkOut = useGoToCheckout();
   const { id, capacity, takenCount, myRegistration, startsAt, registrationDeadline } = listing;
   const state = listingState(listing, now);
+  const checkOut = () => navigation.navigate('Checkout', { itemType: 'listing', itemId: id });
+  const register = useSignedInAction('register', checkOut);
   const isCancelled = listing.status === 'cancelled';
   const canChange = listing.canManage && !isCancelled && now < Date.parse(startsAt);
   const beforeDeadline = now < Date.parse(registrationDeadline);
@@ -54,11 +55,7 @@ function ListingPage({ listing, navigation, onRefresh }) {
       {myRegistration && <ClaimActions claim={myRegistration} />}
     </>
   ) : (
-    <Button
-      online
-      label={buyLabel('listing.register', listing)}
-      onPress={() => checkOut({ itemType: 'listing', itemId: id })}
-    />
+    <Button online label={buyLabel('listing.register', listing)} onPress={() => register()} />
   );
   const manage = canChange && (
     <>

@@ -1,28 +1,26 @@
 import * as z from 'zod';
 import { secureWebApp, sendWebApp } from '#platform/http/webApp.js';
 import { appLinkRoutes } from './appLinks.js';
-import { shareHead } from './pageHead.js';
+import { linkPage } from './page.js';
+import { PAGE_SCRIPT_HASH } from './pageScript.js';
 import { drawPicture, PICTURE_PATH } from './picture.js';
 import { SHARED_KINDS } from './previews.js';
 
 const config = { auth: 'none' };
 
 export async function sharing(app, ctx) {
-  await secureWebApp(app, ctx.config);
+  await secureWebApp(app, ctx.config, { scriptSrc: ["'self'", PAGE_SCRIPT_HASH] });
   appLinkRoutes(app, ctx);
 
   for (const kind of SHARED_KINDS) {
     app.get(`/${kind}/:key`, {
       config,
       schema: {
-        summary: `Share link: the web app, with a preview of the ${kind} if it is public`,
+        summary: `Share link: the web app, with a preview and a summary of the ${kind} if it is public`,
         params: z.object({ key: z.string() }),
       },
-      async handler({ params }, reply) {
-        const head = await shareHead(ctx, kind, params.key);
-        // A function, since a replacement string would give "$&" in a title a meaning.
-        return sendWebApp(reply, (html) => html.replace(/<title>.*?<\/title>/s, () => head));
-      },
+      handler: async ({ params }, reply) =>
+        sendWebApp(reply, await linkPage(ctx, kind, params.key)),
     });
   }
 

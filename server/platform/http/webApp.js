@@ -9,11 +9,12 @@ const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 /** Security headers for a plugin that serves the web app's page. */
-export function secureWebApp(app, { tileUrl }) {
+export function secureWebApp(app, { tileUrl }, directives) {
   const tileOrigin = tileUrl ? [new URL(tileUrl.replace('{s}', '*')).origin] : [];
   return securePages(app, {
     imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigin],
     connectSrc: ["'self'", 'data:', 'blob:'],
+    ...directives,
     // The card page's frame goes on to the processor's page, and from there to any bank's.
     frameSrc: ["'self'", 'https:'],
   });
