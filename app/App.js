@@ -55,11 +55,10 @@ export function App() {
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="light" />
           <WhenRestored>
-            <AppFrame>
+            <AppFrame banner={<NotificationBanner />}>
               <ErrorBoundary>
                 <Background />
                 <RootNavigator />
-                <NotificationBanner />
               </ErrorBoundary>
             </AppFrame>
           </WhenRestored>

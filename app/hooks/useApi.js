@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../services/api';
 import { refresh } from '../services/cache';
-import { toastError } from '../stores/overlays';
+import { clearingError, toastError } from '../stores/overlays';
 
 export const useApi = (path, { params = {}, ...options } = {}) =>
   useQuery({ queryKey: [path, params], queryFn: () => api.get(path, params), ...options });
@@ -26,7 +26,7 @@ export function usePaged(path, { params = {}, ...options } = {}) {
  */
 export const useAction = (mutationFn, { refreshes = [], onSettled, ...options } = {}) =>
   useMutation({
-    mutationFn,
+    mutationFn: (input) => clearingError(() => mutationFn(input)),
     onError: toastError,
     onSettled: (...outcome) => {
       refresh(...refreshes);

@@ -1,7 +1,7 @@
 import { fieldMessages } from '@activity-group-events/core/schemas/fields.js';
 import { useEffect, useRef, useState } from 'react';
 import { i18n } from '../locales/i18n';
-import { toast } from '../stores/overlays';
+import { clearingError, toast } from '../stores/overlays';
 import { useFieldPending } from './useFieldAction';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -68,10 +68,11 @@ export function useForm({
     );
   }
 
-  /** Shows the faults of the named fields alone, and says whether they have none. */
-  function check(names) {
+  /** Shows the faults of the named fields alone, and `foreseen` ones. Says whether there are none. */
+  function check(names, foreseen) {
     const parsed = schema.safeParse(toInput(values));
-    const faults = keepFields(faultsOf(parsed), (name) => names.includes(name));
+    const found = { ...foreseen, ...faultsOf(parsed) };
+    const faults = keepFields(found, (name) => found[name] && names.includes(name));
     setErrors(faults);
     return Object.keys(faults).length === 0;
   }
@@ -90,7 +91,7 @@ export function useForm({
     setBusy(true);
     try {
       setSaved(entered);
-      await onSubmit(parsed.data);
+      await clearingError(() => onSubmit(parsed.data));
       return true;
     } catch (failure) {
       setSaved(saved);

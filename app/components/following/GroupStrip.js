@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { activityOf } from '../../constants/activities';
 import { haptics } from '../../services/haptics';
 import { goTo } from '../../services/navigation';
 import { colors, layout, radius, space } from '../../styles/theme';
-import { IconDisc, Picture, Tap, Text, useTextScale } from '../ui';
+import { IconDisc, List, Picture, Tap, Text, useTextScale } from '../ui';
 
 const FACE = 52;
 const ABOVE_CAPTION = 78;
@@ -78,7 +77,7 @@ export function GroupStrip({ groups, news, chosenId, onChoose }) {
   const withNews = new Set(news.map(({ groupId }) => groupId));
   return (
     <View role="group" aria-label={t('feed.groups')}>
-      <FlashList
+      <List
         horizontal
         data={groups.items}
         keyExtractor={({ id }) => id}

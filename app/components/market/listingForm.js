@@ -1,12 +1,13 @@
 import { LISTING_KINDS } from '@activity-group-events/core/schemas/market.js';
 import { DAY } from '@activity-group-events/core/time.js';
+import { deadlineFault } from '@activity-group-events/core/timeRules.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useListing, useListingForm } from '../../hooks/market/useListings';
 import { usePlans } from '../../hooks/market/usePlans';
 import { wallClock } from '../../utils/dates';
 import { readCount } from '../../utils/numbers';
-import { daysAhead, shiftWallClock } from '../../utils/wallClock';
+import { daysAhead, passedFault, shiftWallClock } from '../../utils/wallClock';
 import { DateTimeField } from '../fields/DateTimeField';
 import { OptionalTimeField } from '../fields/OptionalTimeField';
 import { Button, ChipGroup, TextField } from '../ui';
@@ -81,6 +82,14 @@ function TimeFields({ form }) {
   );
 }
 
+const timeFaults = ({ kind, startsAt, registrationDeadline: deadline }) => ({
+  startsAt: passedFault(startsAt),
+  registrationDeadline:
+    kind !== 'membership' &&
+    deadline &&
+    (passedFault(deadline) ?? deadlineFault(deadline, startsAt)),
+});
+
 function SpotFields({ form, group }) {
   const { t } = useTranslation('market');
   return (
@@ -142,6 +151,7 @@ export const listingForm = {
     {
       name: props.form.values.kind === 'membership' ? 'until' : 'when',
       fields: ['startsAt', 'registrationDeadline'],
+      foresee: timeFaults,
       content: <TimeFields {...props} />,
     },
     { name: 'spots', fields: ['capacity', 'priceCents'], content: <SpotFields {...props} /> },

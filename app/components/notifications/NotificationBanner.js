@@ -5,12 +5,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { lookOf } from '../../constants/notificationLooks';
 import { openNotification } from '../../services/notifications/reading';
 import { hideBanner, useInboxStore } from '../../stores/inbox';
-import { colors, glow, layout, radius, size, space } from '../../styles/theme';
+import { colors, glow, layout, radius, space } from '../../styles/theme';
 import { IconButton, IconDisc, HiddenWhenNarrow, Tap, Text } from '../ui';
 
 const SHOWN_MS = 8000;
 
-/** Stands in for the system's banner where that is not allowed. It leaves the header usable. */
+/** Stands in for the system's banner where that is not allowed. */
 export function NotificationBanner() {
   const { t } = useTranslation('notifications');
   const notification = useInboxStore((inbox) => inbox.banner);
@@ -53,10 +53,6 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    position: 'absolute',
-    top: size.header + space.xxs,
-    left: space.sm,
-    right: space.sm,
     borderWidth: 1,
     borderColor: colors.orchid,
     borderRadius: radius.md,

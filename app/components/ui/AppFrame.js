@@ -7,10 +7,13 @@ import { useConfig } from '../../hooks/useConfig';
 import { useOnline } from '../../hooks/useOnline';
 import { useRefreshFailed } from '../../hooks/useRefreshFailed';
 import { retryAll } from '../../services/cache';
+import { useOverlayStore } from '../../stores/overlays';
 import { colors, growth, layout, size, space } from '../../styles/theme';
 import { Band } from './Band';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
+
+const TAB_BAR_HEIGHT = 84;
 
 const FrameTop = createContext(0);
 
@@ -41,9 +44,10 @@ function OutdatedBar() {
 }
 
 /** The centred column that holds every screen, under the notices that concern them all. */
-export function AppFrame({ children }) {
+export function AppFrame({ banner, children }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const footerHeight = useOverlayStore((overlays) => overlays.footerHeight);
   const { demo } = useConfig();
   const online = useOnline();
   const [screensTop, setScreensTop] = useState(top);
@@ -69,7 +73,7 @@ export function AppFrame({ children }) {
         >
           <FrameTop value={screensTop}>{children}</FrameTop>
         </View>
-        <Overlays />
+        <Overlays bottom={bottom + Math.max(footerHeight, TAB_BAR_HEIGHT)}>{banner}</Overlays>
       </View>
     </View>
   );

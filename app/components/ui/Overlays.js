@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useOverlayStore } from '../../stores/overlays';
 import { colors, glow, layout, radius, size, space } from '../../styles/theme';
 import { Button } from './Button';
@@ -11,18 +10,12 @@ import { Dialog } from './Dialog';
 import { Text } from './Text';
 
 const ICONS = { success: CircleCheck, danger: CircleAlert };
-const ABOVE_FOOTER = 96;
 
 function Toast({ notice }) {
   const { message, tone, action } = notice;
-  const { bottom } = useSafeAreaInsets();
   const Icon = ICONS[tone] ?? Info;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = setTimeout(hideToast, notice.duration);
-    return () => clearTimeout(timer);
-  }, [notice]);
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(notice.message), [notice]);
 
   function act() {
     hideToast();
@@ -30,10 +23,7 @@ function Toast({ notice }) {
   }
 
   return (
-    <View
-      role="alert"
-      style={[styles.toast, { bottom: bottom + ABOVE_FOOTER, borderColor: colors[tone] }]}
-    >
+    <View role="alert" style={[styles.toast, { borderColor: colors[tone] }]}>
       <View style={styles.message}>
         <Icon size={size.icon} color={colors[tone]} />
         <Text variant="label" style={layout.fill}>
@@ -45,8 +35,11 @@ function Toast({ notice }) {
   );
 }
 
-/** Draws the current dialog and toast. A sheet covers the app, so it holds one of these too. */
-export function Overlays() {
+/**
+ * Draws the current dialog, and the toast with any other `children` at `bottom`, away from titles and
+ * tabs. A sheet covers the app, so it holds one of these too.
+ */
+export function Overlays({ bottom, children }) {
   const id = useId();
   const { question, notice, hosts } = useOverlayStore();
 
@@ -59,18 +52,26 @@ export function Overlays() {
   if (hosts.at(-1) !== id) return null;
   return (
     <>
-      {notice && <Toast notice={notice} />}
+      <View style={[styles.notices, { bottom }]}>
+        {children}
+        {notice && <Toast notice={notice} />}
+      </View>
       {question && <Dialog {...question} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    ...layout.row,
+  notices: {
     position: 'absolute',
     left: space.md,
     right: space.md,
+    gap: space.xs,
+    marginBottom: space.xs,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...layout.row,
     borderWidth: 1,
     borderRadius: radius.md,
     backgroundColor: colors.card,

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRowsMoving } from '../../hooks/useRowsMoving';
 import { layout, space } from '../../styles/theme';
+import { List } from './List';
 import { Failed, hasData, Loaded, Loading } from './States';
 
 const NO_ITEMS = [];
@@ -42,7 +42,7 @@ export function PagedList({
   const moving = useRowsMoving(rows.map(keyExtractor));
 
   return (
-    <FlashList
+    <List
       data={rows}
       contentContainerStyle={rows.length > 0 ? styles.rows : layout.grow}
       extraData={width}

@@ -1,8 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useOverlayStore } from '../../stores/overlays';
 import { colors, layout, space } from '../../styles/theme';
 import { useFrameTop } from './AppFrame';
+
+/** Tells its height while its screen is in front, so that toasts stay above it. */
+function PinnedFooter({ children }) {
+  const [footerHeight, setFooterHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      useOverlayStore.setState({ footerHeight });
+      return () => useOverlayStore.setState({ footerHeight: 0 });
+    }, [footerHeight]),
+  );
+  const measure = ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height);
+  return (
+    <View style={layout.footer} onLayout={measure}>
+      {children}
+    </View>
+  );
+}
 
 /** A page: a header, a body that stays clear of the keyboard and the home bar, a pinned footer. */
 export function Screen({ header, footer, scroll = true, tab, onRefresh, children }) {
@@ -29,7 +49,7 @@ export function Screen({ header, footer, scroll = true, tab, onRefresh, children
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
-      {footer ? <View style={layout.footer}>{footer}</View> : null}
+      {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       {!tab && <View style={{ height: bottom }} />}
     </KeyboardAvoidingView>
   );

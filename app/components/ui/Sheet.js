@@ -10,6 +10,7 @@ import { Overlays } from './Overlays';
 import { Text } from './Text';
 
 const HANDLE_HEIGHT = 24;
+const ROOM_FOR_TOAST = 120;
 const SLIDE = { duration: 250 };
 
 // The library's own handle and background each announce themselves as a slider.
@@ -26,6 +27,9 @@ function Panel({ title, footer, onClose, children }) {
   const [room, setRoom] = useState(0);
   const [height, setHeight] = useState(1);
   const maxHeight = room - top - size.target - HANDLE_HEIGHT;
+  // Above the sheet where there is room, and otherwise over its body.
+  const toastBottom =
+    maxHeight - height > ROOM_FOR_TOAST ? height + HANDLE_HEIGHT : bottom + ROOM_FOR_TOAST;
   const sheet = useRef(null);
   const BottomSheet = bottomSheet().default;
 
@@ -73,7 +77,7 @@ function Panel({ title, footer, onClose, children }) {
           </View>
         </BottomSheet>
       )}
-      <Overlays />
+      <Overlays bottom={toastBottom} />
     </View>
   );
 }

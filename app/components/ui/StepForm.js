@@ -20,7 +20,10 @@ export const Question = ({ title, hint }) => (
   </View>
 );
 
-/** A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`. */
+/**
+ * A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`, and
+ * its `foresee(values)` gives the faults that the server would find only after the last step.
+ */
 export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState(0);
@@ -30,9 +33,10 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   if (faulty >= 0 && faulty < wanted) setWanted(faulty);
 
   const index = Math.min(wanted, steps.length - 1);
-  const { title: question, hint, fields = [], content } = steps[index];
+  const { title: question, hint, fields = [], foresee, content } = steps[index];
   const isLast = index === steps.length - 1;
-  const next = () => (isLast ? form.submit() : form.check(fields) && setWanted(index + 1));
+  const next = () =>
+    isLast ? form.submit() : form.check(fields, foresee?.(form.values)) && setWanted(index + 1);
 
   const place = t('step', { step: index + 1, steps: steps.length });
   const header = (

@@ -10,6 +10,7 @@ export { CoverPicker } from './CoverPicker';
 export { Field, FormError } from './Field';
 export { GlowLine, Gradient } from './Gradient';
 export { Header } from './Header';
+export { List } from './List';
 export { InfoLine, ListHeading, ListRow, Tile } from './ListRow';
 export { MoreButton } from './MoreButton';
 export { OptionCard } from './OptionCard';

@@ -1,4 +1,5 @@
 import { newEvent } from '@activity-group-events/core/schemas/events.js';
+import { lengthFault } from '@activity-group-events/core/timeRules.js';
 import { useTranslation } from 'react-i18next';
 import { RepeatFields, WhatFields, WhenFields } from '../../components/events/EventFields';
 import { blankValues, toEventInput } from '../../components/events/formValues';
@@ -9,6 +10,13 @@ import { StepForm, toast } from '../../components/ui';
 import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
 import { haptics } from '../../services/haptics';
+import { passedFault, wallClockGap } from '../../utils/wallClock';
+
+const timeFaults = ({ startsAt, endsAt, repeatWeeks }) => ({
+  // A series may begin in the past, and then starts with its first date that is still to come.
+  startsAt: repeatWeeks ? undefined : passedFault(startsAt),
+  endsAt: lengthFault(wallClockGap(startsAt, endsAt)),
+});
 
 function NewEventForm({ group, navigation }) {
   const { t } = useTranslation('events');
@@ -26,7 +34,12 @@ function NewEventForm({ group, navigation }) {
     },
   });
 
-  const step = (name, fields, content) => ({ title: t(`form.steps.${name}`), fields, content });
+  const step = (name, fields, content, foresee) => ({
+    title: t(`form.steps.${name}`),
+    fields,
+    content,
+    foresee,
+  });
   const steps = [
     step(
       'what',
@@ -40,6 +53,7 @@ function NewEventForm({ group, navigation }) {
         <WhenFields form={form} />
         <RepeatFields form={form} />
       </>,
+      timeFaults,
     ),
     step('where', ['venueLabel', 'lat', 'lng'], <VenueField form={form} group={group} />),
   ];

@@ -1,4 +1,4 @@
-/* global window, document, localStorage */
+/* global window, document */
 import { createHash } from 'node:crypto';
 
 /**
