@@ -81,7 +81,9 @@ export function turnsFaults({ admission, capacity, rsvpOpensAt, maxPlusOnes }) {
   if (admission !== 'turns') return {};
   return {
     ...(capacity == null && { capacity: 'Taking turns needs a limit on spots.' }),
-    ...(!rsvpOpensAt && { rsvpOpensAt: 'Taking turns needs a time when the spots are given out.' }),
+    ...(rsvpOpensAt == null && {
+      rsvpOpensAt: 'Taking turns needs a time when the spots are given out.',
+    }),
     ...(maxPlusOnes > 0 && { maxPlusOnes: 'A date that takes turns has no plus-ones.' }),
   };
 }

@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import {
-  anyCapacity,
-  anySteps,
-  MODEL_MAX_PLUS_ONES,
-  MODEL_PEOPLE,
-  QueueModel,
-} from '../../server/testing/queueModel.js';
+import { QueueModel } from '../../server/testing/queueModel.js';
+import { anyDate, anyPerson, anySteps, CAST } from '../../server/testing/queueSteps.js';
 import { offerExpiry } from '../holds.js';
 import { addMinutes, DAY, HOUR } from '../time.js';
-import { runQueue } from './index.js';
+import { turnsFaults } from './admission.js';
+import { asksAreDue, runQueue } from './index.js';
 import { freeSpots, isOn, partySize, takesSpots } from './spots.js';
 
 const BEGINNING = '2027-03-01T12:00:00.000Z';
@@ -19,6 +15,18 @@ const venue = {
   toWallClock: (instant) => instant,
   toInstant: (time) => new Date(`${time.replace('Z', '')}Z`).toISOString(),
 };
+
+const LOTS = [5, 2, 6, 0, 4, 1, 3];
+const numberOf = (personId) => Number(personId[1]);
+const people = { get: (personId) => CAST[numberOf(personId)] ?? {} };
+
+const asAsker = ({ personId }) => ({
+  personId,
+  regular: people.get(personId).isRegular,
+  missedOut: 0,
+  recentSpots: 0,
+  lot: LOTS[numberOf(personId)],
+});
 
 /** Keeps what the rules return, as the database would. */
 function createWorld(fields) {
@@ -33,18 +41,21 @@ function createWorld(fields) {
       rsvpOpensAt: null,
       rsvpClosesAt: START,
       refundUntil: addMinutes(START, -DAY),
-      maxPlusOnes: MODEL_MAX_PLUS_ONES,
+      endsAt: addMinutes(START, 9 * DAY),
+      maxPlusOnes: 0,
       priceCents: 0,
       ...{ rsvpCount: 0, heldCount: 0, waitlistCount: 0, askedCount: 0, lastPlace: 0 },
       ...fields,
     },
     run(...commands) {
       const rsvps = [...world.rsvps.values()].map(Object.freeze);
+      const askers = asksAreDue(world.event, world.now) ? world.inOrder('asked').map(asAsker) : [];
       const outcome = runQueue(
         {
           event: Object.freeze(world.event),
           rsvps,
-          people: { get: () => ({}) },
+          people,
+          askers,
           venue,
           now: world.now,
         },
@@ -62,19 +73,33 @@ function createWorld(fields) {
         .sort((a, b) => a.place - b.place),
     wait(minutes) {
       world.now = addMinutes(world.now, minutes);
+      // The second finds the cut-offs of asks that the first has entered.
+      world.run();
       world.run();
     },
   };
   return world;
 }
 
-function play(world, { type, person, plusOnes, cutOffHours, capacity }) {
+function worldOf({ opensHours, startsHours, ...settings }, fields) {
+  const startsAt = addMinutes(BEGINNING, startsHours * HOUR);
+  const rsvpOpensAt = opensHours && addMinutes(BEGINNING, opensHours * HOUR);
+  return createWorld({ ...settings, startsAt, rsvpClosesAt: startsAt, rsvpOpensAt, ...fields });
+}
+
+function play(world, { type, person, plusOnes, cutOffHours, inPlaceOf: other, ...settings }) {
   const userId = `p${person}`;
+  const inPlaceOf = other === undefined ? undefined : `p${other}`;
   if (type === 'hour') return world.wait(HOUR);
-  if (type === 'capacity') world.event = { ...world.event, capacity };
+  const edited = { ...world.event, ...settings };
+  if (Object.keys(turnsFaults(edited)).length > 0) return { refusal: true };
+  world.event = edited;
+  if (type === 'audience') return world.run();
   const promoteUntil = cutOffHours && addMinutes(world.now, cutOffHours * HOUR);
   const commands = {
-    add: { type, personId: userId, plusOnes },
+    add: { type, personId: userId, plusOnes, inPlaceOf },
+    admit: { type: 'mark', personId: userId, admit: true, inPlaceOf },
+    here: { type: 'mark', personId: userId, here: true },
     remove: { type, personIds: [userId], reason: 'organizer' },
     front: { type: 'mark', personId: userId, front: true },
     pay: { type, userId, paymentId: `payment ${world.money.length}` },
@@ -90,56 +115,63 @@ function checkInvariants(world, takenBefore) {
   assert.equal(event.rsvpCount, spotsOf([...world.rsvps.values()].filter(takesSpots)));
   assert.equal(event.heldCount, spotsOf(world.inOrder('pending_payment')));
   assert.equal(event.waitlistCount, waiting.length);
+  assert.equal(event.askedCount, world.inOrder('asked').length);
   assert.ok(freeSpots(event) >= 0 || event.rsvpCount <= takenBefore, 'went over capacity');
   assert.ok(
-    waiting.every((rsvp) => partySize(rsvp) > freeSpots(event)),
+    world.now >= event.startsAt || waiting.every((rsvp) => partySize(rsvp) > freeSpots(event)),
     'a waiter fits',
   );
 }
 
 test('any sequence of commands keeps the queue as it would be on paper', () => {
-  const property = fc.property(anyCapacity, anySteps(60), (capacity, steps) => {
-    const world = createWorld({ capacity });
-    const model = new QueueModel(capacity);
+  const property = fc.property(anyDate, anySteps(60), (date, steps) => {
+    const world = worldOf(date);
+    const model = new QueueModel(date);
     for (const step of steps) {
       const takenBefore = world.event.rsvpCount;
-      assert.equal(!play(world, step)?.refusal, model.apply(step));
+      assert.equal(!play(world, step)?.refusal, model.apply(step, LOTS));
       checkInvariants(world, takenBefore);
       const row = (rsvp, position) => [
-        Number(rsvp.personId[1]),
+        numberOf(rsvp.personId),
         rsvp.status,
         rsvp.plusOnes,
         position,
       ];
       const going = world.inOrder('going').map((rsvp) => row(rsvp, null));
       const waiting = world.inOrder('waitlist').map((rsvp, index) => row(rsvp, index + 1));
-      assert.deepEqual([...going, ...waiting], model.roster());
+      const asking = world.inOrder('asked').map((rsvp) => row(rsvp, null));
+      assert.deepEqual([...going, ...waiting, ...asking], model.roster());
+      const declined = [...world.rsvps.values()].filter(({ declinedAt }) => declinedAt);
+      assert.deepEqual(new Set(declined.map(({ personId }) => numberOf(personId))), model.declined);
     }
-    const told = (person) =>
-      world.notices.filter(({ kind, rsvp }) => kind === 'promoted' && rsvp.userId === `p${person}`);
-    assert.deepEqual(
-      model.promotions.map((_, person) => told(person).length),
-      model.promotions,
-    );
+    const told = (wanted) =>
+      CAST.map(
+        (_, person) =>
+          world.notices.filter(({ kind, rsvp }) => kind === wanted && rsvp.userId === `p${person}`)
+            .length,
+      );
+    assert.deepEqual([told('promoted'), told('turn_result')], [model.promotions, model.results]);
   });
-  fc.assert(property, { seed: 20270106, numRuns: 500 });
+  fc.assert(property, { seed: 20270106, numRuns: 1000 });
 });
 
 test('on a paid event every payment keeps a spot, or is refunded or asked back once', () => {
   const payer = fc.record({
     type: fc.constantFrom('pay', 'pay', 'checkOut'),
-    person: fc.nat(MODEL_PEOPLE - 1),
+    person: anyPerson,
   });
   const property = fc.property(
-    anyCapacity,
+    anyDate,
     anySteps(60),
     fc.infiniteStream(payer),
-    (capacity, steps, payers) => {
-      const world = createWorld({
-        capacity,
-        priceCents: 500,
-        refundUntil: addMinutes(BEGINNING, 2 * HOUR),
-      });
+    (date, steps, payers) => {
+      const world = worldOf(
+        { ...date, startsHours: 200 },
+        {
+          priceCents: 500,
+          refundUntil: addMinutes(BEGINNING, 2 * HOUR),
+        },
+      );
       for (const step of steps.flatMap((next) => [next, payers.next().value])) {
         const takenBefore = world.event.rsvpCount;
         play(world, step);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ADMISSIONS, AUDIENCES } from '../queue/admission.js';
 import { MAX_PLUS_ONES } from '../queue/spots.js';
 import {
   activityType,
@@ -48,6 +49,8 @@ export const EVENT_SETTINGS = {
   capacity: { schema: capacity.nullable(), blank: null },
   minimum: { schema: capacity.nullable(), blank: null },
   maxPlusOnes: { schema: plusOnes, blank: 0 },
+  audience: { schema: z.enum(AUDIENCES, 'Choose who this is for.'), blank: 'anyone' },
+  admission: { schema: z.enum(ADMISSIONS, 'Choose who gets the spots.'), blank: 'first_come' },
   priceCents: { schema: priceCents, blank: 0 },
   venueFeeCents: { schema: priceCents.nullable(), blank: null },
 };
@@ -86,17 +89,42 @@ export const rsvpChanges = z.object({
   promoteUntil: when.nullish(),
 });
 
+const MAX_AT_ONCE = 100;
+
+const guestName = line('the guest’s name', { min: 1, max: 60 });
+const several = (item) =>
+  z
+    .array(item, 'Send a list.')
+    .max(MAX_AT_ONCE, `Choose at most ${MAX_AT_ONCE} at once.`)
+    .optional();
+
 export const rosterAddition = z
   .object({
     userId: id.optional(),
-    guestName: line('the guest’s name', { min: 1, max: 60 }).optional(),
+    guestName: guestName.optional(),
     plusOnes: plusOnes.optional(),
+    inPlaceOf: id.optional(),
   })
   .refine(({ userId, guestName }) => !userId !== !guestName, {
     path: ['guestName'],
     error: 'Choose a member, or enter a guest’s name.',
   });
 
+export const rosterAdditions = z
+  .object({ userIds: several(id), guestNames: several(guestName) })
+  .refine(({ userIds, guestNames }) => userIds?.length > 0 || guestNames?.length > 0, {
+    path: ['guestNames'],
+    error: 'Choose a member, or enter a guest’s name.',
+  });
+
 const tick = z.boolean('Send true or false.').optional();
 
-export const rosterMarks = z.object({ here: tick, paid: tick, front: tick });
+export const rosterMarks = z.object({
+  here: tick,
+  paid: tick,
+  front: tick,
+  admit: tick,
+  inPlaceOf: id.optional(),
+});
+
+export const rosterTicks = z.object({ here: tick, paid: tick, personIds: several(id) });

@@ -19,7 +19,7 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
     const standing = await authorizeLocked(tx, 'organizer', groupId, userId);
     const now = tx.clock.now();
     const settings = settingsOf(fields);
-    checkSettings(settings);
+    checkSettings({ ...fields, ...settings });
 
     const timeZone = fields.timeZone ?? (await timeZoneOf(tx, { ...fields, groupId }));
     const startsAt = toInstant(fields.startsAt, timeZone);

@@ -1,3 +1,4 @@
+import { turnsFaults } from '#core/queue/admission.js';
 import { badInput } from '#core/refusal.js';
 import { SETTING_NAMES } from '#core/schemas/events.js';
 import { TIME_FIELDS } from './schedule.js';
@@ -16,7 +17,10 @@ export const EDITABLE_COLUMNS = [
 ];
 
 /** The rules that span several settings. */
-export function checkSettings({ lat, lng, priceCents, venueFeeCents, capacity, minimum }) {
+export function checkSettings(event) {
+  const { lat, lng, priceCents, venueFeeCents, capacity, minimum } = event;
+  const faults = turnsFaults(event);
+  if (Object.keys(faults).length > 0) throw badInput(faults);
   if ((lat == null) !== (lng == null)) {
     throw badInput({
       [lat == null ? 'lat' : 'lng']: 'A position needs a latitude and a longitude.',

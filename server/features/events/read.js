@@ -10,6 +10,7 @@ import { instant } from '#platform/http/schemas.js';
 import { columnsOf, empty, raw, sql } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { shownName } from '../accounts/shownName.js';
+import { hasPaidTime } from './queue/people.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
 
@@ -33,6 +34,9 @@ export const eventDetail = eventCard.extend({
   hostPhotoUrl: z.string().nullable(),
   isMember: z.boolean(),
   isOrganizer: z.boolean(),
+  isPaidMember: z.boolean(),
+  isRegular: z.boolean().describe('Of its series'),
+  everyWeek: z.boolean().describe('I am in its series every week'),
   version: z.int().describe('Rises with every change, the queue’s included'),
   revision: z.int().describe('Rises with every edit'),
 });
@@ -42,9 +46,11 @@ export async function getEvent(ctx, eventId, viewerId) {
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
       e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.version, e.revision,
       e.message_count, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
-      host.photo_url as host_photo_url
+      host.photo_url as host_photo_url, coalesce(${hasPaidTime(ctx.clock.now())}, false) as is_paid_member,
+      coalesce(player.regular, false) as is_regular, coalesce(player.every_week, false) as every_week
     from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id
     ${standingJoin(viewerId)}
+    left join series_players player on player.series_id = e.series_id and player.user_id = ${viewerId}
     where e.id = ${eventId} and e.deleted_at is null`);
   if (!event) throw notFound('event');
   const standing = standingOf(event);
@@ -52,6 +58,7 @@ export async function getEvent(ctx, eventId, viewerId) {
   event.opensUtcOffsetMinutes =
     event.rsvpOpensAt && utcOffsetMinutes(event.rsvpOpensAt, event.timeZone);
   event.isMember = isMember(standing);
+  event.isPaidMember &&= event.isMember;
   event.isOrganizer = isOrganizer(standing);
   const messages =
     event.messageCount > 0 ? await readMessages(ctx, eventId, viewerId, standing) : [];

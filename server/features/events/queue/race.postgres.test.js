@@ -3,23 +3,13 @@ import { after, test } from 'node:test';
 import { sql } from '#platform/sql.js';
 import { createClient } from '#testing/client.js';
 import { rsvp, setUpGame } from '#testing/events.js';
+import { inParallel } from '#testing/inParallel.js';
 import { on, startTwoProcesses, untilBlocked } from '#testing/twoProcesses.js';
 
 const CAPACITY = 50;
 const NEWCOMERS = 1500;
 const LEAVERS = 500;
 const CONNECTIONS = 200;
-
-/** Runs the tasks with this many under way at any time. */
-async function inParallel(width, tasks) {
-  const waiting = tasks.entries();
-  const results = [];
-  const work = async () => {
-    for (const [index, task] of waiting) results[index] = await task();
-  };
-  await Promise.all(Array.from({ length: width }, work));
-  return results;
-}
 
 const site = await startTwoProcesses();
 after(site.stop);

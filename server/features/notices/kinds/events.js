@@ -1,5 +1,6 @@
 import { describeTime } from '#platform/timeZones.js';
 import {
+  andClash,
   andOtherDates,
   andRefund,
   describeMove,
@@ -26,6 +27,7 @@ export const NEWS = { about: 'item', mail: 'digest', toggle: 'newEvents', mutabl
 const REMOVALS = {
   organizer: 'An organizer took you off the list.',
   private: 'The group is now private, so the event is for its members only.',
+  no_show: 'You were not there, so an organizer gave your spot to someone who was.',
   refunded: 'An organizer refunded your payment, which frees your spot.',
 };
 
@@ -38,7 +40,13 @@ export const eventKinds = {
     outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifOver(s),
     words: ({ item, spot }) => ({
       title: `You’re in: ${item.title}`,
-      body: `${spotsOf(spot)} opened up, and you are now going. ${whenAndWhere(item)}. If you can’t make it, please cancel.`,
+      body: sentences(
+        `${spotsOf(spot)} opened up, and you are now going. ${whenAndWhere(item)}.`,
+        andClash(spot),
+        spot.confirmed
+          ? 'If you can’t make it, please cancel.'
+          : 'Please say if you’re coming, or pass it on.',
+      ),
     }),
   },
   offer: {
@@ -50,7 +58,19 @@ export const eventKinds = {
       (s.spot.holdExpiresAt <= s.now && 'The time to pay has run out.'),
     words: ({ item, spot }) => ({
       title: `Your turn: ${item.title}`,
-      body: `${spotsOf(spot)} opened up. Pay by ${describeTime(spot.holdExpiresAt, item.timeZone)} to go. The event is on ${whenAndWhere(item)}.`,
+      body: sentences(
+        `${spotsOf(spot)} opened up. Pay by ${describeTime(spot.holdExpiresAt, item.timeZone)} to go. The event is on ${whenAndWhere(item)}.`,
+        andClash(spot),
+      ),
+    }),
+  },
+  made_free: {
+    ...MY_SPOT,
+    replaces: ['offer'],
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifOver(s),
+    words: ({ item }) => ({
+      title: `You’re in: ${item.title}`,
+      body: `It has been made free, so there is nothing to pay. ${whenAndWhere(item)}.`,
     }),
   },
   hold_lapsed: {

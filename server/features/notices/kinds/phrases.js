@@ -9,6 +9,9 @@ export const sentences = (...parts) => parts.filter(Boolean).join(' ');
 // A refund's own receipt is never mailed, so the notice that causes it says so.
 export const andRefund = (hasPaid) => hasPaid && 'Anything you paid is refunded in full.';
 
+export const andClash = ({ clashesWith }) =>
+  clashesWith && `It overlaps ${clashesWith.title}, which you are also going to.`;
+
 export const withNote = (text, note) => (note ? `${text}\nFrom the organizer: ${note}` : text);
 
 /** For a change to several dates, of which the notice names one. */

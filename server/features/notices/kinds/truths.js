@@ -23,6 +23,7 @@ const SPOT_NOW = {
   going: 'You are going.',
   pending_payment: 'A spot is held for you.',
   waitlist: 'You are on the waitlist.',
+  asked: 'You have asked for a spot.',
   cancelled: 'You are no longer on it.',
 };
 
@@ -31,4 +32,4 @@ export const unlessSpotIs = ({ spot }, ...statuses) =>
   !statuses.includes(spot.status) && SPOT_NOW[spot.status];
 
 export const ifSpotGone = (subjects) =>
-  unlessSpotIs(subjects, 'going', 'pending_payment', 'waitlist');
+  unlessSpotIs(subjects, 'going', 'pending_payment', 'waitlist', 'asked');
