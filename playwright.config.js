@@ -7,7 +7,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A test that needs its second try is counted as flaky in the summary, and is to be mended.
   retries: process.env.CI ? 1 : 0,
-  workers: 1,
+  // Each worker has a server of its own, and each test its own people and place.
+  fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

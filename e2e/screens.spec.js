@@ -70,28 +70,35 @@ test('every route has a row in the table of screens', () => {
   expect(Object.keys(ROUTES).sort()).toEqual(names.sort());
 });
 
-test('every screen loads, recovers with Retry, holds the longest names and writes nothing offline', async ({
-  person,
-  server,
-  spot,
-}) => {
-  test.setTimeout(600_000);
-  const owner = await person(unbroken(60), { homeLabel: unbroken(120) });
-  const club = await clubWithLongNames(server, spot, owner);
-  const { page } = owner;
-  const data = await interceptData(page);
+const SIGNED_IN = Object.entries(ROUTES).filter(([, { visitor }]) => !visitor);
+const SCREENS_A_TEST = 12;
 
-  for (const [name, route] of Object.entries(ROUTES).filter(([, { visitor }]) => !visitor)) {
-    await test.step(name, async () => {
-      data.hold();
-      await page.goto(pathIn(club, route));
-      if (!route.loadsNothing) await checkRecovery(page, data);
-      await checkWidths(page, name);
-      await expect(page).toHaveURL(pathIn(club, route));
-      await checkOffline(page, route.write);
-    });
-  }
-});
+// In parts, so that several workers share them.
+for (let first = 0; first < SIGNED_IN.length; first += SCREENS_A_TEST) {
+  const screens = SIGNED_IN.slice(first, first + SCREENS_A_TEST);
+  test(`each screen from ${screens[0][0]} to ${screens.at(-1)[0]} loads, recovers with Retry, holds the longest names and writes nothing offline`, async ({
+    person,
+    server,
+    spot,
+  }) => {
+    test.setTimeout(300_000);
+    const owner = await person(unbroken(60), { homeLabel: unbroken(120) });
+    const club = await clubWithLongNames(server, spot, owner);
+    const { page } = owner;
+    const data = await interceptData(page);
+
+    for (const [name, route] of screens) {
+      await test.step(name, async () => {
+        data.hold();
+        await page.goto(pathIn(club, route));
+        if (!route.loadsNothing) await checkRecovery(page, data);
+        await checkWidths(page, name);
+        await expect(page).toHaveURL(pathIn(club, route));
+        await checkOffline(page, route.write);
+      });
+    }
+  });
+}
 
 test('Sign in and Onboarding fit a small phone and a wide window', async ({ page }) => {
   await page.goto(ROUTES.SignIn.path);

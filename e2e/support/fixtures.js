@@ -22,10 +22,10 @@ function spotFor(title) {
   return { lat, lng, at: (kmNorth) => ({ lat: lat + kmNorth / KM_PER_DEGREE, lng }) };
 }
 
-/** Every run starts at 09:00 UTC on the server's clock, and so meets midnight at the same points. */
-function minutesToMorning(now) {
-  const minuteOfDay = (Date.parse(now) / MINUTE_MS) % DAY;
-  return (9 * 60 - minuteOfDay + DAY) % DAY;
+/** Every test starts between 09:00 and 10:00 UTC on the server's clock, whichever ran before it. */
+async function advanceToMorning(server) {
+  const sinceNine = (Date.parse(await server.now()) / MINUTE_MS - 9 * 60) % DAY;
+  if (sinceNine >= 60) await server.advance(DAY - sinceNine);
 }
 
 /** Notes in `faults` every uncaught error, crashed screen and request to another host. */
@@ -68,7 +68,6 @@ export const test = base.extend({
       const server = await startDemoProcess(
         ...(database ? ['--database', database.url] : ['--memory']),
       );
-      await server.advance(minutesToMorning(await server.now()));
       await use({
         ...server,
         api: server.visitor,
@@ -80,6 +79,7 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  morning: [({ server }, use) => advanceToMorning(server).then(use), { auto: true }],
   baseURL: ({ server }, use) => use(server.url),
   spot: ({ server: _server }, use, { title }) => use(spotFor(title)),
   geolocation: ({ spot }, use) => use({ latitude: spot.lat, longitude: spot.lng }),

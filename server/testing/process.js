@@ -6,8 +6,8 @@ import { createScene } from './client.js';
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /** Runs the program until it prints its address. If it exits first, rejects with its output. */
-export async function startProcess(args, { env, nodeArgs = [] } = {}) {
-  const child = spawn(process.execPath, [...nodeArgs, CLI, ...args], {
+export async function startProcess(args, { env, nodeArgs = [], cli = CLI } = {}) {
+  const child = spawn(process.execPath, [...nodeArgs, cli, ...args], {
     env: { ...process.env, ...env },
   });
   const exited = once(child, 'close');
