@@ -1,0 +1,112 @@
+import { say } from '#testing/community.js';
+import { startClub } from './support/community.js';
+import { button, checkScreen, expect, tab, test } from './support/index.js';
+
+const privateClub = (server, owner) =>
+  server.group(owner.api, { name: 'Sample Sunday Five', visibility: 'private', lat: 70, lng: 0 });
+
+test('requests arrive on open screens, and a double tap answers only one of them', async ({
+  account,
+  person,
+  server,
+}) => {
+  const { api, page } = await person('Olga');
+  const group = await privateClub(server, { api });
+  const pending = () => api.all(`/groups/${group.id}/members?status=pending`);
+  const ask = async (name) => (await account(name)).api.put(`/groups/${group.id}/membership`);
+  await page.goto(`/group/${group.id}/dashboard`);
+  await expect(page.getByText('All events')).toBeVisible();
+  await ask('Ann');
+  await expect(page.getByText('1 person is asking to join')).toBeVisible();
+  await button(page, 'Review').click();
+  await expect(page.getByText('Ann', { exact: true })).toBeVisible();
+  await ask('Ben');
+  await expect(page.getByText('Ben', { exact: true })).toBeVisible();
+
+  // The second tap is made in the page, at the very moment when Ben's row takes Ann's place.
+  const secondTap = page.getByRole('button', { name: /Approve.*Ann/ }).evaluate((approve) => {
+    const { x, y, width, height } = approve.getBoundingClientRect();
+    approve.click();
+    return new Promise((resolve) => {
+      const tapOnceMoved = () => {
+        if (document.querySelector('[aria-label*="Approve"][aria-label*="Ann"]')) {
+          return requestAnimationFrame(tapOnceMoved);
+        }
+        const hit = document.elementFromPoint(x + width / 2, y + height / 2);
+        resolve(hit.closest('button')?.ariaLabel ?? 'nothing');
+      };
+      tapOnceMoved();
+    });
+  });
+  expect(await secondTap).toBe('nothing');
+  expect(await pending()).toHaveLength(1);
+  await page.getByRole('button', { name: /Approve.*Ben/ }).click();
+  await expect.poll(pending).toEqual([]);
+});
+
+test('Chat and Board are marked until they are read, and an open board follows others', async ({
+  account,
+  person,
+  server,
+}) => {
+  const [olga, { api, page }] = [await account('Olga'), await person('Ben')];
+  const group = await startClub(server, olga, { api });
+  const post = (body) => olga.api.post(`/groups/${group.id}/posts`, { body });
+  await page.goto(`/group/${group.id}`);
+  await expect(tab(page, 'Chat')).toBeVisible();
+  await post('Kit is blue');
+  await expect(tab(page, 'Board Unread')).toBeVisible();
+  await say(await olga.api.socket(), group, 'Who has the bibs?');
+  await expect(tab(page, 'Chat Unread')).toBeVisible();
+  await checkScreen(page, 'group-unread');
+
+  await tab(page, 'Board Unread').click();
+  await expect(page.getByRole('button', { name: /^Options for/ })).toHaveCount(1);
+  await post('Gate code is 1234');
+  await expect(page.getByRole('button', { name: /^Options for/ })).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Board')).toBeVisible();
+  await tab(page, 'Chat Unread').click();
+  await expect(page.getByRole('button', { name: /bibs.*\d:\d\d/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Chat')).toBeVisible();
+});
+
+test('a town that is typed but not picked is not saved as the old one', async ({
+  person,
+  server,
+}) => {
+  const olga = await person('Olga');
+  const { page } = olga;
+  const group = await startClub(server, olga);
+  await page.goto(`/group/${group.id}/edit`);
+  await page.getByLabel('Search for a town or city').fill('Bristol');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByText('Choose a town from the list').first()).toBeVisible();
+  await checkScreen(page, 'town-not-picked');
+  await page
+    .getByRole('button', { name: /^Bristol/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect
+    .poll(async () => (await olga.api.get(`/groups/${group.id}`)).city)
+    .toMatch(/^Bristol/);
+});
+
+test('links that end in punctuation open what they pointed to', async ({
+  account,
+  page,
+  server,
+}) => {
+  const olga = await account('Olga');
+  const group = await startClub(server, olga);
+  const event = await server.event(olga.api, group);
+  const { code } = await olga.api.post(`/groups/${group.id}/invites`);
+  await page.goto(`/invite/${code}).`);
+  await expect(page.getByRole('heading', { name: group.name })).toBeVisible();
+  await expect(page).toHaveURL(RegExp(`${code}$`));
+  await page.goto(`/event/${event.id}.`);
+  await expect(page).toHaveURL(RegExp(`${event.id}$`));
+  await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
+});
