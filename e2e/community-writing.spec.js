@@ -48,10 +48,7 @@ test('a message goes out within seconds when the socket has died silently', asyn
     const link = { isDead: false };
     links.push(link);
     toApp.onMessage((frame) => link.isDead || toServer.send(frame));
-    toServer.onMessage((frame) => {
-      link.isReady = true;
-      if (!link.isDead) toApp.send(frame);
-    });
+    toServer.onMessage((frame) => link.isDead || toApp.send(frame));
   });
   await openChat(page, group);
   await sendMessage(page, 'First');

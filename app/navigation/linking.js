@@ -1,3 +1,5 @@
+import { trimLink } from '@activity-group-events/core/links.js';
+import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { API_URL } from '../config';
@@ -26,6 +28,7 @@ Linking.addEventListener('url', async ({ url }) => {
 export const linking = {
   prefixes: [createURL('/'), API_URL],
   config: pathConfig,
+  getStateFromPath: (path, config) => getStateFromPath(trimLink(path), config),
   // By default a link is dropped when a slow cold start takes over 150 ms to report it.
   getInitialURL: () => Linking.getInitialURL(),
   subscribe(listener) {
