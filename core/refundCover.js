@@ -34,3 +34,6 @@ export function coverRequests(payments) {
   }
   return { covered, spent };
 }
+
+/** Whether new payments could yet settle a request: only an event that can fill again has them. */
+export const canBeCovered = ({ capacity, startsAt }, now) => capacity !== null && now < startsAt;

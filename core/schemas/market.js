@@ -125,6 +125,7 @@ export const order = z.object({
   itemId: id,
   code: z.string(CODE_MESSAGE).trim().nullish(),
   quantity: wholeNumber(1, MAX_QUANTITY).optional(),
+  totalCents: wholeNumber(0, MAX_QUANTITY * MAX_PRICE_CENTS).optional(),
 });
 
 export const refundNote = z.object({ note: text('a note', { max: 500 }).nullish() });

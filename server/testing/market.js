@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
-import { DAY } from '#core/time.js';
+import { DAY, HOUR } from '#core/time.js';
 
-/** A group that can sell, with shortcuts for what its owner offers. */
+/** A group that can sell, with shortcuts for what its owner sells. */
 export async function openShop(scene, groupFields) {
   const owner = await scene.person('Olga Owner');
   const group = await scene.group(owner, groupFields);
   await owner.post(`/groups/${group.id}/payout-account`);
   const add = (what, fields) => owner.post(`/groups/${group.id}/${what}`, fields);
   const position = { lat: group.lat, lng: group.lng };
+  let slots = 0;
 
   const shop = {
     owner,
@@ -31,10 +32,10 @@ export async function openShop(scene, groupFields) {
         ...position,
         ...fields,
       }),
-    /** A slot of a new experience. */
+    /** A slot of a new experience. Each follows the one before, so that one host can take them all. */
     async slot(fields, experienceFields) {
       const { id } = await shop.experience(experienceFields);
-      const startsAt = await scene.inMinutes(5 * DAY);
+      const startsAt = await scene.inMinutes(5 * DAY + 2 * HOUR * slots++);
       return owner.post(`/experiences/${id}/slots`, { startsAt, capacity: 4, ...fields });
     },
     plan: (fields) =>

@@ -32,7 +32,7 @@ export async function readPersonalCalendar({ db, clock }, secret) {
       c.ends_at, c.venue_label, c.lat, c.lng, c.revision, g.name as group_name,
       case when c.called_off then 'CANCELLED' when c.status in ('going', 'confirmed') then 'CONFIRMED'
         else 'TENTATIVE' end as status
-    from (${commitmentsOf(owner.id)}) c join groups g on g.id = c.group_id
+    from (${commitmentsOf(owner.id, now)}) c join groups g on g.id = c.group_id
     where c.item_type <> 'membership' and (${STANDS} or c.called_off)
       and c.over_at > case when c.status = 'waitlist'
         then ${now}::timestamptz else ${addMinutes(now, -LOOK_BACK)} end

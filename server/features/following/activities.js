@@ -26,7 +26,9 @@ export const activitiesReply = pageOf(
     status: z.string().describe('My own: that of the RSVP, registration, booking or membership'),
     missedOut: z.boolean().describe('I was still waiting when the event started'),
     calledOff: z.boolean().describe('The organizers cancelled it'),
+    removed: z.boolean().describe('The organizers took me off it'),
     quantity: z.int(),
+    unpaidHolds: z.int().describe('How many of my holds in a row went unpaid'),
     holdExpiresAt: instant.nullable(),
     startsAt: instant,
     endsAt: instant.nullable(),
@@ -57,7 +59,7 @@ async function readEvents({ db }, userId, activities) {
 
 /**
  * Upcoming ones soonest first, with a membership at its end; past ones latest first. What was
- * cancelled is past, and is listed only if the organizers cancelled it or money was paid.
+ * cancelled is past, and is listed only if that was the organizers' doing or money was paid.
  */
 export async function listActivities(ctx, userId, { when, limit, cursor }) {
   const now = ctx.clock.now();
@@ -65,16 +67,20 @@ export async function listActivities(ctx, userId, { when, limit, cursor }) {
   const [period, order] =
     when === 'upcoming'
       ? [isUpcoming, 'asc']
-      : [sql`not (${isUpcoming}) and (${STANDS} or c.called_off or ${WAS_CHARGED})`, 'desc'];
+      : [
+          sql`not (${isUpcoming}) and (${STANDS} or c.called_off or c.removed or ${WAS_CHARGED})`,
+          'desc',
+        ];
 
   const rows = await ctx.db.all(sql`
     select c.id, c.item_type, c.item_id, c.link, c.group_id, g.name as group_name, c.title,
       coalesce(c.activity_type, g.activity_types[1]) as activity_type,
       case when c.status = 'active' and c.over_at <= ${now} then 'expired' else c.status end as status,
-      c.status = 'waitlist' and c.over_at <= ${now} as missed_out, c.called_off, c.quantity,
+      c.status = 'waitlist' and c.over_at <= ${now} as missed_out, c.called_off, c.removed, c.quantity,
+      c.unpaid_holds,
       c.hold_expires_at, c.starts_at, c.ends_at, c.time_zone, c.utc_offset_minutes, c.venue_label, sorted_at,
       p.id as payment_id, p.status as payment_status, p.total_cents, p.refund_request, g.currency
-    from (${commitmentsOf(userId)}) c
+    from (${commitmentsOf(userId, now)}) c
     cross join lateral (
       select case when c.item_type = 'membership' then c.ends_at else c.starts_at end as sorted_at) sort
     join groups g on g.id = c.group_id

@@ -14,12 +14,15 @@ export function checkCurrency(currency) {
   }
 }
 
-/** Prices, holds and takings are bare amounts, so once a group has any, its currency stays. */
-export async function hasSold({ db }, groupId) {
+/** Prices, fees, holds, discounts and takings are bare amounts, so once a group has any, its currency stays. */
+export async function hasAmounts({ db }, groupId) {
   const { sold } = await db.one(sql`
     select exists (
       select from events
-      where group_id = ${groupId} and (price_cents > 0 or held_count > 0) and deleted_at is null
+      where group_id = ${groupId} and deleted_at is null
+        and (price_cents > 0 or venue_fee_cents > 0 or held_count > 0)
+      union all select from discounts
+      where group_id = ${groupId} and amount_off_cents > 0 and ended_at is null
       union all select from payments where group_id = ${groupId} and subtotal_cents > 0
       union all select from listings where group_id = ${groupId} and price_cents > 0
       union all select from experiences where group_id = ${groupId} and price_cents > 0

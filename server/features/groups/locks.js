@@ -5,6 +5,7 @@ import { sql } from '#platform/sql.js';
 // Whatever lowers standing takes them exclusively. Always people first, then groups, then rows.
 const PERSON = sql`1`;
 const GROUP = sql`2`;
+const HOST = sql`3`;
 
 function sharedLocks(groups, people) {
   const groupIds = Array.isArray(groups) ? sql`unnest(${groups}::uuid[])` : sql`(${groups})::uuid`;
@@ -38,3 +39,7 @@ export const lockGroup = ({ db }, groupId) =>
 /** For changing or deleting an account, and for managing a member. Before any group's lock. */
 export const lockPerson = ({ db }, userId) =>
   db.run(sql`select pg_advisory_xact_lock(${PERSON}, hashtext(${userId}::uuid::text))`);
+
+/** Keeps anyone else from selling this person's time. `userId` is SQL. After the slots' own locks. */
+export const lockHost = ({ db }, userId) =>
+  db.run(sql`select pg_advisory_xact_lock(${HOST}, hashtext((${userId})::uuid::text))`);

@@ -12,7 +12,7 @@ import {
   groupOutline,
   toGroupCard,
 } from './card.js';
-import { hasSold } from './currency.js';
+import { hasAmounts } from './currency.js';
 import { MEMBERS, ORGANIZERS, REQUESTS } from './sections.js';
 import { getUnread, UNREAD, unreadReply } from './unread.js';
 
@@ -47,7 +47,7 @@ async function organizerFacts(ctx, groupId, viewerId) {
         (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count,
         (select count(*) from reports r where r.group_id = g.id and ${isOpenFor(viewerId)}) as report_count
       from groups g where id = ${groupId}`),
-    hasSold(ctx, groupId),
+    hasAmounts(ctx, groupId),
   ]);
   return { ...facts, currencyFixed };
 }

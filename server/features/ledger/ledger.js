@@ -1,13 +1,22 @@
+import { randomBytes } from 'node:crypto';
 import { sql } from '#platform/sql.js';
+import { viewChanged } from '../groups/liveViews.js';
 import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
-import { ORGANIZERS } from '../groups/sections.js';
 import { notify } from '../notices/notify.js';
-import { declinedNotice, receiptNotice, refundNotice, requestNotice } from './notices.js';
+import { declinedNotice, receiptNotice, refundNotice, tellOrganizers } from './notices.js';
 import { queueRefunds } from './refundJob.js';
 
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
 
 export const OPEN = sql`paid_at is null and voided_at is null`;
+
+export const newClientSecret = () => randomBytes(24).toString('base64url');
+
+/** Has open Payments screens look again. Something that was free is in none of their lists. */
+function showOrganizers(tx, payments) {
+  const sale = payments.find(({ subtotalCents }) => subtotalCents > 0);
+  if (sale) viewChanged(tx, 'payments', sale.groupId);
+}
 
 /** Records that a payment has bought its item, and gives the membership time that it is for. */
 export async function markPaid(tx, paymentId) {
@@ -16,9 +25,12 @@ export async function markPaid(tx, paymentId) {
     where id = ${paymentId} returning *`);
   if (payment.periodDays) {
     const { expiresAt } = await extendPaidTime(tx, payment);
-    await tx.db.run(sql`update payments set period_ends_at = ${expiresAt} where id = ${paymentId}`);
+    await tx.db.run(sql`
+      update payments set period_ends_at = ${expiresAt}, takes_listing_spot = item_type = 'listing'
+      where id = ${paymentId}`);
   }
   if (payment.totalCents > 0) await notify(tx, [receiptNotice(payment)]);
+  showOrganizers(tx, [payment]);
 }
 
 /** Closes these people's open payments for the item, which gives their codes' uses back. */
@@ -54,6 +66,7 @@ export async function refundPayments(tx, paymentIds, reason) {
   const charged = refunded.filter(({ totalCents }) => totalCents > 0);
   await queueRefunds(tx, charged);
   await notify(tx, charged.map(refundNotice));
+  showOrganizers(tx, refunded);
 }
 
 /** For a cancelled item. It includes those who had already given up their spots. */
@@ -74,12 +87,19 @@ export async function requestRefund(tx, paymentId, note = null) {
   if (!payment) return;
   if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
 
-  const readers = await tx.db.all(sql`
-    select user_id as organizer_id from memberships where group_id = ${payment.groupId} and ${ORGANIZERS}`);
-  await notify(
-    tx,
-    readers.map((reader) => requestNotice(payment, reader)),
-  );
+  await tellOrganizers(tx, payment, { kind: 'refund_requested' });
+  showOrganizers(tx, [payment]);
+}
+
+/** For an event that is full again: the organizers hear, once, of each request that is still open. */
+export async function leaveUncoveredToOrganizers(tx, eventId) {
+  const uncovered = await tx.db.all(sql`
+    update payments set is_uncovered = true
+    where item_id = ${eventId} and refund_request = 'open' and not is_uncovered returning *`);
+  for (const payment of uncovered) {
+    await tellOrganizers(tx, payment, { kind: 'refund_requested', facts: { isUncovered: true } });
+  }
+  showOrganizers(tx, uncovered);
 }
 
 /** Declines the open requests of the payments that meet the condition. */
@@ -88,6 +108,7 @@ export async function declineRequests(tx, condition, answer) {
     update payments set refund_request = 'declined', refund_answer = ${answer}
     where ${condition} and refund_request = 'open' returning *`);
   await notify(tx, declined.map(declinedNotice));
+  showOrganizers(tx, declined);
 }
 
 /** For an item whose holds were cut short. */

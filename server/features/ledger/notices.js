@@ -1,5 +1,8 @@
+import { sql } from '#platform/sql.js';
+import { ORGANIZERS } from '../groups/sections.js';
 import { aboutPayment } from '../notices/about.js';
 import { newsOfRefund } from '../notices/kinds/market.js';
+import { notifySelected } from '../notices/notify.js';
 
 export const receiptNotice = (payment) => ({ ...aboutPayment(payment), kind: 'receipt' });
 
@@ -15,13 +18,21 @@ export const declinedNotice = (payment) => ({
   facts: { isDeclined: true },
 });
 
-export const requestNotice = (payment, { organizerId }) => ({
+export const revokedNotice = (payment) => ({
   ...aboutPayment(payment),
-  kind: 'refund_requested',
-  userId: organizerId,
-  actorId: payment.userId,
-  link: `/group/${payment.groupId}/payments`,
+  kind: 'purchase_revoked',
+  link: '/activities',
 });
+
+/** Tells the group's organizers of a payment, with a link to their list of them. */
+export function tellOrganizers(tx, payment, notice) {
+  const { groupId, userId } = payment;
+  return notifySelected(
+    tx,
+    { ...aboutPayment(payment), actorId: userId, link: `/group/${groupId}/payments`, ...notice },
+    sql`select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`,
+  );
+}
 
 export const lapsedNotice = (payment) => ({
   ...aboutPayment(payment),

@@ -5,24 +5,24 @@ import { cancelGroupEvents } from '../events/cancel.js';
 import { cancelGroupMarket } from '../market/release.js';
 import { AS_MEMBER, withGroupLocked } from '../groups/access.js';
 import { EDITABLE } from '../groups/create.js';
-import { checkCurrency, hasSold } from '../groups/currency.js';
-import { holdings, releaseHoldings } from './holdings.js';
+import { checkCurrency, hasAmounts } from '../groups/currency.js';
+import { upcomingSpots, releaseSpots } from './spots.js';
 
 async function shutOutNonMembers(tx, { groupId, actorId }) {
   const outsiders = await tx.db.all(sql`
-    select user_id from ${holdings(tx.clock.now())} held where group_id = ${groupId}
+    select user_id from ${upcomingSpots(tx.clock.now())} spot where group_id = ${groupId}
     except select user_id from memberships
     where group_id = ${groupId} and status in ${AS_MEMBER}`);
   const userIds = outsiders.map(({ userId }) => userId);
-  await releaseHoldings(tx, { groupId, userIds, reason: 'private', actorId });
+  await releaseSpots(tx, { groupId, userIds, reason: 'private', actorId });
 }
 
 export const editGroup = (ctx, { groupId, userId }, changes) =>
   withGroupLocked(ctx, 'organizer', { groupId, userId }, async (tx, before) => {
     if (changes.currency && changes.currency !== before.currency) {
       checkCurrency(changes.currency);
-      if (await hasSold(tx, groupId)) {
-        const currency = `This group already sells in ${before.currency}, so its currency stays.`;
+      if (await hasAmounts(tx, groupId)) {
+        const currency = `This group already has prices or fees in ${before.currency}, so its currency stays.`;
         throw conflict('currency_fixed', currency, { fields: { currency } });
       }
     }

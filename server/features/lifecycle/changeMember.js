@@ -1,10 +1,11 @@
 import { demand, isMember, isOrganizer } from '#core/access.js';
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
+import { passOnHosting } from '../market/hosting.js';
 import { aboutGroup } from '../notices/about.js';
 import { notify } from '../notices/notify.js';
 import { withGroupLocked } from '../groups/access.js';
-import { releaseHoldings } from './holdings.js';
+import { releaseSpots } from './spots.js';
 import { getMember } from '../groups/members.js';
 import { admit, dismiss } from '../groups/memberships.js';
 
@@ -32,7 +33,7 @@ async function remove(tx, target, member) {
   if (member.status === 'removed') return;
   const { groupId, userId, actorId } = target;
   await dismiss(tx, target, 'removed');
-  await releaseHoldings(tx, { groupId, userIds: [userId], reason: 'removed', actorId });
+  await releaseSpots(tx, { groupId, userIds: [userId], reason: 'removed', actorId });
   await tell(tx, target, 'member_removed');
 }
 
@@ -56,6 +57,7 @@ async function changeRole(tx, target, member, role) {
     tx.publish('groups', groupId);
   }
   await setRole(tx, groupId, userId, role);
+  if (role === 'member') await passOnHosting(tx, { groupId, userIds: [userId] });
   await tell(tx, target, 'role_changed', { role });
 }
 

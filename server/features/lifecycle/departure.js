@@ -1,11 +1,12 @@
 import { isMember, isOwner } from '#core/access.js';
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
+import { passOnHosting } from '../market/hosting.js';
 import { releaseUnpaidClaims } from '../market/release.js';
 import { releaseAsks, releaseRsvps } from '../events/queue/release.js';
 import { getStanding } from '../groups/access.js';
 import { lockGroup, lockPerson } from '../groups/locks.js';
-import { holdings, releaseHoldings } from './holdings.js';
+import { upcomingSpots, releaseSpots } from './spots.js';
 import { dismiss } from '../groups/memberships.js';
 
 const canLeave = (standing) => isMember(standing) || standing.status === 'pending';
@@ -22,6 +23,7 @@ export async function leaveGroup(ctx, { groupId, userId }) {
     }
     await dismiss(tx, { groupId, userId }, 'none');
     const loss = { groupId, userIds: [userId], reason: 'left', actorId: userId };
+    await passOnHosting(tx, loss);
     if (standing.visibility === 'public') return releaseAsks(tx, loss);
     await releaseRsvps(tx, loss);
     await releaseUnpaidClaims(tx, { groupId, userId });
@@ -45,14 +47,14 @@ export async function leaveAllGroups(tx, userId) {
   const groups = await tx.db.all(sql`
     select id from groups where deleted_at is null and id in (
       select group_id from memberships where user_id = ${userId}
-      union select group_id from ${holdings(tx.clock.now())} held where user_id = ${userId})
+      union select group_id from ${upcomingSpots(tx.clock.now())} spot where user_id = ${userId})
     order by id`);
   for (const { id } of groups) await lockGroup(tx, id);
   await refuseOwner(tx, userId);
   for (const { id: groupId } of groups) {
     await dismiss(tx, { groupId, userId }, 'none');
     const reason = 'account_deleted';
-    await releaseHoldings(tx, { groupId, userIds: [userId], reason, actorId: userId });
+    await releaseSpots(tx, { groupId, userIds: [userId], reason, actorId: userId });
   }
   await tx.db.run(sql`delete from memberships where user_id = ${userId}`);
 }

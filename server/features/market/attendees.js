@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
+import { addMinutes } from '#core/time.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
 import { raw, sql } from '#platform/sql.js';
@@ -39,14 +40,16 @@ export async function listRegistrations(ctx, target, { limit, cursor }) {
   return toPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
-/** For the slots that have not ended, soonest first. */
-export async function listBookings(ctx, target, { limit, cursor }) {
+/** For one slot, or else for those that have not ended, soonest first. */
+export async function listBookings(ctx, target, { slotId, limit, cursor }) {
   const { durationMin } = await findAsOrganizer(ctx, 'experiences', target);
+  const slots = slotId
+    ? sql`s.id = ${slotId}`
+    : sql`s.starts_at > ${addMinutes(ctx.clock.now(), -durationMin)}`;
   const rows = await ctx.db.all(sql`
     select b.*, u.display_name, u.photo_url, s.starts_at, s.utc_offset_minutes
     from slots s join bookings b on b.slot_id = s.id join users u on u.id = b.user_id
-    where s.experience_id = ${target.id} and b.status in ${LIVE}
-      and s.starts_at > ${ctx.clock.now()}::timestamptz - make_interval(mins => ${durationMin})
+    where s.experience_id = ${target.id} and b.status in ${LIVE} and ${slots}
       ${afterCursor(cursor, sql`s.starts_at, b.id`)}
     order by s.starts_at, b.id limit ${limit + 1}`);
   return toPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);

@@ -4,11 +4,11 @@ import { lastSeen } from '../notices/about.js';
 import { BOOKINGS, dropClaims, REGISTRATIONS } from './claims.js';
 
 async function dropEveryone(tx, kind, item, link) {
-  await dropClaims(tx, kind, item.id, {
+  await dropClaims(tx, kind, item, {
     reason: 'item_cancelled',
     notice: { link, facts: { seen: lastSeen(item) } },
   });
-  await refundItem(tx, item.id);
+  if (!item.planId) await refundItem(tx, item.id);
 }
 
 export async function cancelListing(tx, listing, link = `/listing/${listing.id}`) {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
+import { IS_HOST_BUSY } from './hosting.js';
 
 export const experienceCard = z.object({
   id: z.string(),
@@ -35,9 +36,9 @@ export const EXPERIENCE_CARD_COLUMNS = sql`
 export const experienceCardJoins = (now) => sql`
   join users host on host.id = x.host_id
   left join lateral (
-    select starts_at, utc_offset_minutes from slots
+    select starts_at, utc_offset_minutes from slots s
     where experience_id = x.id and starts_at > ${now} and cancelled_at is null
-      and booked_count < capacity
+      and booked_count < capacity and not ${IS_HOST_BUSY}
     order by starts_at limit 1) next_slot on true`;
 
 export const toExperienceCard = ({ nextStartsAt, nextOffset, ...row }) => ({

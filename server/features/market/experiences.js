@@ -1,5 +1,6 @@
-import { isOrganizer } from '#core/access.js';
+import { can, demand, isOrganizer } from '#core/access.js';
 import { badInput, conflict, notFound } from '#core/refusal.js';
+import { addMinutes } from '#core/time.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { asRows, insert, sql, update } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
@@ -13,9 +14,13 @@ import {
   experienceCardJoins,
   toExperienceCard,
 } from './experienceCard.js';
+import { demandHostFree, tellOfNewHost } from './hosting.js';
+import { KEPT_AFTER_START } from './kept.js';
+import { confirmHoldersFree } from './madeFree.js';
 import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
-import { upcomingSlots } from './slots.js';
+import { slotSeller } from './sellers/spots.js';
+import { slotsAfter } from './slots.js';
 
 const EDITABLE = [
   'title',
@@ -35,13 +40,21 @@ const cards = (now) => sql`
   from experiences x join groups g on g.id = x.group_id ${experienceCardJoins(now)}`;
 
 export async function getExperience(ctx, id, viewerId) {
-  const row = await ctx.db.one(sql`${cards(ctx.clock.now())} where x.id = ${id}`);
+  const now = ctx.clock.now();
+  const row = await ctx.db.one(sql`${cards(now)} where x.id = ${id}`);
   if (!row) throw notFound('experience');
-  const [standing, slots] = await Promise.all([
-    authorize(ctx, 'view', row.groupId, viewerId),
-    upcomingSlots(ctx, id, viewerId),
+  const [standing, recent] = await Promise.all([
+    getStanding(ctx, row.groupId, viewerId),
+    slotsAfter(ctx, addMinutes(now, -KEPT_AFTER_START), id, viewerId),
   ]);
-  return { ...toExperienceCard(row), slots, canManage: isOrganizer(standing) };
+  const visible = recent.filter(({ isVisible }) => isVisible);
+  if (visible.length === 0) demand('view', standing);
+  return {
+    ...toExperienceCard(row),
+    ...(!can('view', standing) && { nextSlot: null }),
+    slots: visible.filter(({ startsAt }) => startsAt > now),
+    canManage: isOrganizer(standing),
+  };
 }
 
 const NO_SLOT = '9999-01-01T00:00:00.000Z';
@@ -96,13 +109,12 @@ export const editExperience = (ctx, target, changes) =>
       update slots
       set utc_offset_minutes = edited.utc_offset_minutes, revision = slots.revision + 1
       from ${asRows('slots', slots, ['id', 'utcOffsetMinutes'])} edited where slots.id = edited.id`);
-    const link = `/experience/${before.id}`;
-    await tellOfMove(
-      tx,
-      BOOKINGS,
-      slots.map(({ id }) => id),
-      { before, after, link },
-    );
+    await demandHostFree(tx, before, after);
+
+    const slotIds = slots.map(({ id }) => id);
+    if (after.priceCents === 0) await confirmHoldersFree(tx, slotSeller, slotIds);
+    await tellOfMove(tx, BOOKINGS, slotIds, { before, after, link: `/experience/${before.id}` });
+    if (after.hostId !== before.hostId) await tellOfNewHost(tx, after, target.userId);
   });
 
 export const endExperience = (ctx, target) =>

@@ -11,11 +11,15 @@ import * as experiences from './experiences.js';
 import { itemRoutes } from './itemRoutes.js';
 import { listingCard } from './listingCard.js';
 import * as listings from './listings.js';
+import { membershipSpotJob } from './membershipSpotJob.js';
+import { periodQuery } from './periods.js';
 import * as plans from './plans.js';
 import { reminderJobs } from './reminders.js';
 import * as slots from './slots.js';
 
 const byTime = pageQuery(cursorInstant, id);
+
+const refundCents = z.int().nullable().describe('For organizers: what cancelling would refund');
 
 const slot = z.object({
   id: z.string(),
@@ -25,8 +29,14 @@ const slot = z.object({
   capacity: z.int(),
   bookedCount: z.int(),
   spotsLeft: z.int(),
+  isHostBusy: z.boolean().describe('The host has people on another slot at this time'),
   myBooking: myClaim.nullable(),
+  refundCents,
 });
+
+const groupSlot = slot
+  .omit({ spotsLeft: true, isHostBusy: true, myBooking: true, refundCents: true })
+  .extend({ title: z.string(), timeZone: z.string() });
 
 const plan = z.object({
   id: z.string(),
@@ -38,11 +48,16 @@ const plan = z.object({
 });
 
 function listingRoutes(app, ctx) {
-  const reply = listingCard.extend({ canManage: z.boolean() });
+  const reply = listingCard.extend({ canManage: z.boolean(), refundCents });
   const routes = itemRoutes(app, ctx, { reply, read: listings.getListing });
   routes.list(
     '/groups/:id/listings',
-    { summary: 'Upcoming listings', auth: 'optional', querystring: byTime, item: listingCard },
+    {
+      summary: 'Upcoming or past listings',
+      auth: 'optional',
+      querystring: periodQuery,
+      item: listingCard,
+    },
     listings.listGroupListings,
   );
   routes.create(
@@ -56,7 +71,11 @@ function listingRoutes(app, ctx) {
     { summary: 'Edit, close or reopen a listing', body: input.listingChanges },
     listings.editListing,
   );
-  routes.end('/listings/:id', { summary: 'Cancel and refund a listing' }, listings.deleteListing);
+  routes.end(
+    '/listings/:id',
+    { summary: 'Cancel a listing, and refund all but memberships' },
+    listings.deleteListing,
+  );
   routes.list(
     '/listings/:id/registrations',
     { summary: 'Who has registered', querystring: byTime, item: registration, parent: 'id' },
@@ -70,7 +89,7 @@ function experienceRoutes(app, ctx) {
   routes.list(
     '/groups/:id/experiences',
     {
-      summary: 'Experiences on offer',
+      summary: 'Experiences that can be booked',
       auth: 'optional',
       querystring: byTime,
       item: experienceCard,
@@ -79,7 +98,7 @@ function experienceRoutes(app, ctx) {
   );
   routes.create(
     '/groups/:id/experiences',
-    { summary: 'Offer an experience', body: input.newExperience },
+    { summary: 'Post an experience', body: input.newExperience },
     experiences.createExperience,
   );
   routes.show('/experiences/:id', { summary: 'An experience and its upcoming slots' });
@@ -95,13 +114,23 @@ function experienceRoutes(app, ctx) {
   );
   routes.list(
     '/experiences/:id/bookings',
-    { summary: 'Who has booked', querystring: byTime, item: booking, parent: 'id' },
+    {
+      summary: 'Who has booked',
+      querystring: byTime.extend({ slotId: id.optional() }),
+      item: booking,
+      parent: 'id',
+    },
     listBookings,
   );
 }
 
 function slotRoutes(app, ctx) {
   const routes = itemRoutes(app, ctx, { reply: slot, read: slots.getSlot });
+  routes.list(
+    '/groups/:id/slots',
+    { summary: 'The group’s upcoming or past slots', querystring: periodQuery, item: groupSlot },
+    slots.listGroupSlots,
+  );
   routes.create(
     '/experiences/:id/slots',
     { summary: 'Add a slot', body: input.newSlot, parent: 'experienceId' },
@@ -129,6 +158,6 @@ function planRoutes(app, ctx) {
 }
 
 export function market(app, ctx) {
-  for (const job of [deadlineJob, ...reminderJobs]) ctx.dueWork.add(job);
+  for (const job of [deadlineJob, membershipSpotJob, ...reminderJobs]) ctx.dueWork.add(job);
   for (const add of [listingRoutes, experienceRoutes, slotRoutes, planRoutes]) add(app, ctx);
 }

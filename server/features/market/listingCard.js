@@ -11,6 +11,7 @@ export const listingCard = z.object({
   activityTypes: z.array(z.string()),
   kind: z.string(),
   planId: z.string().nullable(),
+  periodDays: z.int().nullable().describe('The plan’s, which runs from the day it is bought'),
   title: z.string(),
   description: z.string(),
   priceCents: z.int(),
@@ -36,7 +37,8 @@ export const LISTING_CARD_COLUMNS = sql`
   l.id, l.group_id, g.name as group_name, g.activity_types, l.kind, l.plan_id, l.title,
   l.description, l.price_cents, g.currency, l.capacity, l.taken_count, l.registration_deadline,
   l.deadline_utc_offset_minutes, l.starts_at, l.time_zone, l.utc_offset_minutes, l.venue_label,
-  l.lat, l.lng, l.status, l.created_at, ${myClaimJson} as my_registration`;
+  l.lat, l.lng, l.status, l.created_at, ${myClaimJson} as my_registration,
+  (select period_days from plans where id = l.plan_id) as period_days`;
 
 export const listingCardJoins = (viewerId) => myClaimJoin(REGISTRATIONS, sql`l.id`, viewerId);
 

@@ -1,20 +1,25 @@
 import { badInput, conflict, demandFuture, notFound } from '#core/refusal.js';
 import { demand, isOrganizer } from '#core/access.js';
 import { deadlineFault } from '#core/timeRules.js';
-import { afterCursor, toPage } from '#platform/http/paging.js';
+import { toPage } from '#platform/http/paging.js';
 import { insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
+import { ORGANIZERS } from '../groups/sections.js';
 import { timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notices/notify.js';
 import { shortenPayments } from '../ledger/ledger.js';
 import { demandSelling } from '../ledger/selling.js';
 import { cancelListing } from './cancel.js';
-import { REGISTRATIONS } from './claims.js';
+import { refundableOn, REGISTRATIONS } from './claims.js';
+import { seesItem } from './kept.js';
 import { LISTING_CARD_COLUMNS, listingCardJoins, toListingCard } from './listingCard.js';
+import { confirmHoldersFree } from './madeFree.js';
 import { addToGroup, manageItem } from './manage.js';
 import { tellOfMove } from './moves.js';
+import { pageOfPeriod } from './periods.js';
 import { planReminders } from './reminders.js';
+import { listingSeller } from './sellers/spots.js';
 
 const EDITABLE = [
   'title',
@@ -36,27 +41,29 @@ const EDITABLE = [
 const STORED = [...EDITABLE, 'id', 'groupId', 'authorId', 'kind', 'planId', 'createdAt'];
 const DEFAULTS = { description: '', priceCents: 0, status: 'open', revision: 0 };
 
-export async function getListing({ db }, id, viewerId) {
+export async function getListing({ db, clock }, id, viewerId) {
+  const kept = { isKept: sql`claim.status = 'confirmed'`, startsAt: sql`l.starts_at` };
   const row = await db.one(sql`
-    select ${LISTING_CARD_COLUMNS}, g.visibility, m.role, m.status as member_status
+    select ${LISTING_CARD_COLUMNS}, g.visibility, m.role, m.status as member_status,
+      ${seesItem(kept, clock.now())} as is_visible,
+      case when ${ORGANIZERS} then ${refundableOn(sql`l.id`)} end as refund_cents
     from listings l join groups g on g.id = l.group_id ${listingCardJoins(viewerId)}
       left join memberships m on m.group_id = g.id and m.user_id = ${viewerId}
     where l.id = ${id} and g.deleted_at is null`);
   if (!row) throw notFound('listing');
   const standing = { ...row, status: row.memberStatus };
-  demand('view', standing);
+  if (!row.isVisible) demand('view', standing);
   return { ...toListingCard(row), canManage: isOrganizer(standing) };
 }
 
-export async function listGroupListings(ctx, { groupId, userId }, { limit, cursor }) {
+export async function listGroupListings(ctx, { groupId, userId }, query) {
   await authorize(ctx, 'view', groupId, userId);
   const rows = await ctx.db.all(sql`
     select ${LISTING_CARD_COLUMNS}
     from listings l join groups g on g.id = l.group_id ${listingCardJoins(userId)}
-    where l.group_id = ${groupId} and l.starts_at > ${ctx.clock.now()} and l.status <> 'cancelled'
-      ${afterCursor(cursor, sql`l.starts_at, l.id`)}
-    order by l.starts_at, l.id limit ${limit + 1}`);
-  return toPage(rows.map(toListingCard), limit, ({ startsAt, id }) => [startsAt, id]);
+    where l.group_id = ${groupId} and l.status <> 'cancelled'
+      ${pageOfPeriod('l', ctx.clock.now(), query)}`);
+  return toPage(rows.map(toListingCard), query.limit, ({ startsAt, id }) => [startsAt, id]);
 }
 
 /** The listing's times after `changes`. A deadline that was the start moves with the start. */
@@ -150,7 +157,10 @@ export const editListing = (ctx, target, changes) =>
       await planOnSale(tx, before);
     }
     await tx.db.run(sql`${update('listings', EDITABLE, after)} where id = ${before.id}`);
-    if (after.startsAt !== before.startsAt) await planReminders(tx, REGISTRATIONS, before.id);
+    if (after.startsAt !== before.startsAt && !before.planId) {
+      await planReminders(tx, REGISTRATIONS, before.id);
+    }
+    if (after.priceCents === 0) await confirmHoldersFree(tx, listingSeller, [before.id]);
     if (after.startsAt < before.startsAt) await shortenRegistrationHolds(tx, after);
     await tellOfMove(tx, REGISTRATIONS, [after.id], {
       before,
@@ -163,7 +173,7 @@ export const editListing = (ctx, target, changes) =>
 export const deleteListing = (ctx, target) =>
   manageItem(ctx, 'listings', target, async (tx, listing) => {
     if (listing.status === 'cancelled') return;
-    if (listing.startsAt <= tx.clock.now()) {
+    if (listing.startsAt <= tx.clock.now() && !listing.planId) {
       throw conflict('started', 'This has started. Refund its payments one by one instead.');
     }
     await cancelListing(tx, listing);

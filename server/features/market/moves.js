@@ -1,19 +1,19 @@
-import { raw, sql } from '#platform/sql.js';
+import { jsonb, sql } from '#platform/sql.js';
 import { movedFrom } from '../notices/about.js';
 import { notifySelected } from '../notices/notify.js';
-import { LIVE } from './claims.js';
+import { peopleOn } from './claims.js';
 
-/** Tells those on the listing or the slots of a new time or venue, once each. */
+/** Tells those on the listing or the slots of a new time, length or venue, once each. */
 export async function tellOfMove(tx, kind, itemIds, { before, after, link }) {
-  const was = movedFrom(before, after);
-  if (!was) return;
+  const moved = movedFrom(before, after);
+  const hasNewLength = before.durationMin !== after.durationMin;
+  if (!moved && !hasNewLength) return;
+  const was = jsonb({ timeZone: before.timeZone, ...moved });
+  const oldEnd = sql`iso(starts_at + make_interval(mins => ${before.durationMin}))`;
+  const facts = hasNewLength ? sql`${was} || jsonb_build_object('endsAt', ${oldEnd})` : was;
   await notifySelected(
     tx,
-    { kind: 'event_changed', link, facts: { was } },
-    sql`
-      select distinct on (user_id) user_id, group_id, ${kind.itemId} as item_id
-      from ${raw(kind.claims)} claim join ${kind.described} item on item.id = ${kind.itemId}
-      where ${kind.itemId} = any (${itemIds}::uuid[]) and status in ${LIVE}
-      order by user_id, item.starts_at`,
+    { kind: 'event_changed', link },
+    sql`select *, jsonb_build_object('was', ${facts}) as facts from (${peopleOn(kind, itemIds)}) people`,
   );
 }

@@ -3,6 +3,7 @@ import { declineRequests, refundPayments, requestRefund } from '../ledger/ledger
 import { lastSeen } from '../notices/about.js';
 import { BOOKINGS, dropClaims, LIVE, REGISTRATIONS } from './claims.js';
 import { cancelListing, cancelSlot } from './cancel.js';
+import { passOnHosting } from './hosting.js';
 
 // The callers hold `lockGroup`, which keeps out everything else that touches the group's items.
 
@@ -30,12 +31,10 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
         facts: { reason, seen: lastSeen(item) },
         link: `/group/${groupId}`,
       };
-      await dropClaims(tx, kind, item.id, { userIds, reason, notice });
+      await dropClaims(tx, kind, item, { userIds, reason, notice });
     }
   }
-  await tx.db.run(sql`
-    update experiences x set host_id = g.owner_id from groups g
-    where g.id = ${groupId} and x.group_id = g.id and x.host_id = any (${userIds}::uuid[])`);
+  await passOnHosting(tx, { groupId, userIds });
   if (reason !== 'removed') return;
   for (const { id } of await runningMemberships(tx, groupId, userIds)) {
     await requestRefund(tx, id, 'Removed from the group with membership time left.');
@@ -46,9 +45,9 @@ export async function releasePurchases(tx, { groupId, userIds, reason }) {
 export async function releaseUnpaidClaims(tx, { groupId, userId }) {
   for (const kind of [REGISTRATIONS, BOOKINGS]) {
     const held = await tx.db.all(sql`
-      select ${kind.itemId} as item_id from ${raw(kind.claims)}
+      select ${kind.itemId} as id from ${raw(kind.claims)}
       where group_id = ${groupId} and user_id = ${userId} and status = 'pending_payment'`);
-    for (const { itemId } of held) await dropClaims(tx, kind, itemId, { userIds: [userId] });
+    for (const item of held) await dropClaims(tx, kind, item, { userIds: [userId] });
   }
 }
 

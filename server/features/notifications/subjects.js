@@ -2,6 +2,7 @@ import { can, isMember, isOrganizer } from '#core/access.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
+import { KEPT_AFTER_START } from '../market/kept.js';
 
 // What a notification `n` is about, as it is now. Each part is one look-up by key, made only if the
 // notification has that id, so a page of the inbox costs little more than its rows.
@@ -45,6 +46,7 @@ const ITEM = sql`
   select json_build_object('type', 'slot', 'id', s.id, 'title', title, 'startsAt', iso(starts_at),
     'endsAt', iso(starts_at + make_interval(mins => duration_min)), 'timeZone', time_zone,
     'venueLabel', venue_label, 'lat', lat, 'lng', lng, 'isCancelled', cancelled_at is not null,
+    'hostName', (select display_name from users where id = x.host_id),
     'spot', ${claimOn(sql`bookings where slot_id = s.id`)})
   from slots s join experiences x on x.id = s.experience_id where s.id = n.item_id
   limit 1`;
@@ -59,7 +61,8 @@ const PAYMENT = sql`
   select json_build_object('userId', user_id, 'title', title, 'itemType', item_type,
     'quantity', quantity, 'totalCents', total_cents, 'currency', currency, 'status', status,
     'periodDays', period_days, 'refundRequest', refund_request, 'refundReason', refund_reason,
-    'refundAnswer', refund_answer)
+    'refundAnswer', refund_answer,
+    'isRefundSent', (select due_at is null and provider_ref is not null from refunds where id = n.payment_id))
   from payments where id = n.payment_id`;
 
 const ACTOR = sql`
@@ -93,6 +96,13 @@ const NO_SPOT = { status: 'cancelled' };
 // A listing has no end, and may well last the day.
 const endOf = ({ startsAt, endsAt }) => endsAt ?? addMinutes(startsAt, DAY);
 
+/** The same rule as `seesItem`: whoever left may follow a registration or booking that they keep. */
+const keeps = (item, spot, standing, now) =>
+  spot.status === 'going' &&
+  item.type !== 'event' &&
+  standing.status !== 'removed' &&
+  now < addMinutes(item.startsAt, KEPT_AFTER_START);
+
 /**
  * The subjects of a row, without those that its reader may no longer see:
  *
@@ -105,7 +115,7 @@ const endOf = ({ startsAt, endsAt }) => endsAt ?? addMinutes(startsAt, DAY);
 export function subjectsOf({ userId, group, item, payment, actor, writing, facts }, now) {
   const standing = { visibility: group?.visibility, ...group?.standing };
   const spot = item?.spot ?? NO_SPOT;
-  const shown = can('view', standing) || spot.status !== 'cancelled' ? item : facts?.seen;
+  const shown = can('view', standing) || keeps(item, spot, standing, now) ? item : facts?.seen;
   return {
     now,
     group,

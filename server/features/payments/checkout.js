@@ -1,13 +1,19 @@
-import { randomBytes } from 'node:crypto';
-import { priceOrder } from '#core/money.js';
-import { badInput } from '#core/refusal.js';
+import { formatMoney, priceOrder } from '#core/money.js';
+import { badInput, conflict } from '#core/refusal.js';
 import { insert, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { checkCode } from './discounts.js';
-import { voidPayments } from '../ledger/ledger.js';
+import { newClientSecret, voidPayments } from '../ledger/ledger.js';
 import { callProcessor, toCharge } from '../ledger/processor.js';
+import { NO_DATE } from './records.js';
 import { SELLERS } from './sellers.js';
 import { authorizeBuyer, demandSelling } from '../ledger/selling.js';
+
+function demandAgreedTotal({ totalCents: agreed }, { totalCents, currency }) {
+  if (agreed === undefined || agreed === totalCents) return;
+  const total = formatMoney(totalCents, currency);
+  throw conflict('price_changed', `The total has changed to ${total}. Nothing was charged.`);
+}
 
 function quantityOf({ held, minQuantity: min, maxQuantity: max }, { quantity }) {
   if (quantity === undefined) return held?.quantity ?? 1;
@@ -23,7 +29,6 @@ export async function quote(ctx, order) {
   const quantity = quantityOf(item, order);
   const discount = await checkCode(ctx, order, item);
   const unitCents = (item.held ?? item).priceCents;
-  const blanks = { startsAt: null, utcOffsetMinutes: null, timeZone: null, refundUntil: null };
   return {
     ...priceOrder(unitCents, quantity, discount),
     currency,
@@ -32,7 +37,15 @@ export async function quote(ctx, order) {
     unitCents,
     holdExpiresAt: item.held?.holdExpiresAt ?? null,
     isGoing: item.isGoing ?? false,
-    item: { ...blanks, periodDays: null, spotsLeft: null, ...item, groupName },
+    isMine: item.isMine ?? item.isGoing ?? false,
+    item: {
+      refundUntil: null,
+      periodDays: null,
+      spotsLeft: null,
+      ...item,
+      ...(item.periodDays && NO_DATE),
+      groupName,
+    },
   };
 }
 
@@ -57,17 +70,21 @@ export const checkOut = (ctx, id, order) =>
       itemId,
       title: item.title,
       link: item.link,
+      startsAt: item.startsAt,
+      timeZone: item.timeZone,
+      utcOffsetMinutes: item.utcOffsetMinutes,
       quantity,
       ...priceOrder(hold.priceCents, quantity, discount),
       currency: standing.currency,
       discountId: hold.priceCents > 0 ? discount?.id : null,
       periodDays: item.periodDays,
       payoutAccountId: standing.payoutAccountId,
-      clientSecret: randomBytes(24).toString('base64url'),
+      clientSecret: newClientSecret(),
       status: 'pending',
       holdExpiresAt: hold.holdExpiresAt,
       createdAt: tx.clock.now(),
     };
+    demandAgreedTotal(order, payment);
     await Promise.all([
       voidPayments(tx, itemId, [userId]),
       tx.db.run(insert('payments', Object.keys(payment), payment)),
@@ -77,8 +94,11 @@ export const checkOut = (ctx, id, order) =>
 
 /** Tells the processor of an open payment, unless it knows. This follows the hold's commit. */
 export async function startAtProcessor(ctx, payment) {
-  if (!payment.isOpen || payment.providerRef) return payment;
-  const { providerRef } = await callProcessor(ctx, 'startPayment', toCharge(payment));
-  await ctx.db.run(sql`update payments set provider_ref = ${providerRef} where id = ${payment.id}`);
+  if (!payment.isOpen || payment.isStarted) return payment;
+  const { providerRef = null } = await callProcessor(ctx, 'startPayment', toCharge(payment));
+  // The webhook may have been quicker, with the reference that counts.
+  await ctx.db.run(sql`
+    update payments set is_started = true, provider_ref = coalesce(provider_ref, ${providerRef})
+    where id = ${payment.id}`);
   return { ...payment, providerRef };
 }

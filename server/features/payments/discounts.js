@@ -81,12 +81,24 @@ async function findCode({ db }, typed, groupId, lock) {
     : refuse('unknown', 'Code not found');
 }
 
+const discountOfOpenPayment = ({ db, clock }, { itemId, userId }) =>
+  db.one(sql`
+    select * from discounts where id = (
+      select discount_id from payments where item_id = ${itemId} and user_id = ${userId}
+        and ${OPEN} and hold_expires_at > ${clock.now()})`);
+
 /**
- * The discount that a typed code gives on an item, or null without a code. With `lock`, its next
- * use stays free until the transaction ends.
+ * The discount of an order, or null. One that names no code has that of the buyer's open payment,
+ * and a hold keeps its discount as it keeps its price. With `lock`, the discount's next use stays
+ * free until the transaction ends.
  */
-export async function checkCode(ctx, { code, itemType, userId }, item, { lock = false } = {}) {
+export async function checkCode(ctx, order, item, { lock = false } = {}) {
+  const { itemType, userId } = order;
+  const kept = (item.held || order.code === undefined) && (await discountOfOpenPayment(ctx, order));
+  const { code = kept?.code } = order;
   if (!code) return null;
+  if (item.held && kept && kept.code === discountCode.safeParse(code).data) return kept;
+
   const discount = await findCode(ctx, code, item.groupId, lock);
   const { id, endedAt, validUntil, appliesTo, maxUses } = discount;
   if (endedAt || (validUntil && validUntil < ctx.clock.now())) {

@@ -1,12 +1,10 @@
 import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
 import * as input from '#core/schemas/market.js';
-import { createOnce } from '#platform/http/createOnce.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids } from '#platform/http/schemas.js';
-import { needsLevel } from '../groups/access.js';
 import { itemRoutes } from '../market/itemRoutes.js';
-import { checkOut, quote, startAtProcessor } from './checkout.js';
+import { quote } from './checkout.js';
 import * as discounts from './discounts.js';
 import { lapseJob } from './lapseJob.js';
 import { connectPayoutAccount } from './payoutAccount.js';
@@ -15,6 +13,7 @@ import * as records from './records.js';
 import { refundJob } from '../ledger/refundJob.js';
 import { cancelPurchase, declineRefund, refundAsOrganizer } from './refunds.js';
 import { discountReply, paymentReply, payoutReply, quoteReply, summaryReply } from './replies.js';
+import { startPayment } from './startPayment.js';
 
 const params = ids('id');
 const newestFirst = pageQuery(cursorInstant, id);
@@ -31,13 +30,7 @@ function buyerRoutes(app, ctx) {
       body: input.order,
       response: { 201: paymentReply },
     },
-    handler: (request, reply) =>
-      createOnce(request, reply, {
-        create: (paymentId) =>
-          checkOut(ctx, paymentId, { ...request.body, userId: request.userId }),
-        read: async (paymentId) => startAtProcessor(ctx, await records.getPayment(ctx, paymentId)),
-        authorize: needsLevel(ctx, 'takePart', request),
-      }),
+    handler: (request, reply) => startPayment(ctx, request, reply),
   });
 
   app.get('/payments/:id', {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { formatMoney } from '#core/money.js';
 import { securePages, sendPage } from '#platform/http/pages.js';
-import { noContent, withNoContent } from '#platform/http/schemas.js';
+import { noContent } from '#platform/http/schemas.js';
 import { startAtProcessor } from './checkout.js';
 import { callProcessor, toCharge } from '../ledger/processor.js';
 import { getPaymentBySecret } from './records.js';
@@ -10,7 +10,11 @@ import { receiveWebhook } from './webhook.js';
 export const clientSecret = z.string('This is no payment’s secret.').regex(/^[\w-]{1,100}$/);
 
 const PAGE = `<p>{{description}}</p>
-{{#message}}<article role="alert">{{message}}</article>{{/message}}{{{form}}}`;
+{{#message}}<article role="alert">{{message}}</article>{{/message}}{{{form}}}
+{{#canRetry}}<form><button>Try again</button></form>{{/canRetry}}`;
+
+// A hosted page or a 3-D Secure check is at an address that only the buyer's bank knows.
+const TO_ANY_BANK = { frameSrc: ["'self'", 'https:'], formAction: ["'self'", 'https:'] };
 
 function outcomeOf({ status, refundedAt }) {
   if (status === 'succeeded') return { title: 'Paid', message: 'You can go back to the app.' };
@@ -36,7 +40,7 @@ async function cardPage(ctx, secret) {
 
 /** What the processor's side reaches: the card page and the webhook. Neither has a session. */
 export async function processorRoutes(app, ctx) {
-  await securePages(app, ctx.processor?.pagePolicy);
+  await securePages(app, { ...TO_ANY_BANK, ...ctx.processor?.pagePolicy });
   // Signatures are made over the bytes as they were sent.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) => done(null, body));
@@ -45,7 +49,11 @@ export async function processorRoutes(app, ctx) {
     config: { auth: 'none' },
     schema: { summary: 'The card page of a payment', params: z.object({ clientSecret }) },
     async handler({ params }, reply) {
-      const view = await cardPage(ctx, params.clientSecret);
+      const view = await cardPage(ctx, params.clientSecret).catch((error) => {
+        if (error.code !== 'processor_unavailable') throw error;
+        reply.code(error.status);
+        return { title: 'Not available just now', message: error.message, canRetry: true };
+      });
       return sendPage(reply.header('cache-control', 'no-store'), PAGE, view);
     },
   });
@@ -53,8 +61,9 @@ export async function processorRoutes(app, ctx) {
   app.post('/payments/webhook', {
     config: { auth: 'none' },
     schema: { summary: 'Where the processor reports payments', response: { 204: noContent } },
-    handler: withNoContent(({ headers, body = Buffer.alloc(0) }) =>
-      receiveWebhook(ctx, { headers, body }),
-    ),
+    async handler({ headers, body = Buffer.alloc(0) }, reply) {
+      await receiveWebhook(ctx, { headers, body });
+      return reply.code(ctx.processor.webhookStatus ?? 204).send();
+    },
   });
 }

@@ -1,23 +1,50 @@
+import { canBeCovered } from '#core/refundCover.js';
 import { notFound } from '#core/refusal.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
+import { IS_GIVEN_UP } from '../ledger/refundFailures.js';
+import { seesItem } from '../market/kept.js';
 
-const PAYMENTS = sql`
+/** For a membership, which runs from when it is paid for. */
+export const NO_DATE = { startsAt: null, utcOffsetMinutes: null, timeZone: null };
+
+/** SQL for the date of an event, listing or slot, with an event's capacity. */
+export const itemOf = (id) => sql`
+  select starts_at, time_zone, utc_offset_minutes, capacity from events where id = ${id}
+  union all select starts_at, time_zone, utc_offset_minutes, null from listings where id = ${id}
+  union all select starts_at, time_zone, utc_offset_minutes, null
+  from slots s join experiences x on x.id = s.experience_id where s.id = ${id}
+  limit 1`;
+
+const KEPT = {
+  isKept: sql`p.item_type <> 'event' and p.status = 'succeeded'`,
+  startsAt: sql`item.starts_at`,
+};
+
+const payments = (now) => sql`
   select p.*, g.name as group_name, u.display_name as buyer_name, d.code,
-    e.starts_at, e.utc_offset_minutes, e.time_zone,
-    r.id is not null and r.due_at is null as refund_sent
+    case when ${seesItem(KEPT, now)} then json_build_object('startsAt', iso(item.starts_at),
+      'timeZone', item.time_zone, 'utcOffsetMinutes', item.utc_offset_minutes) end as date_today,
+    item.capacity as event_capacity, coalesce(${IS_GIVEN_UP}, false) as refund_failed,
+    r.id is not null and r.due_at is null as is_refund_settled
   from payments p join groups g on g.id = p.group_id join users u on u.id = p.user_id
+    left join memberships m on m.group_id = g.id and m.user_id = p.user_id
     left join discounts d on d.id = p.discount_id left join refunds r on r.id = p.id
-    left join events e on e.id = p.item_id`;
+    left join lateral (${itemOf(sql`p.item_id`)}) item on true`;
 
 // Free registrations and bookings have a payment too, but it is of no interest as money.
 const IS_SALE = sql`p.paid_at is not null and p.subtotal_cents > 0`;
 
 function toPayment(row, now) {
   const isOpen = !row.paidAt && !row.voidedAt && row.holdExpiresAt > now;
+  const dated = { ...row, ...(row.periodDays ? NO_DATE : row.dateToday) };
+  const isRequested = row.refundRequest === 'open' && !row.isUncovered;
   return {
-    ...row,
+    ...dated,
+    awaitsCover:
+      isRequested && canBeCovered({ capacity: row.eventCapacity, startsAt: dated.startsAt }, now),
+    refundSent: row.isRefundSettled && !row.refundFailed,
     isOpen,
     holdExpiresAt: row.paidAt ? null : row.holdExpiresAt,
     clientSecret: isOpen ? row.clientSecret : null,
@@ -26,7 +53,7 @@ function toPayment(row, now) {
 }
 
 async function findPayment({ db, clock }, condition) {
-  const row = await db.one(sql`${PAYMENTS} where ${condition}`);
+  const row = await db.one(sql`${payments(clock.now())} where ${condition}`);
   if (!row) throw notFound('payment');
   return toPayment(row, clock.now());
 }
@@ -41,11 +68,11 @@ export const getPaymentBySecret = (ctx, clientSecret) =>
 
 async function listSales({ db, clock }, condition, { limit, cursor }) {
   const rows = await db.all(sql`
-    ${PAYMENTS} where ${condition} and ${IS_SALE}
+    ${payments(clock.now())} where ${condition} and ${IS_SALE}
       ${afterCursor(cursor, sql`p.paid_at, p.id`, 'desc')}
     order by p.paid_at desc, p.id desc limit ${limit + 1}`);
-  const payments = rows.map((row) => toPayment(row, clock.now()));
-  return toPage(payments, limit, ({ paidAt, id }) => [paidAt, id]);
+  const sales = rows.map((row) => toPayment(row, clock.now()));
+  return toPage(sales, limit, ({ paidAt, id }) => [paidAt, id]);
 }
 
 const filter = (column, value) => (value ? sql`and ${column} = ${value}` : empty);

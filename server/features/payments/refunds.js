@@ -1,27 +1,28 @@
+import { cancelling } from '#core/cancelling.js';
 import { conflict, notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { authorize, getStanding } from '../groups/access.js';
 import { declineRequests, refundPayments, requestRefund, voidPayments } from '../ledger/ledger.js';
-import { getMyPayment } from './records.js';
+import { revokedNotice } from '../ledger/notices.js';
+import { notify } from '../notices/notify.js';
+import { getMyPayment, itemOf } from './records.js';
 import { withPaymentLocked } from './sellers.js';
 
-async function hasStarted(tx, { itemId, userId }, seller) {
-  const { startsAt } = await seller.find(tx, itemId, userId);
-  return startsAt <= tx.clock.now();
-}
+const REFUSALS = {
+  refund_declined: 'The organizers have declined to refund this.',
+  cancel_rsvp: 'Cancel your RSVP on the event’s page.',
+  started: 'This has already started.',
+};
 
 async function cancelLocked(tx, payment, seller, note) {
-  const { id, itemId, userId, paidAt } = payment;
-  if (payment.voidedAt || payment.refundedAt || payment.refundRequest === 'open') return;
-  if (payment.refundRequest) {
-    throw conflict('refund_declined', 'The organizers have declined to refund this.');
-  }
-  const started = await hasStarted(tx, payment, seller);
-  if (payment.itemType === 'event' && !(started && paidAt)) {
-    throw conflict('cancel_rsvp', 'Cancel your RSVP on the event’s page.');
-  }
-  if (paidAt && payment.totalCents > 0) return requestRefund(tx, id, note);
-  if (paidAt && started) throw conflict('started', 'This has already started.');
+  const { id, itemId, userId, paidAt, voidedAt, periodDays } = payment;
+  const item = await tx.db.one(itemOf(sql`${itemId}`));
+  const startsAt = periodDays ? null : item.startsAt;
+  const isOpen = !paidAt && !voidedAt;
+  const { effect, refusal } = cancelling({ ...payment, isOpen, startsAt }, tx.clock.now());
+  if (refusal) throw conflict(refusal, REFUSALS[refusal]);
+  if (effect === 'request') return requestRefund(tx, id, note);
+  if (!effect) return;
 
   await seller.release(tx, payment, userId);
   await (paidAt ? refundPayments(tx, [id], 'cancelled') : voidPayments(tx, itemId, [userId]));
@@ -51,6 +52,10 @@ export const refundAsOrganizer = (ctx, target) =>
     if (!payment.paidAt) throw conflict('not_paid', 'This has not been paid.');
     await refundPayments(tx, [payment.id], 'organizer');
     await seller.release(tx, payment, target.userId);
+    // Otherwise the refund is the notice, and an event's queue has one of its own.
+    if (payment.totalCents === 0 && payment.itemType !== 'event') {
+      await notify(tx, [revokedNotice(payment)]);
+    }
   });
 
 export const declineRefund = (ctx, target, { note }) =>

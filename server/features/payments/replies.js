@@ -27,6 +27,7 @@ const item = z.object({
 export const quoteReply = amounts.extend({
   unitCents: z.int(),
   isGoing: z.boolean(),
+  isMine: z.boolean().describe('I am already going, registered or booked'),
   item: item.extend({
     refundUntil: instant.nullable(),
     periodDays: optionalInt,
@@ -56,6 +57,8 @@ export const paymentReply = amounts.extend({
   refundAnswer: optionalText,
   refundedAt: instant.nullable(),
   refundSent: z.boolean(),
+  refundFailed: z.boolean().describe('The card would not take it, so the organizers owe it'),
+  awaitsCover: z.boolean().describe('New payments may yet settle its open request'),
 });
 
 const takings = z.object({ paymentCount: z.int(), netCents: z.int() });

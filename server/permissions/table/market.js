@@ -66,6 +66,7 @@ export const market = {
     id: experience.id,
     body: { startsAt: addMinutes(later, slotsAdded++ * DAY), capacity: 4 },
   })),
+  'GET /groups/{id}/slots': row(organizers, ofGroup()),
   'PATCH /slots/{id}': row(organizers, ofNew('slot', { body: { capacity: 6 } })),
   'DELETE /slots/{id}': row(organizers, ofNew('slot')),
 

@@ -3,8 +3,9 @@ import { conflict } from '#core/refusal.js';
 
 const UNIQUE_VIOLATION = '23505';
 
-function idFromKey({ userId, url }, key) {
-  const hex = createHash('sha256').update(`${userId} ${url} ${key}`).digest('hex');
+/** The same UUID for the same text. */
+export function idFrom(text) {
+  const hex = createHash('sha256').update(text).digest('hex');
   return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }
 
@@ -16,7 +17,7 @@ function idFromKey({ userId, url }, key) {
  */
 export async function createOnce(request, reply, { create, read, authorize }) {
   const key = request.headers['idempotency-key'];
-  const id = key ? idFromKey(request, key) : randomUUID();
+  const id = key ? idFrom(`${request.userId} ${request.url} ${key}`) : randomUUID();
 
   async function readEarlier() {
     if (!key) return null;

@@ -1,6 +1,7 @@
 import { coverRequests } from '#core/refundCover.js';
 import { sql } from '#platform/sql.js';
 import {
+  leaveUncoveredToOrganizers,
   markPaid,
   refundItem,
   refundPayments,
@@ -36,7 +37,9 @@ async function settleRequests(tx, event, buyerIds) {
     const own = payments.filter(({ userId }) => userId === buyerId);
     await refundCovered(tx, own, 'rebought');
   }
-  if (isFull) await refundCovered(tx, await succeededPayments(tx, event.id), 'covered');
+  if (!isFull) return;
+  await refundCovered(tx, await succeededPayments(tx, event.id), 'covered');
+  await leaveUncoveredToOrganizers(tx, event.id);
 }
 
 /**

@@ -1,8 +1,9 @@
+import { isOrganizer } from '#core/access.js';
 import { formatMoney } from '#core/money.js';
 import { describeTime } from '#platform/timeZones.js';
 import { NEWS } from './events.js';
 import { sentences, startOf } from './phrases.js';
-import { ifCancelled, never, unlessSpotIs } from './truths.js';
+import { ifCancelled, ifSpotGone, never, unlessSpotIs } from './truths.js';
 
 const LOSSES = {
   removed: 'The organizers removed you from the group.',
@@ -29,6 +30,18 @@ const refundWords = (s) => ({
   title: `Refunded: ${s.payment.title}`,
   body: sentences(newsOfRefund(s.payment), `${sumOf(s)} is on its way back to your card.`),
 });
+
+function describeFailedRefund(s) {
+  if (s.facts.toPay) {
+    return `${s.actor.name} is owed ${sumOf(s)}, which their card would not take. Please pay them back another way.`;
+  }
+  return sentences(
+    `${sumOf(s)} could not be sent back to your card.`,
+    s.facts.isGivenUp
+      ? 'The organizers have been asked to pay you back another way.'
+      : 'It will be tried again in a day.',
+  );
+}
 
 export const marketKinds = {
   new_listing: {
@@ -98,10 +111,56 @@ export const marketKinds = {
       title: `Refund request: ${s.payment.title}`,
       body: sentences(
         `${s.actor.name} asks for a refund of ${sumOf(s)}.`,
-        s.payment.itemType === 'event' &&
-          'A late cancellation is refunded by itself if new payments fill the event again.',
-        'You can approve or decline it now.',
+        s.facts.isUncovered && 'The event is full again, but the new payments do not cover it.',
+        'Please approve or decline it.',
       ),
+    }),
+  },
+  refund_failed: {
+    about: 'payment',
+    mail: 'own',
+    outdated: ({ facts, payment }) =>
+      !facts.isGivenUp && payment.isRefundSent && 'The refund has been sent again.',
+    words: (s) => ({ title: `Refund failed: ${s.payment.title}`, body: describeFailedRefund(s) }),
+  },
+  purchase_revoked: {
+    about: 'payment',
+    mail: 'urgent',
+    outdated: ({ spot }) => spot.status === 'going' && 'You have a spot again.',
+    words: ({ payment, item }) => ({
+      title: `Cancelled by the organizers: ${payment.title}`,
+      body: payment.periodDays
+        ? 'The days that were left of this membership are taken back. You had paid nothing for it.'
+        : sentences('They took you off the list.', item && `It starts on ${startOf(item)}.`),
+    }),
+  },
+  made_free: {
+    about: 'item',
+    mail: 'urgent',
+    replaces: ['offer'],
+    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going'),
+    words: ({ item }) => ({
+      title: `You’re in: ${item.title}`,
+      body: `It has been made free, so there is nothing to pay. It starts on ${startOf(item)}.`,
+    }),
+  },
+  host_changed: {
+    about: 'item',
+    mail: 'own',
+    replaces: ['host_changed'],
+    outdated: (s) => ifCancelled(s) || ifSpotGone(s),
+    words: ({ item }) => ({
+      title: `New host: ${item.title}`,
+      body: `${item.hostName} now hosts your lesson on ${startOf(item)}.`,
+    }),
+  },
+  made_host: {
+    about: 'group',
+    mail: 'own',
+    outdated: ({ standing }) => !isOrganizer(standing) && 'You are no longer an organizer.',
+    words: ({ facts, group }) => ({
+      title: `You were made the host of ${facts.title}`,
+      body: `It was passed to you in ${group.name}. Check its slots and bookings.`,
     }),
   },
 };

@@ -2,8 +2,8 @@ import { sql } from '#platform/sql.js';
 import { releasePurchases } from '../market/release.js';
 import { releaseRsvps } from '../events/queue/release.js';
 
-/** Who has something upcoming or held in which group, as rows of (group_id, user_id). */
-export const holdings = (now) => sql`(
+/** Who has or awaits an upcoming spot in which group, as rows of (group_id, user_id). */
+export const upcomingSpots = (now) => sql`(
   select e.group_id, r.user_id from rsvps r join events e on e.id = r.event_id
   where r.status <> 'cancelled' and r.user_id is not null and e.starts_at > ${now}
   union all
@@ -15,7 +15,7 @@ export const holdings = (now) => sql`(
   where b.status in ('pending_payment', 'confirmed') and s.starts_at > ${now})`;
 
 /** Cancels and refunds `{ groupId, userIds, reason, actorId }`'s spots. Under `lockGroup`. */
-export async function releaseHoldings(tx, loss) {
+export async function releaseSpots(tx, loss) {
   if (loss.userIds.length === 0) return;
   await releaseRsvps(tx, loss);
   await releasePurchases(tx, loss);
