@@ -87,7 +87,7 @@ export class Queue {
     const { userId, paymentId, status } = rsvp;
     if (status === 'pending_payment') {
       this.money.push({ type: 'void', userId });
-      if (endReason !== 'event_cancelled') this.set(rsvp, { unpaidHolds: rsvp.unpaidHolds + 1 });
+      this.set(rsvp, { unpaidHolds: rsvp.unpaidHolds + 1 });
     }
     if (paymentId && refund !== false) {
       const type = refund ? 'refund' : 'request_refund';

@@ -108,13 +108,6 @@ export const ORGANIZER_COMMANDS = {
     queue.record('capacity', undefined, { actorId, amount: queue.event.capacity });
   },
 
-  cancelEvent(queue, { actorId }) {
-    for (const rsvp of [...queue.rsvps.values()].filter(isOn)) {
-      queue.end(rsvp, 'event_cancelled', { refund: 'event_cancelled' });
-      queue.record('event_cancelled', rsvp, { actorId });
-    }
-  },
-
   /** Those who came off with the call-off return to their old places, if they still may. */
   restoreEvent(queue, { actorId }) {
     const calledOff = [...queue.rsvps.values()].filter(

@@ -40,6 +40,9 @@ from (
   select id, row_number() over (partition by series_id order by starts_at, id) - 1 as week
   from events where series_id is not null) numbered
 where e.id = numbered.id;
+-- Runs Discover's triggers, since a later migration could not alter a table on which some wait.
+set constraints all immediate;
+set constraints all deferred;
 
 -- Earlier series kept no pattern. A value counts as a date's own if it is not the series' most
 -- usual one and neither neighbour shares it. The pattern is the latest value that is nobody's own.

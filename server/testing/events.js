@@ -1,3 +1,4 @@
+import { sql } from '#platform/sql.js';
 import { noticesOf } from './inbox.js';
 
 export const rsvp = (person, event, body) => person.put(`/events/${event.id}/rsvp`, body);
@@ -23,3 +24,16 @@ export async function setUpGame(server, fields, count = 0) {
     Promise.all(people.map(async (person) => (await noticesOf(person, kind)).length));
   return { owner, group, event, path: `/events/${event.id}`, players, states, told };
 }
+
+/** Puts `count` new people on an empty event, straight into the database. */
+export const addCrowd = (db, { id, groupId, startsAt, endsAt }, count) =>
+  db.run(sql`
+    with people as (
+      insert into users (display_name, created_at)
+      select 'Sample Player', now() from generate_series(1, ${count}::int) returning id),
+    going as (
+      insert into rsvps
+        (event_id, person_id, group_id, user_id, status, place, starts_at, ends_at, created_at, updated_at)
+      select ${id}, id, ${groupId}, id, 'going', row_number() over (), ${startsAt}, ${endsAt}, now(), now()
+      from people)
+    update events set rsvp_count = ${count}::int, last_place = ${count}::int where id = ${id}`);

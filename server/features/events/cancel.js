@@ -1,7 +1,7 @@
 import { conflict } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { lastSeen } from '../notices/about.js';
-import { applyToQueue } from './queue/entry.js';
+import { emptyQueue } from './queue/callOff.js';
 import { planEndingNotice } from './series/ending.js';
 import { tellAttendees, tellOtherMembers } from './attendees.js';
 import { bySoonest, lockInScope } from './scope.js';
@@ -15,8 +15,8 @@ async function cancelAll(tx, events, { actorId, note }) {
       update events set status = 'cancelled', note = ${note || null}, due_at = null,
         version = version + 1, revision = revision + 1, updated_at = ${now}
       where id = ${event.id}`);
-    await applyToQueue(tx, event.id, [{ type: 'cancelEvent', actorId }]);
-    if (!event.seriesId && event.rsvpCount + event.waitlistCount === 0) {
+    await emptyQueue(tx, event.id, actorId);
+    if (!event.seriesId && event.rsvpCount + event.waitlistCount + event.askedCount === 0) {
       await tx.db.run(sql`update events set deleted_at = ${now} where id = ${event.id}`);
     }
     tx.publish('events', event.id);

@@ -27,6 +27,7 @@ export const eventCard = z.object({
   priceCents: z.int(),
   currency: z.string(),
   capacity: z.int().nullable(),
+  minimum: z.int().nullable().describe('The players that it needs'),
   maxPlusOnes: z.int(),
   audience: z.enum(AUDIENCES),
   admission: z.enum(ADMISSIONS),
@@ -58,7 +59,7 @@ export const rsvpJson = (position) => sql`json_build_object(
 const COLUMNS = sql`
   e.id, e.group_id, g.name as group_name, e.series_id, e.title, e.activity_type, e.starts_at,
   e.ends_at, e.time_zone, e.utc_offset_minutes, e.venue_label, e.lat, e.lng, e.status,
-  e.price_cents, g.currency, e.capacity, e.max_plus_ones, e.rsvp_opens_at, e.rsvp_closes_at,
+  e.price_cents, g.currency, e.capacity, e.minimum, e.max_plus_ones, e.rsvp_opens_at, e.rsvp_closes_at,
   e.rsvp_count, e.waitlist_count, e.asked_count, e.audience, e.admission,
   null::int as spots_left, null::text as my_answer`;
 const VISITOR_COLUMNS = sql`${COLUMNS}, null::json as my_rsvp, '[]'::json as going,

@@ -4,10 +4,9 @@ import { SETTING_NAMES } from '#core/schemas/events.js';
 import { sql, update } from '#platform/sql.js';
 import { demandSelling } from '../ledger/selling.js';
 import { movedFrom } from '../notices/about.js';
-import { applyToQueue } from './queue/entry.js';
-import { shortenHolds } from './queue/store.js';
 import { planEndingNotice } from './series/ending.js';
 import { updateSeries } from './series/store.js';
+import { syncQueues } from './turns/sync.js';
 import { tellAttendees, tellOtherMembers } from './attendees.js';
 import { EDITABLE_COLUMNS } from './fields.js';
 import { announceOpening } from './milestones.js';
@@ -84,12 +83,7 @@ export function editEvent(ctx, request) {
     if (series) await planEndingNotice(tx, series.id);
 
     const edits = all.filter(isOn);
-    for (const edit of edits) {
-      const { before, after } = edit;
-      if (after.startsAt < before.startsAt) await shortenHolds(tx, after);
-      const commands = differs(edit, 'capacity') ? [{ type: 'capacity', actorId }] : [];
-      await applyToQueue(tx, after.id, commands);
-    }
+    await syncQueues(tx, edits, actorId);
     await tellOfMoves(tx, edits, { note: changes.note, actorId });
     const now = tx.clock.now();
     const opened = edits.find(

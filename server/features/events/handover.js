@@ -3,6 +3,7 @@ import { freeWithout, handoverOf, HANDOVERS } from '#core/queue/handover.js';
 import { notFound } from '#core/refusal.js';
 import { ids } from '#platform/http/schemas.js';
 import { getStanding } from '../groups/access.js';
+import { isSellingPaused } from './queue/entry.js';
 import { readFirstWaiters, readRsvp } from './queue/store.js';
 import { authorizeEvent } from './access.js';
 
@@ -15,7 +16,7 @@ async function previewHandover(ctx, event, personId) {
     event.waitlistCount > 0 ? readFirstWaiters(ctx, event.id, { spots, now }) : [],
     getStanding(ctx, event.groupId, null),
   ]);
-  event.sellingPaused = event.priceCents > 0 && !(ctx.processor && payoutAccountId);
+  event.sellingPaused = isSellingPaused(ctx, event, payoutAccountId);
   return { outcome: handoverOf({ event, rsvp, waiting, now }) };
 }
 

@@ -15,6 +15,7 @@ import { messageRoutes } from './messages.js';
 import { milestonesJob } from './milestones.js';
 import { queueRoutes } from './queue/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
+import { restoreEvent } from './restore.js';
 import { seriesRoutes } from './series/routes.js';
 
 const params = ids('id');
@@ -115,6 +116,14 @@ export function events(app, ctx) {
       response: { 200: z.object({ dateCount: z.int(), differing }) },
     },
     handler: (request) => previewEdit(ctx, editOf(request)),
+  });
+
+  app.post('/events/:id/restore', {
+    schema: { summary: 'Put a called-off date back on', params, response: { 200: eventDetail } },
+    async handler({ params, userId }) {
+      await restoreEvent(ctx, { eventId: params.id, userId });
+      return getEvent(ctx, params.id, userId);
+    },
   });
 
   app.delete('/events/:id', {

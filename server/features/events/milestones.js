@@ -1,9 +1,10 @@
 import { rsvpWindow } from '#core/queue/spots.js';
+import { reminderTime } from '#core/reminders.js';
 import { asRows, sql } from '#platform/sql.js';
 import { aboutEvent } from '../notices/about.js';
-import { announce, notify } from '../notices/notify.js';
+import { announce, notifySelected } from '../notices/notify.js';
 import { watchMinimum } from './minimum.js';
-import { nextMilestone, reminderTime } from './schedule.js';
+import { nextMilestone } from './schedule.js';
 
 export const announceOpening = (tx, event, actorId = event.authorId) =>
   announce(tx, {
@@ -12,14 +13,12 @@ export const announceOpening = (tx, event, actorId = event.authorId) =>
     except: [actorId],
   });
 
-async function remind(tx, event) {
-  const going = await tx.db.all(sql`
-    select user_id from rsvps where event_id = ${event.id} and status = 'going' and user_id is not null`);
-  await notify(
+const remind = (tx, event) =>
+  notifySelected(
     tx,
-    going.map(({ userId }) => ({ ...aboutEvent(event), kind: 'reminder', userId })),
+    { ...aboutEvent(event), kind: 'reminder' },
+    sql`select user_id from rsvps where event_id = ${event.id} and status = 'going' and user_id is not null`,
   );
-}
 
 /** Does what has come due for the event, and returns its next state. */
 async function pass(tx, event, now) {

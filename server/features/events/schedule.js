@@ -1,5 +1,6 @@
 import { shortFrom } from '#core/queue/minimum.js';
 import { badInput } from '#core/refusal.js';
+import { reminderTime } from '#core/reminders.js';
 import { addMinutes, DAY, HOUR, minutesBetween } from '#core/time.js';
 import { lengthFault } from '#core/timeRules.js';
 import { fromWallClock, toInstant, toWallClock, utcOffsetMinutes } from '#platform/timeZones.js';
@@ -9,8 +10,6 @@ import { fromWallClock, toInstant, toWallClock, utcOffsetMinutes } from '#platfo
 // so "six days before" is the same hour across a clock change. A short one is elapsed time.
 
 const SHORT_DISTANCE = 3 * HOUR;
-
-export const REMINDER_BEFORE = DAY;
 
 export const DEFAULT_DISTANCES = { rsvpOpensAt: null, rsvpClosesAt: 0, refundUntil: -DAY };
 export const TIME_FIELDS = ['endsAt', ...Object.keys(DEFAULT_DISTANCES)];
@@ -53,8 +52,6 @@ function checkTimes({ startsAt, endsAt, rsvpOpensAt, rsvpClosesAt, refundUntil }
   }
   if (Object.keys(faults).length > 0) throw badInput(faults);
 }
-
-export const reminderTime = ({ startsAt }) => addMinutes(startsAt, -REMINDER_BEFORE);
 
 /** When there is next something to do: the opening, the reminder, counting players, or the end. */
 export const nextMilestone = (event, after) =>

@@ -27,6 +27,7 @@ const ITEM = sql`
     'endsAt', iso(ends_at), 'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng,
     'isCancelled', status = 'cancelled', 'opensAt', iso(rsvp_opens_at),
     'closesAt', iso(rsvp_closes_at), 'waitlistCount', waitlist_count,
+    'rsvpCount', rsvp_count, 'minimum', minimum,
     'datesLeft', case when n.facts ? 'seriesId' then (
       select count(*) from events where series_id = e.series_id and starts_at >= e.starts_at
         and status <> 'cancelled') end,

@@ -32,6 +32,12 @@ const ofNewSeries =
   (body) =>
   async ({ make }) => ({ id: (await make.event({ repeatWeeks: 2 })).seriesId, body });
 
+async function ofCalledOff({ make, cast }) {
+  const { id } = await make.attendedEvent();
+  await cast.owner.delete(`/events/${id}`);
+  return { id };
+}
+
 export const events = {
   'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
   'GET /groups/{id}/events': row(viewers, ofGroup()),
@@ -44,6 +50,7 @@ export const events = {
     organizers,
     ofNew('event', { body: { body: 'Bring bibs', to: 'all' } }),
   ),
+  'POST /events/{id}/restore': row(organizers, ofCalledOff),
   'GET /events/{id}/messages': row(signedInViewers, of('event')),
   'GET /series/{id}': row(organizers, ofNewSeries()),
   'POST /series/{id}/dates': row(organizers, ofNewSeries({ weeks: 1 })),

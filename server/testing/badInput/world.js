@@ -1,5 +1,5 @@
 import { addMinutes, DAY, HOUR } from '#core/time.js';
-import { NEWS_LIST, unsubscribeUrls } from '../../features/notifications/unsubscribe.js';
+import { NEWS_LIST, unsubscribeUrls } from '../../features/notices/mailingLists.js';
 import { LONDON } from '../client.js';
 import { uploadPicture } from '../pictures.js';
 

@@ -5,6 +5,7 @@ import { sql } from '#platform/sql.js';
 import { toInstant, toWallClock } from '#platform/timeZones.js';
 import { lockThenRead } from '../../groups/locks.js';
 import { notify } from '../../notices/notify.js';
+import { watchMinimum } from '../minimum.js';
 import { countLapsedOffers } from './lapsedOffers.js';
 import { loadQueue } from './load.js';
 import { settleEventMoney } from './money.js';
@@ -13,6 +14,9 @@ import { readStandings, refuseByStanding, whoIsChecked } from './people.js';
 import * as store from './store.js';
 
 const BATCH_CAP = 200;
+
+export const isSellingPaused = ({ processor }, { priceCents }, payoutAccountId) =>
+  priceCents > 0 && !(processor && payoutAccountId);
 
 /** Takes the locks of an event's queue, then runs `read`. Resolves to `{ row: event, found }`. */
 export const lockQueue = (tx, eventId, people, read) =>
@@ -48,7 +52,7 @@ export async function applyToQueue(tx, eventId, commands, { asksWait } = {}) {
   const allowed = commands.filter((_, index) => !refusals[index]);
   const state = await loadQueue(tx, { event, own, standings, commands: allowed, asksWait });
 
-  event.sellingPaused = event.priceCents > 0 && !(tx.processor && payoutAccountId);
+  event.sellingPaused = isSellingPaused(tx, event, payoutAccountId);
   const venue = {
     toInstant: (time) => toInstant(time, event.timeZone),
     toWallClock: (instant) => toWallClock(instant, event.timeZone),
@@ -74,7 +78,8 @@ async function commit(tx, outcome) {
     ),
   ]);
   if (writes.length > 0) tx.publish('events', event.id);
-  if (money.length > 0 || event.priceCents > 0 || event.status === 'cancelled') {
+  await watchMinimum(tx, event);
+  if (money.length > 0 || event.priceCents > 0) {
     await settleEventMoney(tx, event, money);
     await countLapsedOffers(tx, outcome);
   }

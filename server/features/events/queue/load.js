@@ -10,7 +10,6 @@ const LOTS = 2 ** 47;
 
 /** By command: the RSVPs that it needs, where it names nobody. */
 const WHOLE_LISTS = {
-  cancelEvent: sql`status <> 'cancelled'`,
   restoreEvent: sql`status = 'cancelled' and end_reason = 'event_cancelled'`,
   markGoing: sql`status = 'going'`,
 };

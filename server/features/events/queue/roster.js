@@ -1,4 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
 import * as z from 'zod';
 import { isOrganizer } from '#core/access.js';
 import { firstThatFit, freeSpots } from '#core/queue/spots.js';
@@ -75,33 +74,27 @@ export async function listRoster(ctx, event, { limit, cursor = FROM_THE_TOP }) {
   return organizer ? page : { ...page, items: page.items.map(forEveryone) };
 }
 
-export async function rosterAsCsv(ctx, event) {
-  const rows = await readRoster(ctx, event, {
+/** The roster as `sendCsv` takes it. */
+export async function rosterAsTable(ctx, event) {
+  const rsvps = await readRoster(ctx, event, {
     sections: SECTIONS,
     after: FROM_THE_TOP,
     limit: null,
   });
-  const yesNo = (value) => (value ? 'yes' : 'no');
-  return stringify(
-    rows.map((rsvp) => [
+  return {
+    filename: 'roster.csv',
+    columns: ['Name', 'Status', 'Position', 'Plus-ones', 'Guest', 'Here', 'Paid', 'RSVP time'],
+    rows: rsvps.map((rsvp) => [
       rsvp.displayName,
       STATUS_LABELS[rsvp.endedFrom ?? rsvp.status],
       rsvp.position,
       rsvp.plusOnes,
-      yesNo(!rsvp.userId),
-      yesNo(rsvp.here),
-      yesNo(rsvp.paid),
+      !rsvp.userId,
+      rsvp.here,
+      rsvp.paid,
       toWallClock(rsvp.createdAt, event.timeZone).slice(0, 19).replace('T', ' '),
     ]),
-    {
-      header: true,
-      columns: ['Name', 'Status', 'Position', 'Plus-ones', 'Guest', 'Here', 'Paid', 'RSVP time'],
-      // Excel needs the mark to read UTF-8, and would run a name that starts with "=".
-      bom: true,
-      escape_formulas: true,
-      record_delimiter: 'windows',
-    },
-  );
+  };
 }
 
 /** Who would get in if the event had this capacity (none for no limit). Changes nothing. */

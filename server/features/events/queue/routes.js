@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { notFound } from '#core/refusal.js';
 import { capacity, rosterAddition, rosterMarks, rsvpChanges } from '#core/schemas/events.js';
 import { createOnce } from '#platform/http/createOnce.js';
+import { sendCsv } from '#platform/http/csv.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { authorizeEvent } from '../access.js';
@@ -10,7 +11,7 @@ import { listHistory } from './history.js';
 import { openingsJob, queueJob } from './job.js';
 import { readRsvp } from './store.js';
 import { capacityPreview, historyLine, myRsvp, rosterEntry } from './replies.js';
-import { listRoster, previewCapacity, rosterAsCsv } from './roster.js';
+import { listRoster, previewCapacity, rosterAsTable } from './roster.js';
 
 const params = ids('id');
 const personParams = ids('id', 'userId');
@@ -49,11 +50,8 @@ export function queueRoutes(app, ctx) {
 
   app.get('/events/:id/rsvps.csv', {
     schema: { summary: 'The roster as a spreadsheet', params },
-    async handler(request, reply) {
-      const csv = await rosterAsCsv(ctx, await eventFor('organizer', request));
-      reply.header('content-disposition', 'attachment; filename="roster.csv"');
-      return reply.type('text/csv; charset=utf-8').send(csv);
-    },
+    handler: async (request, reply) =>
+      sendCsv(reply, await rosterAsTable(ctx, await eventFor('organizer', request))),
   });
 
   app.post('/events/:id/rsvps', {

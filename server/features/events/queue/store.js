@@ -3,7 +3,6 @@ import { blankRsvp } from '#core/queue/rsvp.js';
 import { MAX_PLUS_ONES } from '#core/queue/spots.js';
 import { columnList, columnsOf, insert, sql } from '#platform/sql.js';
 import { STORE_FIRST_GOING } from '../firstGoing.js';
-import { shortenPayments } from '../../ledger/ledger.js';
 import { POSITION } from './position.js';
 
 const FIXED_FIELDS = ['eventId', 'personId', 'id', 'groupId', 'userId', 'guestName'];
@@ -93,10 +92,3 @@ export const readRsvp = ({ db }, eventId, personId) =>
     select r.*, r.guest_name as display_name, ${POSITION} as position
     from rsvps r join events e on e.id = r.event_id
     where r.event_id = ${eventId} and r.person_id = ${personId}`);
-/** After the start has moved: no hold outlasts it. */
-export async function shortenHolds(tx, { id, startsAt }) {
-  await tx.db.run(sql`
-    update rsvps set hold_expires_at = ${startsAt}, due_at = ${startsAt}
-    where event_id = ${id} and status = 'pending_payment' and hold_expires_at > ${startsAt}`);
-  await shortenPayments(tx, id, startsAt);
-}

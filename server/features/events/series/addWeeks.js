@@ -7,6 +7,8 @@ import { aboutEvent } from '../../notices/about.js';
 import { announce } from '../../notices/notify.js';
 import { insertDates, newDate } from '../dates.js';
 import { startInWeek } from '../pattern.js';
+import { lockUpcoming } from '../turns/players.js';
+import { syncQueues } from '../turns/sync.js';
 import { planEndingNotice } from './ending.js';
 import { authorizeSeries, lockSeries, readDatesLeft, updateSeries } from './store.js';
 
@@ -39,6 +41,8 @@ export function addWeeks(ctx, { id, seriesId, userId, weeks }) {
     const { groupId } = await authorizeSeries(tx, 'organizer', seriesId, userId);
     const standing = await authorizeLocked(tx, 'organizer', groupId, userId);
     const series = await lockSeries(tx, seriesId);
+    // Whoever turns every week on meanwhile is then either found here, or finds the new dates.
+    await lockUpcoming(tx, { seriesId, groupId }, [userId]);
     const { maxWeeks } = await describeSeries(tx, series);
     if (weeks > maxWeeks) {
       throw badInput({
@@ -54,6 +58,11 @@ export function addWeeks(ctx, { id, seriesId, userId, weeks }) {
       newDate(series.pattern, { ...shared, week: from + n, ...(n === 0 && { id }) }),
     );
     await insertDates(tx, dates);
+    await syncQueues(
+      tx,
+      dates.map((after) => ({ after })),
+      userId,
+    );
     await updateSeries(tx, { ...series, weeks: from + weeks });
     await planEndingNotice(tx, seriesId);
     await announce(tx, {

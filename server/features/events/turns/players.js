@@ -1,22 +1,12 @@
 import { demand } from '#core/access.js';
-import { notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { getStanding } from '../../groups/access.js';
 import { lockThenRead } from '../../groups/locks.js';
 import { aboutEvent } from '../../notices/about.js';
 import { applyToQueue } from '../queue/entry.js';
+import { authorizeSeries } from '../series/store.js';
 
 // What being a regular and being in a series every week have in common.
-
-/** The id of the series' group, if the person has the level there. */
-export async function authorizeSeries(ctx, level, seriesId, userId) {
-  const date = await ctx.db.one(
-    sql`select group_id from events where series_id = ${seriesId} limit 1`,
-  );
-  if (!date) throw notFound('series');
-  demand(level, await getStanding(ctx, date.groupId, userId));
-  return date.groupId;
-}
 
 const upcomingIn = (seriesId, now) =>
   sql`events where series_id = ${seriesId} and status = 'scheduled' and starts_at > ${now}`;
@@ -37,7 +27,7 @@ export async function lockUpcoming(tx, { seriesId, groupId }, people) {
 
 /** Runs `work(tx, series)` on a locked series, if `actorId` has the level. It has `dates`. */
 export async function withSeriesLocked(ctx, level, { seriesId, actorId, userId = actorId }, work) {
-  const groupId = await authorizeSeries(ctx, level, seriesId, actorId);
+  const { groupId } = await authorizeSeries(ctx, level, seriesId, actorId);
   return ctx.transaction(async (tx) => {
     const dates = await lockUpcoming(tx, { seriesId, groupId }, [actorId, userId]);
     demand(level, await getStanding(tx, groupId, actorId));

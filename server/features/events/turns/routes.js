@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
 import { cursorInstant, pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
+import { authorizeSeries } from '../series/store.js';
 import { getEveryWeek, lapsedPlayersJob, turnOff, turnOn } from './everyWeek.js';
-import { authorizeSeries } from './players.js';
 import { listRegulars, markRegular, unmarkRegular } from './regulars.js';
 
 const params = ids('id');
