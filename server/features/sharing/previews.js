@@ -46,6 +46,8 @@ const ofItem = (item) => ({
 function ofEvent(event, now) {
   if (rsvpWindow(event, now) !== 'open') return ofItem(event);
   const left = spotsLeft(event);
+  // Whether the reader may RSVP is not known until the app has asked who they are.
+  if (event.audience !== 'anyone') return { ...ofItem(event), spots: describeSpots(left) };
   const label = left === 0 ? 'RSVP · join the waitlist' : withPrice('RSVP', event);
   const action = { name: 'rsvp', label, mine: 'myRsvp' };
   return { ...ofItem(event), spots: describeSpots(left), action };
