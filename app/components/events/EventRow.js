@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
-import { api } from '../../services/api';
+import { fetchGroup } from '../../hooks/groups/useGroup';
 import { requireSignIn } from '../../services/links';
 import { formatCountdown, formatWhen } from '../../utils/dates';
 import { placeLine } from '../items/placeLine';
@@ -14,7 +14,7 @@ import { joinAction } from './JoinSuggestion';
 function RowAction({ event, now }) {
   const { t } = useTranslation('events');
   const { save, busy, pay } = useRsvp(event, async (myRsvp) => {
-    const group = await api.get(`/groups/${event.groupId}`).catch(() => null);
+    const group = await fetchGroup(event.groupId).catch(() => null);
     const { label, tone } = myState({ ...event, myRsvp }, now);
     toast(`${event.title}: ${label}`, { tone, action: group && joinAction(group) });
   });

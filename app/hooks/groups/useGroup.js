@@ -21,6 +21,8 @@ export const groupPath = (groupId) => `/groups/${groupId}`;
 
 export const useGroup = (groupId) => useApi(groupPath(groupId));
 
+export const fetchGroup = (groupId) => api.get(groupPath(groupId));
+
 /** The group for a screen about it, which follows others' changes. `reload` takes in its lists. */
 export function useLiveGroup(groupId) {
   const path = groupPath(groupId);

@@ -8,6 +8,8 @@ import { queueRefunds } from './refundJob.js';
 
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
 
+const REFUNDS_AT_ONCE = 500;
+
 export const OPEN = sql`paid_at is null and voided_at is null`;
 
 export const newClientSecret = () => randomBytes(24).toString('base64url');
@@ -74,7 +76,10 @@ export async function refundItem(tx, itemId) {
   const payments = await tx.db.all(sql`
     select id from payments where item_id = ${itemId} and status = 'succeeded'`);
   const paymentIds = payments.map(({ id }) => id);
-  await refundPayments(tx, paymentIds, 'item_cancelled');
+  // A batch at a time, so that a huge event neither fills the memory nor holds up other requests.
+  while (paymentIds.length > 0) {
+    await refundPayments(tx, paymentIds.splice(0, REFUNDS_AT_ONCE), 'item_cancelled');
+  }
 }
 
 /** Asks the organizers to refund a payment, once. Where nothing was charged, it just ends. */
