@@ -7,6 +7,7 @@ import { haptics } from '../../services/haptics';
 import { askForNotifications } from '../../services/notifications/display';
 import { serverNow } from '../../stores/clock';
 import { confirm, toastError } from '../../stores/overlays';
+import { lastHoldWarning } from '../../utils/holds';
 import { isRefundable } from '../../utils/refunds';
 import { useAction } from '../useApi';
 import { eventViews } from './useEvent';
@@ -54,13 +55,14 @@ export function useCancelRsvp(event) {
     () => patchCached(event.id, { myRsvp: null }),
   );
 
-  async function consequences({ userId, status, priceCents }) {
+  async function consequences({ userId, status, priceCents, unpaidHolds }) {
     if (status === 'waitlist') return [t('cancel.backOfLine')];
     const handover = await fetchHandover(event, userId);
     const lines = [t(`cancel.handover.${handover}`, { defaultValue: '' })];
     if (status === 'going' && priceCents > 0) {
       lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
     }
+    if (status === 'pending_payment') lines.push(lastHoldWarning(unpaidHolds) || '');
     return lines;
   }
 

@@ -8,6 +8,7 @@ import { patchCached, queryClient, refresh } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 import { askForNotifications } from '../../services/notifications/display';
 import { confirm, toast, toastError } from '../../stores/overlays';
+import { useLosses } from '../market/useLosses';
 import { useAction } from '../useApi';
 import { GROUP_VIEWS, groupPath } from './useGroup';
 
@@ -77,6 +78,7 @@ export function useLeave(group) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { name, visibility, myMembership } = group;
+  const losses = useLosses('left', group.id);
   const leave = useMembershipChange(group, () => api.delete(pathOf(group)), {
     expected: () => null,
     onSuccess: (_answer, wasMember) => wasMember && toast(t('join.left', { name })),
@@ -91,10 +93,14 @@ export function useLeave(group) {
   return async function askToLeave() {
     if (!isMember(myMembership)) return leave.mutate(false);
     if (isOwner(myMembership)) return offerHandover();
-    const paid = myMembership.tier === 'paid' ? ` ${t('join.leavePaid')}` : '';
+    const lines = [
+      t(`join.leaveBody.${visibility}`),
+      ...(visibility === 'private' ? losses() : []),
+      myMembership.tier === 'paid' && t('join.leavePaid'),
+    ];
     const agreed = await confirm({
       title: t('join.leaveTitle', { name }),
-      body: t(`join.leaveBody.${visibility}`) + paid,
+      body: lines.filter(Boolean).join('\n\n'),
       confirmLabel: t('join.leaveConfirm'),
       icon: LogOut,
       danger: true,

@@ -28,7 +28,8 @@ function sentenceOf(fate, activities) {
  * group (`'left', groupId`) or delete my account (`'account_deleted'`).
  */
 export function useLosses(reason, groupId) {
-  const { items } = useMyActivities('upcoming', { enabled: useSignedIn() });
+  // The app keeps this list current in any case.
+  const { items } = useMyActivities('upcoming', { enabled: useSignedIn(), refetchOnMount: false });
   return () => {
     const now = new Date(serverNow()).toISOString();
     const affected = items.filter((activity) =>

@@ -53,7 +53,7 @@ export const rsvpJson = (position) => sql`json_build_object(
   'id', r.id, 'eventId', r.event_id, 'userId', r.user_id, 'status', r.status,
   'position', ${position}, 'plusOnes', r.plus_ones, 'holdExpiresAt', iso(r.hold_expires_at),
   'promoteUntil', iso(r.promote_until), 'priceCents', r.price_cents, 'confirmed', r.confirmed,
-  'added', r.added, 'everyWeek', r.every_week, 'turn', r.turn,
+  'unpaidHolds', r.unpaid_holds, 'added', r.added, 'everyWeek', r.every_week, 'turn', r.turn,
   'createdAt', iso(r.created_at), 'updatedAt', iso(r.updated_at))`;
 
 const COLUMNS = sql`

@@ -27,6 +27,7 @@ export const myRsvp = z.object({
   holdExpiresAt: instant.nullable(),
   promoteUntil: instant.nullable(),
   priceCents: z.int().describe('Of one spot, when it was held'),
+  unpaidHolds: z.int().describe('How many of my holds in a row went unpaid'),
   confirmed: z.boolean().describe('False from a late promotion until “I’m coming”'),
   added: z.boolean().describe('By an organizer'),
   everyWeek: z.boolean().describe('Made by being in the series every week'),
