@@ -14,6 +14,7 @@ import { streamEvents } from './live.js';
 import { messageRoutes } from './messages.js';
 import { milestonesJob } from './milestones.js';
 import { queueRoutes } from './queue/routes.js';
+import { turnsRoutes } from './turns/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
 import { restoreEvent } from './restore.js';
 import { seriesRoutes } from './series/routes.js';
@@ -41,6 +42,7 @@ export function events(app, ctx) {
   ctx.dueWork.add(milestonesJob);
   streamEvents(ctx);
   queueRoutes(app, ctx);
+  turnsRoutes(app, ctx);
   handoverRoute(app, ctx);
   messageRoutes(app, ctx);
   seriesRoutes(app, ctx);

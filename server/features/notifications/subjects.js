@@ -2,6 +2,7 @@ import { can, isMember, isOrganizer } from '#core/access.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
+import { clashOf } from '../notices/clash.js';
 import { KEPT_AFTER_START } from '../market/kept.js';
 
 // What a notification `n` is about, as it is now. Each part is one look-up by key, made only if the
@@ -33,7 +34,8 @@ const ITEM = sql`
         and status <> 'cancelled') end,
     'spot', (
       select json_build_object('size', plus_ones + 1, 'holdExpiresAt', iso(hold_expires_at),
-        'status', status)
+        'status', status, 'confirmed', confirmed, 'clashesWith', case
+          when n.kind in ('promoted', 'offer', 'turn_result') then ${clashOf(sql`n.user_id`)} end)
       from rsvps where event_id = e.id and person_id = n.user_id))
   from events e where e.id = ${ITEM_ID}
   union all

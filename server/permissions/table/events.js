@@ -1,6 +1,6 @@
 import { addMinutes, HOUR } from '#core/time.js';
 import { LONDON } from '#testing/client.js';
-import { organizers, participants, signedInViewers, viewers } from '../audiences.js';
+import { members, organizers, participants, signedInViewers, viewers } from '../audiences.js';
 import { of, ofGroup, ofNew, row } from './row.js';
 
 const newEvent = ({ text, later }) => ({
@@ -38,6 +38,11 @@ async function ofCalledOff({ make, cast }) {
   return { id };
 }
 
+const ofSeries = async ({ make, cast }) => ({
+  id: (await make.event({ repeatWeeks: 2 })).seriesId,
+  userId: cast.member.id,
+});
+
 export const events = {
   'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
   'GET /groups/{id}/events': row(viewers, ofGroup()),
@@ -57,6 +62,14 @@ export const events = {
 
   'PUT /events/{id}/rsvp': row(participants, of('event', { body: {} })),
   'DELETE /events/{id}/rsvp': row(signedInViewers, of('event')),
+  'PUT /events/{id}/decline': row(members, ofNew('event')),
+  'POST /events/{id}/confirm': row(participants, ofNew('event'), { alsoFine: 409 }),
+  'GET /events/{id}/rsvp-counts': row(organizers, of('event')),
+  'POST /events/{id}/rsvps/several': row(
+    organizers,
+    of('event', { body: { guestNames: ['Guest'] } }),
+  ),
+  'PATCH /events/{id}/rsvps': row(organizers, of('event', { body: { here: true } })),
   'GET /events/{id}/rsvps': row(signedInViewers, of('event')),
   'GET /events/{id}/rsvps.csv': row(organizers, of('event')),
   'POST /events/{id}/rsvps': row(organizers, of('event', { body: { guestName: 'Guest' } })),
@@ -65,4 +78,11 @@ export const events = {
   'GET /events/{id}/rsvps/{userId}/handover': row(organizers, ofGuest),
   'GET /events/{id}/capacity-preview': row(organizers, of('event')),
   'GET /events/{id}/history': row(signedInViewers, of('event')),
+
+  'GET /series/{id}/every-week': row(members, ofSeries),
+  'PUT /series/{id}/every-week': row(members, ofSeries),
+  'DELETE /series/{id}/every-week': row(members, ofSeries),
+  'GET /series/{id}/regulars': row(organizers, ofSeries),
+  'PUT /series/{id}/regulars/{userId}': row(organizers, ofSeries),
+  'DELETE /series/{id}/regulars/{userId}': row(organizers, ofSeries),
 };

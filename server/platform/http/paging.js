@@ -1,5 +1,6 @@
 import { join } from 'sql-template-tag';
 import * as z from 'zod';
+import { badInput } from '#core/refusal.js';
 import { wholeNumber } from '#core/schemas/fields.js';
 import { empty, raw, sql } from '../sql.js';
 import { fromQuery } from './schemas.js';
@@ -22,6 +23,13 @@ function cursorOf(keySchemas) {
         return z.NEVER;
       }
     });
+}
+
+/** For a route that has several lists: the sort key in a cursor, or nothing without one. */
+export function readCursor(cursor, keySchemas) {
+  const { data, error } = cursorOf(keySchemas).optional().safeParse(cursor);
+  if (error) throw badInput({ cursor: CURSOR_MESSAGE });
+  return data;
 }
 
 /** `limit` and `cursor`; the cursor arrives as the last row's sort key, checked by `keySchemas`. */

@@ -97,6 +97,7 @@ export async function createWorld(server) {
     returnTo: '/sign-in', state: `x.${Buffer.from('/sign-in').toString('base64url')}`,
     capacity: 4, priceCents: 1000, durationMin: 60, link: `/event/${event.id}`,
     id: event.id, eventId: event.id, seriesId: event.seriesId, groupId: group.id, hostId: organizer.id,
+    userIds: [member.id], personIds: [member.id], inPlaceOf: member.id, guestNames: ['Sample guest'],
     itemId: items.listings.id, targetId: items.posts.id, planId: items.plans.id, inviteCode: invite.code,
   };
 

@@ -1,31 +1,43 @@
 import * as z from 'zod';
-import { notFound } from '#core/refusal.js';
-import { capacity, rosterAddition, rosterMarks, rsvpChanges } from '#core/schemas/events.js';
-import { createOnce } from '#platform/http/createOnce.js';
+import { capacity, rsvpChanges } from '#core/schemas/events.js';
 import { sendCsv } from '#platform/http/csv.js';
-import { pageOf, pageQuery } from '#platform/http/paging.js';
+import { pageOf, pageQuery, readCursor } from '#platform/http/paging.js';
 import { fromQuery, ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { authorizeEvent } from '../access.js';
+import { ANSWER_LISTS, countRoster } from './answers.js';
 import { createQueueEntry } from './entry.js';
 import { listHistory } from './history.js';
 import { openingsJob, queueJob } from './job.js';
-import { readRsvp } from './store.js';
-import { capacityPreview, historyLine, myRsvp, rosterEntry } from './replies.js';
-import { listRoster, previewCapacity, rosterAsTable } from './roster.js';
+import {
+  capacityPreview,
+  historyLine,
+  listedPerson,
+  myAnswer,
+  myRsvp,
+  rosterCounts,
+} from './replies.js';
+import { listRoster, previewCapacity, ROSTER_KEY, rosterAsTable } from './roster.js';
+import { rosterRoutes } from './rosterRoutes.js';
 
 const params = ids('id');
-const personParams = ids('id', 'userId');
+
+const rosterQuery = pageQuery().extend({
+  answer: z.enum(Object.keys(ANSWER_LISTS), 'Choose "no" or "none".').optional(),
+  // Each list has a key of its own.
+  cursor: z.string().optional(),
+});
 
 export function queueRoutes(app, ctx) {
   ctx.dueWork.add(queueJob);
   ctx.dueWork.add(openingsJob);
   const send = createQueueEntry(ctx);
+  rosterRoutes(app, ctx, send);
   const eventFor = (level, request) =>
     authorizeEvent(ctx, level, request.params.id, request.userId);
 
   app.put('/events/:id/rsvp', {
     schema: {
-      summary: 'RSVP, or change my RSVP',
+      summary: 'RSVP, ask for a spot before the opening, or change my RSVP',
       params,
       body: rsvpChanges,
       response: { 200: myRsvp },
@@ -38,69 +50,52 @@ export function queueRoutes(app, ctx) {
     handler: withNoContent(({ params, userId }) => send(params.id, { type: 'cancel', userId })),
   });
 
+  app.put('/events/:id/decline', {
+    schema: {
+      summary: 'Answer “Can’t go”, which also cancels my RSVP or my ask',
+      params,
+      response: { 200: z.object({ eventId: z.string(), myAnswer }) },
+    },
+    async handler({ params, userId }) {
+      await send(params.id, { type: 'decline', userId });
+      return { eventId: params.id, myAnswer: 'no' };
+    },
+  });
+
+  app.post('/events/:id/confirm', {
+    schema: { summary: 'Say “I’m coming”', params, response: { 200: myRsvp } },
+    handler: ({ params, userId }) => send(params.id, { type: 'confirm', userId }),
+  });
+
   app.get('/events/:id/rsvps', {
     schema: {
-      summary: 'Who is going and, for organizers, who is held or waiting',
+      summary:
+        'Who is going and, for organizers, who is held, waiting or asking, or has an `answer`',
       params,
-      querystring: pageQuery(z.int().min(1).max(3), z.int()),
-      response: { 200: pageOf(rosterEntry) },
+      querystring: rosterQuery,
+      response: { 200: pageOf(listedPerson) },
     },
-    handler: async (request) => listRoster(ctx, await eventFor('view', request), request.query),
+    async handler(request) {
+      const { answer, limit } = request.query;
+      const { list, key } = ANSWER_LISTS[answer] ?? { list: listRoster, key: ROSTER_KEY };
+      const cursor = readCursor(request.query.cursor, key);
+      return list(ctx, await eventFor(answer ? 'organizer' : 'view', request), { limit, cursor });
+    },
+  });
+
+  app.get('/events/:id/rsvp-counts', {
+    schema: {
+      summary: 'The size of each list of the roster',
+      params,
+      response: { 200: rosterCounts },
+    },
+    handler: async (request) => countRoster(ctx, await eventFor('organizer', request)),
   });
 
   app.get('/events/:id/rsvps.csv', {
     schema: { summary: 'The roster as a spreadsheet', params },
     handler: async (request, reply) =>
       sendCsv(reply, await rosterAsTable(ctx, await eventFor('organizer', request))),
-  });
-
-  app.post('/events/:id/rsvps', {
-    schema: {
-      summary: 'Add a member or a named guest, through the queue',
-      params,
-      body: rosterAddition,
-      response: { 201: rosterEntry },
-    },
-    async handler(request, reply) {
-      const { id } = await eventFor('organizer', request);
-      const { userId, ...party } = request.body;
-      const add = (personId) =>
-        send(id, { type: 'add', personId, ...party, actorId: request.userId });
-      if (userId) return reply.code(201).send(await add(userId));
-      return createOnce(request, reply, {
-        create: add,
-        read: async (guestId) =>
-          (await readRsvp(ctx, id, guestId)) ?? Promise.reject(notFound('RSVP')),
-        authorize: () => eventFor('organizer', request),
-      });
-    },
-  });
-
-  app.patch('/events/:id/rsvps/:userId', {
-    schema: {
-      summary: 'Tick Here or Paid, or move someone to the front',
-      params: personParams,
-      body: rosterMarks,
-      response: { 200: rosterEntry },
-    },
-    async handler(request) {
-      const { id } = await eventFor('organizer', request);
-      const { params, body, userId: actorId } = request;
-      return send(id, { type: 'mark', personId: params.userId, ...body, actorId });
-    },
-  });
-
-  app.delete('/events/:id/rsvps/:userId', {
-    schema: {
-      summary: 'Take someone off the event',
-      params: personParams,
-      response: { 204: noContent },
-    },
-    handler: withNoContent(async (request) => {
-      const { id } = await eventFor('organizer', request);
-      const personIds = [request.params.userId];
-      await send(id, { type: 'remove', personIds, reason: 'organizer', actorId: request.userId });
-    }),
   });
 
   app.get('/events/:id/capacity-preview', {

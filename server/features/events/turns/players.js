@@ -1,28 +1,22 @@
-import { demand } from '#core/access.js';
 import { sql } from '#platform/sql.js';
-import { getStanding } from '../../groups/access.js';
+import { authorize } from '../../groups/access.js';
 import { lockThenRead } from '../../groups/locks.js';
 import { aboutEvent } from '../../notices/about.js';
 import { applyToQueue } from '../queue/entry.js';
-import { authorizeSeries } from '../series/store.js';
+import { bySoonest } from '../scope.js';
+import { authorizeSeries, lockSeries } from '../series/store.js';
 
 // What being a regular and being in a series every week have in common.
 
-const upcomingIn = (seriesId, now) =>
+export const upcomingIn = (seriesId, now) =>
   sql`events where series_id = ${seriesId} and status = 'scheduled' and starts_at > ${now}`;
 
-export const readUpcoming = ({ db, clock }, seriesId) =>
-  db.all(sql`select * from ${upcomingIn(seriesId, clock.now())} order by starts_at`);
-
-/** Locks the people's standing and the series' upcoming dates, and resolves to those, soonest first. */
+/** Locks the people's standing, the series and its upcoming dates. Resolves to those, soonest first. */
 export async function lockUpcoming(tx, { seriesId, groupId }, people) {
-  const row = sql`select count(*) from (
-    select from ${upcomingIn(seriesId, tx.clock.now())} order by id for no key update) locked`;
-  // Read after the lock, which finds the weeks that were added while it was waited for.
-  const { found } = await lockThenRead(tx, { groups: [groupId], people, row }, () =>
-    readUpcoming(tx, seriesId),
-  );
-  return found;
+  await lockThenRead(tx, { groups: [groupId], people }, () => lockSeries(tx, seriesId));
+  const dates = await tx.db.all(sql`
+    select * from ${upcomingIn(seriesId, tx.clock.now())} order by id for no key update`);
+  return dates.sort(bySoonest);
 }
 
 /** Runs `work(tx, series)` on a locked series, if `actorId` has the level. It has `dates`. */
@@ -30,7 +24,7 @@ export async function withSeriesLocked(ctx, level, { seriesId, actorId, userId =
   const { groupId } = await authorizeSeries(ctx, level, seriesId, actorId);
   return ctx.transaction(async (tx) => {
     const dates = await lockUpcoming(tx, { seriesId, groupId }, [actorId, userId]);
-    demand(level, await getStanding(tx, groupId, actorId));
+    await authorize(tx, level, groupId, actorId);
     return work(tx, { seriesId, groupId, dates });
   });
 }

@@ -9,7 +9,7 @@ import { getStanding } from '../../groups/access.js';
 import { aboutEvent } from '../../notices/about.js';
 import { notify } from '../../notices/notify.js';
 import { applyToQueue } from '../queue/entry.js';
-import { enterEveryWeek, readUpcoming, tally, withSeriesLocked } from './players.js';
+import { enterEveryWeek, tally, upcomingIn, withSeriesLocked } from './players.js';
 
 const NO_REGULAR = { isRegular: false };
 
@@ -20,9 +20,11 @@ const regularsOf = (seriesId) => sql`
 
 /** How many regulars there are, and how many of the next date's spots that leaves for the others. */
 async function countSpots(ctx, seriesId) {
-  const [{ count }, [next]] = await Promise.all([
+  const [{ count }, next] = await Promise.all([
     ctx.db.one(sql`select count(*) from series_players where series_id = ${seriesId} and regular`),
-    readUpcoming(ctx, seriesId),
+    ctx.db.one(
+      sql`select capacity from ${upcomingIn(seriesId, ctx.clock.now())} order by starts_at limit 1`,
+    ),
   ]);
   const capacity = next?.capacity ?? null;
   return { count, capacity, spotsForOthers: spotsLeft({ capacity }, count) };

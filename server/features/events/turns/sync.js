@@ -4,6 +4,7 @@ import { sql } from '#platform/sql.js';
 import { shortenPayments } from '../../ledger/ledger.js';
 import { notify } from '../../notices/notify.js';
 import { applyToQueue } from '../queue/entry.js';
+import { bySoonest } from '../scope.js';
 import { everyWeekNotices, readEveryWeekPlayers } from './players.js';
 
 /** RSVPs follow their date: a cut-off keeps its distance from the start, and no hold outlasts it. */
@@ -43,12 +44,12 @@ async function syncQueue(tx, { before, after }, { actorId, personIds }) {
 /**
  * Brings the queues of one series' dates, or of one event, in line with what was just stored. Each
  * of `dates` is `{ before, after }`, without `before` if it was added. The caller has locked the
- * series' dates. Resolves to the RSVPs that returned to dates which were put back on.
+ * series. Resolves to the RSVPs that returned to dates which were put back on.
  */
 export async function syncQueues(tx, dates, actorId) {
   if (dates.length === 0) return [];
   const personIds = await readEveryWeekPlayers(tx, dates[0].after.seriesId);
-  const inOrder = dates.toSorted((a, b) => a.after.startsAt.localeCompare(b.after.startsAt));
+  const inOrder = dates.toSorted((a, b) => bySoonest(a.after, b.after));
   const outcomes = [];
   for (const date of inOrder) outcomes.push(await syncQueue(tx, date, { actorId, personIds }));
   await notify(tx, everyWeekNotices(outcomes.flatMap(({ made }) => made)));

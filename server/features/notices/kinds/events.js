@@ -64,15 +64,6 @@ export const eventKinds = {
       ),
     }),
   },
-  made_free: {
-    ...MY_SPOT,
-    replaces: ['offer'],
-    outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifOver(s),
-    words: ({ item }) => ({
-      title: `You’re in: ${item.title}`,
-      body: `It has been made free, so there is nothing to pay. ${whenAndWhere(item)}.`,
-    }),
-  },
   hold_lapsed: {
     ...MY_SPOT,
     mail: 'own',
