@@ -26,3 +26,18 @@ where source_id is not null and kind = 'join_request' and read_at is null;
 
 alter table notification_mail add is_urgent boolean not null default false;
 create index on notification_mail (is_urgent desc, due_at);
+
+-- The last mail of each notification that is mailed once a day at most.
+create table daily_mail (
+  user_id uuid not null,
+  kind text not null,
+  link text not null,
+  -- The reader's own id where the notification has no actor.
+  actor_id uuid not null,
+  notification_id uuid not null,
+  sent_at timestamptz not null,
+  primary key (user_id, kind, link, actor_id)
+);
+
+-- The row was made by banning someone who had never joined or asked to.
+alter table memberships add was_stranger boolean not null default false;

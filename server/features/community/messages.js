@@ -71,17 +71,19 @@ export const sendMessage = (ctx, senderId, { groupId, body, imageUrl = null, cli
     await refuseFlood(tx, groupId, senderId);
 
     const id = randomUUID();
-    await db.run(sql`
+    const { seq } = await db.one(sql`
       with chat as (
         update chats set last_seq = last_seq + 1 where group_id = ${groupId} returning last_seq)
       insert into messages (id, group_id, seq, sender_id, client_id, body, image_url, created_at)
       values (${id}, ${groupId}, (select last_seq from chat), ${senderId}, ${clientId}, ${body},
-        ${imageUrl}, ${tx.clock.now()})`);
+        ${imageUrl}, ${tx.clock.now()})
+      returning seq`);
     await announce(tx, {
       kind: 'chat',
       groupId,
       except,
       sourceId: id,
+      facts: { fromSeq: seq },
       link: `/group/${groupId}/chat`,
     });
     tx.publish('chats', groupId);

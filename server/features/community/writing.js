@@ -3,7 +3,7 @@ import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { getStanding } from '../groups/access.js';
 import { viewChanged } from '../groups/liveViews.js';
-import { retract } from '../notices/notify.js';
+import { retract } from '../notices/retract.js';
 import { closeReports } from './moderation/review.js';
 
 // What messages, posts and comments have in common.

@@ -59,10 +59,11 @@ export async function dismiss(tx, { groupId, userId }, status) {
     await tx.db.run(sql`update groups set member_count = member_count - 1 where id = ${groupId}`);
   }
   await tx.db.run(sql`
-    insert into memberships (group_id, user_id, status, joined_at)
-    values (${groupId}, ${userId}, ${status}, ${tx.clock.now()})
+    insert into memberships as m (group_id, user_id, status, joined_at, was_stranger)
+    values (${groupId}, ${userId}, ${status}, ${tx.clock.now()}, true)
     on conflict (group_id, user_id) do update
-    set status = excluded.status, role = 'member', muted = false, note = null`);
+    set status = excluded.status, role = 'member', muted = false, note = null,
+      was_stranger = m.was_stranger and m.status in ('removed', 'none')`);
   tx.publish('memberships', userId);
   viewChanged(tx, 'members', groupId);
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { sql } from '#platform/sql.js';
+import { readChatEntry } from '../notices/chatEntry.js';
 import { authorize } from './access.js';
 import { isShown } from './audience.js';
 
@@ -47,6 +48,7 @@ export async function markRead(ctx, { groupId, userId }, { chatSeq, board }) {
     set chat_seq = greatest(mark.chat_seq, excluded.chat_seq),
       board_at = greatest(mark.board_at, excluded.board_at)`);
   ctx.publish('readMarks', userId);
+  await readChatEntry(ctx, { groupId, userId });
   return getUnread(ctx, groupId, userId);
 }
 

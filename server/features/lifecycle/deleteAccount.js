@@ -3,7 +3,7 @@ import { forgetPerson } from '../community/forget.js';
 import { refreshFirstGoing } from '../events/firstGoing.js';
 import { lockPerson } from '../groups/locks.js';
 import { leaveAllGroups } from './departure.js';
-import { forgetNotifications, retract } from '../notices/notify.js';
+import { forgetNotifications, retract } from '../notices/retract.js';
 import { forgetPictures } from '../uploads/store.js';
 import { endAllSessions } from '../accounts/sessions.js';
 import { getUser } from '../accounts/users.js';

@@ -1,7 +1,7 @@
 import { asRows, empty, jsonb, sql } from '#platform/sql.js';
 import { digestTime, planMail } from './channels.js';
 import { KINDS, kindOf } from './kinds/index.js';
-import { IS_WELCOME } from './wanted.js';
+import { IS_ACQUAINTED, IS_WELCOME } from './wanted.js';
 
 // A notice is `{ kind, link, groupId, eventId?, itemId?, actorId?, sourceId?, facts? }`, and one
 // for a single person also has `userId` and `paymentId?`. `link` is a path in the app, `sourceId`
@@ -22,9 +22,10 @@ const deleteReplaced = (kinds) => sql`
 
 async function store(ctx, notices, rows) {
   const replacing = new Set(notices.filter((notice) => kindOf(notice).replaces).map((n) => n.kind));
+  const aboutGroup = notices.some((notice) => kindOf(notice).about === 'group');
   const now = ctx.clock.now();
   const { userIds } = await ctx.db.one(sql`
-    with given as (select n.* from ${rows} where ${IS_WELCOME}),
+    with given as (select n.* from ${rows} where ${IS_WELCOME} ${aboutGroup ? sql`and ${IS_ACQUAINTED}` : empty}),
     ${replacing.size > 0 ? deleteReplaced([...replacing]) : empty}
     stored as (
       insert into notifications (user_id, kind, link, group_id, event_id, item_id, payment_id,
@@ -37,7 +38,10 @@ async function store(ctx, notices, rows) {
   ctx.publish('inbox', userIds);
 }
 
-/** Stores notices in the caller's transaction, but for those that a toggle or a mute silences. */
+/**
+ * Stores notices in the caller's transaction, but for those that a toggle or a mute silences, and
+ * those about a group that their person never touched.
+ */
 export async function notify(ctx, notices) {
   if (notices.length > 0) {
     await store(ctx, notices, sql`${asRows('notifications', notices, PERSONAL)} n`);
@@ -71,28 +75,3 @@ export async function announce(ctx, { except = [], ...notice }) {
     from ${asRows('announcements', [notice], SHARED)}`);
   ctx.afterCommit(() => ctx.dueWork.wake(ANNOUNCEMENTS_JOB));
 }
-
-/** Takes back what quotes these messages, posts or comments: from everyone, or from one person. */
-export async function retract(ctx, sourceIds, userId) {
-  const quotesThem = sql`source_id = any (${sourceIds}::uuid[])`;
-  // First, since it waits for a batch that is being stored just now.
-  await ctx.db.run(
-    userId
-      ? sql`update announcements set except_ids = except_ids || ${userId}::uuid where ${quotesThem}`
-      : sql`delete from announcements where ${quotesThem}`,
-  );
-  const removed = await ctx.db.all(sql`
-    delete from notifications where ${quotesThem} ${userId ? sql`and user_id = ${userId}` : empty}
-    returning user_id`);
-  ctx.publish(
-    'inbox',
-    removed.map((row) => row.userId),
-  );
-}
-
-/** For deleting an account. */
-export const forgetNotifications = ({ db }, userId) =>
-  db.run(sql`
-    with prefs as (delete from notification_prefs where user_id = ${userId}),
-      opt_outs as (delete from group_mail_opt_outs where user_id = ${userId})
-    delete from notifications where user_id = ${userId}`);

@@ -19,3 +19,13 @@ export const isWanted = (userId, kind) => sql`
 export const IS_WELCOME = sql`${isWanted(sql`n.user_id`, sql`n.kind`)}
   and not (n.kind in ${MUTABLE} and exists (
     select from memberships where group_id = n.group_id and user_id = n.user_id and muted offset 0))`;
+
+const theirs = (table) =>
+  sql`exists (select from ${raw(table)} where user_id = n.user_id and group_id = n.group_id offset 0)`;
+
+/** SQL over the notification `n`: whether its person ever joined, asked or took part in its group. */
+export const IS_ACQUAINTED = sql`(
+  exists (
+    select from memberships where group_id = n.group_id and user_id = n.user_id
+      and not (was_stranger and status in ('removed', 'none')) offset 0)
+  or ${join(['rsvps', 'registrations', 'bookings', 'payments'].map(theirs), ' or ')})`;

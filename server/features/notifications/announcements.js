@@ -1,6 +1,7 @@
 import { empty, sql } from '#platform/sql.js';
 import { AS_MEMBER } from '../groups/access.js';
 import { digestTime, planMail } from '../notices/channels.js';
+import { readUpTo } from '../notices/chatEntry.js';
 import { kindOf } from '../notices/kinds/index.js';
 import { ANNOUNCEMENTS_JOB } from '../notices/notify.js';
 import { isWanted } from '../notices/wanted.js';
@@ -14,25 +15,27 @@ const REPLACE_UNREAD_CHAT = sql`
   where notifications.created_at <= excluded.created_at`;
 
 /**
- * A chat entry shows only the last message, so in a busy chat an earlier one is needed only by
- * those whom the last leaves out. Resolves to the SQL that narrows it to them.
+ * SQL that narrows a chat message to those who need its entry: not who has read it already. In a
+ * busy chat a later message stands for it, so then only those whom that one leaves out.
  */
-async function unlessOvertaken({ db }, { id, kind, groupId }) {
-  const later =
-    kind === 'chat' &&
-    (await db.one(sql`
-      select except_ids from announcements where group_id = ${groupId} and kind = 'chat' and id > ${id}
-      order by id desc limit 1`));
-  return later ? sql`and user_id = any (${later.exceptIds}::uuid[])` : empty;
+async function chatReaders({ db }, { id, groupId, sourceId, facts }) {
+  const later = await db.one(sql`
+    update announcements
+    set facts = jsonb_build_object('fromSeq', least((facts ->> 'fromSeq')::int, ${facts?.fromSeq ?? null}))
+    where id = (select max(id) from announcements where group_id = ${groupId} and kind = 'chat')
+      and id > ${id}
+    returning except_ids`);
+  return sql`${later ? sql`and user_id = any (${later.exceptIds}::uuid[])` : empty}
+    and ${readUpTo(groupId, sql`m.user_id`)} < (select seq from messages where id = ${sourceId})`;
 }
 
 async function tellNextMembers(tx, announcement) {
   const { id, groupId, exceptIds, kind, createdAt } = announcement;
   return tx.db.one(sql`
     with batch as (
-      select user_id, status, muted, joined_at from memberships
+      select user_id, status, muted, joined_at from memberships m
       where group_id = ${groupId} and user_id > ${announcement.lastUserId}
-        ${await unlessOvertaken(tx, announcement)}
+        ${kind === 'chat' ? await chatReaders(tx, announcement) : empty}
       order by user_id limit ${MEMBERS_PER_BATCH}),
     stored as (
       insert into notifications (user_id, kind, title, body, link, group_id, event_id, item_id,

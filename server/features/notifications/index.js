@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { id } from '#core/schemas/fields.js';
 import { announcementsJob } from './announcements.js';
+import { clearDailyMail } from './dailyMail.js';
 import { digestJob } from './digest.js';
 import {
   clearOldNotifications,
@@ -19,7 +20,7 @@ import { unsubscribeRoutes } from './unsubscribe.js';
 
 export function notifications(app, ctx) {
   for (const job of [announcementsJob, ...notificationMailJobs, digestJob]) ctx.dueWork.add(job);
-  ctx.dueWork.addChore(clearOldNotifications);
+  for (const chore of [clearOldNotifications, clearDailyMail]) ctx.dueWork.addChore(chore);
 
   const push = createPush(ctx);
   ctx.subscribe('inbox', push);

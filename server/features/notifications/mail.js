@@ -2,8 +2,10 @@ import { leasedJob } from '#platform/lease.js';
 import { composeMail } from '#platform/mail/layout.js';
 import { MAILS_AT_ONCE, trySending } from '#platform/mail/send.js';
 import { sql } from '#platform/sql.js';
+import { kindOf } from '../notices/kinds/index.js';
 import { startOf } from '../notices/kinds/phrases.js';
 import { IS_WELCOME } from '../notices/wanted.js';
+import { claimDailyMail, releaseDailyMail } from './dailyMail.js';
 import { isWorthMailing, present } from './present.js';
 import { WITH_SUBJECTS } from './subjects.js';
 
@@ -27,20 +29,33 @@ function toMail(ctx, to, { notification, subjects: { item, spot } }) {
   });
 }
 
-/** Words the mail at each try, not once for the outbox, so that it is true when it goes. */
-async function mailIfUnread(ctx, { id, userId }) {
-  const row = await ctx.db.one(sql`
-    select ${WITH_SUBJECTS}, u.email
+const findUnread = ({ db }, { id, userId }) =>
+  db.one(sql`
+    select ${WITH_SUBJECTS}, n.actor_id, u.email
     from notifications n join users u on u.id = n.user_id and u.email is not null
-    where n.user_id = ${userId} and n.id = ${id} and n.read_at is null and ${IS_WELCOME}`);
+    where n.user_id = ${userId} and n.id = ${id} and n.read_at is null and ${IS_WELCOME}
+      and not exists (select from blocks where blocker_id = n.user_id and blocked_id = n.actor_id)`);
+
+/** Words the mail at each try, so that it is true when it goes. Resolves to false for a retry. */
+async function mailIfUnread(ctx, due) {
+  const row = await findUnread(ctx, due);
   const notice = row && present(row, ctx.clock.now());
-  if (notice && isWorthMailing(notice)) {
-    if ((await trySending(ctx, toMail(ctx, row.email, notice))) === 'retry') return;
-  }
-  await ctx.db.run(sql`delete from notification_mail where id = ${id}`);
+  if (!notice || !isWorthMailing(notice)) return true;
+  const { onceADay } = kindOf(row);
+  if (onceADay && !(await claimDailyMail(ctx, row))) return true;
+  if ((await trySending(ctx, toMail(ctx, row.email, notice))) !== 'retry') return true;
+  if (onceADay) await releaseDailyMail(ctx, row);
+  return false;
 }
 
-const JOB = { table: 'notification_mail', work: mailIfUnread };
+const JOB = {
+  table: 'notification_mail',
+  async work(ctx, due) {
+    if (await mailIfUnread(ctx, due)) {
+      await ctx.db.run(sql`delete from notification_mail where id = ${due.id}`);
+    }
+  },
+};
 
 export const notificationMailJobs = [
   leasedJob({

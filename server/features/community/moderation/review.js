@@ -5,7 +5,7 @@ import { shownName } from '../../accounts/shownName.js';
 import { authorize } from '../../groups/access.js';
 import { isOpenFor } from '../../groups/audience.js';
 import { viewChanged } from '../../groups/liveViews.js';
-import { retract } from '../../notices/notify.js';
+import { retract } from '../../notices/retract.js';
 import { dropPictures } from '../../uploads/uses.js';
 import { pageByTime } from '../timePages.js';
 import { getReport, reportReply } from './reports.js';

@@ -1,7 +1,8 @@
 import { isMember, isOrganizer } from '#core/access.js';
 import { never } from './truths.js';
 
-const MY_MEMBERSHIP = { about: 'group', mail: 'own' };
+// Anyone can start a group or ask to join one, and so repeat these at will.
+const GROUP_MATTER = { about: 'group', mail: 'own', onceADay: true };
 const WRITING = { about: 'writing', mail: 'none', mutable: true, outdated: never };
 
 const ROLE_NEWS = {
@@ -26,8 +27,8 @@ const unlessMember = ({ standing }) => !isMember(standing) && 'You are no longer
 
 export const groupKinds = {
   join_request: {
-    about: 'group',
-    mail: 'own',
+    ...GROUP_MATTER,
+    replaces: ['join_request'],
     outdated: ({ standing, actor }) =>
       (!isOrganizer(standing) || actor?.status !== 'pending') &&
       'A request to join was answered or withdrawn.',
@@ -37,7 +38,8 @@ export const groupKinds = {
     }),
   },
   join_approved: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
+    replaces: ['join_approved'],
     outdated: unlessMember,
     words: ({ group }) => ({
       title: `Welcome to ${group.name}`,
@@ -45,7 +47,8 @@ export const groupKinds = {
     }),
   },
   join_declined: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
+    replaces: ['join_declined'],
     outdated: ({ standing }) =>
       (isMember(standing) && 'You have joined since.') ||
       (standing.status === 'pending' && 'You have asked again.'),
@@ -55,7 +58,8 @@ export const groupKinds = {
     }),
   },
   member_removed: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
+    replaces: ['member_removed'],
     outdated: ({ standing }) => standing.status !== 'removed' && 'Your removal was lifted.',
     words: ({ group }) => ({
       title: `You were removed from ${group.name}`,
@@ -63,7 +67,7 @@ export const groupKinds = {
     }),
   },
   let_back: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
     replaces: ['let_back'],
     outdated: ({ standing }) =>
       (standing.status === 'removed' && 'You were removed again.') ||
@@ -74,8 +78,7 @@ export const groupKinds = {
     }),
   },
   report: {
-    about: 'group',
-    mail: 'own',
+    ...GROUP_MATTER,
     outdated: ({ standing }) => !isOrganizer(standing) && 'You are no longer an organizer.',
     words: ({ group, facts }) => ({
       title: `A ${facts.targetType} was reported in ${group.name}`,
@@ -83,7 +86,7 @@ export const groupKinds = {
     }),
   },
   role_changed: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
     replaces: ['role_changed'],
     outdated: (s) =>
       unlessMember(s) ||
@@ -94,7 +97,7 @@ export const groupKinds = {
     },
   },
   membership_expired: {
-    ...MY_MEMBERSHIP,
+    ...GROUP_MATTER,
     outdated: (s) =>
       unlessMember(s) || (s.standing.status !== 'expired' && 'You have renewed your membership.'),
     words: ({ group }) => ({

@@ -1,0 +1,23 @@
+import { addMinutes, DAY } from '#core/time.js';
+import { sql } from '#platform/sql.js';
+
+const dayBefore = ({ clock }) => addMinutes(clock.now(), -DAY);
+
+/** Resolves to false if a notification like this one has been mailed within the last day. */
+export const claimDailyMail = async (ctx, { id, userId, kind, link, actorId }) =>
+  (await ctx.db.run(sql`
+    insert into daily_mail as last (user_id, kind, link, actor_id, notification_id, sent_at)
+    values (${userId}, ${kind}, ${link}, ${actorId ?? userId}, ${id}, ${ctx.clock.now()})
+    on conflict (user_id, kind, link, actor_id) do update
+    set notification_id = excluded.notification_id, sent_at = excluded.sent_at
+    where last.sent_at <= ${dayBefore(ctx)} or last.notification_id = excluded.notification_id`)) >
+  0;
+
+/** For a mail that did not go, since a repeat may replace its notification before the next try. */
+export const releaseDailyMail = ({ db }, { id, userId }) =>
+  db.run(sql`delete from daily_mail where user_id = ${userId} and notification_id = ${id}`);
+
+export const clearDailyMail = {
+  name: 'daily mail',
+  run: (ctx) => ctx.db.run(sql`delete from daily_mail where sent_at <= ${dayBefore(ctx)}`),
+};
