@@ -4,6 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pin from 'lucide-react-native/icons/pin';
@@ -35,6 +36,8 @@ const LOOKS = {
   receipt: [Receipt, 'success'],
   join_request: [UserPlus, 'warning'],
   join_approved: [UserCheck, 'success'],
+  let_back: [UserCheck, 'success'],
+  report: [Flag, 'warning'],
   role_changed: [UserCheck, 'accent'],
   join_declined: [UserX, 'muted'],
   member_removed: [UserX, 'danger'],

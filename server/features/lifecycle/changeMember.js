@@ -7,7 +7,7 @@ import { notify } from '../notices/notify.js';
 import { withGroupLocked } from '../groups/access.js';
 import { releaseSpots } from './spots.js';
 import { getMember } from '../groups/members.js';
-import { admit, dismiss } from '../groups/memberships.js';
+import { admit, dismiss, setRole } from '../groups/memberships.js';
 
 // Each action takes `{ groupId, userId, actorId }` and the person's membership so far.
 // One that is already done changes nothing, so two organizers may tap at once.
@@ -16,10 +16,13 @@ const tell = (tx, { userId, groupId, actorId }, kind, facts) =>
   notify(tx, [{ ...aboutGroup(groupId), userId, actorId, kind, facts }]);
 
 async function approveOrLetBack(tx, target, { status }) {
-  if (status === 'removed') await dismiss(tx, target, 'none');
-  if (status !== 'pending') return;
-  await admit(tx, [target], { invited: true });
-  await tell(tx, target, 'join_approved');
+  if (status === 'removed') {
+    await dismiss(tx, target, 'none');
+    await tell(tx, target, 'let_back');
+  } else if (status === 'pending') {
+    await admit(tx, [target], { invited: true });
+    await tell(tx, target, 'join_approved');
+  }
 }
 
 async function decline(tx, target, member) {
@@ -39,12 +42,6 @@ async function remove(tx, target, member) {
 
 const STATUS_ACTIONS = { active: approveOrLetBack, declined: decline, removed: remove };
 
-async function setRole(tx, groupId, userId, role) {
-  await tx.db.run(sql`
-    update memberships set role = ${role} where group_id = ${groupId} and user_id = ${userId}`);
-  tx.publish('memberships', userId);
-}
-
 async function changeRole(tx, target, member, role) {
   const { groupId, userId, actorId } = target;
   if (!isMember(member)) throw conflict('not_a_member', 'Only a member can be given a role.');
@@ -53,16 +50,30 @@ async function changeRole(tx, target, member, role) {
     // The payout account is the old owner's own, so it does not go with the group.
     await tx.db.run(sql`
       update groups set owner_id = ${userId}, payout_account_id = null where id = ${groupId}`);
-    await setRole(tx, groupId, actorId, 'admin');
+    await setRole(tx, { groupId, userId: actorId }, 'admin');
     tx.publish('groups', groupId);
   }
-  await setRole(tx, groupId, userId, role);
+  await setRole(tx, target, role);
   if (role === 'member') await passOnHosting(tx, { groupId, userIds: [userId] });
   await tell(tx, target, 'role_changed', { role });
 }
 
-/** An organizer's change to someone's `role` or `status`. Resolves to the membership after it. */
-export const changeMember = (ctx, { groupId, userId, actorId }, { role, status }) =>
+const SINCE = {
+  active: 'is already a member',
+  expired: 'is a member whose paid time has ended',
+  pending: 'has asked to join meanwhile',
+  removed: 'has been removed meanwhile',
+  none: 'is no longer on this list',
+};
+
+const overtaken = ({ displayName, status }) =>
+  conflict('status_changed', `${displayName || 'This person'} ${SINCE[status]}.`);
+
+/**
+ * An organizer's change to someone's `role` or `status`, if their status is still `from`.
+ * Resolves to the membership after it.
+ */
+export const changeMember = (ctx, { groupId, userId, actorId }, { role, status, from }) =>
   withGroupLocked(
     ctx,
     'organizer',
@@ -75,6 +86,7 @@ export const changeMember = (ctx, { groupId, userId, actorId }, { role, status }
         if (role === 'owner') return member;
         throw conflict('owner_stays', 'Make another member the owner first.');
       }
+      if (from && from !== member.status) throw overtaken(member);
       const target = { groupId, userId, actorId };
       if (role) await changeRole(tx, target, member, role);
       else await STATUS_ACTIONS[status](tx, target, member);
