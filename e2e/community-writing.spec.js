@@ -105,6 +105,6 @@ test('an organizer is led to a report whose message is gone, and removes its wri
   await button(page, 'Remove this person').click();
   await button(page, 'Remove').click();
   await expect(page.getByText('Removed from the group')).toBeVisible();
-  await button(page, 'Dismiss').click();
+  await page.getByText('Dismiss', { exact: true }).click();
   await expect(page.getByText('No open reports')).toBeVisible();
 });
