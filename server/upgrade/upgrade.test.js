@@ -24,15 +24,25 @@ function knownPart(today, then) {
   );
 }
 
-// The inbox rewords a notification that has stopped being true.
+/** By the end of a path: the fields of its items that are answered differently on purpose. */
+const CHANGED = {
+  // The inbox rewords a notification that has stopped being true.
+  '/notifications': ['title', 'body'],
+  // A booking's payment gives its slot's time.
+  '/payments': ['startsAt', 'timeZone', 'utcOffsetMinutes'],
+};
 for (const { path, body } of answers) {
-  if (path === '/me/notifications') body.items = body.items.map(({ title, body, ...rest }) => rest);
+  for (const field of CHANGED[path.slice(path.lastIndexOf('/'))] ?? []) {
+    for (const item of body.items) delete item[field];
+  }
 }
 
 const subjectsTo = async (email) => (await server.mail(email)).map(({ subject }) => subject).join();
 
 test('everyone is still signed in, and reads what release 1.0.0 showed them', async (t) => {
   for (const { person, path, body } of answers) {
+    // The roster of a date that was called off lists who had been on it.
+    if (path === `/events/${ids.calledOff}/rsvps`) continue;
     await t.test(`${person}: ${path.replace(/[\da-f-]{36}/, ':id')}`, async () => {
       assert.deepEqual(knownPart(await people[person].get(path), body), body);
     });
