@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { findAilment } from '#platform/health.js';
 import { noContent } from '#platform/http/schemas.js';
-import { sql } from '#platform/sql.js';
 import { openSocketSession } from './features/accounts/sessions.js';
 
 const HEARTBEAT_MS = 30_000;
@@ -34,12 +34,13 @@ function keepAlive(socket) {
 export function serviceRoutes(app, ctx) {
   app.get('/health', {
     config,
-    schema: { summary: 'Whether the server and its database answer' },
-    handler: (request, reply) =>
-      ctx.db.run(sql`select 1`).then(
-        () => ({ status: 'ok' }),
-        () => reply.code(503).send({ code: 'unavailable', message: 'The database is down.' }),
-      ),
+    schema: { summary: 'Whether the database can be written, and due work goes on' },
+    async handler(request, reply) {
+      const message = await findAilment(ctx);
+      if (!message) return { status: 'ok' };
+      request.log.warn(message);
+      return reply.code(503).send({ code: 'unavailable', message });
+    },
   });
 
   app.get('/ping', {

@@ -1,7 +1,10 @@
+import { isUnavailable } from './database/outage.js';
+
 /**
  * Lets requests that wait for the same row share one transaction. `run(key, items)` resolves to a
  * result for each item. A batch holds at most `cap` items, and one for each `ownerOf(item)`; if it
- * fails, its items are run singly, so that one bad request cannot fail the others.
+ * fails, its items are run singly, so that one bad request cannot fail the others. If
+ * the row cannot be had at all, its whole line fails, or each would wait as long again.
  */
 export function batchByKey({ run, cap, ownerOf }) {
   const lines = new Map();
@@ -14,6 +17,7 @@ export function batchByKey({ run, cap, ownerOf }) {
       );
       batch.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
+      if (isUnavailable(error)) throw error;
       if (batch.length === 1) batch[0].reject(error);
       else for (const entry of batch) await settle(key, [entry]);
     }
@@ -29,7 +33,12 @@ export function batchByKey({ run, cap, ownerOf }) {
   }
 
   async function serve(key, line) {
-    while (line.length > 0) await settle(key, takeBatch(line));
+    while (line.length > 0) {
+      const batch = takeBatch(line);
+      await settle(key, batch).catch((error) => {
+        for (const { reject } of [...batch, ...line.splice(0)]) reject(error);
+      });
+    }
     lines.delete(key);
   }
 

@@ -8,8 +8,10 @@ import { createSockets } from './sockets.js';
 /**
  * What every feature function takes first. `ctx.transaction(work)` hands `work` a context of the
  * same shape whose `db` is the transaction, so a function works inside one or outside.
+ * `work` may be run again, so whatever it does outside the database belongs in `afterCommit`.
  */
 export async function createContext({ engine, config, log }) {
+  engine.log = log;
   const db = createDatabase(engine);
   await migrate(db, config.mode);
   const bus = await createBus(engine, log);
@@ -18,7 +20,7 @@ export async function createContext({ engine, config, log }) {
     config,
     log,
     db,
-    clock: createClock(),
+    clock: await createClock(db, log),
     sockets: createSockets(log),
     /** `{ send(message) }`, set by the mode. */
     mailer: null,
@@ -28,7 +30,7 @@ export async function createContext({ engine, config, log }) {
     afterCommit: (action) => action(),
     /** Sends a hint to every process, once the transaction has committed. */
     publish: bus.publish,
-    async transaction(work) {
+    async transaction(work, options) {
       let actions;
       const result = await db.transaction((txDb) => {
         actions = [];
@@ -38,13 +40,14 @@ export async function createContext({ engine, config, log }) {
         tx.publish = (topic, ids) => actions.push(() => bus.publish(topic, ids));
         tx.transaction = (inner) => inner(tx);
         return work(tx);
-      });
+      }, options);
       for (const action of actions) action();
       return result;
     },
     async close() {
       await ctx.dueWork.stop();
       await bus.close();
+      ctx.clock.stop();
     },
   };
   ctx.dueWork = createDueWork(ctx);

@@ -5,6 +5,7 @@ import { createJob } from './job.js';
 import { sql } from './sql.js';
 
 const POLL_MS = 1000;
+const POLL_STALLED_MS = 30_000;
 
 /**
  * Runs work whose time is stored in rows, so that it survives a restart and any process may do it.
@@ -15,6 +16,7 @@ export function createDueWork(ctx) {
   const jobs = new Map();
   const chores = [];
   const rowsDone = new Map();
+  let polledAt = performance.now();
   let choresDueAt = '';
   let timer;
   let stopped = false;
@@ -47,20 +49,28 @@ export function createDueWork(ctx) {
     return chores.map(runLogged);
   }
 
+  async function startWhatIsDue() {
+    const now = ctx.clock.now();
+    for (const { name, dueAt } of await schedule()) if (dueAt <= now) runLogged(jobs.get(name));
+    runChores();
+  }
+
   const poller = {
     name: 'poll',
     async runRound() {
-      if (paused) return;
-      const now = ctx.clock.now();
-      for (const { name, dueAt } of await schedule()) if (dueAt <= now) runLogged(jobs.get(name));
-      runChores();
+      if (!paused) await startWhatIsDue();
+      polledAt = performance.now();
     },
+    isStalled: () => performance.now() - polledAt > POLL_STALLED_MS,
   };
 
   return {
     add: (job) => jobs.set(job.name, createJob(ctx, job)),
     addChore: ({ name, run }) => chores.push({ name, runRound: () => run(ctx).then(() => 0) }),
     schedule,
+    /** The names of what has got nowhere for too long. */
+    stalled: () =>
+      [poller, ...jobs.values()].filter((job) => job.isStalled()).map(({ name }) => name),
     /** Does all that is due of one job, and resolves to how many rows that was. */
     async run(name) {
       const job = jobs.get(name);

@@ -3,6 +3,8 @@ import { isOutage } from './database/outage.js';
 import { raw, sql } from './sql.js';
 
 const LOOK_AGAIN_MS = 250;
+// Longer than a mail server may take over one mail.
+const STALLED_AFTER_MS = 30 * 60_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 10 * 60_000;
 
@@ -20,6 +22,8 @@ const LONGEST_RETRY_MS = 10 * 60_000;
 export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order = sql`due_at` }) {
   /** By id. Each process finds out for itself, so a restart retries everything. */
   const failures = new Map();
+  /** While a round runs: when a call last began, by `performance.now()`. */
+  let lastCallAt = Infinity;
 
   function rowsNotAside(underWay = []) {
     const now = ctx.clock.millis();
@@ -67,6 +71,7 @@ export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order
     let outage;
     const noteOutage = (error) => void (outage ??= error);
     function start(ids) {
+      lastCallAt = performance.now();
       const call = attempt(ids)
         .then((count) => (total += count), noteOutage)
         .finally(() => calls.delete(call));
@@ -79,6 +84,7 @@ export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order
       if (calls.size === 0) break;
       await Promise.race([...calls.keys(), sleep(LOOK_AGAIN_MS, null, { ref: false })]);
     } while (calls.size > 0);
+    lastCallAt = Infinity;
     if (outage) throw outage;
     return total;
   }
@@ -89,5 +95,6 @@ export function createJob(ctx, { name, rows, run, batch = 1, parallel = 1, order
     nextDueAt: () => sql`select due_at from ${rowsNotAside()} order by due_at limit 1`,
     /** Does rows that are due, and resolves to how many it did or put aside. */
     runRound,
+    isStalled: () => performance.now() - lastCallAt > STALLED_AFTER_MS,
   };
 }

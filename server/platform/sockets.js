@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { badInput, conflict, Refusal, SERVER_FAULT } from '#core/refusal.js';
 import { fieldMessages, id } from '#core/schemas/fields.js';
+import { isUnavailable, UNAVAILABLE } from './database/outage.js';
 import { gatherWrites } from './gatherWrites.js';
 
 const AUTH_WITHIN_MS = 10_000;
@@ -84,7 +85,15 @@ export function createSockets(log) {
     return handler.handle(connection, data);
   }
 
+  function explain(error) {
+    if (error instanceof Refusal) return error;
+    if (isUnavailable(error)) return UNAVAILABLE;
+    log.error({ err: error }, 'A frame could not be handled');
+    return SERVER_FAULT;
+  }
+
   async function receive(connection, data, authenticate) {
+    if (connection.dismissed) return;
     let frame;
     try {
       frame = JSON.parse(data);
@@ -95,9 +104,7 @@ export function createSockets(log) {
       if (connection.userId) await dispatch(connection, frame);
       else await signIn(connection, frame, authenticate);
     } catch (error) {
-      const refused = error instanceof Refusal;
-      if (!refused) log.error({ err: error }, 'A frame could not be handled');
-      const { code, message } = refused ? error : SERVER_FAULT;
+      const { code, message } = explain(error);
       const about = { clientId: frame?.clientId, topic: frame?.topic };
       connection.send({ type: 'error', code, message, ...error.details, ...about });
     }
@@ -121,19 +128,27 @@ export function createSockets(log) {
     /** Takes over a new WebSocket. `authenticate(token)` resolves to its session, or to null. */
     accept(socket, request, authenticate) {
       const connection = createConnection(socket, request.socket);
-      const deadline = setTimeout(() => connection.userId || socket.close(), AUTH_WITHIN_MS);
+      const deadline = setTimeout(() => connection.userId || connection.close(), AUTH_WITHIN_MS);
       let turn = Promise.resolve();
       let queued = 0;
       socket.on('message', (data) => {
         if (++queued > MAX_QUEUED_FRAMES) return socket.terminate();
         turn = turn.then(() => receive(connection, data, authenticate)).then(() => queued--);
       });
-      socket.on('close', () => {
+
+      function forget() {
         clearTimeout(deadline);
         connection.closed = true;
         people.remove(connection.userId, connection);
         for (const topic of connection.watched.keys()) unwatch(connection, ...topic.split(':'));
-      });
+      }
+      socket.on('close', forget);
+      // A client can ignore the close frame and go on sending, so nothing more is handled.
+      connection.close = (code) => {
+        connection.dismissed = true;
+        forget();
+        turn.then(() => socket.close(code));
+      };
     },
   };
 }
@@ -151,10 +166,9 @@ function createConnection(socket, tcpSocket) {
       gatherWrites(tcpSocket);
       socket.send(typeof frame === 'string' ? frame : JSON.stringify(frame));
     },
-    close: (code) => socket.close(code),
     refuse() {
       connection.send({ type: 'error', code: 'unauthorized', message: 'Sign in to continue.' });
-      socket.close(UNAUTHORIZED);
+      connection.close(UNAUTHORIZED);
     },
   };
   return connection;

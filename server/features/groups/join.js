@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import { demand, isMember } from '#core/access.js';
 import { unauthorized } from '#core/refusal.js';
+import { isBusy } from '#platform/database/outage.js';
 import { sql } from '#platform/sql.js';
 import { notify } from '../notices/notify.js';
 import { getStanding } from './access.js';
@@ -10,6 +11,7 @@ import { admit, getMembership } from './memberships.js';
 import { ORGANIZERS } from './sections.js';
 
 const MAX_BATCH = 100;
+const MIXED_BATCH_LOCK_MS = 50;
 
 /** Locks the person's standing, and resolves to them unless their account has just been deleted. */
 export async function lockNewcomer(tx, groupId, userId) {
@@ -79,9 +81,13 @@ const keyOf = ({ groupId, userId }) => groupId + userId;
 async function admitTogether(ctx, pairs) {
   const groupIds = pairs.map(({ groupId }) => groupId);
   const userIds = pairs.map(({ userId }) => userId);
-  const { found: admitted } = await ctx.transaction((tx) =>
-    lockThenRead(tx, { groups: groupIds, people: userIds }, () => admit(tx, pairs)),
-  );
+  // One group's lock must not keep another's newcomers waiting.
+  const lockMs = new Set(groupIds).size > 1 && MIXED_BATCH_LOCK_MS;
+  const admitAll = (tx) =>
+    lockThenRead(tx, { groups: groupIds, people: userIds }, () => admit(tx, pairs));
+  const { found: admitted } = await ctx
+    .transaction(admitAll, { lockMs })
+    .catch((error) => (lockMs && isBusy(error) ? { found: [] } : Promise.reject(error)));
   const byKey = new Map(admitted.map((membership) => [keyOf(membership), membership]));
   return pairs.map((pair) => byKey.get(keyOf(pair)) ?? null);
 }

@@ -8,8 +8,8 @@ export const MIGRATIONS = fileURLToPath(new URL('../../migrations/', import.meta
 /** Brings the schema up to date, and marks a new database as `demo` or `live` for good. */
 export function migrate(db, mode) {
   return db.transaction(async (tx) => {
-    // Processes that start together take turns.
-    await tx.run(sql`select pg_advisory_xact_lock(0)`);
+    // Processes that start together take turns, for as long as it takes.
+    await tx.script('set local lock_timeout = 0; select pg_advisory_xact_lock(0)');
     const postgrator = new Postgrator({
       driver: 'pg',
       migrationPattern: `${MIGRATIONS.replaceAll('\\', '/').replace(/[[\]{}()*?]/g, '[$&]')}*.sql`,

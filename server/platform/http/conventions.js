@@ -2,7 +2,7 @@ import compileSerializer from 'fast-json-stringify';
 import * as z from 'zod';
 import { badInput, notFound, Refusal, SERVER_FAULT } from '#core/refusal.js';
 import { fieldMessages } from '#core/schemas/fields.js';
-import { isOutage, UNAVAILABLE } from '../database/outage.js';
+import { isUnavailable, UNAVAILABLE } from '../database/outage.js';
 import { sendErrorPage, wantsPage } from './pages.js';
 
 const CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_many_requests' };
@@ -55,7 +55,7 @@ function errorBody(error, request, reply) {
     reply.code(status);
     return { code: CODES[status] ?? 'bad_input', message: error.message };
   }
-  if (isOutage(error)) {
+  if (isUnavailable(error)) {
     reply.code(503).header('retry-after', 2);
     return UNAVAILABLE;
   }
