@@ -11,7 +11,7 @@ import { PayoutPrompt } from '../items/PayoutPrompt';
 
 export function RefundsWaiting({ group, onReview }) {
   const { t } = useTranslation('market');
-  const count = useTakings(group.id)?.openRequests;
+  const count = useTakings(group.id).data?.openRequests;
   if (!count) return null;
   const action = { label: t('selling.review'), onPress: onReview };
   return <Band icon={Undo2} text={t('selling.requests', { count })} action={action} />;
@@ -20,7 +20,7 @@ export function RefundsWaiting({ group, onReview }) {
 export function DashboardSelling({ group }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const summary = useTakings(group.id);
+  const summary = useTakings(group.id).data;
   const opens = (screen) => () => navigation.navigate(screen, { groupId: group.id });
 
   return (

@@ -17,7 +17,7 @@ export function useGroupPayments(groupId, params) {
 export function useTakings(groupId) {
   const path = `${pathOf(groupId)}/summary`;
   useLiveView('payments', groupId, [path]);
-  return useApi(path).data;
+  return useApi(path);
 }
 
 /** Refunds a payment and takes back what it bought. The rest is as for `useConfirmed`. */

@@ -29,11 +29,11 @@ function Summary({ summary: { currency, grossCents, refundedCents, netCents, byT
 
 function Payments({ group }) {
   const { t } = useTranslation('market');
-  const summary = useTakings(group.id);
+  const { data: summary, isFetchedAfterMount } = useTakings(group.id);
   const [chosenTab, setTab] = useState(null);
-  // Chosen once, so that a request which comes or goes does not change the list being read.
-  if (summary && !chosenTab) setTab(summary.openRequests > 0 ? 'requests' : 'all');
-  const tab = chosenTab ?? 'all';
+  // It opens on the requests, if any. Once on All it stays, so a new request moves nothing.
+  if (!chosenTab && isFetchedAfterMount && summary?.openRequests === 0) setTab('all');
+  const tab = chosenTab ?? (summary?.openRequests > 0 ? 'requests' : 'all');
   const query = useGroupPayments(group.id, tab === 'requests' ? { refundRequest: 'open' } : {});
   const tabs = [
     { value: 'all', label: t('payments.tabs.all') },
