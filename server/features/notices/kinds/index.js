@@ -2,6 +2,7 @@ import { dateKinds } from './dates.js';
 import { eventKinds } from './events.js';
 import { groupKinds } from './groups.js';
 import { marketKinds } from './market.js';
+import { turnKinds } from './turns.js';
 
 /**
  * Every kind of notification. An entry has:
@@ -17,7 +18,7 @@ import { marketKinds } from './market.js';
  *
  * notifications/subjects.js says what the subjects hold.
  */
-export const KINDS = { ...eventKinds, ...dateKinds, ...marketKinds, ...groupKinds };
+export const KINDS = { ...eventKinds, ...turnKinds, ...dateKinds, ...marketKinds, ...groupKinds };
 
 export function kindOf({ kind }) {
   if (!Object.hasOwn(KINDS, kind)) throw new Error(`Unknown kind of notification: ${kind}`);
