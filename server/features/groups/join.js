@@ -4,22 +4,21 @@ import { unauthorized } from '#core/refusal.js';
 import { isBusy } from '#platform/database/outage.js';
 import { sql } from '#platform/sql.js';
 import { notify } from '../notices/notify.js';
-import { getStanding } from './access.js';
+import { getStanding, organizerIds } from './access.js';
 import { inviteEnded } from './invites.js';
+import { viewChanged } from './liveViews.js';
 import { lockThenRead } from './locks.js';
 import { admit, getMembership } from './memberships.js';
-import { ORGANIZERS } from './sections.js';
 
 const MAX_BATCH = 100;
 const MIXED_BATCH_LOCK_MS = 50;
 
-/** Locks the person's standing, and resolves to them unless their account has just been deleted. */
+/** Locks the person's standing, and refuses them if their account has just been deleted. */
 export async function lockNewcomer(tx, groupId, userId) {
   const { found: user } = await lockThenRead(tx, { groups: [groupId], people: [userId] }, () =>
-    tx.db.one(sql`select display_name from users where id = ${userId} and deleted_at is null`),
+    tx.db.one(sql`select id from users where id = ${userId} and deleted_at is null`),
   );
   if (!user) throw unauthorized();
-  return user;
 }
 
 async function joinByInvite(tx, { groupId, userId, inviteCode }) {
@@ -31,6 +30,7 @@ async function joinByInvite(tx, { groupId, userId, inviteCode }) {
   const { length } = await admit(tx, [{ groupId, userId }], { invited: true });
   await tx.db.run(sql`
     update invites set joined_count = joined_count + ${length} where id = ${invite.id}`);
+  viewChanged(tx, 'invites', groupId);
   return true;
 }
 
@@ -42,12 +42,11 @@ async function askToJoin(tx, { groupId, userId, note }) {
     set status = 'pending', note = excluded.note, joined_at = excluded.joined_at
     where m.status = 'none'`);
   if (!isNew) return;
-  const organizers = await tx.db.all(sql`
-    select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`);
+  const organizers = await organizerIds(tx, groupId);
   await notify(
     tx,
-    organizers.map((organizer) => ({
-      userId: organizer.userId,
+    organizers.map((organizerId) => ({
+      userId: organizerId,
       kind: 'join_request',
       link: `/group/${groupId}/members?status=pending`,
       actorId: userId,
@@ -56,6 +55,7 @@ async function askToJoin(tx, { groupId, userId, note }) {
     })),
   );
   tx.publish('memberships', userId);
+  viewChanged(tx, 'members', groupId);
 }
 
 /** Joins a public group or follows an invite; otherwise asks the organizers. */
