@@ -1,28 +1,16 @@
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
-import { badInput, Refusal } from '#core/refusal.js';
-import { clearUnusedPictures, readPicture, storePicture } from './store.js';
+import { MAX_UPLOAD_BYTES, PICTURE_WIDTHS } from '#core/pictures.js';
+import { withUploadedFile } from './receive.js';
+import { clearUnusedPictures, storePicture } from './store.js';
+import { readAtWidth } from './widths.js';
 
-const MAX_MEGABYTES = 15;
 const FOR_A_YEAR = 'private, max-age=31536000, immutable';
-
-async function readFile(request) {
-  try {
-    const part = await request.file();
-    return await part.toBuffer();
-  } catch (error) {
-    if (error.code !== 'FST_REQ_FILE_TOO_LARGE') {
-      throw badInput({ file: 'Send one picture as multipart form data, in a part named "file".' });
-    }
-    const message = `This file is larger than ${MAX_MEGABYTES} MB. Choose a smaller one.`;
-    throw new Refusal(413, 'too_large', message, { fields: { file: message } });
-  }
-}
 
 export async function uploads(app, ctx) {
   ctx.dueWork.addChore({ name: 'unused pictures', run: clearUnusedPictures });
   await app.register(multipart, {
-    limits: { fileSize: MAX_MEGABYTES * 2 ** 20, files: 1, fields: 5, fieldSize: 1024 },
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5, fieldSize: 1024 },
   });
 
   app.post('/uploads', {
@@ -32,7 +20,9 @@ export async function uploads(app, ctx) {
       response: { 201: z.object({ url: z.string() }) },
     },
     async handler(request, reply) {
-      const picture = await storePicture(ctx, request.userId, await readFile(request));
+      const picture = await withUploadedFile(request, (path) =>
+        storePicture(ctx, request.userId, path),
+      );
       return reply.code(201).send(picture);
     },
   });
@@ -43,10 +33,15 @@ export async function uploads(app, ctx) {
     schema: {
       summary: 'A picture, as JPEG; the small size is cropped for avatars',
       params: z.object({ name: z.string().regex(/^[\w.-]+$/) }),
-      querystring: z.object({ size: z.enum(['large', 'small']).default('large') }),
+      querystring: z.object({
+        size: z.enum(['large', 'small']).default('large'),
+        width: z.enum(PICTURE_WIDTHS.map(String)).optional(),
+      }),
     },
     async handler({ params, query, headers }, reply) {
-      const { bytes, isLasting } = await readPicture(ctx, `/uploads/${params.name}`, query.size);
+      const url = `/uploads/${params.name}`;
+      const wanted = { url, size: query.size, width: query.width && Number(query.width) };
+      const { bytes, isLasting } = await readAtWidth(ctx, wanted);
       // A chat picture may be deleted, so a browser asks each time whether it is still there.
       const etag = `"${params.name}"`;
       reply.headers({ etag, 'cache-control': isLasting ? FOR_A_YEAR : 'private, no-cache' });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { DAY } from '#core/time.js';
-import { asForm, plainPicture, uploadPicture } from '#testing/pictures.js';
+import { sql } from '#platform/sql.js';
+import { asForm, plainPicture, sampleHeic, uploadPicture } from '#testing/pictures.js';
 import { startTestServer } from '#testing/server.js';
 
 const server = await startTestServer();
@@ -10,6 +11,28 @@ const sam = await server.person('Sam');
 
 const download = async (url) => Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
 const statusOf = async (url) => (await server.visitor.try.get(url)).status;
+
+const upload = async (bytes) => (await sam.post('/uploads', asForm(bytes))).url;
+
+async function sizeOf(url) {
+  const { width, height } = await sharp(await download(url)).metadata();
+  return [width, height];
+}
+
+/** Red, green and blue at a point, each as 0 or 1. */
+async function colourAt(url, left, top) {
+  const pixel = sharp(await download(url)).extract({ left, top, width: 1, height: 1 });
+  return [...(await pixel.raw().toBuffer())].map((level) => Math.round(level / 255));
+}
+
+/** The JPEG with another size in its frame header. */
+function claimingSize(jpeg, width, height) {
+  const copy = Buffer.from(jpeg);
+  const frame = copy.findIndex((byte, at) => byte === 0xff && [0xc0, 0xc2].includes(copy[at + 1]));
+  copy.writeUInt16BE(height, frame + 5);
+  copy.writeUInt16BE(width, frame + 7);
+  return copy;
+}
 
 test('a phone photo comes back upright, smaller and without its position', async () => {
   const photo = await plainPicture(4000, 3000)
@@ -34,15 +57,62 @@ test('the kind of picture is read from its bytes, whatever it is called', async 
   }
 });
 
+test('a phone’s 9248×6936 photo is accepted', async () => {
+  const url = await upload(await plainPicture(9248, 6936).jpeg().toBuffer());
+  assert.deepEqual(await sizeOf(url), [1600, 1200]);
+});
+
+test('a HEIC photo is read', async () => {
+  const url = await upload(await sampleHeic('red-blue-642x240'));
+  assert.deepEqual(await sizeOf(url), [642, 240]);
+  assert.deepEqual(await colourAt(url, 300, 230), [1, 0, 0]);
+  assert.deepEqual(await colourAt(url, 340, 230), [0, 0, 1]);
+});
+
+test('a logo on a transparent ground stands out, whether it is white or black', async () => {
+  const margin = { top: 40, left: 40, right: 40, bottom: 40, background: '#0000' };
+  for (const [background, logo, ground] of [
+    ['white', 1, 0],
+    ['black', 0, 1],
+  ]) {
+    const square = sharp({ create: { width: 20, height: 20, channels: 4, background } });
+    const png = await square.extend(margin).png().toBuffer();
+    for (const bytes of [png, await sharp(png).toColourspace('b-w').toBuffer()]) {
+      const url = await upload(bytes);
+      assert.deepEqual(await colourAt(url, 50, 50), [logo, logo, logo]);
+      assert.deepEqual(await colourAt(url, 5, 5), [ground, ground, ground]);
+    }
+  }
+});
+
+test('a picture comes in a few widths, each made once and deleted with it', async () => {
+  const owner = await server.person();
+  const photo = await plainPicture(2000, 1000).jpeg().toBuffer();
+  const { url } = await owner.post('/uploads', asForm(photo));
+  const atOnce = await Promise.all([1, 2, 3].map(() => sizeOf(`${url}?width=800`)));
+  assert.deepEqual(atOnce, Array(3).fill([800, 400]));
+  assert.deepEqual(await sizeOf(`${url}?size=small&width=96`), [96, 96]);
+  assert.equal(await statusOf(`${url}?width=801`), 400);
+
+  await server.db.run(sql`update uploads set large = '' where url = ${url}`);
+  assert.deepEqual(await sizeOf(`${url}?width=800`), [800, 400]);
+  await owner.delete('/account');
+  assert.equal(await statusOf(`${url}?width=800`), 404);
+});
+
 test('what is no usable picture is refused with the cause', async () => {
   const jpeg = await plainPicture(800, 800).jpeg().toBuffer();
+  const progressive = await plainPicture().jpeg({ progressive: true }).toBuffer();
   const cases = [
-    [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1'), 400, /HEIC/],
+    [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1'), 400, /not a JPEG/],
+    [(await sampleHeic('teal-9248x6936')).subarray(0, 1000), 400, /damaged|not a JPEG/],
     ['name,email\n', 400, /not a JPEG/],
     ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 400, /not a JPEG/],
     ['', 400, /empty/],
     [jpeg.subarray(0, jpeg.length / 2), 400, /damaged/],
-    [await plainPicture(9000, 8000).png({ compressionLevel: 1 }).toBuffer(), 400, /64 megapixels/],
+    [claimingSize(jpeg, 16_000, 16_000), 400, /more than 200 megapixels/],
+    [claimingSize(progressive, 16_000, 12_000), 400, /more than 140 megapixels/],
+    [claimingSize(jpeg, 40_000, 8), 400, /30,000 pixels/],
     [Buffer.alloc(15 * 2 ** 20 + 1), 413, /15 MB/],
   ];
   for (const [bytes, expected, cause] of cases) {
