@@ -4,7 +4,14 @@ const { withEntitlementsPlist } = require('expo/config-plugins');
 const PAGE = '#201925';
 const APP_ID = process.env.APP_ID ?? 'com.example.activitygroupevents';
 const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
-const SHARED_PATHS = ['/group/', '/event/', '/listing/', '/experience/', '/invite/'];
+const SHARED_PATHS = [
+  '/group/',
+  '/event/',
+  '/listing/',
+  '/experience/',
+  '/invite/',
+  '/sign-in/link',
+];
 
 const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : null;
 // Share links open in the app only when they are HTTPS links to the app's own server.

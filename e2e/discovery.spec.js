@@ -1,4 +1,13 @@
-import { button, checkScreen, expect, onboard, signIn, tab, test } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  chooseInterest,
+  expect,
+  onboard,
+  signIn,
+  tab,
+  test,
+} from './support/index.js';
 
 const openTab = (page, name) => tab(page, name).click();
 
@@ -33,7 +42,8 @@ test('acceptance check 1: a new user grants location, picks Soccer, and sees the
   }
   await page.goto('/sign-in');
   await signIn(page);
-  await onboard(page, { interest: 'Soccer' });
+  await onboard(page);
+  await chooseInterest(page, 'Soccer');
 
   await expectRows(page, /\w+ United/, ['Corner United', 'Midway United', 'Edge United']);
   await expect(button(page, /Midway United/).last()).toContainText('12 km');

@@ -1,4 +1,12 @@
-import { button, checkScreen, expect, onboard, signIn, test } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  chooseInterest,
+  expect,
+  onboard,
+  signIn,
+  test,
+} from './support/index.js';
 
 test('a new person signs in, finds a group, joins it and RSVPs from Following', async ({
   page,
@@ -13,6 +21,7 @@ test('a new person signs in, finds a group, joins it and RSVPs from Following', 
   await page.goto('/sign-in');
   await signIn(page);
   await onboard(page, { name: 'Sam' });
+  await chooseInterest(page);
   await page
     .getByRole('button', { name: /Riverside Kickabout/ })
     .last()

@@ -30,11 +30,15 @@ test('a new person signs in with the mailed code, and answers the welcome questi
   await checkScreen(page, 'sign-in-code');
   await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)}`);
 
-  await button(page, 'Next').click();
+  await expect(page).toHaveURL('/welcome');
+  await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toHaveText('Enter your name.');
   await page.getByRole('textbox', { name: 'Your name' }).fill('  Zoë   Müller ');
   await checkScreen(page, 'onboarding-name');
-  await button(page, 'Next').click();
+  await button(page, 'Continue').click();
+  await expect(page).toHaveURL('/profile');
+
+  await button(page, 'Discover').click();
   await button(page, 'Next').click();
   await expect(page.getByRole('alert')).toHaveText('Choose at least one activity.');
   await page.getByRole('checkbox', { name: 'Tennis' }).click();
@@ -52,7 +56,8 @@ test('a new person signs in with the mailed code, and answers the welcome questi
   await checkScreen(page, 'onboarding-home');
   await button(page, 'Let’s go').click();
 
-  await expect(page).toHaveURL('/profile');
+  await expect(page).toHaveURL('/discover');
+  await button(page, 'Profile').click();
   await expect(page.getByText('Zoë Müller')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Interests/ })).toContainText(
     'Tennis, Yoga, Pétanque',
@@ -69,8 +74,7 @@ test('someone who refuses location is told what to do, and can go on without a h
   await context.clearPermissions();
   await page.goto('/sign-in');
   await signIn(page);
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Sam');
-  await button(page, 'Next').click();
+  await onboard(page);
   await page.getByRole('checkbox', { name: 'Soccer' }).click();
   await button(page, 'Next').click();
   await button(page, 'Use my location').click();

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Header, Loaded, Screen, SignInPrompt, TopHeader } from '../components/ui';
+import { useInterestsPrompt } from '../hooks/account/useInterestsPrompt';
 import { useMeQuery, useSignedIn } from '../hooks/useSession';
 import { enterAndReturn } from '../services/links';
 import { layout } from '../styles/theme';
@@ -35,6 +36,7 @@ export function SignedInGate({ children }) {
 export function TabGate({ tab, children }) {
   const { t } = useTranslation();
   const signedIn = useSignedIn();
+  useInterestsPrompt(tab.name === 'Discover');
   // On the web the other tabs stay in the page, where the keyboard would reach them.
   const hidden = !useIsFocused() && Platform.OS === 'web';
 

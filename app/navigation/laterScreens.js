@@ -1,6 +1,8 @@
 // The screens that a browser fetches as a second file, by route name.
 
+export { InterestsScreen as Interests } from '../screens/account/InterestsScreen';
 export { OnboardingScreen as Onboarding } from '../screens/account/OnboardingScreen';
+export { SignInLinkScreen as SignInLink } from '../screens/account/SignInLinkScreen';
 export { SignInScreen as SignIn } from '../screens/account/SignInScreen';
 export { BlockedScreen as Blocked } from '../screens/community/BlockedScreen';
 export { BoardScreen as Board } from '../screens/community/BoardScreen';

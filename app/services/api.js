@@ -64,6 +64,7 @@ async function post(url, data = {}, params) {
 export const api = {
   get: (url, params, options) => request({ method: 'get', url, params }, options),
   post,
+  postAs: (token, url) => request({ method: 'post', url, data: {} }, { token }),
   put: (url, data = {}, params) => request({ method: 'put', url, data, params }),
   patch: (url, data, params) => request({ method: 'patch', url, data, params }),
   delete: (url, params, data) => request({ method: 'delete', url, params, data }),

@@ -1,23 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { StackActions } from '@react-navigation/native';
 import { useSessionStore } from '../stores/session';
 import { getCached } from './cache';
+import { clearDestination, keepDestination, readDestination } from './destination';
 import { logger } from './logger';
 import { currentPath, goHome, goTo, navigationRef, untilNavigable } from './navigation';
 
-const PENDING_LINK = 'pending-link';
-const ENTRY_SCREENS = ['SignIn', 'Onboarding'];
+const ENTRY_SCREENS = ['SignIn', 'SignInLink', 'Onboarding'];
 
 /** What a visitor tapped before signing in. Unlike the link, it does not outlive the app. */
 let pendingAction = null;
 
-/** The same as data, `{name, input, path}`, for a sign-in that leaves the page and so loses functions. */
-let pendingTap = null;
+/** The stored tap, for a sign-in that left the page and so lost the function above. */
 let returnedTap = null;
-
-export const readPendingTap = () => pendingTap;
-
-export const restorePendingTap = (tap) => void (pendingTap = tap);
 
 /** Gives the tap once, and only to the screen that the sign-in came back to. */
 export function takeReturnedTap(name, routeKey) {
@@ -27,7 +21,7 @@ export function takeReturnedTap(name, routeKey) {
   return tap;
 }
 
-export const isOnboarded = (user) => Boolean(user?.displayName) && user.interests.length > 0;
+export const isOnboarded = (user) => Boolean(user?.displayName);
 
 /** The screen that the person must pass before they can act, if any. */
 function nextEntryScreen() {
@@ -39,13 +33,14 @@ function nextEntryScreen() {
 const isEntering = () => ENTRY_SCREENS.includes(navigationRef.getCurrentRoute()?.name);
 
 function showEntryScreen(name) {
-  if (navigationRef.getCurrentRoute().name === name) return;
+  const shown = navigationRef.getCurrentRoute().name;
+  if (shown === name || (shown === 'SignInLink' && name === 'SignIn')) return;
   navigationRef.dispatch(isEntering() ? StackActions.replace(name) : StackActions.push(name));
 }
 
 export function forgetDestination() {
-  pendingAction = pendingTap = null;
-  return AsyncStorage.removeItem(PENDING_LINK);
+  pendingAction = null;
+  return clearDestination();
 }
 
 function leaveEntryScreens() {
@@ -59,14 +54,15 @@ async function takeNextStep() {
   const entryScreen = nextEntryScreen();
   if (entryScreen) return showEntryScreen(entryScreen);
 
-  const [action, tap] = [pendingAction, pendingTap];
-  const path = await AsyncStorage.getItem(PENDING_LINK);
+  const action = pendingAction;
+  const { path, tap } = await readDestination();
   await forgetDestination();
   leaveEntryScreens();
-  if (path) goTo(path);
+  // Without a path, another tab may have got there first, and done what was tapped.
+  if (!path) return;
+  goTo(path);
   if (action) action();
-  else if (tap && tap.path === path)
-    returnedTap = { ...tap, routeKey: navigationRef.getCurrentRoute().key };
+  else if (tap) returnedTap = { ...tap, routeKey: navigationRef.getCurrentRoute().key };
 }
 
 let lastTurn = Promise.resolve();
@@ -83,8 +79,8 @@ export const continueEntry = () => inTurn(takeNextStep);
 /** Opens an app path as a signed-in person, whatever has to happen first. */
 export const openLink = (path) =>
   inTurn(async () => {
-    pendingAction = pendingTap = null;
-    await AsyncStorage.setItem(PENDING_LINK, path);
+    pendingAction = null;
+    await keepDestination(path);
     await takeNextStep();
   });
 
@@ -92,20 +88,31 @@ export const openLink = (path) =>
 export const resumePendingLink = () =>
   inTurn(async () => {
     const atHome = ['Home', 'Tabs'].includes(navigationRef.getRootState().routes.at(-1).name);
-    if (atHome && (await AsyncStorage.getItem(PENDING_LINK))) await takeNextStep();
+    if (atHome && (await readDestination()).path) await takeNextStep();
   });
 
+async function enterFromHere(action = null, tap = null) {
+  if (!isEntering()) {
+    pendingAction = action;
+    await keepDestination(currentPath(), tap);
+  }
+  await takeNextStep();
+}
+
 /** Goes through sign-in or onboarding, and then comes back to the screen that is open now. */
-export const enterAndReturn = () =>
+export const enterAndReturn = () => inTurn(() => enterFromHere());
+
+let lastClosedScreen = null;
+
+/** For a screen that turned a visitor away, who may be a member. Whoever backs out is not asked again. */
+export const enterOnceAndReturn = () =>
   inTurn(async () => {
-    if (!isEntering()) await AsyncStorage.setItem(PENDING_LINK, currentPath());
-    await takeNextStep();
+    const { key } = navigationRef.getCurrentRoute();
+    if (!nextEntryScreen() || isEntering() || key === lastClosedScreen) return;
+    lastClosedScreen = key;
+    await enterFromHere();
   });
 
 /** Runs `action` now or, for a visitor, once they have signed in and come back. */
-export function requireSignIn(action, tap = null) {
-  if (!nextEntryScreen()) return action?.();
-  pendingAction = action;
-  pendingTap = tap && { ...tap, path: currentPath() };
-  return enterAndReturn();
-}
+export const requireSignIn = (action, tap) =>
+  nextEntryScreen() ? inTurn(() => enterFromHere(action, tap)) : action?.();

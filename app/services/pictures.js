@@ -12,13 +12,15 @@ export async function choosePicture() {
   });
   if (!assets) return null;
 
-  // iPhones hand over HEIC, which the server cannot read, at sizes that are slow to send.
+  // Phones hand over photos at sizes that are slow to send.
   const [{ uri, width, height }] = assets;
   const edit = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
     edit.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
   const image = await edit.renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return { uri: jpeg.uri, name: 'picture.jpg', type: 'image/jpeg' };
+  // As JPEG, a logo would lose its transparent ground before the server could choose one.
+  const format = /\.(png|webp|gif)$/i.test(uri) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: 0.85 });
+  return { uri: saved.uri, name: `picture.${format}`, type: `image/${format}` };
 }

@@ -1,10 +1,11 @@
-/** Gives the chosen file as it is: the server resizes it, or says why it cannot. */
-export function choosePicture() {
+import { LARGE_SIDE, MAX_UPLOAD_BYTES } from '@activity-group-events/core/pictures.js';
+
+function chooseFile() {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
-    // Safari converts an iPhone's HEIC photos when these are all that is accepted.
-    input.accept = 'image/jpeg,image/png,image/webp,image/gif';
+    // Windows has no media type for HEIC.
+    input.accept = 'image/*,.heic,.heif';
     input.hidden = true;
     input.onchange = input.oncancel = () => {
       input.remove();
@@ -13,4 +14,19 @@ export function choosePicture() {
     document.body.append(input);
     input.click();
   });
+}
+
+async function shrink(file) {
+  const picture = await createImageBitmap(file);
+  const scale = Math.min(1, LARGE_SIDE / Math.max(picture.width, picture.height));
+  const canvas = new OffscreenCanvas(picture.width * scale, picture.height * scale);
+  const context = Object.assign(canvas.getContext('2d'), { imageSmoothingQuality: 'high' });
+  context.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  return canvas.convertToBlob();
+}
+
+/** Gives the chosen file, made smaller only if it is too heavy to send. The server judges the rest. */
+export async function choosePicture() {
+  const file = await chooseFile();
+  return file?.size > MAX_UPLOAD_BYTES ? shrink(file).catch(() => file) : file;
 }

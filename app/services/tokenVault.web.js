@@ -1,7 +1,8 @@
-const KEY = 'session-token';
+const vaultAt = (key) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (token) => localStorage.setItem(key, token),
+  clear: async () => localStorage.removeItem(key),
+});
 
-export const tokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};
+export const tokenVault = vaultAt('session-token');
+export const endedVault = vaultAt('ended-tokens');

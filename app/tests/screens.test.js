@@ -48,8 +48,8 @@ async function visit(phone, { name, url, isTab }) {
   await phone.until(() => expect(phone.route().name).not.toBe(name));
 }
 
-// The journeys pass through these two.
-const isEntry = ({ name }) => name === 'SignIn' || name === 'Onboarding';
+// The journeys pass through these.
+const isEntry = ({ name }) => ['SignIn', 'SignInLink', 'Onboarding', 'Interests'].includes(name);
 
 test('an organizer opens every screen by its link', async () => {
   const { owner, ids } = await busyGroup();

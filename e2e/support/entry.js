@@ -11,10 +11,14 @@ export async function signIn(page, email = newEmail()) {
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill('000000');
 }
 
-/** Answers Onboarding's questions, with the device's position as home. */
-export async function onboard(page, { name = 'Sam', interest = 'Soccer' } = {}) {
+/** Gives a new person's name. */
+export async function onboard(page, { name = 'Sam' } = {}) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
-  await button(page, 'Next').click();
+  await button(page, 'Continue').click();
+}
+
+/** Answers what Discover first asks, with the device's position as home. */
+export async function chooseInterest(page, interest = 'Soccer') {
   await page.getByRole('checkbox', { name: interest, exact: true }).click();
   await button(page, 'Next').click();
   await button(page, 'Use my location').click();

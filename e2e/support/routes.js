@@ -4,7 +4,9 @@
  */
 export const ROUTES = {
   SignIn: { path: '/sign-in', visitor: true },
+  SignInLink: { path: '/sign-in/link', visitor: true },
   Onboarding: { path: '/welcome', visitor: true },
+  Interests: { path: '/welcome/interests', loadsNothing: true },
   Discover: { path: '/discover' },
   Following: { path: '/following' },
   Activities: { path: '/activities', write: 'Leave waitlist' },

@@ -2,17 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useApi';
-import { deleteAccount } from '../../services/session';
-import { Button, Card, confirm, LinkRow, Note, Sheet, toast, toastError } from '../ui';
+import { useDeleteAccount } from '../../hooks/account/useProfile';
+import { Button, Card, confirm, LinkRow, Note, Sheet, toast } from '../ui';
 
 export function DeleteAccount() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const deletion = useAction(deleteAccount, {
-    onSuccess: () => toast(t('delete.done')),
-    onError: (error) => void (error.groups || toastError(error)),
-  });
+  const deletion = useDeleteAccount(() => toast(t('delete.done')));
   const owned = deletion.error?.groups;
 
   async function ask() {

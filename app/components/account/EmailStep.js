@@ -1,23 +1,17 @@
-import { codeRequest } from '@activity-group-events/core/schemas/accounts.js';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../hooks/useForm';
-import { api } from '../../services/api';
+import { useEmailForm } from '../../hooks/account/useSignIn';
 import { Button, FormError, Header, Question, Screen, TextField } from '../ui';
 
-export function EmailStep({ email, onSent, onBack }) {
+export function EmailStep({ email, reason, onSent, onBack }) {
   const { t } = useTranslation('account');
-  const form = useForm({
-    schema: codeRequest,
-    initial: { email },
-    async onSubmit(body) {
-      await api.post('/auth/email-code', body);
-      onSent(body.email);
-    },
-  });
+  const form = useEmailForm(email, onSent);
 
   return (
     <Screen header={<Header onBack={onBack} />}>
-      <Question title={t('email.title')} hint={t('email.body')} />
+      <Question
+        title={t(reason ? 'email.confirm' : 'email.title')}
+        hint={reason ?? t('email.body')}
+      />
       <TextField
         {...form.field('email')}
         label={t('email.label')}

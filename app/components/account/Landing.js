@@ -9,7 +9,7 @@ import { ProviderButton } from './ProviderButton';
 
 const SHOWN = ['soccer', 'tennis', 'running', 'yoga', 'cycling'].map(activityOf);
 
-export function Landing({ onEmail }) {
+export function Landing({ onEmail, onUnproved }) {
   const { t } = useTranslation('account');
   return (
     <Screen header={<Header close />}>
@@ -31,7 +31,7 @@ export function Landing({ onEmail }) {
       </View>
       <View style={layout.stack}>
         <Button icon={Mail} label={t('signIn.withEmail')} onPress={onEmail} />
-        <ProviderButton />
+        <ProviderButton onUnproved={onUnproved} />
         <LegalLinks agreeing />
       </View>
     </Screen>

@@ -1,10 +1,10 @@
+import { readableEmail } from '@activity-group-events/core/schemas/accounts.js';
 import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useApi';
+import { useSavePhoto } from '../../hooks/account/useProfile';
 import { useUpload } from '../../hooks/useUpload';
-import { saveProfile } from '../../services/profile';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
 import { Avatar, Button, Card, Divider, Tap, Text } from '../ui';
@@ -12,7 +12,7 @@ import { Avatar, Button, Card, Divider, Tap, Text } from '../ui';
 function Photo({ me }) {
   const { t } = useTranslation();
   const { pick, busy } = useUpload();
-  const save = useAction((photoUrl) => saveProfile({ photoUrl }));
+  const save = useSavePhoto();
 
   async function change() {
     const url = await pick();
@@ -69,7 +69,7 @@ export function ProfileCard({ me, onEditName }) {
       <Divider />
       <View>
         <Text variant="label" center>
-          {me.email}
+          {readableEmail(me.email)}
         </Text>
         <Text variant="small" color="muted" center>
           {t('profile.emailPrivate')}

@@ -1,7 +1,6 @@
-import { profileChanges } from '@activity-group-events/core/schemas/accounts.js';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../hooks/useForm';
-import { homeOf, saveProfile, toProfileChanges } from '../../services/profile';
+import { useProfileForm } from '../../hooks/account/useProfile';
+import { homeOf } from '../../services/profile';
 import { FormSheet } from '../fields/FormSheet';
 import { ActivityPicker, PlacePicker, RadiusPicker } from '../ui';
 import { NameField } from './NameField';
@@ -11,12 +10,7 @@ const PICKERS = { interests: ActivityPicker, home: PlacePicker, radiusKm: Radius
 /** Edits one part of the profile in a sheet. */
 export function ProfileEditor({ me, field, onClose }) {
   const { t } = useTranslation('account');
-  const form = useForm({
-    schema: profileChanges,
-    initial: { [field]: field === 'home' ? homeOf(me) : me[field] },
-    toInput: toProfileChanges,
-    onSubmit: (changes) => saveProfile(changes).then(onClose),
-  });
+  const form = useProfileForm({ [field]: field === 'home' ? homeOf(me) : me[field] }, onClose);
   const Picker = PICKERS[field];
 
   return (

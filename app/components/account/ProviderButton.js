@@ -1,22 +1,13 @@
-import { useRoute } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useApi';
+import { useProviderSignIn } from '../../hooks/account/useSignIn';
 import { useConfig } from '../../hooks/useConfig';
-import { signInWithProvider, takeProviderAnswer } from '../../services/providerSignIn';
 import { Button, FormError } from '../ui';
 
-export function ProviderButton() {
+export function ProviderButton({ onUnproved }) {
   const { t } = useTranslation('account');
-  const { params } = useRoute();
   const { provider } = useConfig();
-  const { mutate: run, isPending, error } = useAction((step) => step(), { onError: null });
-
-  useEffect(() => {
-    const finish = takeProviderAnswer(params);
-    if (finish) run(finish);
-  }, [params, run]);
+  const { start, isPending, error } = useProviderSignIn(onUnproved);
 
   if (!provider) return null;
   return (
@@ -27,7 +18,7 @@ export function ProviderButton() {
         icon={KeyRound}
         label={t('signIn.withProvider', provider)}
         busy={isPending}
-        onPress={() => run(signInWithProvider)}
+        onPress={start}
       />
       <FormError message={error?.message} />
     </>

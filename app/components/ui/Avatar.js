@@ -25,7 +25,7 @@ export function Avatar({ person, size = 40, ring, style }) {
         <User size={size / 2} color={colors.muted} />
       )}
       {person?.photoUrl && (
-        <Picture url={`${person.photoUrl}?size=small`} style={StyleSheet.absoluteFill} />
+        <Picture url={person.photoUrl} box={disc} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -1,15 +1,20 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { serverUrl } from '../../config';
 import { activityOf } from '../../constants/activities';
 import { SCENES } from '../../constants/scenes';
-import { colors, layout, radius, tint } from '../../styles/theme';
+import { colors, layout, radius, size, tint } from '../../styles/theme';
+import { pictureAddress } from '../../utils/pictureAddress';
 import { Gradient } from './Gradient';
 
-/** An uploaded picture. Without a `label` it is decoration. */
-export function Picture({ url, label = '', ...props }) {
-  return <Image source={serverUrl(url)} accessibilityLabel={label} recyclingKey={url} {...props} />;
+/**
+ * An uploaded picture, fetched at the size that its `style` gives, or else its `box`. Without a
+ * `label` it is decoration.
+ */
+export function Picture({ url, box, label = '', ...props }) {
+  const source = serverUrl(pictureAddress(url, box ?? StyleSheet.flatten(props.style)));
+  return <Image source={source} accessibilityLabel={label} recyclingKey={url} {...props} />;
 }
 
 /** Where the activity happens, in its colour, with its icon in the middle. */
@@ -46,10 +51,11 @@ function Drawing({ activityType, height }) {
 }
 
 export function Cover({ url, activityType, height = 180, style, children }) {
+  const width = Math.min(useWindowDimensions().width, size.column);
   return (
     <View style={[styles.cover, { height }, style]}>
       <Drawing activityType={activityType} height={height} />
-      {url ? <Picture url={url} style={StyleSheet.absoluteFill} /> : null}
+      {url ? <Picture url={url} box={{ width }} style={StyleSheet.absoluteFill} /> : null}
       {children}
     </View>
   );

@@ -3,10 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { isWithdrawn, retryAll } from '../../services/cache';
-import { enterAndReturn } from '../../services/links';
+import { enterAndReturn, enterOnceAndReturn } from '../../services/links';
 import { goTo } from '../../services/navigation';
 import { colors, layout, space } from '../../styles/theme';
 import { Button } from './Button';
@@ -38,8 +39,11 @@ export function Loading() {
 }
 
 /** Trying again would not help, so this leads to the group that one could join, or to others. */
-function Withdrawn({ error: { status, message, groupId } }) {
+function Withdrawn({ error: { status, code, message, groupId } }) {
   const { t } = useTranslation();
+  useEffect(() => {
+    if (code === 'members_only') enterOnceAndReturn();
+  }, [code]);
   const action = {
     label: t(groupId ? 'errors.viewGroup' : 'errors.discover'),
     onPress: () => goTo(groupId ? `/group/${groupId}` : '/discover'),

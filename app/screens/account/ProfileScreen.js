@@ -20,6 +20,7 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation('account');
   const { data: me, refetch } = useMeQuery();
   const [editing, setEditing] = useState(null);
+  const interests = me.interests.map((id) => activityOf(id).label).join(', ');
 
   const editRow = (field, icon, hint) => (
     <LinkRow
@@ -48,9 +49,9 @@ export function ProfileScreen({ navigation }) {
     <Screen tab header={<TopHeader />} onRefresh={refetch}>
       <ProfileCard me={me} onEditName={() => setEditing('displayName')} />
       <Card flush>
-        {editRow('interests', Heart, me.interests.map((id) => activityOf(id).label).join(', '))}
+        {editRow('interests', Heart, interests || t('profile.notSet'))}
         <Divider />
-        {editRow('home', House, me.homeLabel ?? t('profile.noHome'))}
+        {editRow('home', House, me.homeLabel ?? t('profile.notSet'))}
         <Divider />
         {editRow('radiusKm', Radar, t('common:within', { distance: me.radiusKm }))}
       </Card>

@@ -1,4 +1,5 @@
 import { Refusal } from '#core/refusal.js';
+import { LINK_PATH } from '#core/signIn.js';
 import { SHARED_KINDS } from './previews.js';
 
 const config = { auth: 'none' };
@@ -14,7 +15,8 @@ export function appLinkRoutes(app, ctx) {
     async handler() {
       const { appleAppId } = ctx.config.appLinks ?? {};
       if (!appleAppId) throw notPublished();
-      const components = SHARED_KINDS.map((kind) => ({ '/': `/${kind}/*` }));
+      const paths = [...SHARED_KINDS.map((kind) => `/${kind}/*`), LINK_PATH];
+      const components = paths.map((path) => ({ '/': path }));
       return { applinks: { details: [{ appIDs: [appleAppId], components }] } };
     },
   });

@@ -18,6 +18,7 @@ const decoder = new PQueue({ concurrency: 1 });
 async function shrinkHeic(path, header) {
   const worker = new Worker(new URL('./heicWorker.js', import.meta.url), {
     workerData: { path, header },
+    resourceLimits: { codeRangeSizeMb: 16 },
   });
   try {
     const [picture] = await once(worker, 'message');
