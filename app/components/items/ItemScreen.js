@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembersOnlyRedirect } from '../../hooks/useMembersOnlyRedirect';
 import { shareItem } from '../../services/share';
 import { OpenInApp } from './OpenInApp';
-import { hasData, Header, IconButton, Loaded, Screen, Section, Writing } from '../ui';
+import { hasData, Header, IconButton, Loaded, Screen, SignInButton, Section, Writing } from '../ui';
 
 /** Draws `children(item)`, a whole screen, once the query has its item. */
 export function ItemGate({ query, title, children }) {
@@ -23,6 +23,7 @@ export function ItemHeader({ kind, item, edit }) {
   return (
     <Header>
       <OpenInApp />
+      <SignInButton />
       {edit ? <IconButton online icon={Pencil} {...edit} /> : null}
       <IconButton icon={Share2} label={t('share')} onPress={() => shareItem(kind, item)} />
     </Header>

@@ -21,6 +21,7 @@ export { HiddenWhenNarrow, useIsNarrow, useTextScale } from './Narrow';
 export { Screen } from './Screen';
 export { LinkRow, Stepper, Toggle } from './SettingRows';
 export { Sheet } from './Sheet';
+export { SignInButton } from './SignInButton';
 export { Empty, Failed, hasData, Loaded, Loading, SignInPrompt } from './States';
 export { Question, StepForm, Success } from './StepForm';
 export { Tabs } from './Tabs';

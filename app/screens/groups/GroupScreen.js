@@ -13,7 +13,16 @@ import { JoinRequestSheet } from '../../components/groups/JoinRequestSheet';
 import { MembershipPanel } from '../../components/groups/MembershipPanel';
 import { OpenInApp } from '../../components/items/OpenInApp';
 import { GroupMarket, GroupPlans } from '../../components/market/GroupMarket';
-import { Button, Empty, Header, IconButton, Loaded, Screen, Tabs } from '../../components/ui';
+import {
+  Button,
+  Empty,
+  Header,
+  IconButton,
+  Loaded,
+  Screen,
+  SignInButton,
+  Tabs,
+} from '../../components/ui';
 import { useLiveGroup } from '../../hooks/groups/useGroup';
 import { useLeave } from '../../hooks/groups/useMembership';
 import { shareLink } from '../../services/share';
@@ -81,6 +90,7 @@ export function GroupScreen({ route, navigation }) {
   const header = (
     <Header>
       <OpenInApp />
+      <SignInButton />
       {query.data && (
         <IconButton
           icon={Share2}
