@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '#core/time.js';
 import { buy, checkOut } from '#testing/market.js';
 import { button, checkScreen, expect, field, status, tab, test } from './support/index.js';
 import { cardPage, figure, pay, shopAt } from './support/market.js';
@@ -47,6 +48,30 @@ test('an event that is made free while its card page is open asks for nothing mo
   await button(page, 'See the event').click();
   await expect(status(page, 'Going')).toBeVisible();
   expect(await shop.payments()).toEqual([]);
+});
+
+test('a request is a retry just after it failed, and a new one twenty minutes later', async ({
+  server,
+  spot,
+  person,
+}) => {
+  const plan = await (await shopAt(server, spot)).plan();
+  const { page } = await person('Sam');
+  await page.route('**/payments', (route) =>
+    route.fulfill({ status: 503, json: { code: 'processor_unavailable', message: '' } }),
+  );
+  await page.goto(`/checkout/membership/${plan.id}`);
+  async function keyOfATry() {
+    const answered = page.waitForResponse('**/payments');
+    await button(page, 'Pay £15.00').click();
+    const key = await (await answered).request().headerValue('idempotency-key');
+    await expect(page.getByText(/Card payments aren’t answering/)).toBeVisible();
+    return key;
+  }
+  const first = await keyOfATry();
+  expect(await keyOfATry()).toBe(first);
+  await page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
+  expect(await keyOfATry()).not.toBe(first);
 });
 
 test('the app’s policy lets the card page’s frame go on to a bank’s page', async ({ page }) => {

@@ -3,17 +3,20 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccount } from '../../hooks/account/useProfile';
+import { useLosses } from '../../hooks/following/useLosses';
 import { Button, Card, confirm, LinkRow, Note, Sheet, toast } from '../ui';
 
 export function DeleteAccount() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const deletion = useDeleteAccount(() => toast(t('delete.done')));
+  const losses = useLosses('account_deleted');
   const owned = deletion.error?.groups;
 
   async function ask() {
     const question = { ...t('delete.question', { returnObjects: true }), danger: true };
-    if (await confirm(question)) deletion.mutate();
+    const body = [question.body, ...(await losses())].join('\n\n');
+    if (await confirm({ ...question, body })) deletion.mutate();
   }
 
   function manage(groupId) {

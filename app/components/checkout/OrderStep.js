@@ -65,7 +65,9 @@ function RefundTerms({ item }) {
       : t('events:deadline.refundOver');
   return (
     <Text variant="small" color="muted">
-      {refundUntil ? eventTerms() : t('checkout.refunds.other')}
+      {refundUntil
+        ? eventTerms()
+        : t(`checkout.refunds.${item.periodDays ? 'membership' : 'other'}`)}
     </Text>
   );
 }

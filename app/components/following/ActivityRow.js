@@ -37,7 +37,7 @@ function tagsOf(activity, t, now) {
   const refund = paymentStatus === 'refunded' ? totalCents > 0 && 'done' : refundRequest;
   return [
     {
-      label: t(state === 'removed' ? 'market:state.removed' : `activities.state.${state}`, {
+      label: t(`activities.state.${state}`, {
         time,
       }),
       tone: TONES[state] ?? 'muted',

@@ -8,7 +8,7 @@ import { patchCached, queryClient, refresh } from '../../services/cache';
 import { haptics } from '../../services/haptics';
 import { askForNotifications } from '../../services/notifications/display';
 import { confirm, toast, toastError } from '../../stores/overlays';
-import { useLosses } from '../market/useLosses';
+import { useLosses } from '../following/useLosses';
 import { useAction } from '../useApi';
 import { GROUP_VIEWS, groupPath } from './useGroup';
 
@@ -95,7 +95,7 @@ export function useLeave(group) {
     if (isOwner(myMembership)) return offerHandover();
     const lines = [
       t(`join.leaveBody.${visibility}`),
-      ...(visibility === 'private' ? losses() : []),
+      ...(visibility === 'private' ? await losses() : []),
       myMembership.tier === 'paid' && t('join.leavePaid'),
     ];
     const agreed = await confirm({

@@ -3,8 +3,7 @@ import { i18n } from '../../locales/i18n';
 import { serverNow } from '../../stores/clock';
 import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
-import { useMyActivities } from '../following/useMyActivities';
-import { useSignedIn } from '../useSession';
+import { useMyActivities } from './useMyActivities';
 
 const FATES = ['refunded', 'requested', 'forfeited', 'kept'];
 const NAMED = 3;
@@ -24,13 +23,14 @@ function sentenceOf(fate, activities) {
 }
 
 /**
- * Gives a function that says, as sentences, what becomes of my purchases when I leave a private
+ * Gives a function that resolves to sentences on what becomes of my purchases when I leave a private
  * group (`'left', groupId`) or delete my account (`'account_deleted'`).
  */
 export function useLosses(reason, groupId) {
-  // The app keeps this list current in any case.
-  const { items } = useMyActivities('upcoming', { enabled: useSignedIn(), refetchOnMount: false });
-  return () => {
+  const { refetch } = useMyActivities('upcoming', { enabled: false });
+  return async () => {
+    const { data } = await refetch({ cancelRefetch: false });
+    const items = data?.pages.flatMap((page) => page.items) ?? [];
     const now = new Date(serverNow()).toISOString();
     const affected = items.filter((activity) =>
       // Whoever leaves a group is told of their paid time there in any case.
