@@ -1,7 +1,7 @@
 import { isShort } from '#core/queue/minimum.js';
 import { sql } from '#platform/sql.js';
+import { tellOrganizers } from '../groups/organizers.js';
 import { aboutEvent } from '../notices/about.js';
-import { tellOrganizers } from './organizers.js';
 
 /** Tells the organizers that a locked event is short of players, once until it has recovered. */
 export async function watchMinimum(tx, event) {

@@ -2,7 +2,6 @@ import { demand, MEMBER_STATUSES } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { raw, sql } from '#platform/sql.js';
 import { lockGroup, lockPerson, lockThenRead } from './locks.js';
-import { ORGANIZERS } from './sections.js';
 
 /** For `status in ${AS_MEMBER}`. Literals, so that a generic plan can use their statistics. */
 export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
@@ -14,12 +13,6 @@ export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
 export const membershipsOf = (groupId, userIds) => sql`(
   select m.* from unnest(${userIds}::uuid[]) person (id), lateral (
     select * from memberships where group_id = ${groupId} and user_id = person.id limit 1) m)`;
-
-export async function organizerIds({ db }, groupId) {
-  const organizers = await db.all(sql`
-    select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`);
-  return organizers.map(({ userId }) => userId);
-}
 
 /** The person's standing in a group (see core/access.js), with the group's name and currency. */
 export async function getStanding({ db }, groupId, userId) {

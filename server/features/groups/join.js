@@ -3,12 +3,12 @@ import { demand, isMember } from '#core/access.js';
 import { unauthorized } from '#core/refusal.js';
 import { isBusy } from '#platform/database/outage.js';
 import { sql } from '#platform/sql.js';
-import { notify } from '../notices/notify.js';
-import { getStanding, organizerIds } from './access.js';
+import { getStanding } from './access.js';
 import { inviteEnded } from './invites.js';
 import { viewChanged } from './liveViews.js';
 import { lockThenRead } from './locks.js';
 import { admit, getMembership } from './memberships.js';
+import { tellOrganizers } from './organizers.js';
 
 const MAX_BATCH = 100;
 const MIXED_BATCH_LOCK_MS = 50;
@@ -42,18 +42,14 @@ async function askToJoin(tx, { groupId, userId, note }) {
     set status = 'pending', note = excluded.note, joined_at = excluded.joined_at
     where m.status = 'none'`);
   if (!isNew) return;
-  const organizers = await organizerIds(tx, groupId);
-  await notify(
-    tx,
-    organizers.map((organizerId) => ({
-      userId: organizerId,
-      kind: 'join_request',
-      link: `/group/${groupId}/members?status=pending`,
-      actorId: userId,
-      sourceId: userId,
-      groupId,
-    })),
-  );
+  const link = `/group/${groupId}/members?status=pending`;
+  await tellOrganizers(tx, {
+    kind: 'join_request',
+    link,
+    groupId,
+    actorId: userId,
+    sourceId: userId,
+  });
   tx.publish('memberships', userId);
   viewChanged(tx, 'members', groupId);
 }

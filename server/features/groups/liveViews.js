@@ -1,9 +1,10 @@
-import { organizerIds } from './access.js';
 import { connectedMembers } from './connected.js';
+import { organizersOf } from './organizers.js';
 
-async function connectedOrganizers(ctx, groupId) {
-  const { people } = ctx.sockets;
-  return people.present(null).length > 0 ? people.present(await organizerIds(ctx, groupId)) : [];
+async function connectedOrganizers({ db, sockets }, groupId) {
+  if (sockets.people.present(null).length === 0) return [];
+  const organizers = await db.all(organizersOf(groupId));
+  return sockets.people.present(organizers.map(({ userId }) => userId));
 }
 
 /** The views of a group that open screens follow, and who may hear that each has changed. */

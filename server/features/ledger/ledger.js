@@ -10,6 +10,9 @@ import { queueRefunds } from './refundJob.js';
 
 const REFUNDS_AT_ONCE = 500;
 
+// A huge group's payments would otherwise fill the memory, and hold up every other request.
+const REFUND_BATCH = 500;
+
 export const OPEN = sql`paid_at is null and voided_at is null`;
 
 export const newClientSecret = () => randomBytes(24).toString('base64url');
@@ -55,9 +58,7 @@ async function takeBackPeriod(tx, { id, groupId, userId }) {
     where user_id = ${userId} and group_id = ${groupId} and period_ends_at > ${periodEndsAt}`);
 }
 
-/** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
-export async function refundPayments(tx, paymentIds, reason) {
-  if (paymentIds.length === 0) return;
+async function refundBatch(tx, paymentIds, reason) {
   const refunded = await tx.db.all(sql`
     update payments
     set status = 'refunded', refunded_at = ${tx.clock.now()}, refund_reason = ${reason},
@@ -69,6 +70,13 @@ export async function refundPayments(tx, paymentIds, reason) {
   await queueRefunds(tx, charged);
   await notify(tx, charged.map(refundNotice));
   showOrganizers(tx, refunded);
+}
+
+/** Refunds those of the payments that stand, in full. The processor is asked after the commit. */
+export async function refundPayments(tx, paymentIds, reason) {
+  for (let from = 0; from < paymentIds.length; from += REFUND_BATCH) {
+    await refundBatch(tx, paymentIds.slice(from, from + REFUND_BATCH), reason);
+  }
 }
 
 /** For a cancelled item. It includes those who had already given up their spots. */

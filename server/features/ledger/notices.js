@@ -1,5 +1,4 @@
-import { sql } from '#platform/sql.js';
-import { ORGANIZERS } from '../groups/sections.js';
+import { organizersOf } from '../groups/organizers.js';
 import { aboutPayment } from '../notices/about.js';
 import { newsOfRefund } from '../notices/kinds/market.js';
 import { notifySelected } from '../notices/notify.js';
@@ -30,7 +29,7 @@ export function tellOrganizers(tx, payment, notice) {
   return notifySelected(
     tx,
     { ...aboutPayment(payment), actorId: userId, link: `/group/${groupId}/payments`, ...notice },
-    sql`select user_id from memberships where group_id = ${groupId} and ${ORGANIZERS}`,
+    organizersOf(groupId),
   );
 }
 

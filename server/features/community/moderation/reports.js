@@ -5,9 +5,9 @@ import { REPORT_REASONS, REPORT_TARGETS } from '#core/schemas/community.js';
 import { instant } from '#platform/http/schemas.js';
 import { queueMail } from '#platform/mail/outbox.js';
 import { insert, sql } from '#platform/sql.js';
-import { authorize, getStanding, organizerIds } from '../../groups/access.js';
+import { authorize, getStanding } from '../../groups/access.js';
 import { viewChanged } from '../../groups/liveViews.js';
-import { notify } from '../../notices/notify.js';
+import { tellOrganizers } from '../../groups/organizers.js';
 import { copyPicture } from '../../uploads/uses.js';
 
 export const reportReply = z.object({
@@ -80,20 +80,13 @@ function mailOperator(ctx, { targetType, reason, note }, { group, personId, body
   });
 }
 
-async function tellOrganizers(
-  tx,
-  { id, targetType, reporterId },
-  { group: { groupId }, personId },
-) {
-  const link = `/group/${groupId}/reports`;
-  const notice = { kind: 'report', link, groupId, sourceId: id, facts: { targetType } };
-  const organizers = await organizerIds(tx, groupId);
-  const others = organizers.filter((userId) => userId !== personId && userId !== reporterId);
-  await notify(
-    tx,
-    others.map((userId) => ({ ...notice, userId })),
-  );
-}
+const noticeOf = ({ id, groupId, targetType }) => ({
+  kind: 'report',
+  link: `/group/${groupId}/reports`,
+  groupId,
+  sourceId: id,
+  facts: { targetType },
+});
 
 /** Stores the report with a copy of what was written. Further reports of it share the picture. */
 export const createReport = (ctx, id, reporterId, fields) =>
@@ -110,7 +103,7 @@ export const createReport = (ctx, id, reporterId, fields) =>
     await tx.db.run(insert('reports', STORED, report));
     if (await concernsOperator(tx, target)) await mailOperator(tx, report, target);
     if (!groupId || !target.personId) return;
-    if (!earlier) await tellOrganizers(tx, report, target);
+    if (!earlier) await tellOrganizers(tx, noticeOf(report), [target.personId, reporterId]);
     viewChanged(tx, 'reports', groupId);
   });
 

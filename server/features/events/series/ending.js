@@ -1,6 +1,6 @@
 import { sql } from '#platform/sql.js';
+import { tellOrganizers } from '../../groups/organizers.js';
 import { aboutEvent } from '../../notices/about.js';
-import { tellOrganizers } from '../organizers.js';
 import { readDatesLeft } from './store.js';
 
 const DATES_LEFT = 2;
