@@ -10,10 +10,16 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const rosterPath = (eventId) => `/events/${eventId}/rsvps`;
 const entryPath = (event, entry) => `${rosterPath(event.id)}/${entry.personId}`;
 
-/** An event and its roster, both kept current. */
+/** An event, its roster and, for organizers, the `counts` of its lists, all kept current. */
 export function useRoster(eventId) {
   const path = rosterPath(eventId);
-  return { query: useEvent(eventId, [path]), roster: usePaged(path, { params: { limit: 100 } }) };
+  const countsPath = `/events/${eventId}/rsvp-counts`;
+  const query = useEvent(eventId, [path, countsPath]);
+  return {
+    query,
+    roster: usePaged(path, { params: { limit: 100 } }),
+    counts: useApi(countsPath, { enabled: Boolean(query.data?.isOrganizer) }).data,
+  };
 }
 
 export const useRosterExport = (event) =>

@@ -58,7 +58,9 @@ export function useCancelRsvp(event) {
   async function consequences({ userId, status, priceCents, unpaidHolds }) {
     if (status === 'waitlist') return [t('cancel.backOfLine')];
     const handover = await fetchHandover(event, userId);
-    const lines = [t(`cancel.handover.${handover}`, { defaultValue: '' })];
+    const lines = [
+      t(`cancel.handover.${handover}`, { count: event.waitlistCount, defaultValue: '' }),
+    ];
     if (status === 'going' && priceCents > 0) {
       lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
     }

@@ -1,4 +1,3 @@
-import { partySize } from '@activity-group-events/core/queue/spots.js';
 import Download from 'lucide-react-native/icons/download';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -14,29 +13,29 @@ import { useNow } from '../../hooks/useNow';
 import { shareItem } from '../../services/share';
 import { layout, space } from '../../styles/theme';
 
+const COUNT_OF = { going: 'going', pending_payment: 'held', waitlist: 'waiting', asked: 'asked' };
+
+// A called-off date lists people as they had been.
+const sectionOf = (entry) => entry && (entry.endedFrom ?? entry.status);
+
 const withHeadings = (entries) =>
   entries.flatMap((entry, index) => {
     const row = { key: entry.personId, entry };
-    return entry.status === entries[index - 1]?.status ? [row] : [{ key: entry.status }, row];
+    const section = sectionOf(entry);
+    return section === sectionOf(entries[index - 1]) ? [row] : [{ key: section }, row];
   });
 
-const countSpots = (entries) => entries.reduce((spots, entry) => spots + partySize(entry), 0);
-
-function Heading({ status, event, roster }) {
+function Heading({ status, event, counts }) {
   const { t } = useTranslation('events');
-  const entries = roster.items.filter((entry) => entry.status === status);
-  // Until its last page is here, a section's sums would be too low.
-  const isWhole = !roster.hasNextPage || roster.items.at(-1).status !== status;
-  const count = status === 'waitlist' ? event.waitlistCount : isWhole && countSpots(entries);
-  const ticked = (field) => countSpots(entries.filter((entry) => entry[field]));
+  const count = event.isOrganizer ? counts?.[COUNT_OF[status]] : event.rsvpCount;
   return (
     <View style={styles.heading}>
       <Text variant="tag" color="muted" role="heading" aria-level={2}>
         {[t(`roster.section.${status}`), count].filter(Boolean).join(' · ')}
       </Text>
-      {status === 'going' && event.isOrganizer && isWhole && (
+      {status === 'going' && event.isOrganizer && counts && (
         <Text variant="tag" color="success">
-          {t('roster.ticked', { here: ticked('here'), paid: ticked('paid') })}
+          {t('roster.ticked', { here: counts.here, paid: counts.paid })}
         </Text>
       )}
     </View>
@@ -45,7 +44,7 @@ function Heading({ status, event, roster }) {
 
 export function RosterScreen({ route }) {
   const { t } = useTranslation('events');
-  const { query, roster } = useRoster(route.params.eventId);
+  const { query, roster, counts } = useRoster(route.params.eventId);
   const now = useNow();
   const [isAdding, setAdding] = useState(false);
   const event = query.data;
@@ -60,7 +59,7 @@ export function RosterScreen({ route }) {
     entry ? (
       <RosterRow event={event} entry={entry} now={now} />
     ) : (
-      <Heading status={key} event={event} roster={roster} />
+      <Heading status={key} event={event} counts={counts} />
     );
 
   const header = (

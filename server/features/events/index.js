@@ -17,7 +17,7 @@ import { queueRoutes } from './queue/routes.js';
 import { turnsRoutes } from './turns/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
 import { restoreEvent } from './restore.js';
-import { seriesRoutes } from './series/routes.js';
+import { seriesRoutes } from './seriesRoutes.js';
 
 const params = ids('id');
 const scoped = z.object({

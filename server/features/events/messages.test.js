@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cancelRsvp, setUpGame } from '#testing/events.js';
+import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
 import { noticesOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
 
@@ -46,4 +46,20 @@ test('a date takes ten messages, however many are sent at once', async () => {
   const refusals = answers.filter(({ status }) => status !== 201).map(({ body }) => body.code);
   assert.deepEqual(refusals, ['too_many_messages', 'too_many_messages']);
   assert.deepEqual(await told('event_message'), [10]);
+});
+
+test('a group mails a person ten messages a day, and the rest reach only the inbox', async () => {
+  const { owner, group, event, players, told } = await setUpGame(server, {}, 1);
+  const other = await server.event(owner, group);
+  await rsvp(players[0], other);
+  for (let n = 0; n < 12; n++) {
+    await owner.post(`/events/${(n % 2 ? event : other).id}/messages`, {
+      body: 'Hello',
+      to: 'all',
+    });
+  }
+  await server.advance(2);
+  const mails = await server.mail(players[0].email);
+  assert.equal(mails.filter(({ subject }) => subject.startsWith('From Olga')).length, 10);
+  assert.deepEqual(await told('event_message'), [12]);
 });

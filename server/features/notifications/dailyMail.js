@@ -1,5 +1,6 @@
 import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
+import { kindOf, kindsWhere } from '../notices/kinds/index.js';
 
 const dayBefore = ({ clock }) => addMinutes(clock.now(), -DAY);
 
@@ -16,6 +17,18 @@ export const claimDailyMail = async (ctx, { id, userId, kind, link, actorId }) =
 /** For a mail that did not go, since a repeat may replace its notification before the next try. */
 export const releaseDailyMail = ({ db }, { id, userId }) =>
   db.run(sql`delete from daily_mail where user_id = ${userId} and notification_id = ${id}`);
+
+/** Whether the group had used up the kind's `allowance` for this person in the day before it. */
+export async function isPastAllowance({ db }, row) {
+  const { allowance } = kindOf(row);
+  if (!allowance) return false;
+  const { count } = await db.one(sql`
+    select count(*) from notifications
+    where user_id = ${row.userId} and created_at > ${addMinutes(row.createdAt, -DAY)}
+      and seq < ${row.seq} and group_id = ${row.groupId}
+      and kind = any (${kindsWhere((kind) => kind.allowance === allowance)}::text[])`);
+  return count >= allowance.perDay;
+}
 
 export const clearDailyMail = {
   name: 'daily mail',

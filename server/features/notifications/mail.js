@@ -5,7 +5,7 @@ import { sql } from '#platform/sql.js';
 import { kindOf } from '../notices/kinds/index.js';
 import { startOf } from '../notices/kinds/phrases.js';
 import { IS_WELCOME } from '../notices/wanted.js';
-import { claimDailyMail, releaseDailyMail } from './dailyMail.js';
+import { claimDailyMail, isPastAllowance, releaseDailyMail } from './dailyMail.js';
 import { isWorthMailing, present } from './present.js';
 import { WITH_SUBJECTS } from './subjects.js';
 
@@ -40,7 +40,7 @@ const findUnread = ({ db }, { id, userId }) =>
 async function mailIfUnread(ctx, due) {
   const row = await findUnread(ctx, due);
   const notice = row && present(row, ctx.clock.now());
-  if (!notice || !isWorthMailing(notice)) return true;
+  if (!notice || !isWorthMailing(notice) || (await isPastAllowance(ctx, row))) return true;
   const { onceADay } = kindOf(row);
   if (onceADay && !(await claimDailyMail(ctx, row))) return true;
   if ((await trySending(ctx, toMail(ctx, row.email, notice))) !== 'retry') return true;

@@ -23,6 +23,7 @@ const unlessOrganizer = ({ standing }) => !isOrganizer(standing) && 'This was fo
 export const dateKinds = {
   event_message: {
     ...MY_SPOT,
+    allowance: { perDay: 10 },
     outdated: never,
     words: ({ item, actor, facts }) => ({
       title: `From ${actor.name}: ${item.title}`,

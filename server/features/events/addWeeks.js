@@ -1,16 +1,16 @@
 import { badInput } from '#core/refusal.js';
 import { MAX_WEEKS } from '#core/schemas/events.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
-import { authorizeLocked } from '../../groups/access.js';
-import { demandSelling } from '../../ledger/selling.js';
-import { aboutEvent } from '../../notices/about.js';
-import { announce } from '../../notices/notify.js';
-import { insertDates, newDate } from '../dates.js';
-import { startInWeek } from '../pattern.js';
-import { lockUpcoming } from '../turns/players.js';
-import { syncQueues } from '../turns/sync.js';
-import { planEndingNotice } from './ending.js';
-import { authorizeSeries, lockSeries, readDatesLeft, updateSeries } from './store.js';
+import { authorizeLocked } from '../groups/access.js';
+import { demandSelling } from '../ledger/selling.js';
+import { aboutEvent } from '../notices/about.js';
+import { announce } from '../notices/notify.js';
+import { insertDates, newDate } from './dates.js';
+import { startInWeek } from './pattern.js';
+import { lockUpcoming } from './turns/players.js';
+import { syncQueues } from './turns/sync.js';
+import { planEndingNotice } from './series/ending.js';
+import { authorizeSeries, lockSeries, readDatesLeft, updateSeries } from './series/store.js';
 
 /** The first week that has had no date and is still to come, since a series may go on after a break. */
 function nextWeek({ pattern, weeks }, now) {

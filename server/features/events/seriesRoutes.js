@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { addedWeeks } from '#core/schemas/events.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { ids, instant } from '#platform/http/schemas.js';
-import { eventDetail, getEvent } from '../read.js';
+import { eventDetail, getEvent } from './read.js';
 import { addWeeks, describeSeries } from './addWeeks.js';
-import { endingJob } from './ending.js';
-import { authorizeSeries } from './store.js';
+import { endingJob } from './series/ending.js';
+import { authorizeSeries } from './series/store.js';
 
 const params = ids('id');
 
