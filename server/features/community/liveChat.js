@@ -7,7 +7,7 @@ import { blockHides } from '../groups/audience.js';
 import { connectedMembers } from '../groups/connected.js';
 import { selectMessages, sendMessage } from './messages.js';
 
-// Longer than a message takes to commit, and than the processes' clocks differ.
+// Longer than a message or a deletion takes to commit.
 const LOOK_BACK_MINUTES = 1;
 
 const deletionFrame = ({ id, groupId }) => ({ type: 'message_deleted', id, groupId });
@@ -83,16 +83,29 @@ function createRelay(ctx) {
   return (groupIds) => (groupIds ? Promise.all(groupIds.map(relay)) : sweep());
 }
 
-async function relayDeletions(ctx, messageIds) {
-  if (!messageIds) return;
-  const messages = await ctx.db.all(sql`
-    select id, group_id, sender_id from messages where id = any (${messageIds}::uuid[])`);
-  for (const message of messages) await broadcast(ctx, message.groupId, [message], deletionFrame);
+/** Passes deletions on, each once. Without ids, it looks for those whose hint was lost. */
+function createDeletionRelay(ctx) {
+  let since = ctx.clock.now();
+  const passedOn = new Map();
+
+  return async (messageIds) => {
+    const nextSince = addMinutes(ctx.clock.now(), -LOOK_BACK_MINUTES);
+    const messages = await ctx.db.all(sql`
+      select id, group_id, sender_id, deleted_at from messages
+      where ${messageIds ? sql`id = any (${messageIds}::uuid[])` : sql`deleted_at >= ${since}`}`);
+    for (const message of messages.filter(({ id }) => !passedOn.has(id))) {
+      await broadcast(ctx, message.groupId, [message], deletionFrame);
+      passedOn.set(message.id, message.deletedAt);
+    }
+    if (messageIds) return;
+    since = latest(since, nextSince);
+    for (const [id, deletedAt] of passedOn) if (deletedAt < since) passedOn.delete(id);
+  };
 }
 
 export function liveChat(ctx) {
   ctx.subscribe('chats', createRelay(ctx));
-  ctx.subscribe('deletedMessages', (messageIds) => relayDeletions(ctx, messageIds));
+  ctx.subscribe('deletedMessages', createDeletionRelay(ctx));
 
   // Watching only says that the chat is open, which stops its pushes.
   ctx.sockets.addTopic('chat', {
