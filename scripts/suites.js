@@ -78,7 +78,7 @@ export const SUITES = {
   drill: {
     about: 'a short fault drill',
     needs: POSTGRES,
-    run: (output) => check(node(['drill/index.js', '--faults', '5'], output)),
+    run: (output) => check(node(['drill/index.js', '--faults', '6'], output)),
   },
   package: {
     about: 'the installed tarball',

@@ -32,7 +32,7 @@ export const createDatabase = (engine) => ({
   }),
   /**
    * `work` may be run more than once. With `{ lockMs }` it waits only so long for a lock, and then
-   * fails with an error that `isBusy`.
+   * fails with an error that `isBusy`. `{ isMigration }` is explained in transaction.js.
    */
   transaction: (work, options) =>
     retrying(() => engine.transaction((session) => work(queries(session)), options)),

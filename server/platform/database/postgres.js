@@ -1,10 +1,10 @@
 import pg from 'pg';
-import { gatherWrites } from '../gatherWrites.js';
 import { watchHeartbeat } from './heartbeat.js';
 import { createListener } from './listener.js';
 import { createLockWaits } from './lockWaits.js';
 import { DISK_FULL, isOutage } from './outage.js';
 import { parserOf, runPrepared } from './prepared.js';
+import { transact } from './transaction.js';
 
 const POOL_SIZE = 10;
 
@@ -18,7 +18,8 @@ const LIMITS = {
   lineMs: 5000,
 };
 
-const HARDLY_WAIT = `set lock_timeout = '5ms'`;
+const UNSEATED_LOCK_MS = 5;
+const HARDLY_WAIT = `set lock_timeout = ${UNSEATED_LOCK_MS}`;
 
 // Set after connecting, so that neither the address nor the database's defaults can change them.
 // The last frees the locks of a process that was cut off; a running one's heartbeat holds it off.
@@ -81,34 +82,13 @@ export function connectPostgres(url, otherLimits) {
     return [await client.query(text).finally(() => scripting.delete(client))].flat().at(-1);
   }
 
-  const transact = (work, lockMs) =>
-    withClient(async (client) => {
-      // Statements sent behind a failed one fail too, and `work` may hear of theirs first.
-      let firstFailure;
-      let isOver = false;
-      function query(text, values) {
-        if (isOver) return Promise.reject(new Error('The transaction is over.'));
-        gatherWrites(client.connection.stream);
-        return runPrepared(client, text, values).catch((error) =>
-          Promise.reject((firstFailure ??= error)),
-        );
-      }
-      try {
-        // Pipelined: the first statements follow BEGIN without waiting for its answer.
-        gatherWrites(client.connection.stream);
-        client.query(lockMs ? `begin; set local lock_timeout = ${lockMs}` : 'begin', ignore);
-        const session = { query, script: (text) => runScript(client, text) };
-        const result = await work(session).finally(() => (isOver = true));
-        const { command } = await client.query('commit');
-        if (command !== 'COMMIT') throw firstFailure;
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(ignore);
-        throw error;
-      }
-    });
+  const runTransaction = (work, options) =>
+    withClient((client) =>
+      transact(client, work, { ...options, script: (text) => runScript(client, text) }),
+    );
 
-  const asAttempt = (work) => (seated) => transact(work, seated && limits.lockMs);
+  const asAttempt = (work) => (seated) =>
+    runTransaction(work, { lockMs: seated ? limits.lockMs : UNSEATED_LOCK_MS });
 
   const engine = {
     /** Set by the server, which makes its log after its engine. */
@@ -127,8 +107,10 @@ export function connectPostgres(url, otherLimits) {
         await client.query('set lock_timeout = 0');
         return runScript(client, text).finally(() => client.query(HARDLY_WAIT));
       }),
-    transaction: (work, { lockMs } = {}) =>
-      lockMs ? transact(work, lockMs) : lockWaits.run(asAttempt(work)),
+    transaction: (work, { lockMs, isMigration } = {}) =>
+      lockMs || isMigration
+        ? runTransaction(work, { lockMs, isMigration })
+        : lockWaits.run(asAttempt(work)),
     listen: listener.listen,
     close: () => Promise.all([listener.close(), pool.end()]),
   };
