@@ -19,7 +19,7 @@ export function joinAction(group) {
   };
 }
 
-function Offer({ group }) {
+function Suggestion({ group }) {
   const { t } = useTranslation('events');
   const join = useJoin(group);
   if (group.myMembership) return null;
@@ -34,5 +34,5 @@ function Offer({ group }) {
 /** Invites someone who has RSVPed from outside to follow the group. */
 export function JoinSuggestion({ groupId }) {
   const { data: group } = useGroup(groupId);
-  return group ? <Offer group={group} /> : null;
+  return group ? <Suggestion group={group} /> : null;
 }

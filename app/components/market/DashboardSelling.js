@@ -2,12 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTakings } from '../../hooks/market/useGroupPayments';
 import { money } from '../../utils/money';
 import { Band, Card, Divider, LinkRow, Section } from '../ui';
 import { ITEM_ICONS } from './describe';
 import { PayoutPrompt } from '../items/PayoutPrompt';
+
+const LINKS = [
+  ['GroupListings', ITEM_ICONS.listing, 'schedule.listings.title', 'schedule.listings.hint'],
+  ['GroupSlots', ITEM_ICONS.experience, 'schedule.slots.title', 'schedule.slots.hint'],
+  ['Plans', ITEM_ICONS.membership, 'plans.title', 'selling.plansHint'],
+  ['Discounts', BadgePercent, 'discounts.title'],
+];
 
 export function RefundsWaiting({ group, onReview }) {
   const { t } = useTranslation('market');
@@ -34,29 +42,12 @@ export function DashboardSelling({ group }) {
           value={summary && money(summary.netCents, summary.currency)}
           onPress={opens('Payments')}
         />
-        <Divider />
-        <LinkRow
-          icon={ITEM_ICONS.listing}
-          label={t('schedule.listings.title')}
-          hint={t('schedule.listings.hint')}
-          onPress={opens('GroupListings')}
-        />
-        <Divider />
-        <LinkRow
-          icon={ITEM_ICONS.experience}
-          label={t('schedule.slots.title')}
-          hint={t('schedule.slots.hint')}
-          onPress={opens('GroupSlots')}
-        />
-        <Divider />
-        <LinkRow
-          icon={ITEM_ICONS.membership}
-          label={t('plans.title')}
-          hint={t('selling.plansHint')}
-          onPress={opens('Plans')}
-        />
-        <Divider />
-        <LinkRow icon={BadgePercent} label={t('discounts.title')} onPress={opens('Discounts')} />
+        {LINKS.map(([screen, icon, label, hint]) => (
+          <Fragment key={screen}>
+            <Divider />
+            <LinkRow icon={icon} label={t(label)} hint={hint && t(hint)} onPress={opens(screen)} />
+          </Fragment>
+        ))}
       </Card>
     </Section>
   );
