@@ -26,14 +26,14 @@ async function planEdit(tx, { changes, ...target }) {
   if (dates.chosen.status !== 'scheduled' || dates.chosen.endsAt <= now) {
     throw conflict('event_over', 'This event is over or cancelled, so it cannot be changed.');
   }
-  const { edits, asked } = planRevision({ ...dates, scope: target.scope, changes, now });
+  const { edits, pattern } = planRevision({ ...dates, scope: target.scope, changes, now });
   if (edits.some((edit) => differs(edit, 'priceCents') && edit.after.priceCents > 0)) {
     demandSelling(tx, standing);
   }
   const differing = edits
     .filter(({ before, kept }) => kept.length > 0 && before.status === 'scheduled')
     .map(({ after, kept }) => ({ ...after, fields: kept }));
-  return { ...dates, asked, edits: edits.filter(isChange), differing };
+  return { ...dates, pattern, edits: edits.filter(isChange), differing };
 }
 
 const isOn = ({ after }) => after.status === 'scheduled';
@@ -73,13 +73,11 @@ export const previewEdit = (ctx, request) =>
  * ones follow silently, so that they fit if they are put back on. Resolves to `{ differing }`.
  */
 export function editEvent(ctx, request) {
-  const { userId: actorId, scope, changes } = request;
+  const { userId: actorId, changes } = request;
   return ctx.transaction(async (tx) => {
-    const { chosen, series, asked, edits: all, differing } = await planEdit(tx, request);
+    const { chosen, series, pattern, edits: all, differing } = await planEdit(tx, request);
     for (const edit of all) await store(tx, edit, changes.note);
-    if (series && scope === 'following') {
-      await updateSeries(tx, { ...series, pattern: { ...series.pattern, ...asked } });
-    }
+    if (pattern) await updateSeries(tx, { ...series, pattern });
     if (series) await planEndingNotice(tx, series.id);
 
     const edits = all.filter(isOn);

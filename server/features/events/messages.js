@@ -25,7 +25,7 @@ export const messageReply = z.object({
 
 /** SQL: whether the message `message` is meant for the RSVP `r` as it stands, or stood at a call-off. */
 const IS_MEANT = sql`
-  case r.status
+  case case when r.end_reason = 'event_cancelled' then r.ended_from else r.status end
     when 'going' then message.sent_to <> 'waiting'
     when 'pending_payment' then message.sent_to <> 'waiting'
     when 'cancelled' then false

@@ -30,6 +30,14 @@ test('a message reaches those it is meant for, and whoever is promoted later', a
   assert.deepEqual(await going.all(`${path}/messages`), []);
 });
 
+test('a message on a called-off date reaches those who had been on it', async () => {
+  const { owner, event, path, players, told } = await setUpGame(server, {}, 2);
+  await cancelRsvp(players[1], event);
+  await owner.delete(path);
+  await owner.post(`${path}/messages`, { body: 'We meet at the café instead', to: 'going' });
+  assert.deepEqual(await told('event_message'), [1, 0]);
+});
+
 test('someone who has blocked the writer neither gets nor sees a message', async () => {
   const { owner, path, players } = await setUpGame(server, {}, 2);
   await players[0].put(`/me/blocks/${owner.id}`);

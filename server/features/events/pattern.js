@@ -8,7 +8,7 @@ import { distancesIn } from './schedule.js';
 
 const WEEK = 7 * DAY;
 
-/** Fields that mean nothing apart, so a date that has one for itself has them all. */
+/** Fields that mean nothing apart, so they pass to other dates, or stay a date's own, as one. */
 const TOGETHER = [
   ['venueLabel', 'lat', 'lng', 'timeZone'],
   ['priceCents', 'venueFeeCents'],
@@ -26,6 +26,9 @@ export const patternOf = (event) => ({
   startsAt: inFirstWeek(toWallClock(event.startsAt, event.timeZone), event.week),
 });
 
+/** The field's name, with those that go together with it. */
+export const withCompanions = (name) => TOGETHER.find((names) => names.includes(name)) ?? [name];
+
 /** Whether the date was given this field for itself. */
 export const isOwn = ({ ownFields }, name) =>
-  (TOGETHER.find((names) => names.includes(name)) ?? [name]).some((one) => ownFields.includes(one));
+  withCompanions(name).some((one) => ownFields.includes(one));

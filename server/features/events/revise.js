@@ -2,7 +2,7 @@ import { badInput, demandFuture, Refusal } from '#core/refusal.js';
 import { SETTING_NAMES, settingsOf } from '#core/schemas/events.js';
 import { describeTime, timeZoneAt, toInstant, toWallClock } from '#platform/timeZones.js';
 import { checkSettings } from './fields.js';
-import { inFirstWeek, isOwn, patternOf, startInWeek } from './pattern.js';
+import { inFirstWeek, isOwn, patternOf, startInWeek, withCompanions } from './pattern.js';
 import { distancesIn, instantsIn, layOut, TIME_FIELDS } from './schedule.js';
 
 const only = (record, keep) =>
@@ -34,11 +34,12 @@ function patternAsked(chosen, changes, start, now) {
   };
   const { rsvpOpensAt } = instantsIn(changes, start.timeZone);
   if (hasOpened(chosen, now) && rsvpOpensAt === chosen.rsvpOpensAt) delete times.rsvpOpensAt;
-  return {
+  const changed = {
     ...only(changes, (name, value) => SETTING_NAMES.includes(name) && value !== undefined),
-    ...only(times, (name, value) => value !== before[name]),
-    ...((changes.timeZone || changes.lat != null) && { timeZone: start.timeZone }),
+    ...only({ ...times, timeZone: start.timeZone }, (name, value) => value !== before[name]),
   };
+  const names = Object.keys(changed).flatMap(withCompanions);
+  return only({ ...before, ...changed }, (name) => names.includes(name));
 }
 
 /** The event with the `asked` part of a pattern, and `startsAt` and `fixed` times if they are known. */
@@ -97,7 +98,7 @@ function ownFieldsAfter(chosen, asked, series, scope) {
 /**
  * What the changes, asked of the `chosen` date, do to it and to its series' `later` dates. Each edit
  * is `{ before, after, kept }`, where `kept` names the date's own fields that were left alone.
- * `asked` is the change to the series' pattern. Nothing is stored.
+ * `pattern` is the series' new one, if that changes too. Nothing is stored.
  */
 export function planRevision({ chosen, later, series, scope, changes, now }) {
   const timeZone = zoneAfter(chosen, changes);
@@ -111,5 +112,7 @@ export function planRevision({ chosen, later, series, scope, changes, now }) {
     { before: chosen, after, kept: [] },
     ...later.map((date) => reviseLater(date, asked, now)),
   ];
-  return { edits, asked };
+  const pattern = series && scope === 'following' ? { ...series.pattern, ...asked } : null;
+  if (pattern) checkSettings(pattern);
+  return { edits, pattern };
 }

@@ -94,6 +94,14 @@ test('this and later leaves alone what a date was given for itself, and says so 
   );
 });
 
+test('a venue passes to later dates whole, name and pin together', async () => {
+  const { dates, edit, list } = await seriesOf(SPRING);
+  await edit(dates[1], { venueLabel: 'The Dom', lat: 51.6, lng: 0 });
+  await edit(dates[1], { venueLabel: 'The Dome' }, 'following');
+  const { venueLabel, lat } = (await list())[3];
+  assert.deepEqual([venueLabel, lat], ['The Dome', 51.6]);
+});
+
 test('added weeks continue the series, not its last date, once and up to 52', async () => {
   const { owner, member, dates, edit, list, series } = await seriesOf(SPRING);
   await edit(dates[1], { capacity: 10, startsAt: '2097-03-27T20:00' }, 'following');
