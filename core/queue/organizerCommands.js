@@ -120,6 +120,5 @@ export const ORGANIZER_COMMANDS = {
       else queue.set(rsvp, { endReason: 'audience' });
       queue.record(returns ? 'restored' : 'removed', rsvp, { actorId, reason: rsvp.endReason });
     }
-    return calledOff.filter(isOn);
   },
 };

@@ -11,6 +11,11 @@ const server = await startTestServer();
 const WRITES = {
   edit: (admin, path) => admin.try.patch(path, { title: 'Taken over' }),
   delete: (admin, path) => admin.try.delete(path),
+  'adding of a guest': (admin, path) => admin.try.post(`${path}/rsvps`, { guestName: 'Bo' }),
+  'adding of several': (admin, path) =>
+    admin.try.post(`${path}/rsvps/several`, { guestNames: ['Bo'] }),
+  ticking: (admin, path) => admin.try.patch(`${path}/rsvps`, { here: true }),
+  'removal of a player': (admin, path) => admin.try.delete(`${path}/rsvps/${admin.id}`),
 };
 
 async function setUp() {

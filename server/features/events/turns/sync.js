@@ -1,5 +1,4 @@
 import { rsvpWindow } from '#core/queue/spots.js';
-import { minutesBetween } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { shortenPayments } from '../../ledger/ledger.js';
 import { notify } from '../../notices/notify.js';
@@ -8,24 +7,25 @@ import { bySoonest } from '../scope.js';
 import { everyWeekNotices, readEveryWeekPlayers } from './players.js';
 
 /** RSVPs follow their date: a cut-off keeps its distance from the start, and no hold outlasts it. */
-async function followMove(tx, before, { id, startsAt, endsAt }) {
-  const shift = minutesBetween(before.startsAt, startsAt);
-  const cutOff = sql`promote_until + ${shift}::float8 * interval '1 minute'`;
+async function followMove(tx, { id, startsAt, endsAt }) {
+  const shift = sql`extract(epoch from ${startsAt}::timestamptz - starts_at) * interval '1 second'`;
+  const cutOff = sql`promote_until + ${shift}`;
   const holdEnd = sql`case when status = 'pending_payment'
     then least(hold_expires_at, ${startsAt}::timestamptz) end`;
   await tx.db.run(sql`
     update rsvps set starts_at = ${startsAt}, ends_at = ${endsAt}, promote_until = ${cutOff},
       hold_expires_at = ${holdEnd},
       due_at = case when status = 'waitlist' then ${cutOff} else ${holdEnd} end
-    where event_id = ${id} and status <> 'cancelled'`);
-  if (shift < 0) await shortenPayments(tx, id, startsAt);
+    where event_id = ${id} and (status <> 'cancelled' or end_reason = 'event_cancelled')`);
+  await shortenPayments(tx, id, startsAt);
 }
 
+/** Resolves to the RSVPs that every week made. */
 async function syncQueue(tx, { before, after }, { actorId, personIds }) {
-  if (before && (before.startsAt !== after.startsAt || before.endsAt !== after.endsAt)) {
-    await followMove(tx, before, after);
-  }
   const was = before ? rsvpWindow(before, tx.clock.now()) : 'new';
+  // A called-off date may have moved with its series meanwhile.
+  const hasMoved = before && (before.startsAt !== after.startsAt || before.endsAt !== after.endsAt);
+  if (hasMoved || was === 'cancelled') await followMove(tx, after);
   const isNew = was === 'new' || was === 'cancelled';
   const hasPlayers = personIds.length > 0;
   const commands = [
@@ -34,24 +34,22 @@ async function syncQueue(tx, { before, after }, { actorId, personIds }) {
     hasPlayers && { type: 'askEveryWeek', personIds, justOpened: isNew || was === 'not_open' },
   ].filter(Boolean);
   // The asks that these bring are ordered together with those already made.
-  const [first] =
-    commands.length > 0 ? await applyToQueue(tx, after.id, commands, { asksWait: true }) : [];
+  if (commands.length > 0) await applyToQueue(tx, after.id, commands, { asksWait: true });
   const rsvps = isNew && hasPlayers ? [{ type: 'rsvpEveryWeek', personIds }] : [];
   const [made] = await applyToQueue(tx, after.id, rsvps);
-  return { returned: first?.rsvps ?? [], made: made?.rsvps ?? [] };
+  return made?.rsvps ?? [];
 }
 
 /**
  * Brings the queues of one series' dates, or of one event, in line with what was just stored. Each
  * of `dates` is `{ before, after }`, without `before` if it was added. The caller has locked the
- * series. Resolves to the RSVPs that returned to dates which were put back on.
+ * series.
  */
 export async function syncQueues(tx, dates, actorId) {
-  if (dates.length === 0) return [];
+  if (dates.length === 0) return;
   const personIds = await readEveryWeekPlayers(tx, dates[0].after.seriesId);
   const inOrder = dates.toSorted((a, b) => bySoonest(a.after, b.after));
-  const outcomes = [];
-  for (const date of inOrder) outcomes.push(await syncQueue(tx, date, { actorId, personIds }));
-  await notify(tx, everyWeekNotices(outcomes.flatMap(({ made }) => made)));
-  return outcomes.flatMap(({ returned }) => returned);
+  const made = [];
+  for (const date of inOrder) made.push(await syncQueue(tx, date, { actorId, personIds }));
+  await notify(tx, everyWeekNotices(made.flat()));
 }
