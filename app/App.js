@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { GestureRoot } from './components/gestures';
 import { NotificationBanner } from './components/notifications/NotificationBanner';
+import { AfterFirstDraw } from './components/ui/AfterFirstDraw';
 import { AppFrame } from './components/ui/AppFrame';
 import { useCommunitySync } from './hooks/community/useCommunitySync';
 import { useFollowingSync } from './hooks/following/useFollowingSync';
@@ -57,7 +58,9 @@ export function App() {
           <WhenRestored>
             <AppFrame banner={<NotificationBanner />}>
               <ErrorBoundary>
-                <Background />
+                <AfterFirstDraw>
+                  <Background />
+                </AfterFirstDraw>
                 <RootNavigator />
               </ErrorBoundary>
             </AppFrame>

@@ -1,5 +1,6 @@
 export { confirm, toast, toastError } from '../../stores/overlays';
 export { ActivityPicker } from './ActivityPicker';
+export { AfterFirstDraw } from './AfterFirstDraw';
 export { Avatar, AvatarStack } from './Avatar';
 export { Band } from './Band';
 export { Button, IconButton } from './Button';

@@ -15,7 +15,7 @@ import { RsvpBar } from '../../components/events/RsvpBar';
 import { VenueSection } from '../../components/events/VenueSection';
 import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
 import { MyReceipts } from '../../components/market/MyReceipts';
-import { Band, Card, LinkRow, Screen } from '../../components/ui';
+import { AfterFirstDraw, Band, Card, LinkRow, Screen } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
@@ -43,41 +43,43 @@ function EventPage({ event, navigation, onRefresh }) {
     <Screen header={header} footer={<RsvpBar {...mine} />} onRefresh={onRefresh}>
       <EventIntro event={event} now={now} />
       {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
-      {isScheduled && <DropOutButton event={event} />}
-      {event.status !== 'cancelled' && <PeopleCard event={event} now={now} />}
-      {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
-      <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
-      {isScheduled && <Deadlines event={event} now={now} />}
-      {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
-      <ItemAbout item={event} />
-      <VenueSection item={event} />
-      {signedIn || seriesId ? (
-        <Card flush>
-          {seriesId ? (
-            <LinkRow
-              icon={Repeat}
-              label={t('dates.series')}
-              onPress={() => navigation.navigate('EventDates', { groupId, seriesId })}
-            />
-          ) : null}
-          {signedIn && (
-            <LinkRow
-              icon={ScrollText}
-              label={t(event.isOrganizer ? 'history.title' : 'history.mine')}
-              onPress={() => navigation.navigate('EventHistory', { eventId })}
-            />
-          )}
-          {canChange && (
-            <LinkRow
-              online
-              icon={Trash2}
-              tone="danger"
-              label={t('delete.action')}
-              onPress={() => setDeleting(true)}
-            />
-          )}
-        </Card>
-      ) : null}
+      <AfterFirstDraw>
+        {isScheduled && <DropOutButton event={event} />}
+        {event.status !== 'cancelled' && <PeopleCard event={event} now={now} />}
+        {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
+        <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
+        {isScheduled && <Deadlines event={event} now={now} />}
+        {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
+        <ItemAbout item={event} />
+        <VenueSection item={event} />
+        {signedIn || seriesId ? (
+          <Card flush>
+            {seriesId ? (
+              <LinkRow
+                icon={Repeat}
+                label={t('dates.series')}
+                onPress={() => navigation.navigate('EventDates', { groupId, seriesId })}
+              />
+            ) : null}
+            {signedIn && (
+              <LinkRow
+                icon={ScrollText}
+                label={t(event.isOrganizer ? 'history.title' : 'history.mine')}
+                onPress={() => navigation.navigate('EventHistory', { eventId })}
+              />
+            )}
+            {canChange && (
+              <LinkRow
+                online
+                icon={Trash2}
+                tone="danger"
+                label={t('delete.action')}
+                onPress={() => setDeleting(true)}
+              />
+            )}
+          </Card>
+        ) : null}
+      </AfterFirstDraw>
       {isDeleting && <DeleteEventSheet event={event} onClose={() => setDeleting(false)} />}
     </Screen>
   );

@@ -8,8 +8,11 @@ export async function linkPage(ctx, kind, key) {
   // Functions, since a replacement string would give "$&" in a title a meaning.
   return (html) =>
     html
-      // The link's own screen is in the first script, which is to have the network to itself.
-      .replace(/<link rel="preload" as="script".*?>/, '')
+      // Its screen is in the first script, and a browser would hold the summary back for fonts.
+      .replace(
+        link.preview ? /<link rel="preload".*?>/g : /<link rel="preload" as="script".*?>/,
+        '',
+      )
       .replace('<div id="root">', (root) => pageBody(ctx.config, link) + root)
       .replace(/<title>.*?<\/title>/s, () => pageHead(ctx.config, link));
 }

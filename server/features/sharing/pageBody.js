@@ -16,7 +16,7 @@ const STYLE = `<style>
 #summary h1 { font: 24px/30px Montserrat-Bold, system-ui }
 #summary b { display: block; font: 16px/22px Montserrat-SemiBold, system-ui; color: #fff }
 #summary p { color: #B8A5C4 }
-#summary .accent { color: #DD74F1; font: 14px/19px Montserrat-SemiBold, system-ui }
+#summary .accent { color: #DD74F1; font: 14px/19px Montserrat-Medium, system-ui }
 #summary .group { display: grid; gap: 12px }
 #summary .cover { height: 160px; border-radius: 20px; background: linear-gradient(135deg, #B954EC40, #9333EA66) }
 #summary .facts { display: grid; gap: 12px; padding: 12px; border: 1px solid #B954EC38; border-radius: 20px; background: #B954EC1A }

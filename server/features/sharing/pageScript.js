@@ -37,8 +37,15 @@ function beforeTheApp() {
       button.style.visibility = 'hidden';
     }
   }
-  // The app asks again for whatever fails here, and says why.
-  Promise.allSettled([path, '/config', ...(token ? ['/me'] : [])].map(fetchEarly));
+
+  function prepare() {
+    // The app asks again for whatever fails here, and says why.
+    Promise.allSettled([path, '/config', ...(token ? ['/me'] : [])].map(fetchEarly));
+    // A page's first date is slow to format, and there is nothing else to do while the app comes.
+    new Intl.DateTimeFormat().format();
+  }
+  // Once the summary is on screen.
+  window.requestAnimationFrame(() => setTimeout(prepare));
 }
 
 export const PAGE_SCRIPT = `(${beforeTheApp})()`;
