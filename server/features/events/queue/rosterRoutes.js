@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import * as z from 'zod';
 import { isOn } from '#core/queue/spots.js';
 import { notFound } from '#core/refusal.js';
 import { rosterAddition, rosterAdditions, rosterMarks, rosterTicks } from '#core/schemas/events.js';
-import { createOnce } from '#platform/http/createOnce.js';
+import { createOnce, idFrom } from '#platform/http/createOnce.js';
 import { pageOf } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import { authorizeEvent } from '../access.js';
@@ -14,16 +13,13 @@ import { readRsvp } from './store.js';
 const params = ids('id');
 const personParams = ids('id', 'userId');
 
-/** The guests of one request get their ids from its own, so that a repeat adds nobody again. */
-const guestId = (requestId, index) =>
-  createHash('sha256')
-    .update(`${requestId} ${index}`)
-    .digest('hex')
-    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
-
+/** The guests get their ids from the request's own, so that a repeat adds nobody again. */
 const peopleIn = ({ userIds = [], guestNames = [] }, requestId) => [
   ...[...new Set(userIds)].map((personId) => ({ personId })),
-  ...guestNames.map((guestName, index) => ({ personId: guestId(requestId, index), guestName })),
+  ...guestNames.map((guestName, index) => ({
+    personId: idFrom(`${requestId} ${index}`),
+    guestName,
+  })),
 ];
 
 /** How organizers change a roster. `send` is the queue's entry. */
