@@ -71,6 +71,7 @@ test('the socket answers malformed and extreme frames, and stays open', async ()
     { type: 'watch', topic: `chat:${groupId}` },
     { type: 'unwatch', topic: `chat:${groupId}` },
     { type: 'ack', id: eventId },
+    { type: 'ping' },
     { type: 'send', groupId, body: 'Hello', imageUrl: photoUrl, clientId: 'first' },
   ];
   assert.deepEqual(
