@@ -4,9 +4,15 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
 
-const forbidImports = (regex, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
-});
+const forbidPatterns = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const forbidImports = (regex, message) => forbidPatterns({ regex, message });
+
+const NOT_IN_THE_APP = {
+  regex: '/server/|^(lucide-react-native|date-fns|@expo-google-fonts/montserrat)$',
+  message:
+    'The app shares code with the server through core, and imports icons, date functions and fonts one by one.',
+};
 
 const forbidSyntax = (selector, message) => ({
   'no-restricted-syntax': ['error', { selector, message }],
@@ -84,10 +90,19 @@ export default [
   {
     files: ['app/**/*.js'],
     ignores: ['app/tests/**'],
-    rules: forbidImports(
-      '/server/|^(lucide-react-native|date-fns|@expo-google-fonts/montserrat)$',
-      'The app shares code with the server through core, and imports icons, date functions and fonts one by one.',
-    ),
+    rules: forbidPatterns(NOT_IN_THE_APP),
+  },
+  {
+    files: ['app/{screens,components,navigation}/**/*.js'],
+    ignores: [
+      'app/{screens,components}/{discovery,following}/**',
+      'app/components/map/**',
+      'app/screens/notifications/**',
+    ],
+    rules: forbidPatterns(NOT_IN_THE_APP, {
+      regex: '/services/api$|/hooks/useApi$|^@tanstack/react-query$',
+      message: 'Call the hook of the resource, in app/hooks, which knows its paths.',
+    }),
   },
   {
     files: ['core/**/*.js'],

@@ -4,11 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useFieldAction } from '../../hooks/useFieldAction';
+import { findNearestTown, usePlaces } from '../../hooks/usePlaces';
 import { useUnfinished } from '../../hooks/useUnfinished';
-import { api } from '../../services/api';
 import { locate } from '../../services/location';
 import { colors, layout, size, space } from '../../styles/theme';
 import { roughly } from '../../utils/places';
@@ -22,11 +21,7 @@ import { SearchField } from './TextField';
 
 function Matches({ search, onChoose }) {
   const { t } = useTranslation();
-  const query = useApi('/places', {
-    params: { q: search, limit: 6 },
-    placeholderData: (previous) => previous,
-    meta: { persist: false },
-  });
+  const query = usePlaces(search);
   return (
     <Loaded query={query}>
       {({ items }) =>
@@ -70,7 +65,7 @@ export function PlacePicker({ label, value, onChange, onUnfinished, error }) {
     const { problem, lat, lng } = await locate();
     if (problem) return { problem };
     const position = { lat: roughly(lat), lng: roughly(lng) };
-    const town = await api.get('/places/nearest', position).catch(() => null);
+    const town = await findNearestTown(position);
     return { place: { ...town, ...position, label: town?.label ?? t('place.here') } };
   });
   const problem = gps.data?.problem;
