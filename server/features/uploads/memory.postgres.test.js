@@ -23,13 +23,23 @@ after(async () => {
   await Promise.all([smtp.stop(), database.drop(), rm(folder, { recursive: true })]);
 });
 
-async function bytesOf(figure) {
-  const status = await readFile(`/proc/${server.pid}/status`, 'utf8');
-  return new RegExp(`${figure}:\\s+(\\d+)`).exec(status)[1] * 1024;
+/** Zero for a process that has ended. */
+async function bytesOf(figure, pid = server.pid) {
+  const status = await readFile(`/proc/${pid}/status`, 'utf8').catch(() => '');
+  return (new RegExp(`${figure}:\\s+(\\d+)`).exec(status)?.[1] ?? 0) * 1024;
+}
+
+let peakWithDecoder = 0;
+
+/** The server and its decoding process together, with the code that they share counted once. */
+async function sampleWithDecoder() {
+  const pid = await readFile(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8');
+  const both = (await bytesOf('VmRSS')) + (pid ? await bytesOf('RssAnon', parseInt(pid)) : 0);
+  peakWithDecoder = Math.max(peakWithDecoder, both);
 }
 
 if (!linuxOnly.skip) {
-  // The kernel refuses the server whatever would take it past the cap. This limit also counts
+  // The kernel refuses each of its processes what would take it past the cap. This limit also counts
   // what is only reserved, such as threads' stacks, so those that it starts with are added.
   await uploadPicture(await server.person());
   const reserved = (await bytesOf('VmData')) - (await bytesOf('VmRSS'));
@@ -37,7 +47,7 @@ if (!linuxOnly.skip) {
 }
 
 async function assertWithinCap(t) {
-  const peak = await bytesOf('VmHWM');
+  const peak = Math.max(await bytesOf('VmHWM'), peakWithDecoder);
   t.diagnostic(`${Math.round(peak / 1e6)} MB resident at most, so far`);
   assert.ok(peak < CAP_BYTES);
 }
@@ -57,6 +67,16 @@ function startUpload({ token }, bytes) {
 
 const untilFiles = (count) =>
   eventually(async () => assert.equal((await readdir(folder)).length, count));
+
+for (const [kind, make] of Object.entries(HEAVY_PICTURES)) {
+  test(`eight 64-megapixel ${kind} at once take turns under the cap`, linuxOnly, async (t) => {
+    const [bytes, people] = await Promise.all([make(), server.people(8)]);
+    const sampling = setInterval(sampleWithDecoder, 20);
+    t.after(() => clearInterval(sampling));
+    await Promise.all(people.map((person) => person.post('/uploads', asForm(bytes))));
+    await assertWithinCap(t);
+  });
+}
 
 test(
   '100 unfinished uploads stay under the cap, block nobody else, and leave nothing',
@@ -78,11 +98,3 @@ test(
     await uploadPicture(senders[0]);
   },
 );
-
-for (const [kind, make] of Object.entries(HEAVY_PICTURES)) {
-  test(`eight 64-megapixel ${kind} at once take turns under the cap`, linuxOnly, async (t) => {
-    const [bytes, people] = await Promise.all([make(), server.people(8)]);
-    await Promise.all(people.map((person) => person.post('/uploads', asForm(bytes))));
-    await assertWithinCap(t);
-  });
-}
