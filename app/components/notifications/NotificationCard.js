@@ -8,14 +8,14 @@ import { IconDisc, Note, HiddenWhenNarrow, Tap, Text } from '../ui';
 
 export function NotificationCard({ notification, unread, now }) {
   const { t } = useTranslation('notifications');
-  const { kind, title, body, createdAt } = notification;
+  const { kind, title, body, createdAt, isOutdated } = notification;
   return (
     <Tap
       onPress={() => openNotification(notification)}
       style={[styles.card, unread && styles.unread]}
     >
       <HiddenWhenNarrow>
-        <IconDisc {...lookOf(kind)} />
+        <IconDisc {...lookOf(kind)} {...(isOutdated && { tone: 'muted' })} />
       </HiddenWhenNarrow>
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>

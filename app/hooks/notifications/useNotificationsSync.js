@@ -16,6 +16,8 @@ import { useInboxStore } from '../../stores/inbox';
 import { useSessionStore } from '../../stores/session';
 import { useSignedIn } from '../useSession';
 import { useFrame } from '../useSocket';
+import { INBOX } from './useInbox';
+import { PREFS } from './useNotificationPrefs';
 import { useReadOnOpening } from './useReadOnOpening';
 import { useReminders } from './useReminders';
 
@@ -36,7 +38,7 @@ const isOpenChat = ({ kind, link }) =>
   kind === 'chat' && navigationRef.isReady() && link === currentPath() && focusManager.isFocused();
 
 function receive(notifications) {
-  refresh('/me/notifications', ...notifications.flatMap(pathsOutdatedBy));
+  refresh(INBOX, ...notifications.flatMap(pathsOutdatedBy));
   displayNotifications(notifications.filter((each) => !isOpenChat(each))).catch(logger.error);
 }
 
@@ -47,7 +49,7 @@ async function registerDevice() {
   const { token } = useSessionStore.getState();
   if (token === registeredSession) return;
   await startBackgroundPoll();
-  await api.patch('/me/notification-prefs', { pushToken: await PushGateway.register() });
+  await api.patch(PREFS, { pushToken: await PushGateway.register() });
   registeredSession = token;
 }
 
@@ -60,9 +62,11 @@ export function useNotificationsSync() {
   useEffect(() => PushGateway.onOpen(openNotification), []);
 
   useFrame('ready', () => registerDevice().catch(logger.warn));
+  // The chat's entry may have gone back to the message before, which changes no count.
+  useFrame('message_deleted', () => refresh(INBOX));
   useFrame('inbox', ({ unreadCount }) => {
     // A rise comes with its notification. A fall is reading, here or on another device.
-    if (unreadCount < useInboxStore.getState().unreadCount) refresh('/me/notifications');
+    if (unreadCount < useInboxStore.getState().unreadCount) refresh(INBOX);
     showUnreadCount(unreadCount);
   });
 

@@ -4,7 +4,7 @@ import { markRead } from '../../services/notifications/reading';
 
 /**
  * Opening a screen reads the notifications that lead to it. One that arrives while the screen is
- * open stays unread, since nobody may be looking; but whoever leaves a chat has seen its messages.
+ * open stays unread, since nobody may be looking.
  */
 export function useReadOnOpening(signedIn) {
   useEffect(() => {
@@ -13,7 +13,6 @@ export function useReadOnOpening(signedIn) {
     function follow() {
       const path = navigationRef.isReady() ? currentPath().split('?')[0] : null;
       if (path === openPath) return;
-      if (openPath?.endsWith('/chat')) markRead({ link: openPath });
       if (path) markRead({ link: path });
       openPath = path;
     }

@@ -4,13 +4,13 @@ import { planReminders } from '../../services/notifications/reminders';
 import { systemTray } from '../../services/notifications/systemTray';
 import { useInboxStore } from '../../stores/inbox';
 import { useMyActivities } from '../following/useMyActivities';
-import { useApi } from '../useApi';
+import { useNotificationPrefs } from './useNotificationPrefs';
 
 /** Keeps the phone's own reminders in step with my RSVPs, my toggle and the permission. */
 export function useReminders(signedIn) {
   const enabled = signedIn && systemTray.planner !== null;
   const permission = useInboxStore((inbox) => inbox.permission);
-  const wanted = useApi('/me/notification-prefs', { enabled }).data?.reminders;
+  const wanted = useNotificationPrefs({ enabled }).data?.reminders;
   const { isSuccess, isFetchedAfterMount, items } = useMyActivities('upcoming', { enabled });
   // The saved list may be older than reminders that are already planned, and would withdraw them.
   const activities = isSuccess && isFetchedAfterMount && items;

@@ -1,3 +1,5 @@
+import { REMINDER_LEAD } from '@activity-group-events/core/reminders.js';
+import { HOUR } from '@activity-group-events/core/time.js';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Mail from 'lucide-react-native/icons/mail';
 import { Fragment } from 'react';
@@ -14,15 +16,13 @@ import {
   Toggle,
 } from '../../components/ui';
 import { lookOf } from '../../constants/notificationLooks';
-import { useAction, useApi } from '../../hooks/useApi';
-import { api } from '../../services/api';
-import { queryClient, setCached } from '../../services/cache';
+import {
+  useNotificationPrefs,
+  useSaveToggle,
+} from '../../hooks/notifications/useNotificationPrefs';
 import { requestPermission } from '../../services/notifications/display';
 import { systemTray } from '../../services/notifications/systemTray';
 import { useInboxStore } from '../../stores/inbox';
-import { toastError } from '../../stores/overlays';
-
-const PREFS = '/me/notification-prefs';
 
 const TOGGLE_ICONS = {
   newEvents: lookOf('new_event').icon,
@@ -46,28 +46,11 @@ function PermissionBand() {
   return <Band icon={BellOff} text={text} action={action} />;
 }
 
-/** A switch moves at once. Saves go one after another, so the last tap is what the server keeps. */
-function useSaveToggle() {
-  const show = (name, value) => setCached(PREFS, (prefs) => ({ ...prefs, [name]: value }));
-  const save = useAction(({ name, value }) => api.patch(PREFS, { [name]: value }), {
-    scope: { id: PREFS },
-    onError(error, { name, value }) {
-      show(name, !value);
-      toastError(error);
-    },
-  });
-  return (name, value) => {
-    queryClient.cancelQueries({ queryKey: [PREFS] }, { revert: false });
-    show(name, value);
-    save.mutate({ name, value });
-  };
-}
-
 function Toggles({ prefs }) {
   const { t } = useTranslation('notifications');
   const save = useSaveToggle();
   const toggle = (name) => ({
-    ...t(`settings.toggles.${name}`, { returnObjects: true }),
+    ...t(`settings.toggles.${name}`, { returnObjects: true, hours: REMINDER_LEAD / HOUR }),
     value: prefs[name],
     onChange: (value) => save(name, value),
     online: true,
@@ -107,7 +90,7 @@ function Toggles({ prefs }) {
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
-  const prefs = useApi(PREFS);
+  const prefs = useNotificationPrefs();
   return (
     <Screen header={<Header title={t('settings.title')} />} onRefresh={prefs.refetch}>
       <PermissionBand />

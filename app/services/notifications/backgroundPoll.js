@@ -19,7 +19,7 @@ async function poll() {
     api.get('/me/notification-prefs', {}, { token }),
     api.get('/me/activities', { when: 'upcoming', limit: 100 }, { token }),
   ]);
-  const unread = inbox.items.filter(({ readAt }) => !readAt).reverse();
+  const unread = inbox.items.filter(({ readAt, isOutdated }) => !readAt && !isOutdated).reverse();
   await displayNotifications(unread.map((notification) => ({ ...notification, missed: true })));
   await systemTray.setBadge(inbox.unreadCount);
   await planReminders(prefs.reminders ? activities.items : []);

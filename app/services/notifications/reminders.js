@@ -1,10 +1,10 @@
+import { reminderTime } from '@activity-group-events/core/reminders.js';
 import { serverNow } from '../../stores/clock';
 import { formatTime } from '../../utils/dates';
 import { i18n } from '../../locales/i18n';
 import { storedList } from './storedList';
 import { systemTray } from './systemTray';
 
-const LEAD_MS = 24 * 60 * 60 * 1000;
 // iOS keeps 64 pending notifications at most.
 const MOST_PLANNED = 50;
 
@@ -13,6 +13,7 @@ const planned = storedList('planned-reminders');
 
 const reminderId = (eventId) => `reminder-${eventId}`;
 
+/** The event may be moved or cancelled before this shows, so it says only what the phone last knew. */
 const toReminder = ({ itemId, title, link, startsAt, utcOffsetMinutes, venueLabel }) => ({
   id: reminderId(itemId),
   title: i18n.t('notifications:reminder.title', { title }),
@@ -21,7 +22,7 @@ const toReminder = ({ itemId, title, link, startsAt, utcOffsetMinutes, venueLabe
     venue: venueLabel,
   }),
   link,
-  inMs: Date.parse(startsAt) - LEAD_MS - serverNow(),
+  inMs: Date.parse(reminderTime({ startsAt })) - serverNow(),
 });
 
 /** Makes the phone's pending reminders those of the activities that the person is going to. */

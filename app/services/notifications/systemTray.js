@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { colors } from '../../styles/theme';
 import { i18n } from '../../locales/i18n';
 
@@ -61,7 +61,8 @@ export const systemTray = {
   openSettings: () => Linking.openSettings(),
   show: (notification) => present(notification),
   onOpen,
-  setBadge: Notifications.setBadgeCountAsync,
+  // Android's launchers take the badge from the tray, and there a count of 0 would empty the tray.
+  setBadge: async (count) => Platform.OS === 'ios' && Notifications.setBadgeCountAsync(count),
   /** Notifications for later, which show also while the app is closed. */
   planner: {
     add: (notification, date) =>

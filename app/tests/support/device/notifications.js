@@ -58,6 +58,8 @@ export function notificationModules(device, { emitFrom }) {
     ExpoBadgeModule: {
       async setBadgeCountAsync(count) {
         device.badge = count;
+        // As BadgeHelper.kt of expo-notifications does.
+        if (isAndroid && count === 0) device.tray.clear();
         return true;
       },
     },
