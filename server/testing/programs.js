@@ -23,3 +23,7 @@ export function findPostgres() {
       .find((path) => existsSync(path));
   return initdb && dirname(realpathSync(initdb));
 }
+
+/** Debian keeps it off the PATH of all but root. */
+export const findExim = () =>
+  ['/usr/sbin/exim4', '/usr/sbin/exim'].find((path) => existsSync(path));
