@@ -9,6 +9,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pin from 'lucide-react-native/icons/pin';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -18,6 +19,11 @@ const LOOKS = {
   promoted: [CalendarCheck, 'success'],
   rsvp_added: [CalendarCheck, 'success'],
   booked: [CalendarCheck, 'success'],
+  turn_result: [CalendarClock, 'accent'],
+  every_week_on: [Repeat, 'success'],
+  every_week_ended: [Repeat, 'muted'],
+  regular_added: [UserCheck, 'success'],
+  regular_removed: [UserX, 'muted'],
   offer: [Hourglass, 'warning'],
   hold_lapsed: [Hourglass, 'muted'],
   waitlist_ended: [Hourglass, 'muted'],
