@@ -7,6 +7,12 @@ import { uploadPicture } from '../pictures.js';
 const firstOfTwo = async (make) => [await make(0), await make(1)][0];
 const lastPart = (url) => url.split('/').at(-1);
 
+async function mailedToken(server, email) {
+  await server.visitor.post('/auth/email-code', { email });
+  const { text } = (await server.mail(email)).find(({ subject }) => /sign-in code/.test(subject));
+  return /token=([\w-]+)/.exec(text)[1];
+}
+
 async function sell(organizer, group, startsAt) {
   const offer = (kind, fields) =>
     firstOfTwo((n) => organizer.post(`/groups/${group.id}/${kind}`, fields(n)));
@@ -88,6 +94,7 @@ export async function createWorld(server) {
   const before = addMinutes(startsAt, -DAY);
   // prettier-ignore
   const fields = {
+    token: await mailedToken(server, stranger.email),
     ...LONDON, ...params, homeLat: LONDON.lat, homeLng: LONDON.lng, radiusKm: 25, limit: 1, q: 'Sample',
     email: stranger.email, to: member.email, code: '000000', number: '4242', name: 'Sample name',
     activityType: 'soccer', activityTypes: ['soccer'], interests: ['soccer'],
