@@ -73,11 +73,12 @@ test('a call that gets no answer shows a spinner, and then offers Retry', async 
   spot,
 }) => {
   const group = await server.group((await account('Olga')).api, spot.at(1));
-  await page.route(`/groups/${group.id}`, () => {}, { times: 1 });
+  await page.route(`/groups/${group.id}`, () => {});
   await page.goto(`/group/${group.id}`);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 40_000 });
   await checkScreen(page, 'timed-out');
+  await page.unroute(`/groups/${group.id}`);
   await button(page, 'Retry').click();
   await expect(page.getByText(group.name).first()).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { chatRoutes } from './chatRoutes.js';
 import { deliveriesJob } from './emailDeliveries.js';
 import { emailRoutes } from './emailRoutes.js';
 import { liveChat } from './liveChat.js';
-import { moderationRoutes } from './moderation/routes.js';
+import { moderationRoutes } from './moderationRoutes.js';
 
 export function community(app, ctx) {
   liveChat(ctx);

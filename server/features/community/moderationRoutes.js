@@ -3,11 +3,11 @@ import { id, text } from '#core/schemas/fields.js';
 import { createOnce } from '#platform/http/createOnce.js';
 import { pageOf, pageQuery } from '#platform/http/paging.js';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
-import { timePageQuery } from '../timePages.js';
-import { retractWritings } from '../writing.js';
-import { addBlock, blockReply, listBlocks, removeBlock } from './blocks.js';
-import { authorizeReporting, createReport, getReport, reportReply } from './reports.js';
-import { dismissReport, listReports, openReportReply } from './review.js';
+import { timePageQuery } from './timePages.js';
+import { retractWritings } from './writing.js';
+import { addBlock, blockReply, listBlocks, removeBlock } from './moderation/blocks.js';
+import { authorizeReporting, createReport, getReport, reportReply } from './moderation/reports.js';
+import { dismissReport, listReports, openReportReply } from './moderation/review.js';
 
 export function moderationRoutes(app, ctx) {
   app.post('/reports', {
