@@ -120,6 +120,13 @@ test('opening the inbox reads what is in it, but not what arrives while it is le
   await server.advance(0);
   await openApp(sam);
   await expect(bannerOf(page)).toContainText('2 new notifications');
+  const banner = await bannerOf(page).boundingBox();
+  const above = await page.getByRole('tab', { name: 'Past' }).boundingBox();
+  const below = await button(page, 'Create').boundingBox();
+  expect(banner.y, 'it leaves the header and its tabs free').toBeGreaterThan(
+    above.y + above.height,
+  );
+  expect(banner.y + banner.height, 'and the tab bar').toBeLessThan(below.y);
   await checkScreen(page, 'banner');
 
   await button(page, 'Inbox, 2 unread').click();
@@ -132,6 +139,12 @@ test('opening the inbox reads what is in it, but not what arrives while it is le
   await page.getByRole('button', { name: /You’re in/ }).click();
   await expect(page).toHaveURL(`/event/${event.id}`);
   await expect.poll(() => unreadOf(sam)).toBe(0);
+
+  await cancelRsvp(sam.api, event);
+  await button(page, 'Back').click();
+  await expect(page.getByText(/You are no longer on it/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /You’re in/ })).toBeHidden();
+  await checkScreen(page, 'inbox-outdated');
 });
 
 test('permission is asked at the first RSVP, and not before', async ({
