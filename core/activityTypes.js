@@ -1,3 +1,5 @@
+import { foldText } from './text.js';
+
 /** Ids are stored, so they never change. The most played come first. */
 export const ACTIVITY_LABELS = {
   soccer: 'Soccer',
@@ -119,4 +121,70 @@ export const ACTIVITY_LABELS = {
   other: 'Other',
 };
 
-export const ACTIVITY_TYPES = Object.entries(ACTIVITY_LABELS).map(([id, label]) => ({ id, label }));
+/** What else people call a type. Words that are part of its label need not be here. */
+const ALIASES = {
+  soccer: ['football', 'footy', 'fútbol', 'five-a-side', '5-a-side'],
+  futsal: ['indoor football', 'indoor soccer'],
+  basketball: ['hoops'],
+  padel: ['paddle tennis'],
+  table_tennis: ['ping pong'],
+  running: ['jogging', 'marathon'],
+  trail_running: ['fell running'],
+  walking: ['rambling'],
+  hiking: ['trekking', 'hillwalking', 'hike'],
+  cycling: ['bike', 'biking', 'bicycle', 'cycle'],
+  mountain_biking: ['mountain bike', 'MTB'],
+  gravel_riding: ['gravel bike'],
+  bmx: ['BMX bike'],
+  open_water_swimming: ['wild swimming'],
+  athletics: ['track and field'],
+  meditation: ['mindfulness'],
+  strength_training: ['gym', 'fitness', 'workout'],
+  weightlifting: ['powerlifting', 'weights'],
+  bootcamp: ['HIIT', 'circuit training'],
+  parkour: ['freerunning'],
+  climbing: ['rock climbing'],
+  american_football: ['gridiron'],
+  australian_football: ['Aussie rules', 'AFL'],
+  gaelic_football: ['GAA'],
+  hurling: ['camogie', 'GAA'],
+  ultimate: ['ultimate frisbee'],
+  disc_golf: ['frisbee golf'],
+  roundnet: ['Spikeball'],
+  petanque: ['boules', 'bocce'],
+  billiards: ['pool', 'snooker'],
+  muay_thai: ['Thai boxing', 'martial arts'],
+  judo: ['martial arts'],
+  karate: ['martial arts'],
+  taekwondo: ['martial arts'],
+  jiu_jitsu: ['BJJ', 'martial arts'],
+  aikido: ['martial arts'],
+  paddleboarding: ['SUP', 'stand-up paddle'],
+  sailing: ['yachting'],
+  fishing: ['angling'],
+  cross_country_skiing: ['Nordic skiing'],
+  roller_skating: ['inline skating', 'rollerblading'],
+  horse_riding: ['equestrian', 'horseback riding'],
+  dance: ['dancing'],
+  board_games: ['tabletop'],
+  esports: ['gaming', 'video games'],
+  birdwatching: ['birding'],
+  choir: ['singing'],
+};
+
+export const ACTIVITY_TYPES = Object.entries(ACTIVITY_LABELS).map(([id, label]) => ({
+  id,
+  label,
+  aliases: ALIASES[id] ?? [],
+}));
+
+const keyOf = (text) => foldText(text).replace(/[ -]/g, '');
+
+/** The types with the text in their label or an alias. Those that are called just that come first. */
+export function findActivityTypes(text) {
+  const wanted = keyOf(text);
+  const withName = (matches) =>
+    ACTIVITY_TYPES.filter(({ label, aliases }) => [label, ...aliases].map(keyOf).some(matches));
+  const [exact, partial] = [(key) => key === wanted, (key) => key.includes(wanted)].map(withName);
+  return [...new Set([...exact, ...partial])];
+}

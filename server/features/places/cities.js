@@ -25,7 +25,7 @@ function loaderOf(part) {
 }
 
 export const loadCities = loaderOf('cities');
-export const loadEndings = loaderOf('endings');
+export const loadIndexes = loaderOf('indexes');
 
 export const textAt = ({ joined, starts }, index) => joined.slice(starts[index], starts[index + 1]);
 

@@ -24,7 +24,9 @@ export function places(app) {
     config,
     schema: {
       summary: 'Every activity type',
-      response: { 200: pageOf(z.object({ id: z.string(), label: z.string() })) },
+      response: {
+        200: pageOf(z.object({ id: z.string(), label: z.string(), aliases: z.array(z.string()) })),
+      },
     },
     handler: async () => onlyPage(ACTIVITY_TYPES),
   });

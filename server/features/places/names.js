@@ -20,42 +20,8 @@ const REGIONS = {
 
 const COUNTRY_NICKNAMES = { US: 'USA America', GB: 'UK Great Britain', AE: 'UAE', NL: 'Holland' };
 
-/** The list has one name for each city. These are the other ones that many people type. */
-export const OTHER_NAMES = new Map(
-  Object.entries({
-    antwerp: 'antwerpen',
-    athina: 'athens',
-    bangalore: 'bengaluru',
-    beograd: 'belgrade',
-    bombay: 'mumbai',
-    bruxelles: 'brussels',
-    bucuresti: 'bucharest',
-    'ciudad de mexico': 'mexico city',
-    cologne: 'koln',
-    firenze: 'florence',
-    geneva: 'geneve',
-    ghent: 'gent',
-    gothenburg: 'goteborg',
-    'den haag': 'the hague',
-    kiev: 'kyiv',
-    kobenhavn: 'copenhagen',
-    lisboa: 'lisbon',
-    milano: 'milan',
-    moskva: 'moscow',
-    munchen: 'munich',
-    napoli: 'naples',
-    nuremberg: 'nurnberg',
-    nyc: 'new york city',
-    praha: 'prague',
-    roma: 'rome',
-    saigon: 'ho chi minh city',
-    seville: 'sevilla',
-    torino: 'turin',
-    venezia: 'venice',
-    warszawa: 'warsaw',
-    wien: 'vienna',
-  }),
-);
+/** What else GeoNames calls each town (CC BY 4.0), as written by scripts/pack-place-names.js. */
+export const OTHER_NAMES_FILE = new URL('./otherNames.tsv.gz', import.meta.url);
 
 const SHORT_FORMS = { saint: 'st', sankt: 'st', sainte: 'ste', mount: 'mt', fort: 'ft' };
 

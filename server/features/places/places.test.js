@@ -11,7 +11,8 @@ const labelsFor = async (q) =>
 test('the catalogue has at least 100 activity types, on one page', async () => {
   const { items, next } = await visitor.get('/activity-types');
   assert.ok(items.length >= 100);
-  assert.deepEqual([items[0], next], [{ id: 'soccer', label: 'Soccer' }, null]);
+  assert.deepEqual([items[0].id, items[0].label, next], ['soccer', 'Soccer', null]);
+  assert.ok(items[0].aliases.includes('football'));
 });
 
 test('a place is found however people type it', async () => {
@@ -33,6 +34,16 @@ test('a place is found however people type it', async () => {
     'London ON': 'London, Ontario, Canada',
     'perth, uk': 'Perth, Scotland, United Kingdom',
     'Valencia, Spain': 'Valencia, Spain',
+    Москва: 'Moscow, Russia',
+    моск: 'Moscow, Russia',
+    Aarhus: 'Århus, Denmark',
+    'Bruges, Belgium': 'Brugge, Belgium',
+    Bruges: 'Brugge, Belgium',
+    Αθήνα: 'Athens, Greece',
+    東京: 'Tokyo, Japan',
+    Geneva: 'Genève, Switzerland',
+    Roma: 'Rome, Italy',
+    NYC: 'New York City, New York, United States',
     Zermatt: 'Zermatt, Switzerland',
   };
   for (const [typed, label] of Object.entries(firstMatches)) {

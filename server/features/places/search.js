@@ -1,18 +1,23 @@
-import { firstIndex, loadCities, loadEndings, textAt, toPlace } from './cities.js';
-import { OTHER_NAMES, placeKey, spellings } from './names.js';
+import { firstIndex, loadCities, loadIndexes, textAt, toPlace } from './cities.js';
+import { placeKey, spellings } from './names.js';
 
 // A town ranks by its population times how well it matches, so that "Par" offers Paris first,
 // and "York" offers York before New York.
 const WEIGHTS = { wholeName: 100, firstWords: 20, firstLetters: 1, laterWord: 0.2 };
+// Other names count for less, and a few letters would match thousands of them.
+const OTHER_NAME = { whole: 20, firstLetters: 0.05, fewestLetters: 4 };
 const SMALLEST_TOWN = 1000;
 const GUESSED_REGION = 0.5;
 
-function weigh({ joined, starts, isWhole }, index, name) {
+function weighEnding({ joined, starts, isWhole }, index, name) {
   if (!isWhole[index]) return WEIGHTS.laterWord;
   const end = starts[index] + name.length;
   if (end === starts[index + 1]) return WEIGHTS.wholeName;
   return joined[end] === ' ' ? WEIGHTS.firstWords : WEIGHTS.firstLetters;
 }
+
+const weighOtherName = ({ starts }, index, name) =>
+  starts[index] + name.length === starts[index + 1] ? OTHER_NAME.whole : OTHER_NAME.firstLetters;
 
 /** Every way to read the words as a town's name followed by its region or country. */
 function* readings(words) {
@@ -20,7 +25,6 @@ function* readings(words) {
     const typed = words.slice(0, length).join(' ');
     const regionWords = words.slice(length).map((word) => ` ${word}`);
     for (const name of spellings(typed)) yield { name, regionWords };
-    if (OTHER_NAMES.has(typed)) yield { name: OTHER_NAMES.get(typed), regionWords };
   }
 }
 
@@ -41,21 +45,33 @@ function createShortlist(limit) {
 
 /** Towns for text such as "lon", "Zurich" or "Portland, Maine", best match first. */
 export async function searchPlaces({ q, limit }) {
-  const [cities, endings] = await Promise.all([loadCities(), loadEndings()]);
-  const from = (text) => firstIndex(endings.city.length, (at) => textAt(endings, at) >= text);
+  const [cities, { endings, otherNames }] = await Promise.all([loadCities(), loadIndexes()]);
   const shortlist = createShortlist(limit);
   // A label that is typed back may say what its town is near.
   const words = placeKey(q.replace(/\(near .*\)/, '')).match(/\S+/g) ?? [];
 
-  for (const { name, regionWords } of readings(words)) {
+  /** Offers the towns of the sorted `texts` that are the reading's name, or with `asPrefix` begin so. */
+  function offerMatches(texts, weigh, { name, regionWords }, asPrefix) {
+    const from = (text) => firstIndex(texts.city.length, (at) => textAt(texts, at) >= text);
     const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
-    for (let index = from(name), end = from(`${name}\uffff`); index < end; index++) {
-      const city = endings.city[index];
+    const end = from(name + (asPrefix ? '\uffff' : '\0'));
+    for (let index = from(name); index < end; index++) {
+      const city = texts.city[index];
       const region = cities.regions[cities.region[city]];
       if (!regionWords.every((word) => region.words.includes(word))) continue;
       const size = cities.population[city] + SMALLEST_TOWN;
-      shortlist.offer(city, size * weigh(endings, index, name) * confidence);
+      shortlist.offer(city, size * weigh(texts, index, name) * confidence);
     }
+  }
+
+  for (const reading of readings(words)) {
+    offerMatches(endings, weighEnding, reading, true);
+    offerMatches(
+      otherNames,
+      weighOtherName,
+      reading,
+      reading.name.length >= OTHER_NAME.fewestLetters,
+    );
   }
   return shortlist.cities().map((city) => toPlace(cities, city));
 }
