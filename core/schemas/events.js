@@ -9,6 +9,7 @@ import {
   longitude,
   priceCents,
   text,
+  venueLink,
   when,
   wholeNumber,
 } from './fields.js';
@@ -44,6 +45,7 @@ export const EVENT_SETTINGS = {
   description: { schema: text('a description', { max: 2000 }), blank: '' },
   activityType: { schema: activityType },
   venueLabel: { schema: line('the venue’s name', { min: 1, max: 120 }) },
+  venueLink: { schema: venueLink.nullable(), blank: null },
   lat: { schema: latitude.nullable(), blank: null },
   lng: { schema: longitude.nullable(), blank: null },
   capacity: { schema: capacity.nullable(), blank: null },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ACTIVITY_LABELS } from '../activityTypes.js';
+import { VENUE_LINK } from '../venues.js';
 
 export const MAX_PRICE_CENTS = 100_000_000;
 
@@ -55,6 +56,11 @@ export const wholePosition = (lat = 'lat', lng = 'lng') =>
     path: [lat],
     message: 'Give both the latitude and the longitude, or neither.',
   });
+
+export const venueLink = line('a link', { max: 500 }).regex(
+  VENUE_LINK,
+  'Enter a link that starts with https://.',
+);
 
 export const priceCents = wholeNumber(0, MAX_PRICE_CENTS);
 

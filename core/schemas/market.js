@@ -9,6 +9,7 @@ import {
   MAX_PRICE_CENTS,
   priceCents,
   text,
+  venueLink,
   when,
   wholePosition,
   wholeNumber,
@@ -29,6 +30,7 @@ const amountCents = z
 
 const venue = {
   venueLabel: line('a venue', { max: 120 }).nullish(),
+  venueLink: venueLink.nullish(),
   lat: latitude.nullish(),
   lng: longitude.nullish(),
 };

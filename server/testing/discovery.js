@@ -56,6 +56,7 @@ const anyEvent = fc.record({
   activityType: fc.constantFrom(...TYPES),
   status: rarely(fc.constant('scheduled'), 'cancelled'),
   startsIn: anyHours(-24, 8 * 24),
+  capacity: fc.constantFrom(null, 1, 2, 3),
   rsvps: fc.array(anyRsvp, { maxLength: 5 }),
 });
 
@@ -84,7 +85,7 @@ const toGroup = ({ placement, word, activityTypes, visibility, memberCount }, n,
   createdAt: now,
 });
 
-function toEvent({ placement, activityType, status, startsIn }, group, seriesId, now) {
+function toEvent({ placement, activityType, status, startsIn, capacity }, group, seriesId, now) {
   const startsAt = addMinutes(now, startsIn);
   return {
     id: randomUUID(),
@@ -94,6 +95,8 @@ function toEvent({ placement, activityType, status, startsIn }, group, seriesId,
     title: 'Sample game',
     activityType,
     status,
+    capacity,
+    rsvpCount: 2,
     startsAt,
     endsAt: addMinutes(startsAt, DAY),
     timeZone: 'UTC',
@@ -127,7 +130,7 @@ const toRsvp = ({ status, age }, place, event, now) => ({
 export async function plantWorld(server) {
   const [owner, now] = [await server.person(), await server.now()];
   const rows = { groups: [], events: [], rsvps: [] };
-  const world = { groups: [], events: [] };
+  const world = { plantedAt: now, groups: [], events: [] };
 
   fc.sample(fc.noBias(anyGroup), { seed: 27, numRuns: 300 }).forEach((sampled, n) => {
     const group = toGroup(sampled, n, owner.id, now);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceKm, matchScore } from '#core/geo.js';
-import { addMinutes, DAY } from '#core/time.js';
+import { addMinutes, DAY, HOUR } from '#core/time.js';
 import { anyArea, anyTypes, plantWorld, TYPES } from '#testing/discovery.js';
 import { startTestServer } from '#testing/server.js';
 
@@ -12,6 +12,17 @@ const viewer = await server.person();
 
 const anyFilters = fc.record(
   { activityType: fc.constantFrom(...TYPES), q: fc.constantFrom('nor', 'o', 'south 1') },
+  { requiredKeys: [] },
+);
+
+// Bounds that are some event's very start show which side of them is included.
+const anyInstant = (fromHour, toHour) =>
+  fc
+    .integer({ min: fromHour, max: toHour })
+    .map((hours) => addMinutes(world.plantedAt, (hours + 0.5) * HOUR));
+
+const anyDates = fc.record(
+  { from: anyInstant(-24, 4 * 24), until: anyInstant(4 * 24 + 1, 8 * 24), hasSpots: fc.boolean() },
   { requiredKeys: [] },
 );
 
@@ -51,40 +62,56 @@ function assertList(actual, expected, measures, sortKey) {
   return actual.length;
 }
 
-const upcoming = (events, now) => {
-  const ahead = events.filter(({ startsAt, status }) => startsAt > now && status === 'scheduled');
-  const isNext = (event) =>
-    !ahead.some(
-      ({ seriesId, startsAt }) =>
-        seriesId && seriesId === event.seriesId && startsAt < event.startsAt,
-    );
-  return ahead.filter(isNext);
-};
+const datesThatFit = (now, { from = now, until = '9999', hasSpots }) =>
+  world.events
+    .filter(({ status, startsAt }) => status === 'scheduled' && startsAt > now)
+    .filter(({ startsAt }) => startsAt >= from && startsAt < until)
+    .filter(({ capacity, rsvpCount }) => !hasSpots || capacity === null || rsvpCount < capacity);
 
-function checkNearest(path, items) {
-  return holds([anyArea, anyFilters], 40, async (area, filters) => {
-    const query = { ...area, ...filters };
-    return assertList(
-      await fetchAll(path, query),
-      expectedIn(items, query),
-      ['distanceKm'],
-      (item) => [item.distanceKm],
-    );
-  });
+const onePerSeries = (events, isBetter) =>
+  events.filter(
+    (event) =>
+      !events.some(
+        (other) => event.seriesId && other.seriesId === event.seriesId && isBetter(other, event),
+      ),
+  );
+
+const isSooner = (a, b) => a.startsAt < b.startsAt;
+
+async function checkNearest(path, query, items) {
+  const [actual, expected] = [await fetchAll(path, query), expectedIn(items, query)];
+  return assertList(actual, expected, ['distanceKm'], (item) => [item.distanceKm]);
+}
+
+async function checkEvents() {
+  const now = await server.now();
+  await holds(
+    [anyArea, fc.oneof(fc.constant({}), anyFilters), anyDates],
+    50,
+    (area, filters, dates) =>
+      checkNearest(
+        '/events',
+        { ...area, ...filters, ...dates },
+        onePerSeries(datesThatFit(now, dates), isSooner),
+      ),
+  );
 }
 
 async function checkPopular() {
   const now = await server.now();
   const counts = ({ status, createdAt }) =>
     ['going', 'waitlist'].includes(status) && createdAt > addMinutes(now, -7 * DAY);
-  const popular = upcoming(world.events, now)
-    .map((event) => ({ ...event, recentRsvps: event.rsvps.filter(counts).length }))
-    .filter(({ recentRsvps }) => recentRsvps > 0);
-  await holds([anyArea, fc.oneof(fc.constant({}), anyFilters)], 25, async (area, filters) => {
-    const query = { ...area, ...filters };
+  const isBetter = (a, b) =>
+    a.recentRsvps === b.recentRsvps ? isSooner(a, b) : a.recentRsvps > b.recentRsvps;
+  const inputs = [anyArea, fc.oneof(fc.constant({}), anyFilters), anyDates];
+  await holds(inputs, 30, async (area, filters, dates) => {
+    const query = { ...area, ...filters, ...dates };
+    const popular = datesThatFit(now, dates)
+      .map((event) => ({ ...event, recentRsvps: event.rsvps.filter(counts).length }))
+      .filter(({ recentRsvps }) => recentRsvps > 0);
     return assertList(
       await fetchAll('/events/popular', query),
-      expectedIn(popular, query),
+      onePerSeries(expectedIn(popular, query), isBetter),
       ['distanceKm', 'recentRsvps'],
       (event) => [-event.recentRsvps, event.distanceKm],
     );
@@ -92,10 +119,14 @@ async function checkPopular() {
 }
 
 test('every page of groups equals a brute-force haversine, with ties, poles and the antimeridian', () =>
-  checkNearest('/groups', world.groups));
+  holds([anyArea, anyFilters], 40, (area, filters) =>
+    checkNearest('/groups', { ...area, ...filters }, world.groups),
+  ));
 
-test('every page of events does too, with only the next date of a series', async () =>
-  checkNearest('/events', upcoming(world.events, await server.now())));
+test(
+  'every page of events does too, with the first date of a series that fits the day and has spots',
+  checkEvents,
+);
 
 test('For you follows the score, and then the member count, through every page', () =>
   holds([anyArea, anyTypes], 40, async (area, interests) => {
@@ -120,5 +151,4 @@ test('Popular counts the last 7 days, before a recount, after one, and as RSVPs 
   await checkPopular();
 });
 
-test('events that have started are gone before any due work has run', async () =>
-  checkNearest('/events', upcoming(world.events, await server.now())));
+test('events that have started are gone before any due work has run', checkEvents);

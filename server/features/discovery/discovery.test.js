@@ -138,6 +138,32 @@ test('a weekly series that began a month ago lists its next date, and then the o
   assert.deepEqual(await weeksAfterFirst(), [6]);
 });
 
+test('Has spots follows a series’ dates as they fill and free up, and Popular finds its busiest date', async () => {
+  const town = await newTown();
+  const { seriesId } = await server.event(owner, town.group, { repeatWeeks: 4, capacity: 1 });
+  const dates = await owner.all(`/groups/${town.group.id}/events?seriesId=${seriesId}`);
+  const weeks = async (path, query) =>
+    (await town.items(path, query)).map(({ id }) => dates.findIndex((date) => date.id === id));
+  const rsvp = (week) => `/events/${dates[week].id}/rsvp`;
+  const [ada, ben] = await server.people(2);
+
+  for (const person of [ada, ben]) await person.put(rsvp(1), {});
+  assert.deepEqual(await weeks('/events/popular'), [1]);
+  await ada.put(rsvp(0), {});
+  assert.deepEqual(await weeks('/events/popular'), [1]);
+  assert.deepEqual(await weeks('/events/popular', { until: dates[1].startsAt }), [0]);
+  assert.deepEqual(await weeks('/events/popular', { hasSpots: true }), []);
+  assert.deepEqual(await weeks('/events', { hasSpots: true }), [2]);
+  assert.deepEqual(await weeks('/events', { from: dates[1].startsAt }), [1]);
+
+  await owner.delete(`/events/${dates[2].id}`);
+  assert.deepEqual(await weeks('/events', { hasSpots: true }), [3]);
+  await owner.patch(`/events/${dates[1].id}`, { capacity: 3 });
+  assert.deepEqual(await weeks('/events', { hasSpots: true }), [1]);
+  await ada.delete(rsvp(0));
+  assert.deepEqual(await weeks('/events', { hasSpots: true }), [0]);
+});
+
 test('name search ignores case, accents and apostrophes, and takes % and _ as text', async () => {
   const town = await newTown({ name: 'Fútbol Norte' });
   for (const name of ['Futbol Sur', 'St Mary’s 100% Run', 'snake_case']) {
@@ -192,6 +218,9 @@ test('bad input names its field, and extreme input is answered', async () => {
     'lat=0&lng=0&radiusKm=1e-320': 'radiusKm',
     'lat=0&lng=0&activityType=quidditch!': 'activityType',
     'lat=0&lng=0&q=%00': 'q',
+    'lat=0&lng=0&from=2027-03-10T19:00': 'from',
+    'lat=0&lng=0&until=soon': 'until',
+    'lat=0&lng=0&hasSpots=perhaps': 'hasSpots',
     'lat=0&lng=0&cursor=nonsense': 'cursor',
   };
   for (const [query, field] of Object.entries(faults)) {

@@ -12,6 +12,10 @@ export const listOf = (kind, activityType) =>
 
 export const namePattern = (q = '') => containing(foldText(q));
 
+/** The moment at which to look at the entries: now, or just before the first start that is wanted. */
+export const momentOf = (now, from = null) =>
+  sql`greatest(${now}::timestamptz, ${from}::timestamptz - interval '1 microsecond')`;
+
 /** Searches ignore entries whose time has passed, so this only keeps the index small. */
 export const sweepChore = {
   name: 'sweep discovery',

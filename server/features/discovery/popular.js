@@ -1,7 +1,7 @@
 import { addMinutes, DAY } from '#core/time.js';
 import { toPage } from '#platform/http/paging.js';
-import { sql } from '#platform/sql.js';
-import { FIRST_ID, listOf, namePattern } from './entries.js';
+import { empty, sql } from '#platform/sql.js';
+import { FIRST_ID, listOf, momentOf, namePattern } from './entries.js';
 import { EVENT } from './kinds.js';
 
 const WINDOW = 7 * DAY;
@@ -13,9 +13,38 @@ const recentRsvps = (now) => sql`
   rsvps where rsvps.event_id = popularity.event_id and status in ('going', 'waitlist')
     and created_at > ${addMinutes(now, -WINDOW)}`;
 
+/** The distance and the count of the event of `popularity`. */
+const measures = ({ lat, lng }, now) => sql`
+  haversine_km(${lat}, ${lng}, popularity.lat, popularity.lng) as km, coalesce(
+    case when recount_at > ${now} then recent_rsvps end,
+    (select count(*)::int from ${recentRsvps(now)})) as recent`;
+
+/** Whether an event is listed and passes the filters, whichever date of its series it is. */
+const fits = (eventId, { activityType, q, from, until = 'infinity', hasSpots }, now) => sql`
+  exists (
+    select from discovery_entries
+    where id = ${eventId} and list = ${listOf(EVENT, activityType)}
+      and shown_until > ${momentOf(now, from)} and shown_until < ${until}
+      and group_name like ${namePattern(q)} ${hasSpots ? sql`and spots_from < 'infinity'` : empty}
+    offset 0)`;
+
+/** Whether another date stands for the series of `ranked`: a busier one, or as busy and sooner. */
+const hasBetterDate = (query, now) => sql`
+  exists (
+    select from (select series_id, starts_at from events where id = ranked.id offset 0) own,
+      lateral (
+        select id, starts_at from events
+        where series_id = own.series_id and starts_at > ${now} offset 0) other,
+      lateral (
+        select ${measures(query, now)} from event_popularity popularity
+        where event_id = other.id offset 0) measured
+    where (-measured.recent, other.starts_at, other.id) < (-ranked.recent, own.starts_at, ranked.id)
+      and measured.km <= ${query.radiusKm} and ${fits(sql`other.id`, query, now)}
+    offset 0)`;
+
 /** A page of the events within the radius that people RSVPed to lately, most first, then nearest. */
 export async function listPopular({ db, clock }, viewerId, query) {
-  const { lat, lng, radiusKm, activityType, q, limit } = query;
+  const { lat, lng, radiusKm, limit } = query;
   const [afterCount, afterKm, afterId] = query.cursor ?? [ABOVE_ANY_COUNT, 0, FIRST_ID];
   const now = clock.now();
 
@@ -23,19 +52,14 @@ export async function listPopular({ db, clock }, viewerId, query) {
   const rows = await db.all(sql`
     with ranked as (
       select counted.* from strips_covering(${lat}, ${lng}, ${radiusKm}) strip, lateral (
-        select event_id as id, haversine_km(${lat}, ${lng}, lat, lng) as km, coalesce(
-          case when recount_at > ${now} then recent_rsvps end,
-          (select count(*)::int from ${recentRsvps(now)})) as recent
-        from event_popularity popularity
+        select event_id as id, ${measures(query, now)} from event_popularity popularity
         where band = strip.band and lng >= strip.west and lng < strip.east offset 0) counted
       where km <= ${radiusKm} and recent > 0
         and (-recent, km, id) > (${-afterCount}, ${afterKm}, ${afterId})
       order by recent desc, km, id offset 0
     ), found as (
-      select * from ranked where exists (
-        select from discovery_entries
-        where id = ranked.id and list = ${listOf(EVENT, activityType)} and shown_from <= ${now}
-          and shown_until > ${now} and group_name like ${namePattern(q)} offset 0)
+      select * from ranked
+      where ${fits(sql`ranked.id`, query, now)} and not ${hasBetterDate(query, now)}
       order by recent desc, km, id limit ${limit + 1}
     )
     select found.km as distance_km, found.recent as recent_rsvps, ${EVENT.columns(viewerId)}

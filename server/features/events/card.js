@@ -7,6 +7,7 @@ import { HAS_ANSWERED } from './queue/answers.js';
 import { POSITION } from './queue/position.js';
 import { myAnswer, myRsvp } from './queue/replies.js';
 import { clashOf } from '../notices/clash.js';
+import { venueTown, venueTownOf } from '../places/venues.js';
 import { FIRST_GOING_COUNT } from './firstGoing.js';
 
 export const eventCard = z.object({
@@ -21,6 +22,7 @@ export const eventCard = z.object({
   timeZone: z.string(),
   utcOffsetMinutes: z.int(),
   venueLabel: z.string(),
+  venueTown,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   status: z.enum(['scheduled', 'cancelled', 'finished']),
@@ -61,7 +63,7 @@ const COLUMNS = sql`
   e.ends_at, e.time_zone, e.utc_offset_minutes, e.venue_label, e.lat, e.lng, e.status,
   e.price_cents, g.currency, e.capacity, e.minimum, e.max_plus_ones, e.rsvp_opens_at, e.rsvp_closes_at,
   e.rsvp_count, e.waitlist_count, e.asked_count, e.audience, e.admission,
-  null::int as spots_left, null::text as my_answer`;
+  ${venueTownOf('e')} as venue_town, null::int as spots_left, null::text as my_answer`;
 const VISITOR_COLUMNS = sql`${COLUMNS}, null::json as my_rsvp, '[]'::json as going,
   null::json as clashes_with`;
 const MY_RSVP = rsvpJson(POSITION);

@@ -36,7 +36,12 @@ const editOf = ({ params, userId, query, body }) => ({
   scope: query.scope,
   changes: body,
 });
-const venue = z.object({ label: z.string(), lat: z.number(), lng: z.number() });
+const venue = z.object({
+  label: z.string(),
+  link: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+});
 
 export function events(app, ctx) {
   ctx.dueWork.add(milestonesJob);

@@ -10,7 +10,7 @@ const WEEK = 7 * DAY;
 
 /** Fields that mean nothing apart, so they pass to other dates, or stay a date's own, as one. */
 const TOGETHER = [
-  ['venueLabel', 'lat', 'lng', 'timeZone'],
+  ['venueLabel', 'venueLink', 'lat', 'lng', 'timeZone'],
   ['priceCents', 'venueFeeCents'],
 ];
 

@@ -94,9 +94,10 @@ export async function listGroupEvents(
 /** The venues of the group's latest events, most used first. */
 export async function listVenues({ db }, groupId) {
   const items = await db.all(sql`
-    select venue_label as label, lat, lng from (
-      select venue_label, lat, lng from events
+    select venue_label as label, venue_link as link, lat, lng from (
+      select venue_label, venue_link, lat, lng from events
       where group_id = ${groupId} and lat is not null order by starts_at desc limit ${RECENT_EVENTS}) recent
-    group by venue_label, lat, lng order by count(*) desc, venue_label limit ${MAX_VENUES}`);
+    group by venue_label, venue_link, lat, lng
+    order by count(*) desc, venue_label limit ${MAX_VENUES}`);
   return { items, next: null };
 }

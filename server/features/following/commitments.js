@@ -17,7 +17,7 @@ const asTheyAreToday = (userId) => sql`
       order by paid_at desc limit 1) end as payment_id,
     e.starts_at, e.ends_at, e.time_zone, e.utc_offset_minutes, e.venue_label, e.lat, e.lng, e.revision,
     e.activity_type, case when r.status = 'waitlist' then e.starts_at else e.ends_at end as over_at,
-    r.end_reason, e.updated_at as edited_at
+    r.end_reason, e.updated_at as edited_at, e.venue_link
   from rsvps r join events e on e.id = r.event_id
   where r.user_id = ${userId}
 
@@ -25,7 +25,7 @@ const asTheyAreToday = (userId) => sql`
   select r.id, 'listing', l.id, '/listing/' || l.id, l.group_id,
     l.title, l.description, r.status, r.quantity, r.hold_expires_at, r.unpaid_holds, r.payment_id,
     l.starts_at, null, l.time_zone, l.utc_offset_minutes, l.venue_label, l.lat, l.lng, l.revision,
-    null, l.starts_at, null, null
+    null, l.starts_at, null, null, l.venue_link
   from registrations r join listings l on l.id = r.listing_id
   where r.user_id = ${userId} and (l.plan_id is null or r.status = 'pending_payment')
 
@@ -33,7 +33,7 @@ const asTheyAreToday = (userId) => sql`
   select b.id, 'experience', s.id, '/experience/' || x.id, x.group_id,
     x.title, x.description, b.status, b.quantity, b.hold_expires_at, b.unpaid_holds, b.payment_id,
     s.starts_at, finish, x.time_zone, s.utc_offset_minutes, x.venue_label, x.lat, x.lng, s.revision,
-    null, finish, null, null
+    null, finish, null, null, x.venue_link
   from bookings b join slots s on s.id = b.slot_id join experiences x on x.id = s.experience_id,
     lateral (select s.starts_at + make_interval(mins => x.duration_min) as finish) lesson
   where b.user_id = ${userId}
@@ -42,7 +42,7 @@ const asTheyAreToday = (userId) => sql`
   select p.id, 'membership', coalesce(l.plan_id, p.item_id), '/group/' || p.group_id, p.group_id,
     p.title, '', case when p.status = 'refunded' then 'refunded' else 'active' end, 1, null, 0, p.id,
     p.period_ends_at - make_interval(days => p.period_days), p.period_ends_at, null, null, null, null, null, 0,
-    null, p.period_ends_at, null, null
+    null, p.period_ends_at, null, null, null
   from payments p left join listings l on p.item_type = 'listing' and l.id = p.item_id
   where p.user_id = ${userId} and p.period_ends_at is not null
     and (p.status = 'refunded' or ${IS_LATEST_PERIOD})`;
@@ -81,7 +81,7 @@ export const commitmentsOf = (userId, now) => sql`
     ${orElse(sql`c.time_zone`, sql`p.time_zone`)} as time_zone,
     ${orElse(sql`c.utc_offset_minutes`, sql`p.utc_offset_minutes`)} as utc_offset_minutes,
     ${orElse(sql`c.ends_at`)} as ends_at, ${orElse(sql`c.venue_label`)} as venue_label,
-    ${orElse(sql`c.lat`)} as lat, ${orElse(sql`c.lng`)} as lng,
+    ${orElse(sql`c.lat`)} as lat, ${orElse(sql`c.lng`)} as lng, ${orElse(sql`c.venue_link`)} as venue_link,
     ${orElse(sql`c.revision`, sql`0`)} as revision, ${orElse(sql`c.activity_type`)} as activity_type
   from (${asTheyAreToday(userId)}) c join groups g on g.id = c.group_id
     left join memberships m on m.group_id = g.id and m.user_id = ${userId}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
+import { venueTown, venueTownOf } from '../places/venues.js';
 import { IS_HOST_BUSY } from './hosting.js';
 
 export const experienceCard = z.object({
@@ -19,6 +20,8 @@ export const experienceCard = z.object({
   durationMin: z.int(),
   timeZone: z.string(),
   venueLabel: z.string().nullable(),
+  venueLink: z.string().nullable(),
+  venueTown,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   endedAt: instant.nullable(),
@@ -30,6 +33,7 @@ export const EXPERIENCE_CARD_COLUMNS = sql`
   x.id, x.group_id, g.name as group_name, g.activity_types, x.host_id,
   host.display_name as host_name, host.photo_url as host_photo_url, x.title, x.description,
   x.format, x.price_cents, g.currency, x.duration_min, x.time_zone, x.venue_label, x.lat, x.lng,
+  x.venue_link, ${venueTownOf('x')} as venue_town,
   x.ended_at, next_slot.starts_at as next_starts_at, next_slot.utc_offset_minutes as next_offset`;
 
 /** The card is the same for every viewer. Its next slot is the first after `now` with room. */

@@ -29,6 +29,7 @@ const EDITABLE = [
   'priceCents',
   'durationMin',
   'venueLabel',
+  'venueLink',
   'lat',
   'lng',
   'timeZone',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { spotsLeft } from '#core/queue/spots.js';
 import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
+import { venueTown, venueTownOf } from '../places/venues.js';
 import { myClaim, myClaimJoin, myClaimJson, REGISTRATIONS } from './claims.js';
 
 export const listingCard = z.object({
@@ -25,6 +26,8 @@ export const listingCard = z.object({
   timeZone: z.string(),
   utcOffsetMinutes: z.int(),
   venueLabel: z.string().nullable(),
+  venueLink: z.string().nullable(),
+  venueTown,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   status: z.string(),
@@ -38,6 +41,7 @@ export const LISTING_CARD_COLUMNS = sql`
   l.description, l.price_cents, g.currency, l.capacity, l.taken_count, l.registration_deadline,
   l.deadline_utc_offset_minutes, l.starts_at, l.time_zone, l.utc_offset_minutes, l.venue_label,
   l.lat, l.lng, l.status, l.created_at, ${myClaimJson} as my_registration,
+  l.venue_link, ${venueTownOf('l')} as venue_town,
   (select period_days from plans where id = l.plan_id) as period_days`;
 
 export const listingCardJoins = (viewerId) => myClaimJoin(REGISTRATIONS, sql`l.id`, viewerId);

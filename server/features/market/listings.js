@@ -28,6 +28,7 @@ const EDITABLE = [
   'capacity',
   'status',
   'venueLabel',
+  'venueLink',
   'lat',
   'lng',
   'startsAt',

@@ -22,7 +22,7 @@ export const lastSeen = ({ title, startsAt, timeZone, venueLabel }) => ({
   venueLabel,
 });
 
-const WHEN_AND_WHERE = ['startsAt', 'endsAt', 'venueLabel', 'lat', 'lng'];
+const WHEN_AND_WHERE = ['startsAt', 'endsAt', 'venueLabel', 'venueLink', 'lat', 'lng'];
 
 /** For `facts.was`: the earlier values of what changed in an item's time and venue, or null. */
 export function movedFrom(before, after) {

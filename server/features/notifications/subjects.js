@@ -26,7 +26,7 @@ const claimOn = (claims) => sql`(
 const ITEM = sql`
   select json_build_object('type', 'event', 'id', e.id, 'title', title, 'startsAt', iso(starts_at),
     'endsAt', iso(ends_at), 'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng,
-    'isCancelled', status = 'cancelled', 'opensAt', iso(rsvp_opens_at),
+    'venueLink', venue_link, 'isCancelled', status = 'cancelled', 'opensAt', iso(rsvp_opens_at),
     'closesAt', iso(rsvp_closes_at), 'waitlistCount', waitlist_count,
     'rsvpCount', rsvp_count, 'minimum', minimum,
     'datesLeft', case when n.facts ? 'seriesId' then (
@@ -40,7 +40,7 @@ const ITEM = sql`
   from events e where e.id = ${ITEM_ID}
   union all
   select json_build_object('type', 'listing', 'id', l.id, 'title', title, 'startsAt', iso(starts_at),
-    'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng,
+    'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng, 'venueLink', venue_link,
     'isCancelled', status = 'cancelled', 'isClosed', status = 'closed',
     'closesAt', iso(registration_deadline),
     'spot', ${claimOn(sql`registrations where listing_id = l.id`)})
@@ -49,7 +49,7 @@ const ITEM = sql`
   select json_build_object('type', 'slot', 'id', s.id, 'title', title, 'startsAt', iso(starts_at),
     'endsAt', iso(starts_at + make_interval(mins => duration_min)), 'timeZone', time_zone,
     'venueLabel', venue_label, 'lat', lat, 'lng', lng, 'isCancelled', cancelled_at is not null,
-    'hostName', (select display_name from users where id = x.host_id),
+    'venueLink', venue_link, 'hostName', (select display_name from users where id = x.host_id),
     'spot', ${claimOn(sql`bookings where slot_id = s.id`)})
   from slots s join experiences x on x.id = s.experience_id where s.id = n.item_id
   limit 1`;

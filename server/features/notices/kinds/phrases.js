@@ -33,7 +33,7 @@ export function describeMove(was, item) {
   if (differs('venueLabel')) {
     if (item.venueLabel) lines.push(`Now at ${item.venueLabel}.`);
     if (before.venueLabel) lines.push(`It was at ${before.venueLabel}.`);
-  } else if (differs('lat') || differs('lng')) {
+  } else if (['venueLink', 'lat', 'lng'].some(differs)) {
     lines.push('The venue has a new position on the map.');
   }
   return lines.join(' ');
