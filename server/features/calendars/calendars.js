@@ -5,6 +5,7 @@ import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { commitmentsOf, STANDS } from '../following/commitments.js';
 import { authorize } from '../groups/access.js';
+import { venueTownOf } from '../places/venues.js';
 
 const LOOK_BACK = 90 * DAY;
 const MAX_ENTRIES = 1000;
@@ -20,35 +21,46 @@ export async function getCalendarAddress({ db, config }, userId) {
 export const revokeCalendarAddress = ({ db }, userId) =>
   db.run(sql`delete from calendar_secrets where user_id = ${userId}`);
 
-/** What the person gave up leaves the calendar; what the organizers cancelled stays, as cancelled. */
-export async function readPersonalCalendar({ db, clock }, secret) {
+/** Of too many entries, the soonest that are still to come are kept, and then the latest. */
+const nearestInTime = (entries, now) => sql`
+  select * from (${entries}) entries
+  order by coalesce(ends_at, starts_at) < ${now}, abs(date_part('epoch', starts_at - ${now})), item_id
+  limit ${MAX_ENTRIES}`;
+
+/**
+ * A calendar is its `name` and the SQL of its `entries`. What the person gave up or cannot go to is
+ * not in theirs; what the organizers called off stays, as cancelled.
+ */
+export async function findPersonalCalendar({ db, clock }, secret) {
   const owner = await db.one(sql`
     select u.id from calendar_secrets s join users u on u.id = s.user_id
     where s.secret = ${secret} and u.deleted_at is null and u.suspended_at is null`);
   if (!owner) throw notFound('calendar');
   const now = clock.now();
-  const entries = await db.all(sql`
-    select distinct on (c.starts_at, c.item_id) c.item_id, c.link, c.title, c.description, c.starts_at,
-      c.ends_at, c.venue_label, c.lat, c.lng, c.revision, g.name as group_name,
+  const entries = sql`
+    select distinct on (c.item_id) c.item_id, c.link, c.title, c.description, c.starts_at, c.ends_at,
+      c.venue_label, c.venue_link, ${venueTownOf('c')} as venue_town, c.lat, c.lng, c.revision,
+      g.name as group_name,
       case when c.called_off then 'CANCELLED' when c.status in ('going', 'confirmed') then 'CONFIRMED'
         else 'TENTATIVE' end as status
     from (${commitmentsOf(owner.id, now)}) c join groups g on g.id = c.group_id
     where c.item_type <> 'membership' and (${STANDS} or c.called_off)
-      and c.over_at > case when c.status = 'waitlist'
-        then ${now}::timestamptz else ${addMinutes(now, -LOOK_BACK)} end
-    order by c.starts_at, c.item_id limit ${MAX_ENTRIES}`);
-  return { name: PRODUCT_NAME, entries };
+      and case when c.status in ('waitlist', 'asked') then c.starts_at > ${now}
+        else c.over_at > ${addMinutes(now, -LOOK_BACK)} end
+    order by c.item_id, c.called_off`;
+  return { name: PRODUCT_NAME, entries: nearestInTime(entries, now) };
 }
 
 /** A calendar program cannot sign in, so it is let in as a visitor would be. */
-export async function readGroupCalendar(ctx, groupId) {
+export async function findGroupCalendar(ctx, groupId) {
   const { groupName } = await authorize(ctx, 'view', groupId, null);
-  const entries = await ctx.db.all(sql`
-    select id as item_id, '/event/' || id as link, title, description, starts_at, ends_at,
-      venue_label, lat, lng, revision, ${groupName}::text as group_name,
-      case when status = 'cancelled' then 'CANCELLED' else 'CONFIRMED' end as status
-    from events
-    where group_id = ${groupId} and starts_at > ${addMinutes(ctx.clock.now(), -LOOK_BACK)}
-    order by starts_at, id limit ${MAX_ENTRIES}`);
-  return { name: groupName, entries };
+  const now = ctx.clock.now();
+  const entries = sql`
+    select e.id as item_id, '/event/' || e.id as link, e.title, e.description, e.starts_at, e.ends_at,
+      e.venue_label, e.venue_link, ${venueTownOf('e')} as venue_town, e.lat, e.lng, e.revision,
+      g.name as group_name,
+      case when e.status = 'cancelled' then 'CANCELLED' else 'CONFIRMED' end as status
+    from events e join groups g on g.id = e.group_id
+    where e.group_id = ${groupId} and e.starts_at > ${addMinutes(now, -LOOK_BACK)}`;
+  return { name: groupName, entries: nearestInTime(entries, now) };
 }

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { ids, noContent, withNoContent } from '#platform/http/schemas.js';
 import {
+  findGroupCalendar,
+  findPersonalCalendar,
   getCalendarAddress,
-  readGroupCalendar,
-  readPersonalCalendar,
   revokeCalendarAddress,
 } from './calendars.js';
-import { sendCalendar } from './ical.js';
+import { sendCalendar } from './send.js';
 
 export function calendars(app, ctx) {
   app.get('/me/calendar', {
@@ -29,13 +29,13 @@ export function calendars(app, ctx) {
       params: z.object({ secret: z.string().regex(/^[\w-]+$/) }),
     },
     handler: async ({ params }, reply) =>
-      sendCalendar(ctx, reply, await readPersonalCalendar(ctx, params.secret)),
+      sendCalendar(ctx, reply, await findPersonalCalendar(ctx, params.secret)),
   });
 
   app.get('/groups/:id/calendar.ics', {
     config: { auth: 'none' },
     schema: { summary: 'A public group’s events, as iCalendar', params: ids('id') },
     handler: async ({ params }, reply) =>
-      sendCalendar(ctx, reply, await readGroupCalendar(ctx, params.id)),
+      sendCalendar(ctx, reply, await findGroupCalendar(ctx, params.id)),
   });
 }

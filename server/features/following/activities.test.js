@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import ICAL from 'ical.js';
 import { DAY, HOUR } from '#core/time.js';
+import { calendarOf, groupCalendarUrl, readCalendar } from '#testing/calendars.js';
 import { cancelRsvp, setUpGame } from '#testing/events.js';
 import { buy, checkOut, openShop } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
@@ -111,27 +111,15 @@ describe('My activities', () => {
 });
 
 describe('calendars', () => {
-  async function readCalendar(url) {
-    const response = await fetch(url);
-    assert.match(response.headers.get('content-type'), /^text\/calendar/);
-    const calendar = new ICAL.Component(ICAL.parse(await response.text()));
-    return calendar.getAllSubcomponents('vevent').map((component) => {
-      const { uid, sequence, summary, location, description, startDate, endDate } = new ICAL.Event(
-        component,
-      );
-      const [startsAt, endsAt] = [startDate, endDate].map((time) => time.toJSDate().toISOString());
-      const status = component.getFirstPropertyValue('status');
-      return { uid, sequence, summary, location, description, startsAt, endsAt, status };
-    });
-  }
-  const calendarOf = async (person) => readCalendar((await person.get('/me/calendar')).url);
-  const addressOf = (group) => `${server.url}/groups/${group.id}/calendar.ics`;
+  const addressOf = (group) => groupCalendarUrl(server, group);
 
   test('give an independent parser the text and times back unchanged', async () => {
     const year = new Date(await server.now()).getUTCFullYear() + 1;
     const fields = {
       title: `Fútbol; "5, a\\n side" ${'⚽🥅'.repeat(20)}`,
       venueLabel: 'Pitch 2, Parc; Nord: “back” gate',
+      lat: 51.55,
+      lng: -0.03,
       description: 'Bring water\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Not an entry',
       startsAt: `${year}-07-10T19:00`,
       endsAt: `${year}-07-10T20:30`,
