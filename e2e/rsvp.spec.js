@@ -101,12 +101,13 @@ test('someone waiting sees their place move, sets a cut-off, and reads their his
   await expect(page.getByText('Ben cancelled')).toHaveCount(0);
 });
 
-test('a link to a private group’s event shows only the group', async ({
+test('a link to a private group’s event shows an outsider only the group', async ({
   server,
   account,
-  page,
+  person,
   spot,
 }) => {
+  const { page } = await person('Sam');
   const { link, olga, group } = await setUp({ server, account, spot });
   await olga.api.patch(`/groups/${group.id}`, { visibility: 'private' });
   await page.goto(link);

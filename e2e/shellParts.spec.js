@@ -1,5 +1,5 @@
 import { BUSY } from './support/interceptData.js';
-import { button, expect, field, status, test } from './support/index.js';
+import { button, checkScreen, expect, field, status, test } from './support/index.js';
 
 const covers = (a, b) => a.y < b.y + b.height && b.y < a.y + a.height;
 
@@ -23,7 +23,7 @@ test('an error toast goes when the next try succeeds', async ({
   expect(await error.count()).toBe(0);
 });
 
-test('a notification’s banner covers no title, tab or pinned action', async ({
+test('a notification’s banner covers neither the tabs nor the footer', async ({
   person,
   account,
   server,
@@ -44,6 +44,7 @@ test('a notification’s banner covers no title, tab or pinned action', async ({
   for (const part of [page.getByRole('tablist'), page.getByRole('navigation')]) {
     expect(covers(banner, await part.boundingBox())).toBe(false);
   }
+  await checkScreen(page, 'banner-above-footer');
 });
 
 test('a form says at its second step that the time cannot be', async ({ person, server, spot }) => {
