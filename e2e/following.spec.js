@@ -81,9 +81,9 @@ test('Following filters by group and kind, takes an RSVP from the row, and leads
   await runners.post({ title: 'Hill repeats', activityType: 'running', repeatWeeks: 6 });
   await page.goto('/following');
 
-  await expect(rowOf(page, 'Five-a-side')).toContainText('10 spots left');
+  await expect(rowOf(page, 'Five-a-side')).toContainText('0/10');
   await rsvp(five.owner, game);
-  await expect(rowOf(page, 'Five-a-side')).toContainText('9 spots left');
+  await expect(rowOf(page, 'Five-a-side')).toContainText('1/10');
   await checkScreen(page, 'following');
   await page.getByRole('button', { name: 'RSVP: Five-a-side' }).click();
   await expect(rowOf(page, 'Five-a-side')).toContainText('Going');
@@ -133,7 +133,7 @@ test('acceptance check 11: offline, My activities shows cached items under the b
   async function expectReadOnly() {
     await expect(page.getByRole('status').getByText('Offline', { exact: true })).toBeVisible();
     await expect(rowOf(page, 'Five-a-side')).toContainText('Going');
-    await expect(page.getByRole('button', { name: 'Cancel RSVP: Five-a-side' })).toBeDisabled();
+    await expect(page.getByRole('button', { name: 'Can’t go: Five-a-side' })).toBeDisabled();
   }
 
   await context.setOffline(true);
@@ -152,8 +152,7 @@ test('acceptance check 11: offline, My activities shows cached items under the b
   await expectReadOnly();
 
   await context.unrouteAll();
-  await page.getByRole('button', { name: 'Cancel RSVP: Five-a-side' }).click();
-  await page.getByRole('button', { name: 'Give up my spot' }).click();
+  await page.getByRole('button', { name: 'Can’t go: Five-a-side' }).click();
   await expect(page.getByText('No plans yet')).toBeVisible();
 });
 

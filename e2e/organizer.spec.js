@@ -72,7 +72,7 @@ test('an organizer posts a weekly series, moves its later dates and cancels one'
   await field(page, 'Note (optional)').fill('Waterlogged');
   await checkScreen(page, 'delete-event');
   await button(page, 'Delete').click();
-  await expect(ana.page.getByRole('status').filter({ hasText: /^Cancelled$/ })).toBeVisible();
+  await expect(ana.page.getByRole('status').filter({ hasText: /^Called off$/ })).toBeVisible();
   await expect(ana.page.getByText(/^From the organizer: Waterlogged/)).toBeVisible();
   await checkScreen(ana.page, 'event-cancelled');
 });

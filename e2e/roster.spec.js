@@ -30,7 +30,7 @@ test('a double tap moves one person, and a spot is not promised to parties that 
   await api.post(path, { guestName: 'Ana' });
   for (const guestName of ['Ben', 'Cat', 'Dee']) await api.post(path, { guestName, plusOnes: 1 });
   await page.goto(`/event/${event.id}`);
-  await button(page, 'Cancel RSVP').click();
+  await button(page, 'Can’t go').click();
   await expect(page.getByText('need more room than this frees')).toBeVisible();
   await checkScreen(page, 'cancel-no-fit');
   await button(page, 'Keep my spot').click();

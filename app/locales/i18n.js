@@ -10,6 +10,7 @@ import following from './en/following.json';
 import groups from './en/groups.json';
 import market from './en/market.json';
 import notifications from './en/notifications.json';
+import playing from './en/playing.json';
 
 const [device] = getLocales();
 
@@ -25,7 +26,18 @@ i18n.use(initReactI18next).init({
   lng: 'en',
   defaultNS: 'common',
   resources: {
-    en: { account, common, community, discovery, events, following, groups, market, notifications },
+    en: {
+      account,
+      common,
+      community,
+      discovery,
+      events,
+      following,
+      groups,
+      market,
+      notifications,
+      playing,
+    },
   },
   initAsync: false,
   // React escapes what it draws.

@@ -1,61 +1,69 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCancelRsvp } from '../../hooks/events/useRsvp';
+import { useDecline } from '../../hooks/events/useRsvp';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { layout, space } from '../../styles/theme';
 import { formatCountdown } from '../../utils/dates';
 import { StatePill } from '../items/StatePill';
-import { Button } from '../ui';
-import { myState, rsvpLabel, shutState, windowAt } from './describe';
+import { Button, Note } from '../ui';
+import { answerLabel, choicesOf } from './choices';
+import { myState, shutState, windowAt } from './describe';
 
-/** The pinned action, which always says where I stand. */
+function Waiting({ event, now }) {
+  const { t } = useTranslation('events');
+  if (windowAt(event, now) !== 'not_open') return <StatePill {...shutState(event, now)} />;
+  const countdown = formatCountdown(Date.parse(event.rsvpOpensAt) - now);
+  return <StatePill role="timer" tone="warning" label={t('action.opensIn', { countdown })} />;
+}
+
+/**
+ * The pinned answers, which always say where I stand. Yes is at the left and no at the right, and my
+ * state takes the place of the one that I gave, so that a double tap does nothing more.
+ */
 export function RsvpBar({ event, now, rsvp, plusOnes }) {
   const { t } = useTranslation('events');
-  const leaving = useCancelRsvp(event);
-  const state = myState(event, now);
-  const window = windowAt(event, now);
+  const leaving = useDecline(event);
   const save = useSignedInAction('rsvp', rsvp.save);
+  const state = myState(event, now);
+  const { yes, no, refusal } = choicesOf(event, event, now, plusOnes);
+  if (!state && refusal?.status === 403) return <Note>{refusal.message}</Note>;
 
-  if (!state && window === 'open') {
-    const label = rsvp.busy ? t('action.saving') : rsvpLabel(event, plusOnes);
-    // A visitor may turn out to have an RSVP already, whose party must not shrink to this default.
-    const party = plusOnes > 0 ? { plusOnes } : {};
-    return <Button online label={label} busy={rsvp.busy} onPress={() => save(party)} />;
-  }
-  if (!state && window === 'not_open') {
-    const countdown = formatCountdown(Date.parse(event.rsvpOpensAt) - now);
-    return <StatePill role="timer" tone="warning" label={t('action.opensIn', { countdown })} />;
-  }
-  if (!state) return <StatePill {...shutState(event, now)} />;
-
-  const status = window !== 'started' && event.myRsvp?.status;
-  const leave = status ? (
-    <Button
-      online
-      kind="quiet"
-      label={t(`action.leave.${status}`)}
-      busy={leaving.busy}
-      onPress={leaving.cancel}
-      style={styles.action}
-    />
-  ) : null;
-  if (status !== 'pending_payment') {
-    return (
-      <View style={layout.wrap}>
-        <StatePill {...state} />
-        {leave}
-      </View>
-    );
-  }
+  // A visitor may turn out to have an RSVP already, whose party must not shrink to this default.
+  const party = plusOnes > 0 && yes !== 'ask' ? { plusOnes } : {};
+  const isSending = rsvp.busy && !event.myRsvp;
+  const pill = state ? <StatePill {...state} /> : <Waiting event={event} now={now} />;
   return (
     <>
-      <StatePill {...state} />
+      {yes && no && state ? pill : null}
       <View style={layout.wrap}>
-        {leave}
-        <Button online label={t('action.pay')} onPress={rsvp.pay} style={styles.action} />
+        {yes ? (
+          <Button
+            online
+            label={isSending ? t('action.saving') : answerLabel(yes, event, plusOnes)}
+            busy={rsvp.busy}
+            onPress={{ pay: rsvp.pay, confirm: rsvp.confirm }[yes] ?? (() => save(party))}
+            style={styles.yes}
+          />
+        ) : (
+          pill
+        )}
+        {no ? (
+          <Button
+            online
+            kind="quiet"
+            label={answerLabel(no, event)}
+            busy={leaving.busy}
+            onPress={leaving.decline}
+            style={styles.no}
+          />
+        ) : null}
+        {yes && !no && state ? pill : null}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  yes: { flexGrow: 8, flexBasis: 150, paddingHorizontal: space.sm },
+  no: { flexGrow: 1, paddingHorizontal: space.md },
+});

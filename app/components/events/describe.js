@@ -1,12 +1,13 @@
+import { playersNeeded } from '@activity-group-events/core/queue/minimum.js';
 import { rsvpWindow } from '@activity-group-events/core/queue/spots.js';
 import { i18n } from '../../locales/i18n';
 import { dayKey, formatDay, formatTime, wallClock } from '../../utils/dates';
-import { money } from '../../utils/money';
 
 const t = (key, values) => i18n.t(`events:${key}`, values);
+const playing = (key, values) => i18n.t(`playing:${key}`, values);
 
 // Phones lack Intl.PluralRules, which i18next's ordinals need.
-function ordinal(position) {
+export function ordinal(position) {
   const last = Math.floor(position / 10) % 10 === 1 ? 0 : position % 10;
   return t(`ordinal.${last <= 3 ? last : 0}`, { position });
 }
@@ -38,16 +39,28 @@ export const formatDeadlineOf = (event, deadline, now) =>
 /** "3 of 14 spots taken". The capacity decides between one spot and several. */
 export const spotsTaken = (taken, capacity) => t('spots.taken', { taken, count: capacity });
 
-/** Where I stand, as `{ label, tone }`, or null when I am not on the event. */
+/** Moved in late, and yet to say "I'm coming". */
+export const isUnconfirmed = ({ myRsvp }) =>
+  myRsvp?.status === 'going' && myRsvp.confirmed === false;
+
+/** Where I stand, as `{ label, tone }`, or null when I have not answered. */
 export function myState(event, now) {
   const { myRsvp } = event;
   if (event.status === 'cancelled') return { label: t('state.cancelled'), tone: 'danger' };
-  if (!myRsvp) return null;
+  const hasStarted = windowAt(event, now) === 'started';
+  if (!myRsvp) {
+    const hasDeclined = event.myAnswer === 'no' && !hasStarted;
+    return hasDeclined ? { label: playing('state.declined'), tone: 'muted' } : null;
+  }
+  if (isUnconfirmed(event) && !hasStarted) {
+    return { label: playing('state.unconfirmed'), tone: 'warning' };
+  }
   if (myRsvp.status === 'going') {
     const label = t(now < Date.parse(event.endsAt) ? 'state.going' : 'state.went');
     return { label: withParty(label, myRsvp.plusOnes), tone: 'success' };
   }
-  if (windowAt(event, now) === 'started') return { label: t('state.missed'), tone: 'muted' };
+  if (hasStarted) return { label: t('state.missed'), tone: 'muted' };
+  if (myRsvp.status === 'asked') return { label: playing('state.asked'), tone: 'warning' };
   const label =
     myRsvp.status === 'waitlist'
       ? t('state.waiting', { place: ordinal(myRsvp.position) })
@@ -71,11 +84,22 @@ export function fullness({ spotsLeft, rsvpCount, waitlistCount }) {
   };
 }
 
-export function rsvpLabel({ spotsLeft, priceCents, currency }, plusOnes = 0) {
-  if (spotsLeft !== null && spotsLeft <= plusOnes) return t('action.wait');
-  return priceCents > 0
-    ? t('action.buy', { price: money(priceCents * (1 + plusOnes), currency) })
-    : t('action.rsvp');
+/** "12/14", or before the spots are given out "9 asked", as `{ label, tone }`. */
+export function headcount(event, now) {
+  const { rsvpCount, capacity, askedCount, spotsLeft } = event;
+  if (windowAt(event, now) === 'not_open' && askedCount > 0 && event.admission === 'turns') {
+    return { label: playing('count.asked', { count: askedCount }), tone: 'accent' };
+  }
+  if (capacity === null) return fullness(event);
+  const label = playing('count.of', { taken: rsvpCount, capacity });
+  return { label, tone: spotsLeft > 0 ? 'accent' : 'muted' };
+}
+
+/** "2 more needed", as `{ label, tone }`. Until RSVPs open, every date would say it. */
+export function shortfall(event, now) {
+  const count = playersNeeded(event);
+  const isShort = count > 0 && ['open', 'closed'].includes(windowAt(event, now));
+  return isShort ? { label: playing('count.needed', { count }), tone: 'danger' } : null;
 }
 
 /** "Ana", "Ana and Ben", "Ana, Ben and 3 more". */

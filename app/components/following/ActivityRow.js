@@ -3,14 +3,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useCancelRsvp } from '../../hooks/events/useRsvp';
 import { useNow } from '../../hooks/useNow';
 import { goTo } from '../../services/navigation';
 import { formatDate, formatWhen } from '../../utils/dates';
 import { formatDeadline } from '../events/describe';
 import { EventRow } from '../events/EventRow';
 import { PurchaseActions, cancelEffect } from '../market/PurchaseActions';
-import { Button, ListRow, Tile } from '../ui';
+import { ListRow, Tile } from '../ui';
 
 const TONES = {
   going: 'success',
@@ -64,36 +63,12 @@ function linesOf(activity, t, now) {
   ];
 }
 
-function CancelRsvp({ event }) {
-  const { t } = useTranslation('following');
-  const { cancel, busy } = useCancelRsvp(event);
-  const label = t(
-    event.myRsvp.status === 'waitlist' ? 'activities.leaveWaitlist' : 'activities.cancelRsvp',
-  );
-  return (
-    <Button
-      small
-      online
-      kind="quiet"
-      label={label}
-      aria-label={`${label}: ${event.title}`}
-      busy={busy}
-      onPress={cancel}
-    />
-  );
-}
-
 export function ActivityRow({ activity }) {
   const { t } = useTranslation('following');
   const now = useNow();
   const { id, event, itemType, activityType } = activity;
 
-  if (event) {
-    const canCancel = event.myRsvp && now < Date.parse(event.startsAt);
-    return (
-      <EventRow event={event} extraAction={canCancel && <CancelRsvp key={id} event={event} />} />
-    );
-  }
+  if (event) return <EventRow event={event} />;
   const effect = cancelEffect(activity, now);
   return (
     <ListRow

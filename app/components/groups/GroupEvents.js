@@ -42,7 +42,11 @@ export function GroupEvents({ group }) {
           ) : (
             <View style={styles.fullWidth}>
               {shown.map((event) => (
-                <EventRow key={event.id} event={{ ...event, groupName: null }} />
+                <EventRow
+                  key={event.id}
+                  event={{ ...event, groupName: null }}
+                  isMember={isMember(group.myMembership)}
+                />
               ))}
             </View>
           )

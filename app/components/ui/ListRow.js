@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { activityOf } from '../../constants/activities';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
-import { AvatarStack } from './Avatar';
-import { HiddenWhenNarrow, useIsNarrow } from './Narrow';
+import { useIsNarrow, useTextScale } from './Narrow';
 import { Tag } from './Tag';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
 const INSET = 18;
+const SIDE = 92;
 
 /** Stands above rows, in line with their text. */
 export const ListHeading = (props) => (
@@ -50,50 +50,94 @@ export function Tile({ activityType, icon, value, caption }) {
   );
 }
 
+/** One fact, or several side by side, of which the last gives way. */
+function Facts({ line, lines }) {
+  if (!Array.isArray(line)) return <InfoLine lines={lines} {...line} />;
+  const [first, second] = line;
+  return (
+    <View style={[layout.row, lines > 1 && layout.wrap]}>
+      <InfoLine {...first} />
+      {second ? (
+        <View style={layout.shrink}>
+          <InfoLine lines={lines} {...second} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * A row of any list. `upper` and `lower` are buttons at its right, the upper in place of the tile.
+ * A `link` and an `action` each add a line beneath it.
+ */
 export function ListRow({
   title,
+  struck,
   overline,
   lines = [],
   tag,
   tags = [tag],
-  people = [],
-  peopleTotal,
   activityType,
-  tile,
+  tile = <Tile activityType={activityType} />,
   mine,
+  upper,
+  lower,
+  link,
   action,
   onPress,
 }) {
-  const mostLines = useIsNarrow() ? 4 : 2;
+  const cramped = useIsNarrow();
+  const sideWidth = SIDE * useTextScale();
+  const hasButtons = Boolean(upper || lower);
+  const hasSide = hasButtons && !cramped;
   const shownTags = tags.filter(Boolean);
   return (
     <View style={[styles.row, mine && styles.mine]}>
-      <Tap onPress={() => onPress()} style={[styles.main, action && styles.aboveAction]}>
-        <View style={styles.text}>
-          {overline ? (
-            <Text variant="small" color="accent" numberOfLines={mostLines / 2}>
-              {overline}
+      <View>
+        <Tap onPress={() => onPress()} style={styles.main}>
+          <View style={[styles.text, hasSide && { marginRight: sideWidth }]}>
+            {overline ? (
+              <Text variant="small" color="accent" numberOfLines={cramped ? 2 : 1}>
+                {overline}
+              </Text>
+            ) : null}
+            <Text
+              variant="rowTitle"
+              color={struck ? 'muted' : 'text'}
+              numberOfLines={cramped ? 4 : 2}
+              style={struck && styles.struck}
+            >
+              {title}
             </Text>
-          ) : null}
-          <Text variant="rowTitle" numberOfLines={mostLines}>
-            {title}
-          </Text>
-          {lines.filter(Boolean).map((line, index) => (
-            <InfoLine key={index} lines={mostLines} {...line} />
-          ))}
-          {shownTags.length + people.length > 0 && (
-            <View style={styles.status}>
-              {shownTags.map((each) => (
-                <View key={each.label} style={layout.shrink}>
-                  <Tag {...each} />
-                </View>
-              ))}
-              {people.length > 0 && <AvatarStack people={people} total={peopleTotal} />}
-            </View>
-          )}
+            {lines.filter(Boolean).map((line, index) => (
+              <Facts key={index} line={line} lines={cramped ? 4 : Array.isArray(line) ? 1 : 2} />
+            ))}
+            {shownTags.length > 0 && (
+              <View style={styles.status}>
+                {shownTags.map((each) => (
+                  <View key={each.label} style={layout.shrink}>
+                    <Tag {...each} />
+                  </View>
+                ))}
+              </View>
+            )}
+          </View>
+          {!hasButtons && !cramped && tile}
+        </Tap>
+        {hasSide && (
+          <View style={[styles.side, { width: sideWidth }]}>
+            <View style={upper ? styles.slot : styles.tileSlot}>{upper || tile}</View>
+            {lower ? <View style={styles.slot}>{lower}</View> : null}
+          </View>
+        )}
+      </View>
+      {link ? <View style={styles.link}>{link}</View> : null}
+      {hasButtons && cramped && (
+        <View style={styles.action}>
+          <View style={styles.half}>{upper || null}</View>
+          <View style={styles.half}>{lower || null}</View>
         </View>
-        <HiddenWhenNarrow>{tile ?? <Tile activityType={activityType} />}</HiddenWhenNarrow>
-      </Tap>
+      )}
       {action ? <View style={styles.action}>{action}</View> : null}
       {mine ? <View style={styles.accent} /> : null}
     </View>
@@ -105,11 +149,25 @@ const styles = StyleSheet.create({
   heading: { marginTop: space.md, marginBottom: space.xs, marginHorizontal: INSET },
   mine: { backgroundColor: colors.card },
   accent: { ...StyleSheet.absoluteFill, width: 3, backgroundColor: colors.magenta },
-  main: { ...layout.between, minHeight: 120, padding: INSET },
-  aboveAction: { minHeight: size.target, paddingBottom: space.sm },
-  text: { flex: 1, gap: space.xxs },
+  main: { ...layout.between, minHeight: 119, paddingHorizontal: INSET, paddingVertical: space.sm },
+  text: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
   line: { ...layout.row, gap: 6, maxWidth: '100%' },
-  status: { ...layout.wrap, marginTop: space.xxs },
-  action: { ...layout.wrap, paddingHorizontal: INSET, paddingBottom: space.md },
+  status: { ...layout.wrap, gap: space.xxs, marginTop: space.xxs },
+  // Over the row's own target, since one button cannot hold another.
+  side: {
+    position: 'absolute',
+    top: 0,
+    right: space.sm,
+    bottom: 0,
+    justifyContent: 'center',
+    gap: space.xxs,
+    pointerEvents: 'box-none',
+  },
+  slot: { flexDirection: 'row' },
+  tileSlot: { alignItems: 'center', pointerEvents: 'none' },
+  half: { flexDirection: 'row', flexGrow: 1, flexBasis: SIDE },
+  link: { alignItems: 'flex-start', marginTop: -space.sm, paddingHorizontal: INSET },
+  action: { ...layout.wrap, paddingHorizontal: INSET, paddingBottom: space.sm },
   tile: { ...layout.center, width: 60, height: 60, borderWidth: 1, borderRadius: radius.sm },
 });

@@ -19,8 +19,10 @@ export const liveFields = ({
   capacity,
   rsvpCount,
   waitlistCount,
+  askedCount,
   spotsLeft,
   myRsvp,
+  myAnswer,
   going,
 }) => ({
   version,
@@ -28,8 +30,10 @@ export const liveFields = ({
   capacity,
   rsvpCount,
   waitlistCount,
+  askedCount,
   spotsLeft,
   myRsvp,
+  myAnswer,
   going,
 });
 
@@ -49,7 +53,10 @@ export function useEvent(eventId, alsoRefresh = []) {
     const shown = getCached(path);
     if (frame.id !== eventId || !shown || frame.version < shown.version) return;
     patchCached(eventId, liveFields(frame));
-    refresh(...(frame.revision === shown.revision ? alsoRefresh : [path]));
+    // Which of the organizers' messages are meant for me follows my status.
+    const isStale =
+      frame.revision !== shown.revision || frame.myRsvp?.status !== shown.myRsvp?.status;
+    refresh(...(isStale ? [path] : alsoRefresh));
   });
   return query;
 }

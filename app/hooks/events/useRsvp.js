@@ -26,7 +26,10 @@ function useQueueWrite(event, send, onSuccess) {
   });
 }
 
-/** `save({ plusOnes?, promoteUntil? })` makes or changes my RSVP; `onJoined(rsvp)` follows a new one. */
+/**
+ * `save({ plusOnes?, promoteUntil? })` makes or changes my RSVP or ask, and `onJoined(rsvp)` follows
+ * a new one. `confirm()` is "I'm coming".
+ */
 export function useRsvp(event, onJoined) {
   const navigation = useNavigation();
   const pay = () => navigation.navigate('Checkout', { itemType: 'event', itemId: event.id });
@@ -36,44 +39,67 @@ export function useRsvp(event, onJoined) {
     return { isNew, myRsvp: await api.put(`/events/${event.id}/rsvp`, changes) };
   }
   const write = useQueueWrite(event, send, ({ isNew, myRsvp }) => {
-    patchCached(event.id, { myRsvp });
+    patchCached(event.id, { myRsvp, myAnswer: 'yes' });
     if (!isNew) return;
     haptics.success();
     if (myRsvp.status === 'pending_payment') return pay();
     onJoined?.(myRsvp);
     askForNotifications();
   });
-  return { save: write.mutate, saveOrThrow: write.mutateAsync, busy: write.isPending, pay };
+  const confirming = useQueueWrite(
+    event,
+    () => api.post(`/events/${event.id}/confirm`),
+    (myRsvp) => {
+      patchCached(event.id, { myRsvp });
+      haptics.success();
+    },
+  );
+  return {
+    save: write.mutate,
+    saveOrThrow: write.mutateAsync,
+    confirm: confirming.mutate,
+    busy: write.isPending || confirming.isPending,
+    pay,
+  };
 }
 
-/** `cancel()` gives up my spot or place, after saying what that means. Needs the event's detail. */
-export function useCancelRsvp(event) {
-  const { t } = useTranslation('events');
-  const write = useQueueWrite(
-    event,
-    () => api.delete(`/events/${event.id}/rsvp`),
-    () => patchCached(event.id, { myRsvp: null }),
-  );
-
-  async function consequences({ userId, status, priceCents, unpaidHolds }) {
-    if (status === 'waitlist') return [t('cancel.backOfLine')];
-    const handover = await fetchHandover(event, userId);
-    const lines = [
-      t(`cancel.handover.${handover}`, { count: event.waitlistCount, defaultValue: '' }),
-    ];
-    if (status === 'going' && priceCents > 0) {
-      lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
-    }
-    if (status === 'pending_payment') lines.push(lastHoldWarning(unpaidHolds) || '');
-    return lines;
+/** What I would lose by coming off the date, in sentences, or null if I could simply come back. */
+async function lossesOf(event, t) {
+  const { userId, status, priceCents, unpaidHolds } = event.myRsvp;
+  if (status === 'asked') return null;
+  if (status === 'waitlist') return [t('cancel.backOfLine')];
+  const handover = await fetchHandover(event, userId);
+  if (handover === 'open' && priceCents === 0 && event.priceCents === 0) return null;
+  const lines = [
+    t(`cancel.handover.${handover}`, { count: event.waitlistCount, defaultValue: '' }),
+  ];
+  if (status === 'going' && priceCents > 0) {
+    lines.push(t(isRefundable(event, serverNow()) ? 'cancel.refunded' : 'cancel.refundAsked'));
   }
+  if (status === 'pending_payment') lines.push(lastHoldWarning(unpaidHolds) || '');
+  return lines;
+}
 
-  async function cancel() {
+/** `decline()` says "Can't go". It asks first where that gives up something for good. */
+export function useDecline(card) {
+  const { t } = useTranslation('events');
+  const path = `/events/${card.id}`;
+
+  async function agrees() {
+    // A row may be out of date, and lacks the terms of a refund.
+    const event = await api.get(path);
+    const losses = event.myRsvp && (await lossesOf(event, t));
+    if (!losses) return true;
     const question = t(`cancel.${event.myRsvp.status === 'waitlist' ? 'place' : 'spot'}`, {
       returnObjects: true,
     });
-    const body = (await consequences(event.myRsvp)).join(' ').trim();
-    if (await confirm({ ...question, body, icon: CalendarX, danger: true })) write.mutate();
+    return confirm({ ...question, body: losses.join(' ').trim(), icon: CalendarX, danger: true });
   }
-  return { cancel, busy: write.isPending };
+
+  const write = useQueueWrite(
+    card,
+    async () => (await agrees()) && api.put(`${path}/decline`),
+    (answer) => answer && patchCached(card.id, { myRsvp: null, myAnswer: answer.myAnswer }),
+  );
+  return { decline: write.mutate, busy: write.isPending };
 }
