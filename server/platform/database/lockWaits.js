@@ -3,6 +3,7 @@ import { isBusy } from './outage.js';
 /** So many of the pool's connections may sit waiting for locks. */
 const SEATS = 4;
 const FIRST_PAUSE_MS = 20;
+const LONGEST_PAUSE_MS = 500;
 
 /**
  * Keeps those who wait for one lock from using up the pool. `attempt(seated)` waits its full time
@@ -30,7 +31,8 @@ export function createLockWaits({ lineMs, poolHasRoom }) {
       for (let pauseMs = FIRST_PAUSE_MS; !place.seated; pauseMs *= 2) {
         const leftMs = deadline - performance.now();
         if (leftMs <= 0) throw busy;
-        await pause(place, Math.min(pauseMs * (0.5 + Math.random()), leftMs));
+        const spreadMs = Math.min(pauseMs, LONGEST_PAUSE_MS) * (0.5 + Math.random());
+        await pause(place, Math.min(spreadMs, leftMs));
         if (place.seated || !poolHasRoom()) continue;
         try {
           return await attempt(false);
