@@ -42,6 +42,8 @@ test('a place is found however people type it', async () => {
     Αθήνα: 'Athens, Greece',
     東京: 'Tokyo, Japan',
     Geneva: 'Genève, Switzerland',
+    Salisbury: 'Salisbury, England, United Kingdom',
+    Islamabad: 'Islamabad, Pakistan',
     Roma: 'Rome, Italy',
     NYC: 'New York City, New York, United States',
     Zermatt: 'Zermatt, Switzerland',
