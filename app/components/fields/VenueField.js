@@ -1,4 +1,5 @@
 import { parseCoordinates } from '@activity-group-events/core/coordinates.js';
+import { findVenueLink } from '@activity-group-events/core/venues.js';
 import Building2 from 'lucide-react-native/icons/building-2';
 import History from 'lucide-react-native/icons/history';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -14,41 +15,40 @@ import { townOf } from '../../utils/places';
 import { ItemMap } from '../map/ItemMap';
 import { Chip, Field, TextField } from '../ui';
 
-function PastedCoordinates({ onChange, onUnfinished }) {
-  const { t } = useTranslation('events');
+/** Coordinates, or a link that holds them, move the pin. Any other link is kept as it is. */
+function PastedPlace({ form, onChange }) {
+  const { t } = useTranslation('discovery');
   const [text, setText] = useState('');
-  const fault = text.trim() && !parseCoordinates(text) ? t('fields.coordinatesUnreadable') : null;
-  useUnfinished(onUnfinished, fault);
+  const { venueLink } = form.values;
+  const fault = text.trim() && !parseCoordinates(text) ? t('venue.unreadable') : null;
+  useUnfinished(form.field('lng').onUnfinished, fault);
   function change(typed) {
-    setText(typed);
     const position = parseCoordinates(typed);
-    if (position) onChange(position);
+    const link = position ? null : findVenueLink(typed);
+    setText(link ? '' : typed);
+    onChange({ ...position, venueLink: link });
   }
   return (
     <TextField
-      label={t('fields.coordinates')}
+      label={t('events:fields.coordinates')}
       placeholder="51.5074, -0.1278"
       autoCapitalize="none"
       autoCorrect={false}
-      value={text}
+      value={venueLink ?? text}
       onChange={change}
-      error={fault}
+      error={fault ?? form.errors.venueLink}
     />
   );
 }
 
-/** Edits `venueLabel`, `lat` and `lng` of a form, for an item of the group. */
+/** Edits `venueLabel`, `venueLink`, `lat` and `lng` of a form, for an item of the group. */
 export function VenueField({ form, group }) {
   const { t } = useTranslation('events');
-  const { venueLabel, activityType = group.activityTypes[0] } = form.values;
-  const position = form.values.lat == null ? group : form.values;
-  const pin = {
-    id: 'venue',
-    lat: position.lat,
-    lng: position.lng,
-    label: venueLabel,
-    activityType,
-  };
+  const { venueLabel, venueLink, activityType = group.activityTypes[0] } = form.values;
+  const { lat, lng } = form.values.lat == null ? group : form.values;
+  const isRough = lat === group.lat && lng === group.lng;
+  const pin = { id: 'venue', lat, lng, label: venueLabel, activityType, isRough };
+  const directedBy = venueLink ? 'link' : isRough ? 'address' : 'pin';
   const used = useVenues(group.id);
   const gps = useFieldAction(() => locate());
   const problem = gps.data?.problem;
@@ -65,13 +65,15 @@ export function VenueField({ form, group }) {
       {used.length > 0 && (
         <Field label={t('fields.usedBefore')}>
           <View style={layout.wrap}>
-            {used.map(({ label, lat, lng }) => (
+            {used.map(({ label, link = null, lat, lng }) => (
               <Chip
-                key={`${label} ${lat} ${lng}`}
+                key={`${label} ${link} ${lat} ${lng}`}
                 icon={History}
                 label={label}
-                selected={label === venueLabel && lat === pin.lat && lng === pin.lng}
-                onPress={() => choose({ venueLabel: label, lat, lng })}
+                selected={
+                  label === venueLabel && link === venueLink && lat === pin.lat && lng === pin.lng
+                }
+                onPress={() => choose({ venueLabel: label, venueLink: link, lat, lng })}
               />
             ))}
           </View>
@@ -84,7 +86,7 @@ export function VenueField({ form, group }) {
       />
       <Field
         label={t('fields.position')}
-        hint={t('fields.positionHint')}
+        hint={t(`discovery:venue.directedBy.${directedBy}`, { town: townOf(group.city) })}
         error={form.errors.lat ?? (problem && t(`fields.gps.${problem}`))}
       >
         <ItemMap center={pin} pins={[pin]} onMovePin={move} />
@@ -93,7 +95,7 @@ export function VenueField({ form, group }) {
           <Chip icon={Building2} label={townOf(group.city)} onPress={() => move(group)} />
         </View>
       </Field>
-      <PastedCoordinates onChange={move} onUnfinished={form.field('lng').onUnfinished} />
+      <PastedPlace form={form} onChange={choose} />
     </>
   );
 }

@@ -33,6 +33,7 @@ function valuesOf(group, item) {
     description: item?.description ?? '',
     priceCents: typedPrice(item?.priceCents, group.currency),
     venueLabel: item?.venueLabel ?? '',
+    venueLink: item?.venueLink ?? null,
     lat,
     lng,
   };
@@ -78,7 +79,7 @@ export function SaleForm({ kind, group, item }) {
     .map(({ name: step, ...rest }) => ({ title: t(`${name}.steps.${step}`), ...rest }));
   steps.splice(-1, 0, {
     title: t('events:form.steps.where'),
-    fields: ['venueLabel', 'lat', 'lng'],
+    fields: ['venueLabel', 'venueLink', 'lat', 'lng'],
     content: <VenueField form={form} group={group} />,
   });
 

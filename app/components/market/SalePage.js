@@ -32,7 +32,7 @@ export function SalePage({ name, item, editScreen, intro, footer, manage, onRefr
       />
       {children}
       <ItemAbout item={item} />
-      {item.venueLabel || item.lat !== null ? (
+      {item.venueLabel || item.venueLink || item.lat !== null ? (
         <VenueSection item={{ ...item, activityType }} />
       ) : null}
       {manage ? <Section title={t('manage')}>{manage}</Section> : null}

@@ -55,7 +55,11 @@ function NewEventForm({ group, navigation }) {
       </>,
       timeFaults,
     ),
-    step('where', ['venueLabel', 'lat', 'lng'], <VenueField form={form} group={group} />),
+    step(
+      'where',
+      ['venueLabel', 'venueLink', 'lat', 'lng'],
+      <VenueField form={form} group={group} />,
+    ),
   ];
   const others = Object.keys(newEvent.shape).filter(
     (name) => !steps.some(({ fields }) => fields.includes(name)),

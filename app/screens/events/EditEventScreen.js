@@ -15,7 +15,7 @@ import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
 import { serverNow } from '../../stores/clock';
 
-const TOLD_OF = ['startsAt', 'endsAt', 'venueLabel', 'lat'];
+const TOLD_OF = ['startsAt', 'endsAt', 'venueLabel', 'venueLink', 'lat'];
 
 function EventForm({ event, group, navigation }) {
   const { t } = useTranslation('events');
