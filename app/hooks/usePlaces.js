@@ -11,3 +11,12 @@ export const usePlaces = (search) =>
 
 /** The town nearest to a position, or null if the server cannot say. */
 export const findNearestTown = (position) => api.get('/places/nearest', position).catch(() => null);
+
+/** The biggest towns within an area. The last ones stay while the next are fetched. */
+export const useTownsNear = (area) =>
+  useApi('/places/near', {
+    params: { ...area, limit: 60 },
+    staleTime: Infinity,
+    placeholderData: (previous) => previous,
+    meta: { persist: false },
+  }).data?.items ?? [];

@@ -5,10 +5,14 @@ const RECENT_MS = 10 * 60 * 1000;
 const FIX_TIMEOUT_MS = 10_000;
 
 /** The system's own request has no time limit, and can hang indoors. */
-function freshPosition() {
+function freshPosition(ask) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      // Closing Android's dialog brings the app to the front, which starts another silent read.
+      mayShowUserSettingsDialog: ask,
+    })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -27,7 +31,8 @@ export async function locate({ ask = true } = {}) {
     if (!(await Location.hasServicesEnabledAsync())) return { problem: 'off' };
 
     const position =
-      (await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS })) ?? (await freshPosition());
+      (await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS })) ??
+      (await freshPosition(ask));
     if (position) return { lat: position.coords.latitude, lng: position.coords.longitude };
   } catch (error) {
     logger.warn(error);

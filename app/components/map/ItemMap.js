@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, layout, radius } from '../../styles/theme';
 import { withGestures } from '../gestures';
 import { DrawnMap } from './DrawnMap';
@@ -10,7 +10,7 @@ const MapOfThisDevice = SystemMap ?? withGestures(DrawnMap);
 const NONE = [];
 
 /**
- * `pins` are `{id, lat, lng, label, activityType}`. `onPressPin(ids)` gets every pin in the pressed
+ * `pins` are `{id, lat, lng, label, activityType, isRough}`. `onPressPin(ids)` gets every pin in the pressed
  * place, and with `onMovePin({lat, lng})` a tap or a drag moves the one pin. With `fill`, the map
  * takes all the room that it is given.
  */
@@ -35,6 +35,11 @@ export function ItemMap({ fill, selectedIds = NONE, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  map: { overflow: 'hidden', backgroundColor: colors.surround },
+  map: {
+    overflow: 'hidden',
+    backgroundColor: colors.surround,
+    // A right-to-left phone would swap left and right, and so west and east. Browsers do not.
+    ...Platform.select({ native: { direction: 'ltr' } }),
+  },
   card: { height: 200, borderRadius: radius.md },
 });

@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { useApi } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useTownsNear } from '../../hooks/usePlaces';
 import { colors, hues, tint } from '../../styles/theme';
 import { formatDistance } from '../../utils/distance';
 import { Text } from '../ui';
@@ -14,19 +14,14 @@ const SMALLEST_RING = 34;
 const PEOPLE_PER_KM2 = 6000;
 const MAX_SEARCH_KM = 1000;
 const LABEL = { height: 16, clearance: 44, perLetter: 7.5, padding: 8, drops: [0, 16, 28] };
-const NO_TOWNS = [];
 
 function useTowns(view) {
   const reachKm = Math.hypot(view.width, view.height) / 2 / pointsPerKm(view);
-  const params = {
+  return useTownsNear({
     lat: useDebounced(view.lat.toFixed(2)),
     lng: useDebounced(view.lng.toFixed(2)),
     radiusKm: useDebounced(Math.min(Math.ceil(reachKm), MAX_SEARCH_KM)),
-    limit: 60,
-  };
-  const options = { params, staleTime: Infinity, meta: { persist: false } };
-  const { data } = useApi('/places/near', { ...options, placeholderData: (previous) => previous });
-  return data?.items ?? NO_TOWNS;
+  });
 }
 
 const overlap = (a, b) =>

@@ -11,19 +11,24 @@ export const nameOfPins = ([first, ...others]) =>
     ? i18n.t('discovery:map.bunch', { name: first.label, count: others.length })
     : first.label || i18n.t('discovery:map.pin');
 
-/** One pin shows its activity, and several in one place their number. */
+/**
+ * One pin shows its activity, and several in one place their number. A rough pin, which marks only
+ * the town, is hollow.
+ */
 export function PinFace({ pins, selected }) {
   const { icon: Icon, color } = activityOf(pins[0].activityType);
+  const isRough = pins.every((pin) => pin.isRough);
   return (
     <View
       style={[
         styles.face,
         pins.length === 1 && { backgroundColor: color },
+        isRough && styles.rough,
         selected && styles.selected,
       ]}
     >
       {pins.length === 1 ? (
-        <Icon size={size.icon} color={colors.onBright} />
+        <Icon size={size.icon} color={isRough ? color : colors.onBright} />
       ) : (
         <Text variant="label" allowFontScaling={false}>
           {pins.length}
@@ -44,5 +49,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     boxShadow: glow.raised,
   },
+  rough: { borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: colors.card },
   selected: { width: size.target, height: size.target, borderWidth: 3, borderColor: colors.text },
 });

@@ -21,6 +21,7 @@ function PlatformMap({ frame, center, pins, selectedIds, onPressPin, onMovePin }
   const [first] = useState(() => fitView(frame, center, pins, SPAN_KM));
   const [zoom, setZoom] = useState(first.zoom);
   const inPage = !onPressPin && !onMovePin;
+  const bunches = bunchPins({ ...first, zoom }, pins, PIN_SIZE);
   const movePin = ({ nativeEvent }) => onMovePin?.(fromCoordinate(nativeEvent.coordinate));
 
   const { lat, lng } = center;
@@ -45,13 +46,19 @@ function PlatformMap({ frame, center, pins, selectedIds, onPressPin, onMovePin }
       onPress={movePin}
       onRegionChangeComplete={({ longitudeDelta }) => setZoom(zoomOf(frame.width, longitudeDelta))}
     >
-      {bunchPins({ ...first, zoom }, pins, PIN_SIZE).map(({ pins: bunch }) => {
+      {/* Adding or removing a marker during a zoom can crash iOS (react-native-maps 5871). So each
+          pin keeps its own, which hides beneath the first of its bunch. */}
+      {pins.map((pin) => {
+        const bunch = bunches.find((one) => one.pins.includes(pin)).pins;
         const ids = bunch.map(({ id }) => id);
+        const isShown = pin === bunch[0];
         return (
           <Marker
-            key={ids.join()}
+            key={pin.id}
             coordinate={toCoordinate(bunch[0])}
             anchor={MIDDLE}
+            opacity={isShown ? 1 : 0}
+            accessibilityElementsHidden={!isShown}
             accessibilityLabel={nameOfPins(bunch)}
             draggable={Boolean(onMovePin)}
             onDragEnd={movePin}

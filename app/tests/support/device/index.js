@@ -19,6 +19,7 @@ const undecided = (answer) => ({ status: 'undetermined', asked: 0, answer });
 export const createDevice = ({ position, answers }) => ({
   platform: process.env.EXPO_OS,
   position,
+  locationReads: [],
   permissions: {
     location: undecided(answers?.location ?? 'granted'),
     notifications: undecided(answers?.notifications ?? 'granted'),

@@ -9,7 +9,8 @@ function locationModule(device) {
     requestForegroundPermissionsAsync: ask,
     hasServicesEnabledAsync: async () => true,
     getLastKnownPositionAsync: async () => null,
-    async getCurrentPositionAsync() {
+    async getCurrentPositionAsync(options) {
+      device.locationReads.push(options);
       if (!(await read()).granted) throw new Error('Not authorized to use location services');
       const { lat, lng } = device.position;
       return { coords: { latitude: lat, longitude: lng }, timestamp: Date.now() };
