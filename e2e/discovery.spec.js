@@ -1,3 +1,4 @@
+import { expectRows } from './support/discover.js';
 import {
   button,
   checkScreen,
@@ -10,20 +11,6 @@ import {
 } from './support/index.js';
 
 const openTab = (page, name) => tab(page, name).click();
-
-/** The names that match in the list's rows, from top to bottom. The cards above it are left out. */
-async function expectRows(page, pattern, names) {
-  const rows = page
-    .getByRole('button')
-    .and(page.locator(':not([role=region] *)', { hasText: pattern }));
-  const read = () =>
-    rows.evaluateAll((all) =>
-      all
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.innerText),
-    );
-  await expect.poll(async () => (await read()).map((text) => pattern.exec(text)[0])).toEqual(names);
-}
 
 test('acceptance check 1: a new user grants location, picks Soccer, and sees the groups within 25 km by distance', async ({
   page,

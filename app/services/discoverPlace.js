@@ -22,10 +22,18 @@ export async function followDevice() {
   }
 }
 
-/** Choosing the place where the device is goes back to following it. */
-export async function choosePlace({ label, lat, lng }) {
+export const choosePlace = ({ label, lat, lng }) =>
   changeDiscover({ chosenPlace: { label, lat, lng } });
-  await followDevice();
-  const { chosenPlace, devicePosition } = useDiscoverStore.getState();
-  if (isSameSpot(chosenPlace, devicePosition)) changeDiscover({ chosenPlace: null });
+
+/** Goes back to following the device, which is at this position. */
+export const chooseDevice = (devicePosition) =>
+  changeDiscover({ chosenPlace: null, devicePosition });
+
+/** A new home or radius in the profile takes the place of what was chosen on Discover before. */
+export function followProfile(before, after) {
+  const { chosenPlace } = useDiscoverStore.getState();
+  const hasMoved = before?.homeLat !== after.homeLat || before?.homeLng !== after.homeLng;
+  const home = after.homeLat === null ? null : { lat: after.homeLat, lng: after.homeLng };
+  if (hasMoved && home && !isSameSpot(home, chosenPlace)) changeDiscover({ chosenPlace: null });
+  if (before?.radiusKm !== after.radiusKm) changeDiscover({ radiusKm: null });
 }

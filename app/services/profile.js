@@ -1,5 +1,6 @@
 import { api } from './api';
-import { refresh, setCached } from './cache';
+import { getCached, refresh, setCached } from './cache';
+import { followProfile } from './discoverPlace';
 
 export const homeOf = ({ homeLabel, homeLat, homeLng }) =>
   homeLat == null ? null : { label: homeLabel, lat: homeLat, lng: homeLng };
@@ -11,7 +12,10 @@ export const toProfileChanges = ({ home, ...changes }) => ({
 });
 
 export async function saveProfile(changes) {
-  setCached('/me', await api.patch('/me', changes));
+  const before = getCached('/me');
+  const saved = await api.patch('/me', changes);
+  setCached('/me', saved);
+  followProfile(before, saved);
   // Matches follow my interests, and my name and photo are on rosters.
   refresh('/groups', '/events');
 }

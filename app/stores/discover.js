@@ -7,6 +7,9 @@ const BLANK = {
   showsMap: false,
   search: '',
   activityType: null,
+  /** For events: one of `DAYS`, or null for any. */
+  day: null,
+  hasSpots: false,
   /** Null stands for the profile's radius. */
   radiusKm: null,
   /** A place that the person chose. Without one, Discover follows the device. */
@@ -14,13 +17,13 @@ const BLANK = {
   devicePosition: null,
 };
 
-/** The places outlive the app, so that it finds its saved lists when it starts offline. */
+/** All but the typed text outlives the app, so that it finds its last list when it starts offline. */
 export const useDiscoverStore = create(
   persist(() => BLANK, {
     name: 'discover',
     skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ chosenPlace, devicePosition }) => ({ chosenPlace, devicePosition }),
+    partialize: (state) => ({ ...state, search: '' }),
   }),
 );
 

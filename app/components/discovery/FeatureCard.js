@@ -44,6 +44,10 @@ function FeatureCard({ title, overline, lines, tag, coverUrl, activityType, onPr
   );
 }
 
+export function BlankCard() {
+  return <View style={[styles.card, { width: useCardWidth() }]} />;
+}
+
 export function MatchCard({ item: group }) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();

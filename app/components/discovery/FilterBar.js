@@ -2,13 +2,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { activityOf, COMMON_ACTIVITIES } from '../../constants/activities';
 import { useMe } from '../../hooks/useSession';
 import { changeDiscover } from '../../stores/discover';
-import { layout, space } from '../../styles/theme';
 import { townOf } from '../../utils/places';
 import { Chip, Sheet, useTextScale } from '../ui';
+import { ChipBar } from './ChipBar';
 import { FilterSheet } from './FilterSheet';
 import { PlaceChoices } from './PlaceChoices';
 
@@ -30,15 +29,8 @@ export function FilterBar({ center, radiusKm, activityType }) {
 
   return (
     <>
-      <ScrollView
-        // Back at its start when the shortcuts give way to the one that was chosen.
-        key={activityType}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      {/* Back at its start when the shortcuts give way to the one that was chosen. */}
+      <ChipBar key={activityType}>
         <Chip
           selected
           icon={MapPin}
@@ -63,7 +55,7 @@ export function FilterBar({ center, radiusKm, activityType }) {
             onPress={() => changeDiscover({ activityType: id === activityType ? null : id })}
           />
         ))}
-      </ScrollView>
+      </ChipBar>
       <Sheet open={sheet === 'place'} title={t('place.title')} onClose={close}>
         <PlaceChoices onChosen={close} />
       </Sheet>
@@ -76,8 +68,3 @@ export function FilterBar({ center, radiusKm, activityType }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { ...layout.row, paddingHorizontal: space.md, paddingTop: space.xs },
-});

@@ -9,7 +9,8 @@ import { ActivityPicker, Button, Divider, RadiusPicker, Sheet } from '../ui';
 export function FilterSheet({ open, radiusKm, activityType, onClose }) {
   const { t } = useTranslation('discovery');
   const me = useMe();
-  const reset = () => changeDiscover({ radiusKm: null, activityType: null });
+  const reset = () =>
+    changeDiscover({ radiusKm: null, activityType: null, day: null, hasSpots: false });
   const footer = (
     <View style={layout.buttons}>
       <Button kind="ghost" label={t('filters.reset')} onPress={reset} />

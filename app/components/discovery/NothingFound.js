@@ -1,27 +1,22 @@
+import { findActivityTypes } from '@activity-group-events/core/activityTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { activityOf } from '../../constants/activities';
-import { DEFAULT_RADIUS_KM } from '../../hooks/discovery/useRadius';
-import { useAction } from '../../hooks/useApi';
+import { usePlantSamples } from '../../hooks/discovery/useSamples';
 import { useConfig } from '../../hooks/useConfig';
-import { api } from '../../services/api';
 import { requireSignIn } from '../../services/links';
 import { changeDiscover } from '../../stores/discover';
 import { Button, Empty } from '../ui';
 import { KINDS } from './kinds';
 
+const FEWEST_LETTERS = 3;
 const WIDER_KM = [10, 25, 50, 100];
 
-function PlantSamples({ params: { lat, lng, radiusKm } }) {
+function PlantSamples({ params }) {
   const { t } = useTranslation('discovery');
-  const plant = useAction(() => api.post('/demo/samples', { lat, lng }), {
-    refreshes: Object.keys(KINDS).map((kind) => `/${kind}`),
-    // They are spread over the town, and a narrow search could miss them.
-    onSuccess: () =>
-      radiusKm < DEFAULT_RADIUS_KM && changeDiscover({ radiusKm: DEFAULT_RADIUS_KM }),
-  });
+  const plant = usePlantSamples(params);
   return (
     <Button
       online
@@ -41,13 +36,19 @@ export function NothingFound({ tab, params }) {
   const navigation = useNavigation();
   const { demo } = useConfig();
   const { q, activityType, radiusKm } = params;
+  const isNarrowed = Boolean(params.from || params.hasSpots);
+  // People type a sport where a group's name is asked for.
+  const [typedType] = q?.length >= FEWEST_LETTERS ? findActivityTypes(q) : [];
   const widerKm = WIDER_KM.find((km) => km > radiusKm);
-  const step = (name, changes) => ({
-    label: t(`empty.${name}`),
+  const step = (name, changes, words) => ({
+    label: t(`empty.${name}`, words),
     onPress: () => changeDiscover(changes),
   });
 
   const [first, ...others] = [
+    typedType &&
+      step('showType', { search: '', activityType: typedType.id }, { activity: typedType.label }),
+    isNarrowed && step('allEvents', { day: null, hasSpots: false }),
     q && step('clearSearch', { search: '' }),
     activityType && step('otherTypes', { activityType: null }),
     widerKm && step('widen', { radiusKm: widerKm }),
@@ -59,7 +60,7 @@ export function NothingFound({ tab, params }) {
       : !activityType && step('otherTypes', { tab: 'groups' }),
   ].filter(Boolean);
 
-  const context = q ? 'named' : activityType && 'ofType';
+  const context = isNarrowed ? 'filtered' : q ? 'named' : activityType && 'ofType';
   const activity = activityType && activityOf(activityType).label;
   return (
     <Empty
@@ -71,7 +72,7 @@ export function NothingFound({ tab, params }) {
       {others.map((action) => (
         <Button key={action.label} small kind="quiet" {...action} />
       ))}
-      {demo && !q && !activityType && <PlantSamples params={params} />}
+      {demo && !context && <PlantSamples params={params} />}
     </Empty>
   );
 }

@@ -2,22 +2,22 @@ import House from 'lucide-react-native/icons/house';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApi } from '../../hooks/useApi';
+import { useSampleCities } from '../../hooks/discovery/useSamples';
 import { useConfig } from '../../hooks/useConfig';
 import { useMe } from '../../hooks/useSession';
-import { choosePlace } from '../../services/discoverPlace';
+import { chooseDevice, choosePlace } from '../../services/discoverPlace';
 import { homeOf } from '../../services/profile';
 import { layout, space } from '../../styles/theme';
 import { Card, Chip, Field, IconDisc, LinkRow, Note, PlacePicker, Text } from '../ui';
 
 function SampleCities({ onChoose }) {
   const { t } = useTranslation('discovery');
-  const { data } = useApi('/demo/samples');
-  if (!data?.items.length) return null;
+  const cities = useSampleCities();
+  if (cities.length === 0) return null;
   return (
     <Field label={t('place.sampleCities')}>
       <View style={layout.wrap}>
-        {data.items.map((city) => (
+        {cities.map((city) => (
           <Chip key={city.label} label={city.label} onPress={() => onChoose(city)} />
         ))}
       </View>
@@ -36,9 +36,14 @@ export function PlaceChoices({ onChosen }) {
     onChosen?.();
   }
 
+  function locate(position) {
+    chooseDevice(position);
+    onChosen?.();
+  }
+
   return (
     <>
-      <PlacePicker onChange={choose} />
+      <PlacePicker onChange={choose} onLocate={locate} />
       {home && (
         <Card flush>
           <LinkRow

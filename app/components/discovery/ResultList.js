@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useNearby, useNearbyPages } from '../../hooks/discovery/useNearby';
+import {
+  refreshNearby,
+  useMatchedGroups,
+  useNearbyPages,
+  usePopularEvents,
+} from '../../hooks/discovery/useNearby';
+import { useRowsMoving } from '../../hooks/useRowsMoving';
 import { useMe } from '../../hooks/useSession';
-import { refresh } from '../../services/cache';
-import { space } from '../../styles/theme';
-import { ListHeading, Loading, PagedList } from '../ui';
-import { MatchCard, PopularCard, useCardWidth } from './FeatureCard';
+import { layout, space } from '../../styles/theme';
+import { ListHeading, PagedList } from '../ui';
+import { BlankCard, MatchCard, PopularCard, useCardWidth } from './FeatureCard';
 import { KINDS } from './kinds';
 import { NothingFound } from './NothingFound';
-
-const CARDS = 10;
 
 function CardRow({ title, items, Card }) {
   const cardWidth = useCardWidth();
@@ -30,6 +33,19 @@ function CardRow({ title, items, Card }) {
   );
 }
 
+function CardsToCome() {
+  const { t } = useTranslation('discovery');
+  return (
+    <View aria-hidden>
+      <ListHeading>{t('highlightsLoading')}</ListHeading>
+      <View style={[styles.cards, styles.blanks]}>
+        <BlankCard />
+        <BlankCard />
+      </View>
+    </View>
+  );
+}
+
 /** The cards above the list: on Groups my matches, if there are any, and otherwise what is popular. */
 function useHighlights(tab, params) {
   const { t } = useTranslation('discovery');
@@ -37,9 +53,8 @@ function useHighlights(tab, params) {
   const isBrowsingGroups = tab === 'groups' && !params.q && !params.activityType;
   const wantsMatches = isBrowsingGroups && interests.length > 0;
   const wantsPopular = isBrowsingGroups || (tab === 'events' && !params.q);
-  const top = { ...params, limit: CARDS };
-  const matched = useNearby('/groups/matched', { params: top, enabled: wantsMatches });
-  const popular = useNearby('/events/popular', { params: top, enabled: wantsPopular });
+  const matched = useMatchedGroups(params, wantsMatches);
+  const popular = usePopularEvents(params, wantsPopular);
 
   const sharesInterest = ({ activityTypes }) => activityTypes.some((id) => interests.includes(id));
   const rows = [
@@ -60,31 +75,35 @@ function useHighlights(tab, params) {
 
 export function ResultList({ tab, params }) {
   const { t } = useTranslation('discovery');
-  const query = useNearbyPages(`/${tab}`, params);
+  const query = useNearbyPages(tab, params);
   const { row, isLoading } = useHighlights(tab, params);
-
-  // Cards that came later would push the rows away from under a thumb.
-  if (isLoading) return <Loading />;
+  // The cards' room is kept for them. If none come the rows move up, under a thumb perhaps.
+  const parts = isLoading || row ? ['cards', 'rows'] : ['rows'];
+  const isMoving = useRowsMoving(query.items.length > 0 ? parts : []);
 
   const header = query.items.length > 0 && (
     <>
-      {row && <CardRow {...row} />}
+      {isLoading ? <CardsToCome /> : row && <CardRow {...row} />}
       <ListHeading>{t(`${tab}.nearest`)}</ListHeading>
     </>
   );
   return (
-    <PagedList
-      query={query}
-      header={header || null}
-      empty={<NothingFound tab={tab} params={params} />}
-      renderItem={({ item }) => KINDS[tab].row(item)}
-      keyboardDismissMode="on-drag"
-      onRefresh={() => refresh(`/${tab}`, '/events/popular')}
-    />
+    <View style={[layout.fill, isMoving && styles.moving]}>
+      <PagedList
+        query={query}
+        header={header || null}
+        empty={<NothingFound tab={tab} params={params} />}
+        renderItem={({ item }) => KINDS[tab].row(item)}
+        keyboardDismissMode="on-drag"
+        onRefresh={() => refreshNearby(tab)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  moving: { pointerEvents: 'none' },
+  blanks: { flexDirection: 'row', overflow: 'hidden' },
   cards: {
     gap: space.sm,
     paddingHorizontal: space.md,

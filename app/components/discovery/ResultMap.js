@@ -2,20 +2,19 @@ import X from 'lucide-react-native/icons/x';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useNearby } from '../../hooks/discovery/useNearby';
+import { usePinned } from '../../hooks/discovery/useNearby';
 import { colors, layout, size, space } from '../../styles/theme';
 import { ItemMap } from '../map/ItemMap';
 import { hasData, IconButton, Loaded, Text } from '../ui';
 import { KINDS } from './kinds';
 import { NothingFound } from './NothingFound';
 
-const MOST_PINS = 100;
-
-const toPin = ({ id, lat, lng, name, title, activityType, activityTypes }) => ({
+const toPin = ({ id, lat, lng, name, title, activityType, activityTypes, venueTown }) => ({
   id,
   lat,
   lng,
   label: title ?? name,
+  isRough: Boolean(venueTown),
   activityType: activityType ?? activityTypes[0],
 });
 
@@ -59,7 +58,7 @@ function PinnedItems({ tab, center, page: { items, next } }) {
 }
 
 export function ResultMap({ tab, params }) {
-  const query = useNearby(`/${tab}`, { params: { ...params, limit: MOST_PINS } });
+  const query = usePinned(tab, params);
   if (hasData(query) && query.data.items.length > 0) {
     return <PinnedItems tab={tab} center={params} page={query.data} />;
   }

@@ -1,4 +1,4 @@
-import { foldText } from '@activity-group-events/core/text.js';
+import { findActivityTypes } from '@activity-group-events/core/activityTypes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,11 +19,11 @@ export function ActivityPicker({ label, value, onChange, error, single, first = 
   // Chips keep their places while they are switched on and off.
   const [chosenAtFirst] = useState(chosen);
 
-  const wanted = foldText(search);
+  const wanted = search.trim();
   const short = [...new Set([...first, ...chosenAtFirst, ...COMMON_ACTIVITIES, ...chosen])];
   const shown =
     wanted || showingAll
-      ? ACTIVITIES.filter((activity) => foldText(activity.label).includes(wanted))
+      ? findActivityTypes(wanted).map(({ id }) => activityOf(id))
       : short.map(activityOf);
 
   function toggle(id) {

@@ -48,8 +48,11 @@ function Matches({ search, onChoose }) {
   );
 }
 
-/** Chooses a `{label, lat, lng}` from the device's position or the server's list of towns. */
-export function PlacePicker({ label, value, onChange, onUnfinished, error }) {
+/**
+ * Chooses a `{label, lat, lng}` from the device's position or the server's list of towns. With
+ * `onLocate`, the device's `{lat, lng}` goes there instead.
+ */
+export function PlacePicker({ label, value, onChange, onLocate, onUnfinished, error }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
@@ -64,13 +67,17 @@ export function PlacePicker({ label, value, onChange, onUnfinished, error }) {
   const gps = useFieldAction(async () => {
     const { problem, lat, lng } = await locate();
     if (problem) return { problem };
+    if (onLocate) return { position: { lat, lng } };
     const position = { lat: roughly(lat), lng: roughly(lng) };
     const town = await findNearestTown(position);
     return { place: { ...town, ...position, label: town?.label ?? t('place.here') } };
   });
   const problem = gps.data?.problem;
   // Given here, it is dropped by `reset`, so a late fix never replaces a place chosen meanwhile.
-  const findMe = () => gps.mutate(null, { onSuccess: ({ place }) => place && choose(place) });
+  const findMe = () =>
+    gps.mutate(null, {
+      onSuccess: ({ place, position }) => (place ? choose(place) : position && onLocate(position)),
+    });
 
   return (
     <Field label={label} error={error} style={layout.stack}>

@@ -2,12 +2,14 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { EventFilters } from '../../components/discovery/EventFilters';
 import { FilterBar } from '../../components/discovery/FilterBar';
 import { KINDS } from '../../components/discovery/kinds';
 import { PlacePrompt } from '../../components/discovery/PlaceChoices';
 import { ResultList } from '../../components/discovery/ResultList';
 import { ResultMap } from '../../components/discovery/ResultMap';
 import { IconButton, Loading, Screen, SearchField, Tabs, TopHeader } from '../../components/ui';
+import { useEventFilters } from '../../hooks/discovery/useEventFilters';
 import { useRadius } from '../../hooks/discovery/useRadius';
 import { useSearchCenter } from '../../hooks/discovery/useSearchCenter';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -19,6 +21,7 @@ export function DiscoverScreen() {
   const { tab, showsMap, search, activityType } = useDiscoverStore();
   const { center, isLooking } = useSearchCenter();
   const radiusKm = useRadius();
+  const eventFilters = useEventFilters();
   const q = useDebounced(search.trim());
 
   if (!center) {
@@ -30,7 +33,12 @@ export function DiscoverScreen() {
   }
 
   const area = { lat: center.lat, lng: center.lng, radiusKm };
-  const params = { ...area, ...(activityType && { activityType }), ...(q && { q }) };
+  const params = {
+    ...area,
+    ...(activityType && { activityType }),
+    ...(q && { q }),
+    ...(tab === 'events' && eventFilters),
+  };
   const Results = showsMap ? ResultMap : ResultList;
   const header = (
     <TopHeader>
@@ -57,6 +65,7 @@ export function DiscoverScreen() {
         value={tab}
         onChange={(value) => changeDiscover({ tab: value })}
       />
+      {tab === 'events' && <EventFilters />}
       {/* A new search starts at the top of its list, and with a map that fits it. */}
       <Results key={tab + JSON.stringify(params)} tab={tab} params={params} />
     </Screen>
