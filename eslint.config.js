@@ -24,7 +24,7 @@ const FLOORS = [
   ['notices', 'groups', 'ledger'],
   ['events', 'market', 'community'],
   ['payments', 'lifecycle'],
-  ['discovery', 'following', 'calendars', 'sharing', 'notifications'],
+  ['discovery', 'following', 'organizing', 'calendars', 'sharing', 'notifications'],
 ];
 
 const floorRules = FLOORS.flat().map((feature, index, features) => {

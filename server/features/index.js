@@ -8,6 +8,7 @@ import { groups } from './groups/index.js';
 import { lifecycle } from './lifecycle/index.js';
 import { market } from './market/index.js';
 import { notifications } from './notifications/index.js';
+import { organizing } from './organizing/index.js';
 import { payments } from './payments/index.js';
 import { places } from './places/index.js';
 import { sharing } from './sharing/index.js';
@@ -26,6 +27,7 @@ export const FEATURES = [
   lifecycle,
   discovery,
   following,
+  organizing,
   calendars,
   sharing,
   notifications,

@@ -1,7 +1,9 @@
 import { conflict, notFound } from '#core/refusal.js';
+import { MAX_WEEKS } from '#core/schemas/events.js';
 import { sql } from '#platform/sql.js';
 import { demandSelling } from '../ledger/selling.js';
 import { planEndingNotice } from './series/ending.js';
+import { readDatesLeft } from './series/store.js';
 import { syncQueues } from './turns/sync.js';
 import { tellAttendees, tellOtherMembers } from './attendees.js';
 import { nextMilestone } from './schedule.js';
@@ -16,6 +18,12 @@ export function restoreEvent(ctx, { eventId, userId }) {
     if (before.status !== 'cancelled') return;
     if (before.startsAt <= now) {
       throw conflict('event_started', 'Its start has passed, so it cannot be put back on.');
+    }
+    if (series && (await readDatesLeft(tx, series.id)).length >= MAX_WEEKS) {
+      throw conflict(
+        'too_many_dates',
+        `A series holds up to ${MAX_WEEKS} upcoming dates. Call off its last one to make room.`,
+      );
     }
     if (before.priceCents > 0) demandSelling(tx, standing);
 

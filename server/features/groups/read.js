@@ -40,13 +40,15 @@ const firstMembersOf = ({ db }, groupId) =>
     where m.group_id = ${groupId} and ${MEMBERS}
     order by m.section, m.joined_at, m.user_id limit ${FIRST_MEMBERS_COUNT}`);
 
+/** Columns over `groups g`: the requests to join and the reports that wait for this organizer. */
+export const waitingForOrganizer = (viewerId) => sql`
+  (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count,
+  (select count(*) from reports r where r.group_id = g.id and ${isOpenFor(viewerId)}) as report_count`;
+
 async function organizerFacts(ctx, groupId, viewerId) {
   const [facts, currencyFixed] = await Promise.all([
     ctx.db.one(sql`
-      select payout_account_id,
-        (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count,
-        (select count(*) from reports r where r.group_id = g.id and ${isOpenFor(viewerId)}) as report_count
-      from groups g where id = ${groupId}`),
+      select payout_account_id, ${waitingForOrganizer(viewerId)} from groups g where id = ${groupId}`),
     hasAmounts(ctx, groupId),
   ]);
   return { ...facts, currencyFixed };

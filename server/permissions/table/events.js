@@ -46,6 +46,7 @@ const ofSeries = async ({ make, cast }) => ({
 export const events = {
   'POST /groups/{id}/events': row(organizers, ofGroup(newEvent)),
   'GET /groups/{id}/events': row(viewers, ofGroup()),
+  'GET /groups/{id}/dashboard': row(organizers, ofGroup()),
   'GET /groups/{id}/venues': row(organizers, ofGroup()),
   'GET /events/{id}': row(viewers, of('event')),
   'PATCH /events/{id}': row(organizers, of('event', { body: { capacity: 50 } })),

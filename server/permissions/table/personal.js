@@ -48,6 +48,7 @@ export const personal = {
   'POST /unsubscribe/{userId}/{list}/{signature}': unsubscribing,
 
   'GET /me/feed': [row(signedIn), row(signedIn, ({ groupId }) => ({ query: { groupId } }))],
+  'GET /me/organizing': row(signedIn),
   'POST /me/feed/seen': row(signedIn, () => ({ body: {} })),
   'GET /me/activities': row(signedIn),
   'GET /me/calendar': row(signedIn),

@@ -8,7 +8,9 @@ import { shownName } from '../../accounts/shownName.js';
 import { POSITION } from './position.js';
 import { readFirstWaiters } from './store.js';
 
-const SECTIONS = ['going', 'pending_payment', 'waitlist', 'asked'];
+/** The statuses in each half of the roster. */
+export const ROSTER_LISTS = { going: ['going', 'pending_payment'], waiting: ['waitlist', 'asked'] };
+const SECTIONS = Object.values(ROSTER_LISTS).flat();
 export const ROSTER_KEY = [z.int().min(1).max(SECTIONS.length), z.int()];
 const FROM_THE_TOP = [1, Number.MIN_SAFE_INTEGER];
 const NAMED_IN_PREVIEW = 20;
@@ -66,9 +68,9 @@ const forEveryone = (rsvp) =>
   Object.fromEntries(SHOWN_TO_EVERYONE.map((name) => [name, rsvp[name]]));
 
 /** Organizers see everyone, with times and ticks; others see who is going. */
-export async function listRoster(ctx, event, { limit, cursor = FROM_THE_TOP }) {
+export async function listRoster(ctx, event, { list, limit, cursor = FROM_THE_TOP }) {
   const organizer = isOrganizer(event.standing);
-  const sections = organizer ? SECTIONS : ['going'];
+  const sections = (ROSTER_LISTS[list] ?? SECTIONS).filter((each) => organizer || each === 'going');
   const rows = await readRoster(ctx, event, { sections, after: cursor, limit: limit + 1 });
   const page = toPage(rows, limit, ({ section, place }) => [section, place]);
   return organizer ? page : { ...page, items: page.items.map(forEveryone) };

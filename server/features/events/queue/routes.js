@@ -16,13 +16,14 @@ import {
   myRsvp,
   rosterCounts,
 } from './replies.js';
-import { listRoster, previewCapacity, ROSTER_KEY, rosterAsTable } from './roster.js';
+import { listRoster, previewCapacity, ROSTER_KEY, ROSTER_LISTS, rosterAsTable } from './roster.js';
 import { rosterRoutes } from './rosterRoutes.js';
 
 const params = ids('id');
 
 const rosterQuery = pageQuery().extend({
   answer: z.enum(Object.keys(ANSWER_LISTS), 'Choose "no" or "none".').optional(),
+  list: z.enum(Object.keys(ROSTER_LISTS), 'Choose "going" or "waiting".').optional(),
   // Each list has a key of its own.
   cursor: z.string().optional(),
 });
@@ -76,10 +77,11 @@ export function queueRoutes(app, ctx) {
       response: { 200: pageOf(listedPerson) },
     },
     async handler(request) {
-      const { answer, limit } = request.query;
+      const { answer } = request.query;
       const { list, key } = ANSWER_LISTS[answer] ?? { list: listRoster, key: ROSTER_KEY };
       const cursor = readCursor(request.query.cursor, key);
-      return list(ctx, await eventFor(answer ? 'organizer' : 'view', request), { limit, cursor });
+      const event = await eventFor(answer ? 'organizer' : 'view', request);
+      return list(ctx, event, { ...request.query, cursor });
     },
   });
 

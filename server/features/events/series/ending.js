@@ -3,7 +3,8 @@ import { tellOrganizers } from '../../groups/organizers.js';
 import { aboutEvent } from '../../notices/about.js';
 import { readDatesLeft } from './store.js';
 
-const DATES_LEFT = 2;
+/** A series is running out with this many dates left. */
+export const DATES_LEFT = 2;
 
 /**
  * After a locked series' dates have changed: plans the notice for when two are left. If the change
@@ -34,6 +35,7 @@ export const endingJob = {
       if (last) {
         await tellOrganizers(tx, {
           ...aboutEvent(last),
+          link: `/event/${last.id}/add-weeks`,
           kind: 'series_ending',
           facts: { seriesId },
         });
