@@ -38,12 +38,25 @@ async function planEdit(tx, { changes, ...target }) {
 
 const isOn = ({ after }) => after.status === 'scheduled';
 
+/** The time and the venue as they were before each last changed. */
+function earlierOf(edit) {
+  const { startsAt, endsAt, timeZone, utcOffsetMinutes, venueLabel, earlier } = edit.before;
+  const until = edit.after.updatedAt;
+  const time = { until, startsAt, endsAt, timeZone, utcOffsetMinutes };
+  return {
+    ...earlier,
+    ...(differs(edit, 'startsAt', 'endsAt') && { time }),
+    ...(differs(edit, 'venueLabel', 'venueLink', 'lat', 'lng') && { venue: { until, venueLabel } }),
+  };
+}
+
 async function store(tx, edit, note) {
   const { before, after } = edit;
   if (isOn(edit) && movedFrom(before, after)) after.note = note || null;
+  if (movedFrom(before, after)) after.earlier = earlierOf(edit);
   if (differs(edit, 'startsAt', 'lat', 'lng')) after.movedAt = after.updatedAt;
   await tx.db.run(sql`
-    ${update('events', [...EDITABLE_COLUMNS, 'note', 'movedAt'], after)},
+    ${update('events', [...EDITABLE_COLUMNS, 'note', 'movedAt', 'earlier'], after)},
       version = version + 1, revision = revision + 1
     where id = ${after.id}`);
   tx.publish('events', after.id);
