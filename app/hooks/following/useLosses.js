@@ -30,7 +30,7 @@ export function useLosses(reason, groupId) {
   const { refetch } = useMyActivities('upcoming', { enabled: false });
   return async () => {
     const { data } = await refetch({ cancelRefetch: false });
-    const items = data?.pages.flatMap((page) => page.items) ?? [];
+    const items = data?.pages.flatMap((page) => page.items).filter((one) => !one.calledOff) ?? [];
     const now = new Date(serverNow()).toISOString();
     const affected = items.filter((activity) =>
       // Whoever leaves a group is told of their paid time there in any case.

@@ -43,7 +43,7 @@ export const activitiesReply = pageOf(
     event: eventCard
       .extend({ refundUntil: instant, movedAt: instant.nullable() })
       .nullable()
-      .describe('For an upcoming RSVP'),
+      .describe('For an upcoming RSVP, also to a date that was called off'),
   }),
 );
 
@@ -59,16 +59,18 @@ async function readEvents({ db }, userId, activities) {
 
 /**
  * Upcoming ones soonest first, with a membership at its end; past ones latest first. What was
- * cancelled is past, and is listed only if that was the organizers' doing or money was paid.
+ * cancelled is past, and is listed only if that was the organizers' doing or money was paid. A
+ * called-off date is upcoming until its end, which is null for someone who may no longer see it.
  */
 export async function listActivities(ctx, userId, { when, limit, cursor }) {
   const now = ctx.clock.now();
-  const isUpcoming = sql`${STANDS} and c.over_at > ${now}`;
+  const isUpcoming = sql`(${STANDS} and c.over_at > ${now}
+    or c.item_type = 'event' and c.called_off and coalesce(c.ends_at > ${now}, false))`;
   const [period, order] =
     when === 'upcoming'
       ? [isUpcoming, 'asc']
       : [
-          sql`not (${isUpcoming}) and (${STANDS} or c.called_off or c.removed or ${WAS_CHARGED})`,
+          sql`not ${isUpcoming} and (${STANDS} or c.called_off or c.removed or ${WAS_CHARGED})`,
           'desc',
         ];
 

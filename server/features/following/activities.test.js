@@ -99,11 +99,16 @@ describe('My activities', () => {
     assert.deepEqual(await standings(players[2], 'past'), []);
   });
 
-  test('shows an event that was called off to those who were still on it', async () => {
+  test('shows an event that was called off to those who were still on it, as upcoming until its end', async () => {
     const { owner, event, path, players } = await setUpGame(server, {}, 2);
     await cancelRsvp(players[1], event);
     await server.advance(1);
     await owner.delete(path);
+    const [upcoming] = await activitiesOf(players[0], 'upcoming');
+    assert.deepEqual([upcoming.calledOff, upcoming.event.status], [true, 'cancelled']);
+    assert.deepEqual(await standings(players[0], 'past'), []);
+    assert.deepEqual(await standings(players[1], 'upcoming'), []);
+    await server.advance(4 * DAY);
     assert.deepEqual(await standings(players[0], 'upcoming'), []);
     assert.equal((await activitiesOf(players[0], 'past'))[0].calledOff, true);
     assert.deepEqual(await standings(players[1], 'past'), []);

@@ -54,7 +54,7 @@ export const createListingLoader = (ctx) =>
     batchScheduleFn: setImmediate,
   });
 
-/** The upcoming events and open listings of the person's groups, soonest first. */
+/** The open listings of the person's groups, and their events that have not ended, soonest first. */
 export async function listFeed(ctx, listingLoader, userId, query) {
   const asOf = ctx.clock.now();
   const rows = await ctx.db.all(sql`

@@ -60,9 +60,13 @@ test('someone who has only asked to join, or was removed, gets nothing of the gr
   assert.deepEqual(counts, [0, 1, 0]);
 });
 
-test('what has started, was cancelled or has closed is left out', async () => {
+test('a game stays until it ends, and what was deleted or has closed is left out', async () => {
   const { owner, group } = await club(server);
-  await server.event(owner, group, { startsAt: await server.inMinutes(HOUR) });
+  const times = {
+    startsAt: await server.inMinutes(HOUR),
+    endsAt: await server.inMinutes(2 * HOUR),
+  };
+  await server.event(owner, group, { title: 'Tonight', ...times });
   await owner.delete(`/events/${(await server.event(owner, group)).id}`);
   await postListing(server, owner, group, { registrationDeadline: await server.inMinutes(HOUR) });
   await owner.patch(`/listings/${(await postListing(server, owner, group)).id}`, {
@@ -70,7 +74,59 @@ test('what has started, was cancelled or has closed is left out', async () => {
   });
   assert.equal((await feedOf(owner)).length, 2);
   await server.advance(HOUR + 1);
+  assert.deepEqual(titles(await feedOf(owner)), ['Tonight']);
+  await server.advance(HOUR);
   assert.deepEqual(await feedOf(owner), []);
+});
+
+test('a called-off date stays for those who were on it, until its time has passed', async () => {
+  const { owner, group, members } = await club(server, 'Sam', 'Kim', 'Lee');
+  const [sam, kim, lee] = members;
+  const game = await server.event(owner, group, await inDays(1));
+  for (const player of [sam, lee]) await rsvp(player, game);
+  const states = async (person, query) => (await feedOf(person, query)).map(({ status }) => status);
+  await owner.delete(`/events/${game.id}`);
+  await lee.delete(`/groups/${group.id}/membership`);
+  assert.deepEqual(
+    [await states(sam), await states(kim), await states(lee)],
+    [['cancelled'], [], []],
+  );
+  for (const query of ['isNew=true', 'itemType=listing']) {
+    assert.deepEqual(await states(sam, query), []);
+  }
+
+  await owner.post(`/events/${game.id}/restore`);
+  assert.deepEqual(await states(sam), ['scheduled']);
+  await owner.delete(`/events/${game.id}`);
+  await server.advance(2 * DAY);
+  assert.deepEqual(await states(sam), []);
+});
+
+test('a season that is called off shows only its next two dates, on pages of any size', async () => {
+  const { owner, group } = await club(server);
+  const first = await server.event(owner, group, { repeatWeeks: 5 });
+  const dates = await owner.all(`/groups/${group.id}/events`);
+  for (const date of dates) await rsvp(owner, date);
+  await owner.delete(`/events/${first.id}?scope=following`);
+  for (const limit of [1, 20]) {
+    const shown = await feedOf(owner, `limit=${limit}`);
+    assert.deepEqual(
+      shown.map(({ id }) => id),
+      [dates[0].id, dates[1].id],
+    );
+  }
+});
+
+test('only what was posted since I joined is new', async () => {
+  const { owner, group } = await club(server);
+  await server.event(owner, group, { title: 'Before', repeatWeeks: 2 });
+  await postListing(server, owner, group);
+  await server.advance(1);
+  const sam = await server.person();
+  await sam.put(`/groups/${group.id}/membership`);
+  await server.event(owner, group, { title: 'After' });
+  assert.deepEqual(await newTitles(sam), ['After']);
+  assert.deepEqual(titles(await feedOf(sam, 'isNew=true')), ['After']);
 });
 
 test('a series that began a month ago shows its next two dates, and counts the rest', async () => {

@@ -16,12 +16,12 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
   const since = newSince
     ? sql`${newSince}::timestamptz`
     : sql`coalesce((select seen_at from feed_visits where user_id = ${userId}), ${NEVER})`;
-  // Joining makes a group's items new to me. My own never are.
-  const isNewToMe = sql`(greatest(created_at, joined_at) > (select since from visit) and author_id <> ${userId})`;
+  const isNewToMe = sql`(created_at > (select since from visit) and created_at >= joined_at
+    and author_id <> ${userId})`;
   const wanted = sql`
     ${afterCursor(cursor, sql`starts_at, id`)}
     ${isNew ? sql`and ${isNewToMe}` : empty}`;
-  const upcoming = sql`status = 'scheduled' and starts_at > ${now}`;
+  const upcoming = sql`status = 'scheduled' and ends_at > ${now}`;
 
   const singleEvents = sql`
     select 'event' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new,
@@ -38,6 +38,16 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
       from events where group_id = series.group_id and series_id = series.series_id and ${upcoming}
       order by starts_at, id limit ${DATES_PER_SERIES}) dates
     where series_id <> ${NO_ID} ${wanted}`;
+  const calledOff = sql`
+    select 'event', id, starts_at, false, false, ctid
+    from (
+      select e.ctid, e.id, e.starts_at,
+        row_number() over (partition by coalesce(e.series_id, e.id) order by e.starts_at, e.id) as nth
+      from rsvps r cross join lateral (
+        select ctid, id, series_id, starts_at from events
+        where id = r.event_id and ends_at > ${now} and group_id in (select group_id from mine) offset 0) e
+      where r.user_id = ${userId} and r.end_reason = 'event_cancelled') dates
+    where nth <= ${DATES_PER_SERIES} ${afterCursor(cursor, sql`starts_at, id`)}`;
   const listings = sql`
     select 'listing' as item_type, id as item_id, starts_at, ${isNewToMe} as is_new,
       false as ends_series, null::tid as event_row
@@ -45,7 +55,8 @@ export function pageKeys(userId, now, { limit, cursor, groupId, itemType, isNew,
       select id, starts_at, created_at, author_id from listings
       where group_id = mine.group_id and status = 'open' and registration_deadline > ${now} ${wanted}
       order by starts_at, id limit ${limit + 1}) listing`;
-  const sources = { event: [singleEvents, seriesDates], listing: [listings] };
+  const events = isNew ? [singleEvents, seriesDates] : [singleEvents, seriesDates, calledOff];
+  const sources = { event: events, listing: [listings] };
 
   return sql`
     with recursive visit as materialized (select ${since} as since),

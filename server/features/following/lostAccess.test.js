@@ -88,3 +88,15 @@ test('someone who left can open and follow what they keep, and only that, until 
   assert.doesNotMatch(await allThatIsReadBy(sam, payments), /Hush/);
   for (const path of paths) assert.equal((await sam.try.get(path)).status, 403);
 });
+
+test('a called-off date shows nothing to someone who was removed before it was put back on', async () => {
+  const { club, sam, free, event, payments } = await setUp();
+  for (const { id } of [free, event]) await club.owner.delete(`/events/${id}`);
+  await club.owner.patch(club.of(sam), { status: 'removed' });
+  assert.deepEqual(await sam.all('/me/activities'), []);
+  for (const { id } of [free, event]) {
+    await club.owner.post(`/events/${id}/restore`);
+    await club.owner.patch(`/events/${id}`, SECRET);
+  }
+  assert.doesNotMatch(await allThatIsReadBy(sam, payments), /Hush/);
+});
