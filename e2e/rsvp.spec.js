@@ -1,7 +1,7 @@
 import { button, checkScreen, expect, test } from './support/index.js';
 
 const myState = (page) =>
-  page.getByRole('status').filter({ hasText: /^(Going|\d+\w\w on the|Cancelled)/ });
+  page.getByRole('status').filter({ hasText: /^(Going|\d+\w\w on the|Called off)/ });
 
 async function setUp({ server, account, spot }, fields) {
   const olga = await account('Olga Organizer');
@@ -32,7 +32,7 @@ test('acceptance check 3: the third on a capacity of 2 waits, and is promoted an
   await expect(ana.page.getByText('Full · 1 waiting')).toBeVisible();
   await checkScreen(cat.page, 'event-waiting');
 
-  await button(ana.page, 'Cancel RSVP').click();
+  await button(ana.page, 'Can’t go').click();
   await expect(ana.page.getByText('Someone is waiting, so your spot goes to them')).toBeVisible();
   await checkScreen(ana.page, 'event-give-up');
   await button(ana.page, 'Give up my spot').click();

@@ -56,10 +56,6 @@ export function formatWhen(item, now, time = item.startsAt) {
   return withZone(`${formatDay(time, offset, now)} · ${formatTime(time, offset)}`, item, time);
 }
 
-/** "19:00", at the item's venue. */
-export const formatStart = (item) =>
-  withZone(formatTime(item.startsAt, item.utcOffsetMinutes), item, item.startsAt);
-
 /** "Wed 10 Mar · 19:00" at the item's venue, for a text that may be read on another day. */
 export function formatDateAndTime(item) {
   const { startsAt, utcOffsetMinutes: offset } = item;

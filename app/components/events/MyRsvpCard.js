@@ -1,3 +1,4 @@
+import { takesAsk } from '@activity-group-events/core/queue/admission.js';
 import { rsvpChanges } from '@activity-group-events/core/schemas/events.js';
 import { addMinutes, HOUR, latest } from '@activity-group-events/core/time.js';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -57,6 +58,9 @@ export function MyRsvpCard({ event, now, rsvp, plusOnes, onChangePlusOnes }) {
   const { myRsvp, maxPlusOnes } = event;
   const window = windowAt(event, now);
   if (window === 'cancelled' || window === 'started' || (!myRsvp && window === 'closed'))
+    return null;
+  // An ask is for oneself alone.
+  if (myRsvp ? myRsvp.status === 'asked' : window === 'not_open' && takesAsk(event, event))
     return null;
   const party = myRsvp?.plusOnes ?? plusOnes;
   const isFixed = myRsvp?.priceCents > 0;

@@ -37,7 +37,7 @@ export function RowYes({ answer, event, now }) {
 
 export function RowNo({ answer, event }) {
   const { decline, busy } = useDecline(event);
-  return <RowButton answer={answer} event={event} kind="ghost" busy={busy} onPress={decline} />;
+  return <RowButton answer={answer} event={event} kind="quiet" busy={busy} onPress={decline} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.xxs } });

@@ -5,9 +5,10 @@ import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { layout, space } from '../../styles/theme';
 import { formatCountdown } from '../../utils/dates';
 import { StatePill } from '../items/StatePill';
-import { Button, Note } from '../ui';
+import { Button, Text } from '../ui';
 import { answerLabel, choicesOf } from './choices';
 import { myState, shutState, windowAt } from './describe';
+import { OutsideAudience } from './OutsideAudience';
 
 function Waiting({ event, now }) {
   const { t } = useTranslation('events');
@@ -26,7 +27,7 @@ export function RsvpBar({ event, now, rsvp, plusOnes }) {
   const save = useSignedInAction('rsvp', rsvp.save);
   const state = myState(event, now);
   const { yes, no, refusal } = choicesOf(event, event, now, plusOnes);
-  if (!state && refusal?.status === 403) return <Note>{refusal.message}</Note>;
+  if (!state && refusal?.status === 403) return <OutsideAudience event={event} refusal={refusal} />;
 
   // A visitor may turn out to have an RSVP already, whose party must not shrink to this default.
   const party = plusOnes > 0 && yes !== 'ask' ? { plusOnes } : {};
@@ -34,7 +35,11 @@ export function RsvpBar({ event, now, rsvp, plusOnes }) {
   const pill = state ? <StatePill {...state} /> : <Waiting event={event} now={now} />;
   return (
     <>
-      {yes && no && state ? pill : null}
+      {yes && no && state ? (
+        <Text role="status" variant="strong" color={state.tone} center>
+          {yes === 'confirm' ? t('playing:state.areYouComing') : state.label}
+        </Text>
+      ) : null}
       <View style={layout.wrap}>
         {yes ? (
           <Button

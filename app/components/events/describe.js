@@ -74,6 +74,12 @@ export function shutState(event, now) {
   return window === 'open' ? null : { label: t(`window.${window}`), tone: 'muted' };
 }
 
+/** "Under way", as `{ label, tone }`, from the start until the end. */
+export const underWay = (event, now) =>
+  windowAt(event, now) === 'started' && now < Date.parse(event.endsAt)
+    ? { label: t('window.started'), tone: 'accent' }
+    : null;
+
 /** How full the event is, as `{ label, tone }`. */
 export function fullness({ spotsLeft, rsvpCount, waitlistCount }) {
   if (spotsLeft === null) return { label: t('spots.going', { count: rsvpCount }), tone: 'accent' };

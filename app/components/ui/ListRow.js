@@ -127,7 +127,7 @@ export function ListRow({
         {hasSide && (
           <View style={[styles.side, { width: sideWidth }]}>
             <View style={upper ? styles.slot : styles.tileSlot}>{upper || tile}</View>
-            {lower ? <View style={styles.slot}>{lower}</View> : null}
+            <View style={styles.slot}>{lower || null}</View>
           </View>
         )}
       </View>
@@ -164,7 +164,7 @@ const styles = StyleSheet.create({
     gap: space.xxs,
     pointerEvents: 'box-none',
   },
-  slot: { flexDirection: 'row' },
+  slot: { flexDirection: 'row', minHeight: size.target, pointerEvents: 'box-none' },
   tileSlot: { alignItems: 'center', pointerEvents: 'none' },
   half: { flexDirection: 'row', flexGrow: 1, flexBasis: SIDE },
   link: { alignItems: 'flex-start', marginTop: -space.sm, paddingHorizontal: INSET },

@@ -5,14 +5,20 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropOutButton } from '../../components/demo/DropOutButton';
+import { ClashLink, clashOf } from '../../components/events/ClashLink';
 import { Deadlines } from '../../components/events/Deadlines';
 import { DeleteEventSheet } from '../../components/events/DeleteEventSheet';
+import { windowAt } from '../../components/events/describe';
 import { EventIntro } from '../../components/events/EventIntro';
+import { EventMessages } from '../../components/events/EventMessages';
+import { EveryWeekCard } from '../../components/events/EveryWeekCard';
 import { JoinSuggestion } from '../../components/events/JoinSuggestion';
 import { MyRsvpCard } from '../../components/events/MyRsvpCard';
 import { PeopleCard } from '../../components/events/PeopleCard';
 import { RsvpBar } from '../../components/events/RsvpBar';
+import { AsksCard, awaitsTurns, MyTurnCard } from '../../components/events/TurnsCard';
 import { VenueSection } from '../../components/events/VenueSection';
+import { ItemCover } from '../../components/items/ItemIntro';
 import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
 import { MyReceipts } from '../../components/market/MyReceipts';
 import { AfterFirstDraw, Band, Card, LinkRow, Screen } from '../../components/ui';
@@ -20,6 +26,20 @@ import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
 import { useRsvp } from '../../hooks/events/useRsvp';
 import { useSignedIn } from '../../hooks/useSession';
+
+/** Who gets in, and my part in it. */
+function Spots({ event, now }) {
+  const isAsking = awaitsTurns(event, now);
+  const hasStarted = windowAt(event, now) === 'started';
+  return (
+    <>
+      {isAsking && <AsksCard event={event} now={now} />}
+      {(!isAsking || event.rsvpCount > 0) && <PeopleCard event={event} now={now} />}
+      {event.myRsvp?.turn && !hasStarted ? <MyTurnCard event={event} /> : null}
+      {event.seriesId && !hasStarted ? <EveryWeekCard event={event} /> : null}
+    </>
+  );
+}
 
 function EventPage({ event, navigation, onRefresh }) {
   const { t } = useTranslation('events');
@@ -32,6 +52,7 @@ function EventPage({ event, navigation, onRefresh }) {
   const isScheduled = event.status === 'scheduled';
   const canChange = event.isOrganizer && isScheduled;
   const mine = { event, now, rsvp, plusOnes };
+  const clash = clashOf(event, now);
 
   const edit = canChange && {
     label: t('form.editTitle'),
@@ -41,15 +62,19 @@ function EventPage({ event, navigation, onRefresh }) {
 
   return (
     <Screen header={header} footer={<RsvpBar {...mine} />} onRefresh={onRefresh}>
-      <EventIntro event={event} now={now} />
-      {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
+      <EventIntro event={event} now={now}>
+        {event.note ? <Band icon={Info} text={t('organizerNote', { note: event.note })} /> : null}
+        {event.newestMessage ? <EventMessages event={event} now={now} /> : null}
+        {clash ? <ClashLink clash={clash} /> : null}
+      </EventIntro>
       <AfterFirstDraw>
         {isScheduled && <DropOutButton event={event} />}
-        {event.status !== 'cancelled' && <PeopleCard event={event} now={now} />}
+        {event.status !== 'cancelled' && <Spots event={event} now={now} />}
         {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
         <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
         {isScheduled && <Deadlines event={event} now={now} />}
         {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
+        <ItemCover url={event.groupCoverUrl} activityType={event.activityType} />
         <ItemAbout item={event} />
         <VenueSection item={event} />
         {signedIn || seriesId ? (

@@ -21,6 +21,12 @@ const MAX_VENUES = 8;
 const OTHER_SETTINGS = SETTING_NAMES.filter((name) => !(name in eventCard.shape));
 const OTHER_COLUMNS = columnsOf('e', OTHER_SETTINGS);
 
+const earlierPart = (fields) => eventCard.pick(fields).extend({ until: instant }).optional();
+const earlier = z.object({
+  time: earlierPart({ startsAt: true, endsAt: true, timeZone: true, utcOffsetMinutes: true }),
+  venue: earlierPart({ venueLabel: true }),
+});
+
 export const eventDetail = eventCard.extend({
   ...Object.fromEntries(OTHER_SETTINGS.map((name) => [name, EVENT_SETTINGS[name].schema])),
   note: z.string().nullable().describe('The organizer’s, with the last change or the cancellation'),
@@ -28,6 +34,7 @@ export const eventDetail = eventCard.extend({
   opensUtcOffsetMinutes: z.int().nullable(),
   refundUntil: instant,
   movedAt: instant.nullable(),
+  earlier: earlier.nullable().describe('The time and the venue before each last changed'),
   newestMessage: messageReply.nullable().describe('Of those meant for me; of all, for organizers'),
   groupCoverUrl: z.string().nullable(),
   hostName: z.string(),
@@ -44,7 +51,7 @@ export const eventDetail = eventCard.extend({
 export async function getEvent(ctx, eventId, viewerId) {
   const event = await ctx.db.one(sql`
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
-      e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.version, e.revision,
+      e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.earlier, e.version, e.revision,
       e.message_count, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
       host.photo_url as host_photo_url, coalesce(${hasPaidTime(ctx.clock.now())}, false) as is_paid_member,
       coalesce(player.regular, false) as is_regular, coalesce(player.every_week, false) as every_week

@@ -16,12 +16,19 @@ const STYLE = `<style>
 #summary h1 { font: 24px/30px Montserrat-Bold, system-ui }
 #summary b { display: block; font: 16px/22px Montserrat-SemiBold, system-ui; color: #fff }
 #summary p { color: #B8A5C4 }
-#summary .accent { color: #DD74F1; font: 14px/19px Montserrat-Medium, system-ui }
+#summary .accent { color: #DD74F1; font: 14px/19px Montserrat-SemiBold, system-ui }
 #summary .group { display: grid; gap: 12px }
 #summary .cover { height: 160px; border-radius: 20px; background: linear-gradient(135deg, #B954EC40, #9333EA66) }
-#summary .facts { display: grid; gap: 12px; padding: 12px; border: 1px solid #B954EC38; border-radius: 20px; background: #B954EC1A }
+#summary .facts { display: grid; gap: 8px; padding: 12px; border: 1px solid #B954EC38; border-radius: 20px; background: #B954EC1A }
 #summary .facts div { display: flex; align-items: center; gap: 12px }
-#summary svg { width: 40px; height: 40px; padding: 10px; border-radius: 50%; background: #DD74F126;
+#summary .facts .place { min-height: 44px; padding-right: 32px }
+#summary .tags { min-height: 23px }
+#summary .tags span { display: inline-block; vertical-align: top; padding: 4px 8px; border-radius: 8px; background: #DD74F11F;
+  color: #DD74F1; font: 11px/15px Montserrat-Bold, system-ui; letter-spacing: 0.5px; text-transform: uppercase }
+#summary .host { display: flex; gap: 12px }
+#summary .host::before { content: ''; flex: none; width: 44px; height: 44px; border-radius: 50%; background: #DD74F126 }
+#summary .host p { padding-top: 3.5px }
+#summary svg { flex: none; width: 40px; height: 40px; padding: 10px; border-radius: 50%; background: #DD74F126;
   fill: none; stroke: #DD74F1; stroke-width: 2; stroke-linecap: round }
 #summary footer { padding: 12px 20px; border-top: 1px solid #B954EC38 }
 #summary button { display: block; width: 100%; min-height: 56px; border: 0; border-radius: 28px; cursor: pointer;
@@ -40,10 +47,10 @@ const OF_GROUP = `<div class="group"><div class="cover"></div><h1>{{title}}</h1>
 const OF_ITEM = `<h1>{{title}}</h1>
 {{#hasFacts}}<div class="facts">
   {{#day}}<div>${icon(CALENDAR)}<p><b>{{day}}</b>{{time}}</p></div>{{/day}}
-  {{#where}}<div>${icon(PIN)}<b>{{where}}</b></div>{{/where}}
+  {{#where}}<div class="place">${icon(PIN)}<b>{{where}}</b></div>{{/where}}
 </div>{{/hasFacts}}
-{{#spots}}<b>{{spots}}</b>{{/spots}}
-<p class="accent">{{groupName}}</p>`;
+<div class="tags">{{#spots}}<span>{{spots}}</span>{{/spots}}</div>
+<div class="host"><p class="accent">{{groupName}}</p></div>`;
 
 const BODY = `{{#title}}${STYLE}<div id="summary"><main>
 {{#isDemo}}<p class="demo">Demo · payments and emails are not real</p>{{/isDemo}}

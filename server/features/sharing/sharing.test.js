@@ -79,7 +79,7 @@ test('an event’s summary offers only what its screen will', async () => {
   const group = await server.group(olga);
   const event = await server.event(olga, group, { capacity: 1 });
   assert.equal(await buttonOf('event', event.id), 'RSVP');
-  assert.match(await pageOf('event', event.id), /<b>1 spot left</);
+  assert.match(await pageOf('event', event.id), /<span>1 spot left</);
 
   await olga.put(`/events/${event.id}/rsvp`, {});
   assert.equal(await buttonOf('event', event.id), 'RSVP · join the waitlist');
