@@ -35,8 +35,9 @@ async function request(config, { token = useSessionStore.getState().token, ...op
   if (serverTime) noteServerTime(serverTime, sentAt);
   if (reply.status < 400) return reply.data;
   if (reply.status === 401) markRefused(token);
-  // A proxy's error page has no message of ours.
-  throw failure(reply.status, 'server', reply.data?.code ? reply.data : {});
+  // A proxy's error page has no message of ours. Only a picture can be too large for one.
+  const code = reply.status === 413 ? 'too_large' : 'server';
+  throw failure(reply.status, code, reply.data?.code ? reply.data : {});
 }
 
 // After this long, the same request is a new wish rather than a retry.

@@ -6,12 +6,14 @@ import { recheckConnectivity } from './connectivity';
 import { keepConnected } from './reconnectingSocket';
 
 const TOKEN_REFUSED = 4401;
+const OUTAGE_PAUSE_MS = 2000;
 
 export const useSocketStore = create(() => ({ ready: false }));
 
 const handlers = new Map();
 const watchers = new Map();
 let connection = null;
+let outagePause = null;
 
 function send(frame) {
   const { ready } = useSocketStore.getState();
@@ -37,13 +39,28 @@ function watch(topic) {
   };
 }
 
+const emit = (frame) => handlers.get(frame.type)?.forEach((handler) => handler(frame));
+
+/** Repeats what the server may not have taken. Handlers of `resend` do so for their own frames. */
+function resend() {
+  clearTimeout(outagePause);
+  outagePause = null;
+  for (const topic of watchers.keys()) send({ type: 'watch', topic });
+  emit({ type: 'resend' });
+}
+
 function receive(data) {
   const frame = JSON.parse(data);
+  // An outage is no refusal, so no handler hears of it.
+  if (frame.type === 'error' && frame.code === 'unavailable') {
+    outagePause ??= setTimeout(resend, OUTAGE_PAUSE_MS);
+    return;
+  }
   if (frame.type === 'ready') {
     useSocketStore.setState({ ready: true });
-    for (const topic of watchers.keys()) send({ type: 'watch', topic });
+    resend();
   }
-  handlers.get(frame.type)?.forEach((handler) => handler(frame));
+  emit(frame);
 }
 
 /** Stays connected as this person until the returned function is called. */

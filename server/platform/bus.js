@@ -10,9 +10,9 @@ const RESYNC_MS = 15_000;
 /**
  * Tells every server process that stored rows have changed. A hint is a topic and ids, and may be
  * lost, so subscribers are also called with `null`, "look at everything", after a reconnect and
- * every few seconds.
+ * every few seconds. `onReconnect` is for catching up that costs too much to do so often.
  */
-export async function createBus(engine, log) {
+export async function createBus(engine, log, onReconnect) {
   const sender = randomUUID();
   const subscribers = new Map();
   const deliveries = new Set();
@@ -54,7 +54,10 @@ export async function createBus(engine, log) {
       const [from, topic, ids] = JSON.parse(payload);
       if (from !== sender) deliver(topic, ids);
     },
-    onResume: resync,
+    onResume() {
+      resync();
+      onReconnect();
+    },
   });
   const timer = setInterval(resync, RESYNC_MS).unref();
 

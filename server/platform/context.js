@@ -14,14 +14,15 @@ export async function createContext({ engine, config, log }) {
   engine.log = log;
   const db = createDatabase(engine);
   await migrate(db, config.mode);
-  const bus = await createBus(engine, log);
+  const sockets = createSockets(log);
+  const bus = await createBus(engine, log, () => sockets.tellEveryone({ type: 'resync' }));
 
   const ctx = {
     config,
     log,
     db,
     clock: await createClock(db, log),
-    sockets: createSockets(log),
+    sockets,
     /** `{ send(message) }`, set by the mode. */
     mailer: null,
     /** A PaymentProcessor, set by the mode; selling is off without one. */

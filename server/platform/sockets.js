@@ -112,6 +112,9 @@ export function createSockets(log) {
 
   return {
     people,
+    tellEveryone(frame) {
+      for (const connection of people.present(null).flatMap(people.get)) connection.send(frame);
+    },
     frameTypes: () => [...frames.keys()],
     /** `handle(connection, frame)` runs for each valid frame of the type, in order of arrival. */
     onFrame: (type, schema, handle) => frames.set(type, { schema, handle }),

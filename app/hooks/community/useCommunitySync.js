@@ -13,7 +13,7 @@ export function useCommunitySync() {
     if (myId) restoreQueue(myId).catch(logger.error);
   }, [myId]);
   useUnreadSync();
-  useFrame('ready', sendQueue);
+  useFrame('resend', sendQueue);
   useFrame('message', (message) => {
     addToHistory(message);
     dequeue(message.clientId);

@@ -1,6 +1,6 @@
 import { refreshSoon } from '../../services/refreshSoon';
 import { useSignedIn } from '../useSession';
-import { useFrame } from '../useSocket';
+import { useFrame, useMissedFrames } from '../useSocket';
 import { useMyActivities } from './useMyActivities';
 
 const lookAgain = () => refreshSoon('/me/feed', '/me/groups', '/me/activities');
@@ -10,6 +10,5 @@ export function useFollowingSync() {
   useMyActivities('upcoming', { enabled: useSignedIn() });
 
   useFrame('following', lookAgain);
-  // Frames are not kept for a socket that was away.
-  useFrame('ready', lookAgain);
+  useMissedFrames(lookAgain);
 }

@@ -1,10 +1,9 @@
 import { refreshSoon } from '../../services/refreshSoon';
-import { useFrame } from '../useSocket';
+import { useFrame, useMissedFrames } from '../useSocket';
 
 /** Refetches exactly these paths when the server says that this view of the group has changed. */
 export function useLiveView(view, groupId, paths) {
   const lookAgain = () => refreshSoon(...paths);
   useFrame('changed', (frame) => frame.view === view && frame.groupId === groupId && lookAgain());
-  // Frames are not kept for a socket that was away.
-  useFrame('ready', lookAgain);
+  useMissedFrames(lookAgain);
 }

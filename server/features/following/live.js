@@ -4,7 +4,7 @@ const FRAME = JSON.stringify({ type: 'following' });
 
 /**
  * Tells open apps that their groups, or those groups' items, have changed. A resync (null) is left
- * out: it would have everyone refetch, and the app looks again whenever the screen is opened.
+ * out: it would have everyone refetch, every few seconds.
  */
 export function keepFollowingLive(ctx) {
   const { people } = ctx.sockets;
