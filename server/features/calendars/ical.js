@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { PRODUCT_NAME } from '#core/product.js';
 import { addressOf, hasPlacedPin } from '#core/venues.js';
-import { escapeText, fold, joinFolded, toDateTime } from './lines.js';
+import { escapeText, fold, toDateTime } from './lines.js';
 
-const ENTRIES_AT_A_TIME = 100;
+const TEXTS_AT_A_TIME = 100;
 
 // SEQUENCE must rise with every change. Within one revision, a status moves on in this order.
 const STATUSES = ['TENTATIVE', 'CONFIRMED', 'CANCELLED'];
@@ -22,58 +22,63 @@ const UTC_ZONE = [
 
 const toBytes = (lines) => Buffer.from(`${lines.filter(Boolean).join('\r\n')}\r\n`);
 
-/** `textLine(name, text)` that remembers its answers, since a series' dates share their texts. */
-function createTextLines() {
-  const written = new Map();
-  return (name, text) => {
-    const line = `${name}:${text}`;
-    if (!written.has(line)) written.set(line, fold(escapeText(line)));
-    return written.get(line);
-  };
-}
+const textLine = (name, text) => fold(`${name}:${escapeText(text)}`);
 
-function linesOf(entry, { publicUrl, stamp, textLine }) {
-  const { description, venueLink, status } = entry;
-  const url = publicUrl + entry.link;
-  const about = [description, venueLink && `Map: ${venueLink}`, `${entry.groupName}: `];
+/** The lines that a text's dates share. Each date continues the last one with its own address. */
+function sharedLines(text) {
+  const { description, venueLink, lat, lng } = text;
+  const about = [description, venueLink && `Map: ${venueLink}`, `${text.groupName}: `];
   return [
     'BEGIN:VEVENT',
-    `UID:${entry.itemId}@activity-group-events`,
-    `SEQUENCE:${entry.revision * STATUSES.length + STATUSES.indexOf(status)}`,
-    `DTSTAMP:${stamp}`,
-    `DTSTART:${toDateTime(entry.startsAt)}`,
-    entry.endsAt && `DTEND:${toDateTime(entry.endsAt)}`,
-    textLine('SUMMARY', entry.title),
-    joinFolded(textLine('DESCRIPTION', about.filter(Boolean).join('\n\n')), fold(escapeText(url))),
-    entry.venueLabel && textLine('LOCATION', addressOf(entry)),
-    hasPlacedPin(entry) && `GEO:${entry.lat.toFixed(6)};${entry.lng.toFixed(6)}`,
-    fold(`URL:${url}`),
-    `STATUS:${status}`,
-    'END:VEVENT',
+    textLine('SUMMARY', text.title),
+    text.venueLabel && textLine('LOCATION', addressOf(text)),
+    hasPlacedPin(text) && `GEO:${lat.toFixed(6)};${lng.toFixed(6)}`,
+    textLine('DESCRIPTION', about.filter(Boolean).join('\n\n')),
   ];
 }
 
-/** Times are in UTC, which calendar programs show in their reader's zone. */
-export async function writeCalendar({ config, clock }, name, entries) {
-  const textLine = createTextLines();
-  const shared = { publicUrl: config.publicUrl, stamp: toDateTime(clock.now()), textLine };
-  const parts = [
-    toBytes([
-      'BEGIN:VCALENDAR',
-      'VERSION:2.0',
-      `PRODID:-//${PRODUCT_NAME}//Calendar//EN`,
-      textLine('NAME', name),
-      textLine('X-WR-CALNAME', name),
-      'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
-      'X-PUBLISHED-TTL:PT1H',
-      ...(entries.length === 0 ? UTC_ZONE : []),
-    ]),
-  ];
-  for (let from = 0; from < entries.length; from += ENTRIES_AT_A_TIME) {
+const ownLines = ({ itemId, link, startsAt, endsAt, revision, status }, publicUrl, stamp) => [
+  ` ${fold(escapeText(publicUrl + link))}`,
+  fold(`URL:${publicUrl}${link}`),
+  `UID:${itemId}@activity-group-events`,
+  `SEQUENCE:${revision * STATUSES.length + STATUSES.indexOf(status)}`,
+  `DTSTAMP:${stamp}`,
+  `DTSTART:${toDateTime(startsAt)}`,
+  endsAt && `DTEND:${toDateTime(endsAt)}`,
+  `STATUS:${status}`,
+  'END:VEVENT',
+];
+
+/**
+ * Each of `texts` is a title, description and venue, with the `dates` that have them. Times are in
+ * UTC, which calendar programs show in their reader's zone.
+ */
+export async function writeCalendar({ config, clock }, name, texts) {
+  const stamp = toDateTime(clock.now());
+  const entries = [];
+  for (const [n, text] of texts.entries()) {
     // Other people's requests get their turn in between.
-    await setImmediate();
-    const some = entries.slice(from, from + ENTRIES_AT_A_TIME);
-    parts.push(toBytes(some.flatMap((entry) => linesOf(entry, shared))));
+    if (n % TEXTS_AT_A_TIME === 0) await setImmediate();
+    const shared = toBytes(sharedLines(text));
+    for (const date of text.dates) {
+      const own = toBytes(ownLines(date, config.publicUrl, stamp));
+      entries.push({ order: date.startsAt + date.itemId, parts: [shared, own] });
+    }
   }
-  return Buffer.concat([...parts, toBytes(['END:VCALENDAR'])]);
+  entries.sort((a, b) => (a.order < b.order ? -1 : 1));
+  const head = [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    `PRODID:-//${PRODUCT_NAME}//Calendar//EN`,
+    textLine('NAME', name),
+    textLine('X-WR-CALNAME', name),
+    'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+    'X-PUBLISHED-TTL:PT1H',
+    ...(entries.length === 0 ? UTC_ZONE : []),
+  ];
+  return Buffer.concat([
+    toBytes(head),
+    ...entries.flatMap(({ parts }) => parts),
+    toBytes(['END:VCALENDAR']),
+  ]);
 }

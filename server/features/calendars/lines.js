@@ -27,8 +27,5 @@ export function fold(line) {
   return parts.join(FOLD);
 }
 
-/** One line, of parts that are folded already. */
-export const joinFolded = (...parts) => parts.join(FOLD);
-
-/** An ISO instant as a time in UTC: 20270310T190000Z. */
+/** An ISO time in UTC as 20270310T190000Z. */
 export const toDateTime = (instant) => `${instant.slice(0, 19).replace(/[-:]/g, '')}Z`;

@@ -6,23 +6,36 @@ import { writeCalendar } from './ical.js';
 // Many readers at once would otherwise take all of the database's connections, and the memory.
 const turns = new PQueue({ concurrency: 2 });
 
-/** The database sums up the entries, so a calendar that the reader has already is never fetched. */
-async function tagOf({ db, config }, { name, entries }) {
-  const { digest } = await db.one(sql`
-    select sum(hash_record_extended(entry, 0))::text as digest from (${entries}) entry`);
-  return createHash('sha256').update(`${digest} ${config.publicUrl} ${name}`).digest('base64url');
+// The database sums the entries up, so a calendar that the reader has already is never fetched.
+const DIGEST = sql`sum(hash_record_extended(entry, 0))::text as digest`;
+
+function tagOf({ config }, name, rows) {
+  const sum = rows.reduce((total, { digest }) => total + BigInt(digest ?? 0), 0n);
+  return createHash('sha256').update(`${sum} ${config.publicUrl} ${name}`).digest('base64url');
 }
 
-async function build(ctx, { name, entries }) {
-  const rows = await ctx.db.all(sql`select * from (${entries}) entry order by starts_at, item_id`);
-  return writeCalendar(ctx, name, rows);
+/** The entries by their texts, which a series' dates share, so that each is read and written once. */
+const byText = (entries) => sql`
+  select title, description, group_name, venue_label, venue_link, venue_town, lat, lng, ${DIGEST},
+    json_agg(date) as dates
+  from (${entries}) entry, lateral (
+    select item_id as "itemId", link, starts_at as "startsAt", ends_at as "endsAt", revision, status) date
+  group by title, description, group_name, venue_label, venue_link, venue_town, lat, lng`;
+
+/** Resolves to the calendar's `tag`, with its `body` unless that is among the `knownTags`. */
+async function read(ctx, { name, entries }, knownTags) {
+  if (knownTags) {
+    const tag = tagOf(ctx, name, await ctx.db.all(sql`select ${DIGEST} from (${entries}) entry`));
+    if (knownTags.includes(tag)) return { tag };
+  }
+  const texts = await ctx.db.all(byText(entries));
+  return { tag: tagOf(ctx, name, texts), body: await writeCalendar(ctx, name, texts) };
 }
 
 export async function sendCalendar(ctx, reply, calendar) {
-  const tag = await turns.add(() => tagOf(ctx, calendar));
-  const isKnown = reply.request.headers['if-none-match']?.includes(tag);
-  const body = isKnown ? undefined : await turns.add(() => build(ctx, calendar));
+  const knownTags = reply.request.headers['if-none-match'];
+  const { tag, body } = await turns.add(() => read(ctx, calendar, knownTags));
   // The tag is weak, since each copy has its own DTSTAMP.
   reply.headers({ etag: `W/"${tag}"`, 'cache-control': 'private, no-cache' });
-  return isKnown ? reply.code(304).send() : reply.type('text/calendar; charset=utf-8').send(body);
+  return body ? reply.type('text/calendar; charset=utf-8').send(body) : reply.code(304).send();
 }
