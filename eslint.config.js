@@ -23,7 +23,7 @@ const FLOORS = [
   ['accounts', 'places', 'uploads'],
   ['notices', 'groups', 'ledger'],
   ['events', 'market', 'community'],
-  ['payments', 'lifecycle'],
+  ['payments', 'lifecycle', 'season'],
   ['discovery', 'following', 'organizing', 'calendars', 'sharing', 'notifications'],
 ];
 

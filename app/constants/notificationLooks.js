@@ -58,6 +58,7 @@ const LOOKS = {
   new_event: [CalendarPlus, 'accent'],
   new_listing: [Trophy, 'accent'],
   rsvp_opened: [CalendarClock, 'accent'],
+  dues_reminder: [Receipt, 'warning'],
   chat: [MessageCircle, 'accent'],
   board: [Pin, 'accent'],
   reminder: [AlarmClock, 'accent'],

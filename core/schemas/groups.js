@@ -9,6 +9,7 @@ import {
   wholeNumber,
   wholePosition,
 } from './fields.js';
+import { paymentInstructions } from './season.js';
 
 const CURRENCY_MESSAGE = 'Enter a three-letter currency code, such as EUR.';
 
@@ -34,7 +35,10 @@ export const newGroup = groupFields.extend({
   visibility: groupFields.shape.visibility.default('public'),
 });
 
-export const groupChanges = groupFields.partial().check(wholePosition());
+export const groupChanges = groupFields
+  .extend({ paymentInstructions })
+  .partial()
+  .check(wholePosition());
 
 export const inviteCode = line('an invite code', { min: 1, max: 100 }).toLowerCase();
 

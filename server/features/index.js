@@ -11,6 +11,7 @@ import { notifications } from './notifications/index.js';
 import { organizing } from './organizing/index.js';
 import { payments } from './payments/index.js';
 import { places } from './places/index.js';
+import { season } from './season/index.js';
 import { sharing } from './sharing/index.js';
 import { uploads } from './uploads/index.js';
 
@@ -25,6 +26,7 @@ export const FEATURES = [
   community,
   payments,
   lifecycle,
+  season,
   discovery,
   following,
   organizing,

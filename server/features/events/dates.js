@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isShort } from '#core/queue/minimum.js';
 import { settingsOf } from '#core/schemas/events.js';
 import { insert } from '#platform/sql.js';
+import { setDuesOfNew } from './duesFee.js';
 import { EDITABLE_COLUMNS } from './fields.js';
 import { startInWeek } from './pattern.js';
 import { layOut } from './schedule.js';
@@ -34,5 +35,6 @@ export function newDate(pattern, { now, startsAt, fixed, ...identity }) {
 
 export async function insertDates(tx, dates) {
   await tx.db.run(insert('events', COLUMNS, dates));
+  await setDuesOfNew(tx, dates);
   tx.publish('groupItems', dates[0].groupId);
 }

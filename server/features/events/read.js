@@ -36,6 +36,10 @@ export const eventDetail = eventCard.extend({
   movedAt: instant.nullable(),
   earlier: earlier.nullable().describe('The time and the venue before each last changed'),
   newestMessage: messageReply.nullable().describe('Of those meant for me; of all, for organizers'),
+  paymentInstructions: z
+    .string()
+    .nullable()
+    .describe('With a fee at the venue, for those who have or had a spot'),
   groupCoverUrl: z.string().nullable(),
   hostName: z.string(),
   hostPhotoUrl: z.string().nullable(),
@@ -48,13 +52,19 @@ export const eventDetail = eventCard.extend({
   revision: z.int().describe('Rises with every edit'),
 });
 
+const paymentInstructionsFor = (viewerId) => sql`case
+  when (e.venue_fee_cents > 0 or e.dues_cents > 0) and exists (
+    select from rsvps where event_id = e.id and person_id = ${viewerId} and spot_at is not null)
+  then g.payment_instructions end`;
+
 export async function getEvent(ctx, eventId, viewerId) {
   const event = await ctx.db.one(sql`
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
       e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.earlier, e.version, e.revision,
       e.message_count, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
       host.photo_url as host_photo_url, coalesce(${hasPaidTime(ctx.clock.now())}, false) as is_paid_member,
-      coalesce(player.regular, false) as is_regular, coalesce(player.every_week, false) as every_week
+      coalesce(player.regular, false) as is_regular, coalesce(player.every_week, false) as every_week,
+      ${paymentInstructionsFor(viewerId)} as payment_instructions
     from events e join groups g on g.id = e.group_id join users host on host.id = e.author_id
     ${standingJoin(viewerId)}
     left join series_players player on player.series_id = e.series_id and player.user_id = ${viewerId}

@@ -20,7 +20,7 @@ export async function hasAmounts({ db }, groupId) {
     select exists (
       select from events
       where group_id = ${groupId} and deleted_at is null
-        and (price_cents > 0 or venue_fee_cents > 0 or held_count > 0)
+        and (price_cents > 0 or venue_fee_cents > 0 or dues_cents > 0 or held_count > 0)
       union all select from discounts
       where group_id = ${groupId} and amount_off_cents > 0 and ended_at is null
       union all select from payments where group_id = ${groupId} and subtotal_cents > 0

@@ -13,6 +13,7 @@ const AUDIENCES = {
   invites: connectedOrganizers,
   reports: connectedOrganizers,
   payments: connectedOrganizers,
+  dues: connectedOrganizers,
   board: connectedMembers,
 };
 

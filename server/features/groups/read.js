@@ -27,6 +27,7 @@ export const groupDetail = myGroupCard
     owner: person,
     faces: z.array(person).describe('The first few members; for members'),
     payoutAccountId: z.string().nullable().describe('For organizers'),
+    paymentInstructions: z.string().nullable().describe('For organizers'),
     requestCount: z.int().describe('People asking to join; for organizers'),
     reportCount: z.int().describe('Open reports; for organizers'),
     currencyFixed: z.boolean().describe('For organizers'),
@@ -48,7 +49,7 @@ export const waitingForOrganizer = (viewerId) => sql`
 async function organizerFacts(ctx, groupId, viewerId) {
   const [facts, currencyFixed] = await Promise.all([
     ctx.db.one(sql`
-      select payout_account_id, ${waitingForOrganizer(viewerId)} from groups g where id = ${groupId}`),
+      select payout_account_id, payment_instructions, ${waitingForOrganizer(viewerId)} from groups g where id = ${groupId}`),
     hasAmounts(ctx, groupId),
   ]);
   return { ...facts, currencyFixed };

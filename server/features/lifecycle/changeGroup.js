@@ -2,11 +2,15 @@ import { conflict } from '#core/refusal.js';
 import { foldText } from '#core/text.js';
 import { sql, update } from '#platform/sql.js';
 import { cancelGroupEvents } from '../events/cancel.js';
+import { followPaymentInstructions } from '../events/duesFee.js';
 import { cancelGroupMarket } from '../market/release.js';
 import { AS_MEMBER, withGroupLocked } from '../groups/access.js';
 import { EDITABLE } from '../groups/create.js';
 import { checkCurrency, hasAmounts } from '../groups/currency.js';
+import { viewChanged } from '../groups/liveViews.js';
 import { upcomingSpots, releaseSpots } from './spots.js';
+
+const CHANGEABLE = [...EDITABLE, 'paymentInstructions'];
 
 async function shutOutNonMembers(tx, { groupId, actorId }) {
   const outsiders = await tx.db.all(sql`
@@ -28,8 +32,12 @@ export const editGroup = (ctx, { groupId, userId }, changes) =>
     }
     const foldedName = changes.name && foldText(changes.name);
     await tx.db.run(
-      sql`${update('groups', EDITABLE, { ...changes, foldedName })} where id = ${groupId}`,
+      sql`${update('groups', CHANGEABLE, { ...changes, foldedName })} where id = ${groupId}`,
     );
+    if (changes.paymentInstructions !== undefined) {
+      await followPaymentInstructions(tx, groupId);
+      viewChanged(tx, 'dues', groupId);
+    }
     if (changes.visibility === 'private' && before.visibility === 'public') {
       await shutOutNonMembers(tx, { groupId, actorId: userId });
     }

@@ -4,6 +4,7 @@ import { MAILS_AT_ONCE, trySending } from '#platform/mail/send.js';
 import { sql } from '#platform/sql.js';
 import { kindOf } from '../notices/kinds/index.js';
 import { startOf } from '../notices/kinds/phrases.js';
+import { TAKES_GROUP_MAIL, unsubscribeUrls } from '../notices/mailingLists.js';
 import { IS_WELCOME } from '../notices/wanted.js';
 import { claimDailyMail, isPastAllowance, releaseDailyMail } from './dailyMail.js';
 import { isWorthMailing, present } from './present.js';
@@ -18,7 +19,7 @@ export const linkedSection = ({ config }, { link }, text) => ({
   },
 });
 
-function toMail(ctx, to, { notification, subjects: { item, spot } }) {
+function toMail(ctx, to, { notification, subjects: { item, spot } }, unsubscribeUrl) {
   const { title, body } = notification;
   const isOnEvent = item?.type === 'event' && spot.status !== 'cancelled';
   const details = isOnEvent ? `\n\nWhen: ${startOf(item)}\nWhere: ${item.venueLabel}` : '';
@@ -26,12 +27,14 @@ function toMail(ctx, to, { notification, subjects: { item, spot } }) {
     to,
     subject: title,
     sections: [linkedSection(ctx, notification, body + details)],
+    unsubscribeUrl,
   });
 }
 
 const findUnread = ({ db }, { id, userId }) =>
   db.one(sql`
-    select ${WITH_SUBJECTS}, n.actor_id, u.email
+    select ${WITH_SUBJECTS}, n.actor_id, u.email,
+      (select ${TAKES_GROUP_MAIL} from (select n.user_id, n.group_id) m) as takes_group_mail
     from notifications n join users u on u.id = n.user_id and u.email is not null
     where n.user_id = ${userId} and n.id = ${id} and n.read_at is null and ${IS_WELCOME}
       and not exists (select from blocks where blocker_id = n.user_id and blocked_id = n.actor_id)`);
@@ -41,9 +44,12 @@ async function mailIfUnread(ctx, due) {
   const row = await findUnread(ctx, due);
   const notice = row && present(row, ctx.clock.now());
   if (!notice || !isWorthMailing(notice) || (await isPastAllowance(ctx, row))) return true;
-  const { onceADay } = kindOf(row);
+  const { onceADay, groupMail } = kindOf(row);
+  if (groupMail && !row.takesGroupMail) return true;
+  const unsubscribeUrl = groupMail && (await unsubscribeUrls(ctx, row.groupId))(row.userId);
   if (onceADay && !(await claimDailyMail(ctx, row))) return true;
-  if ((await trySending(ctx, toMail(ctx, row.email, notice))) !== 'retry') return true;
+  if ((await trySending(ctx, toMail(ctx, row.email, notice, unsubscribeUrl))) !== 'retry')
+    return true;
   if (onceADay) await releaseDailyMail(ctx, row);
   return false;
 }

@@ -4,6 +4,7 @@ import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { clashOf } from '../notices/clash.js';
 import { KEPT_AFTER_START } from '../market/kept.js';
+import { balanceOf } from '../season/debts.js';
 
 // What a notification `n` is about, as it is now. Each part is one look-up by key, made only if the
 // notification has that id, so a page of the inbox costs little more than its rows.
@@ -74,6 +75,11 @@ const ACTOR = sql`
   from users u left join memberships m on m.group_id = n.group_id and m.user_id = u.id
   where u.id = n.actor_id`;
 
+const DUES = sql`
+  select json_build_object('currency', currency, 'paymentInstructions', payment_instructions,
+    'owesCents', ${balanceOf(sql`n.group_id`, sql`n.user_id`, sql`n.created_at`)})
+  from groups where id = n.group_id and deleted_at is null`;
+
 const WRITING = sql`
   select json_build_object('type', type, 'body', left(body, ${MAX_QUOTED}),
     'authorName', (select ${shownName('u')} from users u where id = author_id))
@@ -92,6 +98,7 @@ export const WITH_SUBJECTS = sql`
   case when coalesce(n.event_id, n.item_id) is not null then (${ITEM}) end as item,
   case when n.payment_id is not null then (${PAYMENT}) end as payment,
   case when n.actor_id is not null then (${ACTOR}) end as actor,
+  case when n.kind = 'dues_reminder' then (${DUES}) end as dues,
   case when n.source_id is not null then (${WRITING}) end as writing`;
 
 const NO_SPOT = { status: 'cancelled' };
@@ -113,9 +120,10 @@ const keeps = (item, spot, standing, now) =>
  * - `item`, an event, listing or slot, and the reader's `spot` on it, in an RSVP's statuses.
  *   Someone who has lost access gets `facts.seen` in its place, if the notice has that;
  * - `payment`, for its payer and the organizers; `writing`, for members;
+ * - `dues`, what is still owed for the dates before a reminder;
  * - `actor`, `facts` and `now`.
  */
-export function subjectsOf({ userId, group, item, payment, actor, writing, facts }, now) {
+export function subjectsOf({ userId, group, item, payment, actor, writing, dues, facts }, now) {
   const standing = { visibility: group?.visibility, ...group?.standing };
   const spot = item?.spot ?? NO_SPOT;
   const shown = can('view', standing) || keeps(item, spot, standing, now) ? item : facts?.seen;
@@ -127,6 +135,7 @@ export function subjectsOf({ userId, group, item, payment, actor, writing, facts
     spot,
     payment: payment?.userId === userId || isOrganizer(standing) ? payment : null,
     writing: isMember(standing) ? writing : null,
+    dues,
     actor,
     facts: facts ?? {},
   };

@@ -1,4 +1,5 @@
 import { addMinutes, DAY, HOUR } from '#core/time.js';
+import { sql } from '#platform/sql.js';
 import { NEWS_LIST, unsubscribeUrls } from '../../features/notices/mailingLists.js';
 import { LONDON } from '../client.js';
 import { uploadPicture } from '../pictures.js';
@@ -64,6 +65,9 @@ export async function createWorld(server) {
     repeatWeeks: 2,
   });
   for (const person of [member, stranger]) await person.put(`/events/${event.id}/rsvp`);
+  // A debt, without moving the clock that other worlds share.
+  await server.db.run(sql`
+    update rsvps set dues_cents = 500, starts_at = created_at where user_id = ${member.id}`);
   const invite = await firstOfTwo(() => organizer.post(`/groups/${group.id}/invites`));
   const picture = await uploadPicture(organizer);
 
@@ -83,6 +87,7 @@ export async function createWorld(server) {
 
   const params = {
     userId: member.id,
+    eventId: event.id,
     code: invite.code,
     name: lastPart(picture),
     list: NEWS_LIST,
@@ -102,8 +107,8 @@ export async function createWorld(server) {
     startsAt, endsAt: end, rsvpOpensAt: addMinutes(before, -HOUR), rsvpClosesAt: before,
     refundUntil: before, promoteUntil: before, registrationDeadline: before, validUntil: end, until: end,
     returnTo: '/sign-in', state: `x.${Buffer.from('/sign-in').toString('base64url')}`,
-    capacity: 4, priceCents: 1000, durationMin: 60, link: `/event/${event.id}`,
-    id: event.id, eventId: event.id, seriesId: event.seriesId, groupId: group.id, hostId: organizer.id,
+    owesCents: 500, since: before, capacity: 4, priceCents: 1000, durationMin: 60, link: `/event/${event.id}`,
+    id: event.id, seriesId: event.seriesId, groupId: group.id, hostId: organizer.id,
     userIds: [member.id], personIds: [member.id], inPlaceOf: member.id, guestNames: ['Sample guest'],
     itemId: items.listings.id, targetId: items.posts.id, planId: items.plans.id, inviteCode: invite.code,
   };

@@ -10,6 +10,7 @@ const CHANGING_FIELDS = [
   ...Object.keys(blankRsvp()).filter((name) => !FIXED_FIELDS.includes(name)),
   'startsAt',
   'endsAt',
+  'duesCents',
 ];
 const HISTORY_FIELDS = [
   'eventId',
@@ -51,9 +52,9 @@ export const readFirstWaiters = ({ db }, eventId, { spots, known = [], now }) =>
 /** Starts the statements that store what `runQueue` returned. */
 export function writeQueue({ db }, { event, changed, history }) {
   const ids = { eventId: event.id, groupId: event.groupId };
-  const { startsAt, endsAt } = event;
+  const { startsAt, endsAt, duesCents } = event;
   for (const rsvp of changed) {
-    Object.assign(rsvp, ids, { id: rsvp.id ?? randomUUID(), startsAt, endsAt });
+    Object.assign(rsvp, ids, { id: rsvp.id ?? randomUUID(), startsAt, endsAt, duesCents });
   }
   return [
     db.run(sql`

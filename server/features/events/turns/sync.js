@@ -2,6 +2,7 @@ import { rsvpWindow } from '#core/queue/spots.js';
 import { sql } from '#platform/sql.js';
 import { shortenPayments } from '../../ledger/ledger.js';
 import { notify } from '../../notices/notify.js';
+import { followFees } from '../duesFee.js';
 import { applyToQueue } from '../queue/entry.js';
 import { bySoonest } from '../scope.js';
 import { everyWeekNotices, readEveryWeekPlayers } from './players.js';
@@ -47,6 +48,10 @@ async function syncQueue(tx, { before, after }, { actorId, personIds }) {
  */
 export async function syncQueues(tx, dates, actorId) {
   if (dates.length === 0) return;
+  await followFees(
+    tx,
+    dates.map(({ after }) => after),
+  );
   const personIds = await readEveryWeekPlayers(tx, dates[0].after.seriesId);
   const inOrder = dates.toSorted((a, b) => bySoonest(a.after, b.after));
   const made = [];

@@ -1,4 +1,5 @@
 import { isMember, isOrganizer } from '#core/access.js';
+import { formatMoney } from '#core/money.js';
 import { never } from './truths.js';
 
 // Anyone can start a group or ask to join one, and so repeat these at will.
@@ -103,6 +104,17 @@ export const groupKinds = {
     words: ({ group }) => ({
       title: `Your paid membership of ${group.name} has ended`,
       body: 'You are still a member, and can renew on the group’s page.',
+    }),
+  },
+  dues_reminder: {
+    about: 'group',
+    mail: 'own',
+    groupMail: true,
+    replaces: ['dues_reminder'],
+    outdated: ({ dues }) => !dues?.owesCents && 'You owe nothing any more.',
+    words: ({ group, dues }) => ({
+      title: `You owe ${group.name} ${formatMoney(dues.owesCents, dues.currency)}`,
+      body: dues.paymentInstructions ?? 'Ask the organizers how to pay.',
     }),
   },
   chat: {

@@ -13,6 +13,7 @@ import { turnKinds } from './turns.js';
  * - `mutable`: whether muting the group silences it.
  * - `replaces`: the kinds whose unread notices with the same link it takes the place of.
  * - `allowance`: `{ perDay }`, the most that one group mails one person. Kinds may share one object.
+ * - `groupMail`: whether its mail obeys, and offers, unsubscribing from the group's organizers.
  * - `onceADay`: whether a repeat within a day, with the same link and actor, goes unmailed.
  * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
  * - `words(subjects)`: its `{ title, body }` while it is true, and a `link` if that has moved.

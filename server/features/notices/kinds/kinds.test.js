@@ -68,6 +68,7 @@ const STATES = {
     { ...PAYMENT, status: 'refunded', isRefundSent: true },
     null,
   ],
+  dues: [{ owesCents: 1200, currency: 'GBP', paymentInstructions: null }, null],
   facts: [FACTS, { ...FACTS, isDeclined: true }],
 };
 
