@@ -10,7 +10,9 @@ import following from './en/following.json';
 import groups from './en/groups.json';
 import market from './en/market.json';
 import notifications from './en/notifications.json';
+import organizing from './en/organizing.json';
 import playing from './en/playing.json';
+import roster from './en/roster.json';
 
 const [device] = getLocales();
 
@@ -36,6 +38,8 @@ i18n.use(initReactI18next).init({
       groups,
       market,
       notifications,
+      organizing,
+      roster,
       playing,
     },
   },

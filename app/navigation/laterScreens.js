@@ -41,4 +41,8 @@ export {
 } from '../screens/market/schedules';
 export { InboxScreen as Inbox } from '../screens/notifications/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '../screens/notifications/NotificationSettingsScreen';
+export { AddWeeksScreen as AddWeeks } from '../screens/organizing/AddWeeksScreen';
+export { CallOffScreen as CallOff } from '../screens/organizing/CallOffScreen';
+export { MessageScreen as MessagePlayers } from '../screens/organizing/MessageScreen';
+export { RegularsScreen as Regulars } from '../screens/organizing/RegularsScreen';
 export { TabNavigator as Tabs } from './TabNavigator';

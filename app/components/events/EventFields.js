@@ -9,7 +9,7 @@ import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
 import { DateTimeField } from '../fields/DateTimeField';
 import { ActivityPicker, Card, ChipGroup, Stepper, TextField, Toggle } from '../ui';
 
-const SUGGESTED_WEEKS = 12;
+export const SUGGESTED_WEEKS = 12;
 export const SUGGESTED_OPENING = 6 * DAY;
 
 /** The group's own activities, with the whole catalogue a tap away. */

@@ -7,6 +7,8 @@ import { useFrame, useWatch } from '../useSocket';
 export const eventViews = ({ groupId }) => [
   '/events',
   `/groups/${groupId}/events`,
+  `/groups/${groupId}/dashboard`,
+  '/me/organizing',
   '/me/feed',
   '/me/activities',
   '/me/payments',

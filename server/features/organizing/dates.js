@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { addMinutes, DAY, HOUR } from '#core/time.js';
 import { LONGEST_EVENT } from '#core/timeRules.js';
-import { instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
 import { eventCard } from '../events/card.js';
 import { ORGANIZERS } from '../groups/sections.js';
@@ -13,13 +12,12 @@ const LINGERS = 3 * HOUR;
 
 const SHOWN = [
   ...['id', 'groupId', 'groupName', 'seriesId', 'title', 'status', 'priceCents'],
-  ...['startsAt', 'endsAt', 'timeZone', 'utcOffsetMinutes'],
-  ...['capacity', 'minimum', 'rsvpCount', 'waitlistCount', 'askedCount'],
+  ...['startsAt', 'endsAt', 'rsvpOpensAt', 'rsvpClosesAt', 'timeZone', 'utcOffsetMinutes'],
+  ...['admission', 'capacity', 'minimum', 'rsvpCount', 'waitlistCount', 'askedCount'],
 ];
 
 export const organizedDate = z.object({
   ...Object.fromEntries(SHOWN.map((name) => [name, eventCard.shape[name]])),
-  rsvpOpensAt: instant.nullable(),
   version: z.int(),
   unpaid: z.int().describe('Spots going and not ticked Paid, on a date that costs something'),
   unconfirmed: z.int().describe('Late promotions that have not said “I’m coming”'),
