@@ -180,3 +180,31 @@ test('someone outside the audience is told why, and offered the way in', async (
   await button(page, 'Become a paid member').click();
   await expect(button(page, 'Pay £30.00')).toBeVisible();
 });
+
+test('a second tap on a visitor’s RSVP does not land on Can’t go', async ({
+  server,
+  spot,
+  person,
+  account,
+}) => {
+  const { post } = await clubWithSam({ server, spot, account, person: account });
+  const { page } = await person('Kim');
+  await page.goto((await post(30)).link);
+  await button(page, 'RSVP').hover();
+  // Aimed in the page, at the very moment when Can't go takes that end of the bar.
+  const secondTap = await button(page, 'RSVP').evaluate((control) => {
+    const { right, y, height } = control.getBoundingClientRect();
+    const bar = control.parentElement.parentElement;
+    control.click();
+    return new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (!bar.textContent.includes('Can’t go')) return;
+        resolve(bar.contains(document.elementFromPoint(right - 40, y + height / 2)));
+      }).observe(bar, { childList: true, subtree: true });
+    });
+  });
+  expect(secondTap, 'reaches the bar').toBe(false);
+  await expect(status(page, /^Going$/)).toBeVisible();
+  await button(page, 'Can’t go').click();
+  await expect(status(page, 'You can’t go')).toBeVisible();
+});

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { colors, radius, space } from '../../styles/theme';
 import { formatWhen } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
-import { fullness, myState } from '../events/describe';
+import { fullness, myState, shortfall } from '../events/describe';
 import { activitySummary, membershipTag } from '../groups/describe';
 import { Cover, InfoLine, Tag, Tap, Text, useIsNarrow, useTextScale } from '../ui';
 
@@ -77,7 +77,7 @@ export function PopularCard({ item: event }) {
       title={event.title}
       overline={event.groupName}
       activityType={event.activityType}
-      tag={myState(event, now) ?? fullness(event)}
+      tag={myState(event, now) ?? shortfall(event, now) ?? fullness(event)}
       lines={[
         { icon: Clock, text: formatWhen(event, now) },
         { icon: Flame, text: `${rsvps} · ${formatDistance(event.distanceKm)}` },

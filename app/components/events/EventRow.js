@@ -28,11 +28,12 @@ function tagsOf(event, isMember, now, t) {
   ];
 }
 
-function EventTile({ event, now }) {
+function EventTile({ event, now, low }) {
   const { t } = useTranslation('events');
-  if (windowAt(event, now) !== 'not_open') return <Tile activityType={event.activityType} />;
+  if (windowAt(event, now) !== 'not_open')
+    return <Tile activityType={event.activityType} low={low} />;
   const [countdown] = formatCountdown(Date.parse(event.rsvpOpensAt) - now).split(' ');
-  return <Tile value={countdown} caption={t('toOpen')} />;
+  return <Tile value={countdown} caption={t('toOpen')} low={low} />;
 }
 
 /**
@@ -56,7 +57,7 @@ export function EventRow({ event, isMember, brief, tags = [], extraAction }) {
       struck={event.status === 'cancelled'}
       lines={brief ? [[when, where]] : [when, where]}
       tags={[...tagsOf(event, isMember, now, t), ...tags]}
-      tile={<EventTile event={event} now={now} />}
+      tile={<EventTile event={event} now={now} low={Boolean(no)} />}
       mine={Boolean(event.myRsvp)}
       // Each answer keeps its place, so that a double tap on one never lands on the other.
       upper={yes && <RowYes key={event.id} answer={yes} event={event} now={now} />}

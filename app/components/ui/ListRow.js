@@ -25,17 +25,21 @@ export function InfoLine({ icon: Icon, text, color = 'muted', lines }) {
   );
 }
 
-/** An activity's icon or, given a `value` and its `caption`, a yellow countdown. */
-export function Tile({ activityType, icon, value, caption }) {
+/** An activity's icon or, given a `value` and its `caption`, a yellow countdown. `low` above a button. */
+export function Tile({ activityType, icon, value, caption, low }) {
   const activity = activityOf(activityType);
   const Icon = icon ?? activity.icon;
   const color = value == null ? activity.color : colors.warning;
   return (
     <View
-      style={[styles.tile, { backgroundColor: tint(color, 0.12), borderColor: tint(color, 0.3) }]}
+      style={[
+        styles.tile,
+        low && styles.low,
+        { backgroundColor: tint(color, 0.12), borderColor: tint(color, 0.3) },
+      ]}
     >
       {value == null ? (
-        <Icon size={28} color={color} strokeWidth={1.75} />
+        <Icon size={low ? 24 : 28} color={color} strokeWidth={1.75} />
       ) : (
         <Text variant="rowTitle" color="warning" numberOfLines={1} allowFontScaling={false}>
           {value}
@@ -169,5 +173,6 @@ const styles = StyleSheet.create({
   half: { flexDirection: 'row', flexGrow: 1, flexBasis: SIDE },
   link: { alignItems: 'flex-start', marginTop: -space.sm, paddingHorizontal: INSET },
   action: { ...layout.wrap, paddingHorizontal: INSET, paddingBottom: space.sm },
+  low: { height: size.target },
   tile: { ...layout.center, width: 60, height: 60, borderWidth: 1, borderRadius: radius.sm },
 });

@@ -169,6 +169,17 @@ test('a new time and venue, sent twice, is one notification each; other edits ar
   assert.match(body, /Now at The Dome\. It was at Sample Park\.\nFrom the organizer: Rain/);
 });
 
+test('an event keeps its time and its venue as they were before each last changed', async () => {
+  const { owner, event } = await game();
+  const edit = (changes) => owner.patch(`/events/${event.id}`, changes);
+  assert.equal((await edit({ title: 'Cup final' })).earlier, null);
+  await edit({ venueLabel: 'Mill Lane' });
+  await edit({ startsAt: addMinutes(event.startsAt, HOUR) });
+  await edit({ venueLabel: 'The Dome' });
+  const { time, venue } = (await edit({ capacity: 20 })).earlier;
+  assert.deepEqual([time.startsAt, venue.venueLabel], [event.startsAt, 'Mill Lane']);
+});
+
 test('a deleted event stays readable for those on it, and nobody is promoted on the way', async () => {
   const { owner, group, path, players, told } = await game({ capacity: 1 }, 2);
   await owner.delete(path, { note: 'Pitch flooded' });
