@@ -1,0 +1,2 @@
+/** Only Android has a Back button of its own: see the twin. */
+export function useBackStep() {}
