@@ -91,7 +91,7 @@ export const rsvpChanges = z.object({
   promoteUntil: when.nullish(),
 });
 
-const MAX_AT_ONCE = 100;
+export const MAX_AT_ONCE = 100;
 
 const guestName = line('the guest’s name', { min: 1, max: 60 });
 const several = (item) =>

@@ -8,9 +8,9 @@ import { formatDate } from '../../utils/dates';
 import { shiftWallClock, wallClockGap } from '../../utils/wallClock';
 import { DateTimeField } from '../fields/DateTimeField';
 import { ActivityPicker, Card, ChipGroup, Stepper, TextField, Toggle } from '../ui';
+import { suggestOpening } from './formValues';
 
 export const SUGGESTED_WEEKS = 12;
-export const SUGGESTED_OPENING = 6 * DAY;
 
 /** The group's own activities, with the whole catalogue a tap away. */
 function ActivityField({ form, group }) {
@@ -63,11 +63,11 @@ export function WhenFields({ form, keepsOpening }) {
 
 export function RepeatFields({ form }) {
   const { t } = useTranslation('events');
-  const { startsAt, repeatWeeks, rsvpOpensAt } = form.values;
-  const suggested = shiftWallClock(startsAt, -SUGGESTED_OPENING);
+  const { startsAt, repeatWeeks, rsvpOpensAt, admission } = form.values;
+  const suggested = suggestOpening({ startsAt, repeatWeeks: SUGGESTED_WEEKS });
   const day = (time, options) => formatDate(`${time}Z`, 0, options);
   function repeat(on) {
-    const opensOnce = rsvpOpensAt === suggested ? null : rsvpOpensAt;
+    const opensOnce = rsvpOpensAt === suggested && admission !== 'turns' ? null : rsvpOpensAt;
     form.setMany({
       repeatWeeks: on ? SUGGESTED_WEEKS : null,
       rsvpOpensAt: on ? (rsvpOpensAt ?? suggested) : opensOnce,

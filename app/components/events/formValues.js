@@ -1,12 +1,16 @@
 import { settingsOf } from '@activity-group-events/core/schemas/events.js';
-import { DAY, minutesBetween } from '@activity-group-events/core/time.js';
+import { DAY, HOUR, minutesBetween } from '@activity-group-events/core/time.js';
+import { serverNow } from '../../stores/clock';
 import { changesOf } from '../../utils/changes';
 import { wallClock } from '../../utils/dates';
 import { readPrice, typedPrice } from '../../utils/money';
 import { readCount } from '../../utils/numbers';
-import { daysAhead, shiftWallClock } from '../../utils/wallClock';
+import { daysAhead, shiftWallClock, wallClockGap } from '../../utils/wallClock';
 
 // In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
+
+const WEEK = 7 * DAY;
+const OPENS_AHEAD = [6 * DAY, 2 * DAY, DAY, HOUR];
 
 /** The settings that are typed as a number, and may be left empty. */
 const COUNTS = ['capacity', 'minimum'];
@@ -53,6 +57,27 @@ export const valuesOf = (event) => ({
   note: '',
   scope: 'this',
 });
+
+/** An event's values for a new one, on the first later week that is still to come. */
+export function copiedValues(event) {
+  const { note: _note, scope: _scope, ...values } = valuesOf(event);
+  const sinceStart = wallClockGap(values.startsAt, wallClock(serverNow(), event.utcOffsetMinutes));
+  const weeks = Math.max(Math.floor(sinceStart / WEEK), 0) + 1;
+  const later = (time) => time && shiftWallClock(time, weeks * WEEK);
+  return {
+    ...values,
+    startsAt: later(values.startsAt),
+    endsAt: later(values.endsAt),
+    rsvpOpensAt: later(values.rsvpOpensAt),
+    repeatWeeks: null,
+  };
+}
+
+/** When RSVPs might open: six days ahead, or for a single date as long ahead as is still possible. */
+export function suggestOpening({ startsAt, repeatWeeks }) {
+  const openings = OPENS_AHEAD.map((minutes) => shiftWallClock(startsAt, -minutes));
+  return openings.find((time) => repeatWeeks || time > wallClock(serverNow())) ?? openings.at(-1);
+}
 
 export function toEventInput(values, currency) {
   const { cost, startsAt } = values;

@@ -7,7 +7,7 @@ import { useConfig } from '../../hooks/useConfig';
 import { Band, toast } from '../ui';
 
 /** Says why the group cannot sell yet, and lets its owner mend that without leaving the screen. */
-export function PayoutPrompt({ group, form }) {
+export function PayoutPrompt({ group, form, quiet }) {
   const { t } = useTranslation('market');
   const { selling } = useConfig();
   const connect = useConnectPayout(group.id, ({ connected }) => {
@@ -16,7 +16,7 @@ export function PayoutPrompt({ group, form }) {
     // Clears the refusal that an earlier try left on the form.
     form?.setMany({});
   });
-  const band = (text, action) => <Band icon={Wallet} text={t(`payout.${text}`)} action={action} />;
+  const band = (text, action) => <Band quiet={quiet} icon={Wallet} text={t(`payout.${text}`)} action={action} />;
 
   if (selling === false) return band('sellingOff');
   if (!selling || group.payoutAccountId) return null;

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTakings } from '../../hooks/market/useGroupPayments';
 import { money } from '../../utils/money';
-import { Band, Card, Divider, LinkRow, Section } from '../ui';
+import { Card, Divider, LinkRow, Section } from '../ui';
 import { ITEM_ICONS } from './describe';
 import { PayoutPrompt } from '../items/PayoutPrompt';
 
@@ -17,14 +16,6 @@ const LINKS = [
   ['Discounts', BadgePercent, 'discounts.title'],
 ];
 
-export function RefundsWaiting({ group, onReview }) {
-  const { t } = useTranslation('market');
-  const count = useTakings(group.id).data?.openRequests;
-  if (!count) return null;
-  const action = { label: t('selling.review'), onPress: onReview };
-  return <Band icon={Undo2} text={t('selling.requests', { count })} action={action} />;
-}
-
 export function DashboardSelling({ group }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
@@ -33,7 +24,7 @@ export function DashboardSelling({ group }) {
 
   return (
     <Section title={t('selling.title')}>
-      <PayoutPrompt group={group} />
+      <PayoutPrompt quiet group={group} />
       <Card flush>
         <LinkRow
           icon={Wallet}

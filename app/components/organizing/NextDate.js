@@ -9,8 +9,7 @@ import { ActionTiles } from './ActionTiles';
 import { summarize, titleWithTime } from './describe';
 import { useDateActions } from './useDateActions';
 
-function Summary({ overline, variant, date, now }) {
-  useWatch(`event:${date.id}`);
+export function Summary({ overline, variant, date, now }) {
   return (
     <>
       <Text variant="caption" color="accent" numberOfLines={1}>
@@ -27,6 +26,7 @@ function Summary({ overline, variant, date, now }) {
 export function NextDateCard({ date, now }) {
   const navigation = useNavigation();
   const { roster, message, callOff, restore } = useDateActions(date, now);
+  useWatch(`event:${date.id}`);
   return (
     <Card rim>
       <Tap onPress={() => navigation.navigate('Event', { eventId: date.id })} style={styles.text}>
@@ -41,6 +41,7 @@ export function NextDateCard({ date, now }) {
 export function NextDateLine({ date, now }) {
   const { t } = useTranslation('organizing');
   const { roster, message, callOff, restore } = useDateActions(date, now);
+  useWatch(`event:${date.id}`);
   return (
     <View style={styles.line}>
       <Tap onPress={() => roster.onPress()} style={[layout.fill, styles.text]}>

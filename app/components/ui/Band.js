@@ -5,15 +5,16 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { Writing } from './Writing';
 
-/** Something that needs the person's attention, in yellow. */
-export function Band({ icon: Icon, text, action, style }) {
+/** Something that needs the person's attention, in yellow. A `quiet` one can wait. */
+export function Band({ icon: Icon, text, action, quiet, style }) {
   const cramped = useIsNarrow();
+  const ink = quiet ? 'muted' : 'onBright';
   return (
-    <View role="status" style={[styles.band, style]}>
+    <View role="status" style={[styles.band, quiet && styles.quiet, style]}>
       <HiddenWhenNarrow>
-        {Icon && <Icon size={size.icon} color={colors.onBright} />}
+        {Icon && <Icon size={size.icon} color={colors[ink]} />}
       </HiddenWhenNarrow>
-      <Writing variant="small" color="onBright" style={cramped ? layout.wholeLine : layout.fill}>
+      <Writing variant="small" color={ink} style={cramped ? layout.wholeLine : layout.fill}>
         {text}
       </Writing>
       {action && (
@@ -37,6 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: colors.warning,
   },
+  quiet: { backgroundColor: colors.card },
   action: {
     ...layout.center,
     paddingHorizontal: space.md,

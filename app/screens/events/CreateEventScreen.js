@@ -2,10 +2,11 @@ import { newEvent } from '@activity-group-events/core/schemas/events.js';
 import { lengthFault } from '@activity-group-events/core/timeRules.js';
 import { useTranslation } from 'react-i18next';
 import { RepeatFields, WhatFields, WhenFields } from '../../components/events/EventFields';
-import { blankValues, toEventInput } from '../../components/events/formValues';
+import { blankValues, copiedValues, toEventInput } from '../../components/events/formValues';
 import { SpotFields } from '../../components/events/SpotFields';
 import { VenueField } from '../../components/fields/VenueField';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
+import { OrganizedEvent } from '../../components/organizing/OrganizedEvent';
 import { StepForm, toast } from '../../components/ui';
 import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
@@ -18,13 +19,13 @@ const timeFaults = ({ startsAt, endsAt, repeatWeeks }) => ({
   endsAt: lengthFault(wallClockGap(startsAt, endsAt)),
 });
 
-function NewEventForm({ group, navigation }) {
+function NewEventForm({ group, copied, navigation }) {
   const { t } = useTranslation('events');
   const { post } = useEventWrites();
   const form = useForm({
     guard: true,
     schema: newEvent,
-    initial: blankValues(group),
+    initial: copied ? copiedValues(copied) : blankValues(group),
     toInput: (values) => toEventInput(values, group.currency),
     async onSubmit(body) {
       const event = await post(group.id, body);
@@ -70,8 +71,16 @@ function NewEventForm({ group, navigation }) {
   );
 }
 
+/** With the parameter `copy`, an event's id, the form starts from that event. */
 export function CreateEventScreen({ route, navigation }) {
   const { t } = useTranslation('events');
+  if (route.params.copy) {
+    return (
+      <OrganizedEvent eventId={route.params.copy} title={t('form.newTitle')}>
+        {(event, group) => <NewEventForm group={group} copied={event} navigation={navigation} />}
+      </OrganizedEvent>
+    );
+  }
   return (
     <OrganizerGate groupId={route.params.groupId} title={t('form.newTitle')}>
       {(group) => <NewEventForm group={group} navigation={navigation} />}

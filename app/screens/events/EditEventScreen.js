@@ -7,10 +7,9 @@ import { toEventChanges, valuesOf } from '../../components/events/formValues';
 import { SpotFields } from '../../components/events/SpotFields';
 import { EditForm } from '../../components/fields/EditForm';
 import { VenueField } from '../../components/fields/VenueField';
-import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import { ItemGate } from '../../components/items/ItemScreen';
+import { DifferingDates } from '../../components/organizing/DifferingDates';
+import { OrganizedEvent } from '../../components/organizing/OrganizedEvent';
 import { Divider, TextField, toast } from '../../components/ui';
-import { useEvent } from '../../hooks/events/useEvent';
 import { useEventWrites } from '../../hooks/events/useEventWrites';
 import { useForm } from '../../hooks/useForm';
 import { serverNow } from '../../stores/clock';
@@ -36,6 +35,13 @@ function EventForm({ event, group, navigation }) {
   });
   const changes = toInput(form.values);
   const tellsPeople = TOLD_OF.some((name) => name in changes);
+  const checked = form.values.scope === 'following' && eventChanges.safeParse(changes).data;
+  const scope = (
+    <>
+      <ScopeField form={form} />
+      {checked && <DifferingDates event={event} changes={checked} />}
+    </>
+  );
 
   return (
     <EditForm
@@ -43,7 +49,7 @@ function EventForm({ event, group, navigation }) {
       subtitle={titleWithDay(event, serverNow())}
       form={form}
       submitLabel={t(tellsPeople ? 'form.saveAndTell' : 'common:save')}
-      aboveSubmit={event.seriesId ? <ScopeField form={form} /> : null}
+      aboveSubmit={event.seriesId ? scope : null}
     >
       <WhatFields form={form} group={group} />
       <Divider />
@@ -60,14 +66,9 @@ function EventForm({ event, group, navigation }) {
 
 export function EditEventScreen({ route, navigation }) {
   const { t } = useTranslation('events');
-  const title = t('form.editTitle');
   return (
-    <ItemGate query={useEvent(route.params.eventId)} title={title}>
-      {(event) => (
-        <OrganizerGate groupId={event.groupId} title={title}>
-          {(group) => <EventForm event={event} group={group} navigation={navigation} />}
-        </OrganizerGate>
-      )}
-    </ItemGate>
+    <OrganizedEvent eventId={route.params.eventId} title={t('form.editTitle')}>
+      {(event, group) => <EventForm event={event} group={group} navigation={navigation} />}
+    </OrganizedEvent>
   );
 }

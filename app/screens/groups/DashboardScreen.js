@@ -5,15 +5,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { CreateActions } from '../../components/groups/CreateActions';
 import { InviteLinks } from '../../components/groups/InviteLinks';
 import { OrganizerGate } from '../../components/groups/OrganizerGate';
-import { DashboardSelling, RefundsWaiting } from '../../components/market/DashboardSelling';
+import { DashboardSelling } from '../../components/market/DashboardSelling';
+import { Agenda } from '../../components/organizing/Agenda';
 import {
-  Band,
   Button,
   Card,
   confirm,
@@ -26,6 +25,7 @@ import {
   toast,
 } from '../../components/ui';
 import { useDeleteGroup } from '../../hooks/groups/useGroup';
+import { useDashboard } from '../../hooks/organizing/useNextDates';
 import { goHome } from '../../services/navigation';
 
 function DeleteGroup({ group: { id, name } }) {
@@ -51,10 +51,10 @@ function DeleteGroup({ group: { id, name } }) {
   );
 }
 
-function Dashboard({ group, navigation, onRefresh }) {
+function Dashboard({ group, agenda, navigation, onRefresh }) {
   const { t } = useTranslation('groups');
   const groupId = group.id;
-  const opens = (screen, params) => () => navigation.navigate(screen, { groupId, ...params });
+  const opens = (screen) => () => navigation.navigate(screen, { groupId });
 
   const header = (
     <Header title={t('dashboard.title')} subtitle={group.name}>
@@ -68,24 +68,7 @@ function Dashboard({ group, navigation, onRefresh }) {
   );
   return (
     <Screen header={header} onRefresh={onRefresh}>
-      {group.requestCount > 0 && (
-        <Band
-          icon={UserPlus}
-          text={t('dashboard.requests', { count: group.requestCount })}
-          action={{
-            label: t('dashboard.review'),
-            onPress: opens('Members', { status: 'pending' }),
-          }}
-        />
-      )}
-      {group.reportCount > 0 && (
-        <Band
-          icon={Flag}
-          text={t('dashboard.openReports', { count: group.reportCount })}
-          action={{ label: t('dashboard.seeReports'), onPress: opens('Reports') }}
-        />
-      )}
-      <RefundsWaiting group={group} onReview={opens('Payments')} />
+      <Agenda groupId={groupId} query={agenda} />
       <CreateActions groupId={groupId} />
       <InviteLinks group={group} />
       <DashboardSelling group={group} />
@@ -117,10 +100,11 @@ function Dashboard({ group, navigation, onRefresh }) {
 
 export function DashboardScreen({ route, navigation }) {
   const { t } = useTranslation('groups');
+  const agenda = useDashboard(route.params.groupId);
   return (
     <OrganizerGate groupId={route.params.groupId} title={t('dashboard.title')}>
       {(group, { reload }) => (
-        <Dashboard group={group} onRefresh={reload} navigation={navigation} />
+        <Dashboard group={group} agenda={agenda} onRefresh={reload} navigation={navigation} />
       )}
     </OrganizerGate>
   );

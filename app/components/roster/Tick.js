@@ -30,4 +30,4 @@ export function Tick({ caption, name, value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ tick: { ...layout.center, paddingHorizontal: space.xxs } });
+const styles = StyleSheet.create({ tick: { ...layout.center, padding: space.xxs, minWidth: size.button } });
