@@ -98,7 +98,7 @@ test('an organizer is led to a report whose message is gone, and removes its wri
   await expect(page.getByText('1 report is open')).toBeVisible();
   await checkScreen(page, 'dashboard-report');
 
-  await button(page, 'See reports').click();
+  await button(page, '1 report is open').click();
   await expect(page.getByRole('img', { name: 'Picture' })).toHaveJSProperty('naturalWidth', 40);
   await button(page, 'Remove this person').scrollIntoViewIfNeeded();
   await checkScreen(page, 'report-kept');

@@ -18,7 +18,7 @@ test('requests arrive on open screens, and a double tap answers only one of them
   await expect(page.getByText('All events')).toBeVisible();
   await ask('Ann');
   await expect(page.getByText('1 person is asking to join')).toBeVisible();
-  await button(page, 'Review').click();
+  await button(page, '1 person is asking to join').click();
   await expect(page.getByText('Ann', { exact: true })).toBeVisible();
   await ask('Ben');
   await expect(page.getByText('Ben', { exact: true })).toBeVisible();

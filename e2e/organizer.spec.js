@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, checkScreen, expect, field, test } from './support/index.js';
+import { button, checkScreen, expect, field, tab, test } from './support/index.js';
 
 test('an organizer posts a weekly series, moves its later dates and cancels one', async ({
   server,
@@ -49,7 +49,7 @@ test('an organizer posts a weekly series, moves its later dates and cancels one'
 
   await button(page, 'All dates of this weekly series').click();
   await checkScreen(page, 'event-dates');
-  await button(page, /Thursday five-a-side.*Riverside/)
+  await button(page, /^18:30 · Thursday five-a-side/)
     .nth(1)
     .click();
   await button(page, 'Edit event').click();
@@ -68,10 +68,10 @@ test('an organizer posts a weekly series, moves its later dates and cancels one'
   );
   expect(shifts).toEqual([0, ...Array(11).fill(45)]);
 
-  await button(page, 'Delete event').click();
-  await field(page, 'Note (optional)').fill('Waterlogged');
-  await checkScreen(page, 'delete-event');
-  await button(page, 'Delete').click();
+  await button(page, 'Call off').click();
+  await field(page, 'Reason (optional)').fill('Waterlogged');
+  await checkScreen(page, 'call-off');
+  await button(page, 'Call off and tell everyone').click();
   await expect(ana.page.getByRole('status').filter({ hasText: /^Called off$/ })).toBeVisible();
   await expect(ana.page.getByText(/^From the organizer: Waterlogged/)).toBeVisible();
   await checkScreen(ana.page, 'event-cancelled');
@@ -94,15 +94,22 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
   }
   const { page } = olga;
   await page.goto(`/event/${event.id}`);
-  await button(page, 'Manage roster').click();
+  await button(page, 'Roster').click();
 
-  await button(page, 'Add someone').click();
+  await button(page, 'Add people').click();
   await page.getByLabel('A member’s or guest’s name').fill('Uncle Bo');
+  await button(page, 'Add').click();
+  await expect(page.getByText('Tick a member, add “Uncle Bo” as a guest')).toBeVisible();
   await checkScreen(page, 'roster-add');
   await button(page, 'Add “Uncle Bo” as a guest').click();
+  await button(page, 'Add 1 person').click();
+  await tab(page, 'Waiting 3').click();
   await button(page, 'Move Zoë to the front').click();
   await expect(button(page, 'Move Cat to the front')).toBeVisible();
-  await button(page, 'Remove Ana').click();
+  await tab(page, 'Going 2').click();
+  await button(page, 'Ana').click();
+  await checkScreen(page, 'roster-person');
+  await button(page, 'Remove from this date').click();
   await button(page, 'Remove').click();
   for (const name of ['Here: Zoë', 'Paid: Zoë']) {
     await page.getByRole('checkbox', { name }).click();
@@ -114,6 +121,7 @@ test('an organizer runs the roster, and is told beforehand who a new capacity le
   await expect(page.getByText('1 here · 1 paid')).toBeVisible();
   await checkScreen(page, 'roster');
 
+  await button(page, 'More').click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Export as CSV').click(),
@@ -155,7 +163,7 @@ test('on a slow link the roster keeps its ticks, and a save that fails after lea
   await (await account('Ana')).api.put(`/events/${event.id}/rsvp`);
   const { page } = olga;
   await page.goto(`/event/${event.id}`);
-  await button(page, 'Manage roster').click();
+  await button(page, 'Roster').click();
   await expect(page.getByText('0 here · 0 paid')).toBeVisible();
 
   // From here on, the roster is never answered.

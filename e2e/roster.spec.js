@@ -1,4 +1,4 @@
-import { button, checkScreen, expect, test } from './support/index.js';
+import { button, checkScreen, expect, tab, test } from './support/index.js';
 
 test('a roster of over 100 opens with its counts', async ({ server, person, spot }) => {
   const { api, page } = await person('Olga');
@@ -9,8 +9,8 @@ test('a roster of over 100 opens with its counts', async ({ server, person, spot
   );
   await api.patch(`${path}/${guests.at(-1).personId}`, { here: true });
   await page.goto(`/event/${event.id}`);
-  await button(page, 'Manage roster').click();
-  await expect(page.getByRole('heading', { name: 'Going · 105' })).toBeVisible();
+  await button(page, 'Roster').click();
+  await expect(tab(page, 'Going 105')).toBeVisible();
   await expect(page.getByText('1 here · 0 paid')).toBeVisible();
   await checkScreen(page, 'roster-long');
 });
@@ -35,7 +35,8 @@ test('a double tap moves one person, and a spot is not promised to parties that 
   await checkScreen(page, 'cancel-no-fit');
   await button(page, 'Keep my spot').click();
 
-  await button(page, 'Manage roster').click();
+  await button(page, 'Roster').click();
+  await tab(page, 'Waiting 3').click();
   const front = button(page, 'Move Dee to the front');
   await front.hover();
   // The second tap is aimed in the page, at the very moment when Cat's row takes Dee's place.
@@ -54,7 +55,9 @@ test('a double tap moves one person, and a spot is not promised to parties that 
     });
   });
   expect(await secondTap).toBe('nothing');
-  await button(page, 'Remove Ana').click();
+  await tab(page, 'Going 2').click();
+  await button(page, /^Ana/).click();
+  await button(page, 'Remove from this date').click();
   await expect(page.getByText('need more room than this frees')).toBeVisible();
   const names = (await api.get(path)).items.map(({ displayName }) => displayName);
   expect(names.slice(2)).toEqual(['Dee', 'Ben', 'Cat']);

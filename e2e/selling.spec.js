@@ -192,8 +192,7 @@ test('one refund request is approved and another declined, each with its note', 
 
   const { page } = olga;
   await page.goto(`/group/${shop.group.id}/dashboard`);
-  await expect(status(page, '2 refund requests are waiting.')).toBeVisible();
-  await button(page, 'Decide').click();
+  await button(page, /^2 refund requests are waiting/).click();
   await expect(page.getByText('“I broke my <b>toe</b>.”')).toBeVisible();
   await checkScreen(page, 'payments-requests');
   await button(page, 'Approve: Sam').click();

@@ -10,7 +10,15 @@ import { Button, ChipGroup, Note, Stepper } from '../ui';
 import { AdmissionField, AudienceField, MinimumField } from './AdmissionFields';
 import { suggestOpening } from './formValues';
 
-const RARE_FIELDS = ['admission', 'audience', 'minimum', 'maxPlusOnes', 'rsvpOpensAt', 'rsvpClosesAt', 'refundUntil'];
+const RARE_FIELDS = [
+  'admission',
+  'audience',
+  'minimum',
+  'maxPlusOnes',
+  'rsvpOpensAt',
+  'rsvpClosesAt',
+  'refundUntil',
+];
 
 function useBeforeStart() {
   const { t } = useTranslation('events');
@@ -51,22 +59,24 @@ function RareFields({ form, group }) {
   return (
     <>
       <AdmissionField form={form} />
-{admission !== 'turns' && (<>
-      <Stepper
-        label={t('form.plusOnes')}
-        hint={t('form.plusOnesHint')}
-        max={MAX_PLUS_ONES}
-        {...form.field('maxPlusOnes')}
-      />
-      <OptionalTimeField
-        toggle={{ label: t('form.openLater'), hint: t('form.openLaterHint') }}
-        label={t('form.opens')}
-        suggested={suggestOpening(form.values)}
-        {...form.field('rsvpOpensAt')}
-      />
-</>)}
-<AudienceField form={form} group={group} />
-<MinimumField form={form} />
+      {admission !== 'turns' && (
+        <>
+          <Stepper
+            label={t('form.plusOnes')}
+            hint={t('form.plusOnesHint')}
+            max={MAX_PLUS_ONES}
+            {...form.field('maxPlusOnes')}
+          />
+          <OptionalTimeField
+            toggle={{ label: t('form.openLater'), hint: t('form.openLaterHint') }}
+            label={t('form.opens')}
+            suggested={suggestOpening(form.values)}
+            {...form.field('rsvpOpensAt')}
+          />
+        </>
+      )}
+      <AudienceField form={form} group={group} />
+      <MinimumField form={form} />
       <BeforeStartField
         label={t('form.closes')}
         presets={[0, HOUR, 3 * HOUR, DAY]}
@@ -92,7 +102,13 @@ export function MoreSettings({ form, group }) {
   return (
     <>
       <RareSummary values={form.values} />
-      <Button small kind="quiet" icon={SlidersHorizontal} label={t('form.more')} onPress={() => setUnfolded(true)} />
+      <Button
+        small
+        kind="quiet"
+        icon={SlidersHorizontal}
+        label={t('form.more')}
+        onPress={() => setUnfolded(true)}
+      />
     </>
   );
 }

@@ -40,11 +40,11 @@ export function PeopleCard({ event, now }) {
         </View>
       )}
       {rsvpCount === 0 && <Note>{t('spots.nobody')}</Note>}
-      {(rsvpCount > 0 || event.isOrganizer) && (
+      {rsvpCount > 0 && !event.isOrganizer && (
         <Button
           small
           kind="quiet"
-          label={t(event.isOrganizer ? 'roster.manage' : 'roster.see')}
+          label={t('roster:see')}
           onPress={() => requireSignIn(() => navigation.navigate('Roster', { eventId: event.id }))}
         />
       )}

@@ -58,7 +58,7 @@ export function SpotFields({ form, group, event }) {
         />
       )}
       {cost === 'card' && <PayoutPrompt group={group} form={form} />}
-<MoreSettings form={form} group={group} />
+      <MoreSettings form={form} group={group} />
     </>
   );
 }

@@ -16,7 +16,9 @@ export function PayoutPrompt({ group, form, quiet }) {
     // Clears the refusal that an earlier try left on the form.
     form?.setMany({});
   });
-  const band = (text, action) => <Band quiet={quiet} icon={Wallet} text={t(`payout.${text}`)} action={action} />;
+  const band = (text, action) => (
+    <Band quiet={quiet} icon={Wallet} text={t(`payout.${text}`)} action={action} />
+  );
 
   if (selling === false) return band('sellingOff');
   if (!selling || group.payoutAccountId) return null;

@@ -52,7 +52,9 @@ export function Decisions({ groupId, dashboard, now }) {
             {index > 0 && <Divider />}
             <LinkRow
               tone="warning"
-              onPress={() => navigation.navigate(screen, eventId ? { eventId } : { groupId, ...params })}
+              onPress={() =>
+                navigation.navigate(screen, eventId ? { eventId } : { groupId, ...params })
+              }
               {...line}
             />
           </Fragment>

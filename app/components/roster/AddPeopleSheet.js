@@ -19,7 +19,10 @@ const toInput = ({ people }) => ({
 /** "3 added" or "3 added · 1 on the waitlist". */
 function describeAdded(entries, t) {
   const count = entries.filter(({ status }) => status === 'waitlist').length;
-  const parts = [t('add.done', { count: entries.length }), count > 0 && t('add.waiting', { count })];
+  const parts = [
+    t('add.done', { count: entries.length }),
+    count > 0 && t('add.waiting', { count }),
+  ];
   return parts.filter(Boolean).join(' · ');
 }
 

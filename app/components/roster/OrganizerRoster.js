@@ -22,7 +22,12 @@ function useFooter({ event, now, list, query, counts }) {
   const { t } = useTranslation('roster');
   const { restore } = useDateActions(event, now);
   const nudge = useNudge(event);
-  if (event.status === 'cancelled') return restore && <Button online label={restore.label} busy={restore.disabled} onPress={restore.onPress} />;
+  if (event.status === 'cancelled')
+    return (
+      restore && (
+        <Button online label={restore.label} busy={restore.disabled} onPress={restore.onPress} />
+      )
+    );
   if (query.items.length === 0) return null;
   if (list === 'unanswered' && counts && ['open', 'not_open'].includes(windowAt(event, now))) {
     const label = t('prompt', { count: counts.noAnswer });
@@ -63,7 +68,12 @@ export function OrganizerRoster({ event, now }) {
     <>
       <Header title={t('title')} subtitle={titleWithDay(event, now)}>
         {canAdd && (
-          <IconButton online icon={UserPlus} label={t('add.title')} onPress={opens(AddPeopleSheet)} />
+          <IconButton
+            online
+            icon={UserPlus}
+            label={t('add.title')}
+            onPress={opens(AddPeopleSheet)}
+          />
         )}
         <IconButton icon={Ellipsis} label={t('more.title')} onPress={opens(MoreSheet)} />
       </Header>

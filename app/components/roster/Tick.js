@@ -30,4 +30,6 @@ export function Tick({ caption, name, value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ tick: { ...layout.center, padding: space.xxs, minWidth: size.button } });
+const styles = StyleSheet.create({
+  tick: { ...layout.center, padding: space.xxs, minWidth: size.button },
+});

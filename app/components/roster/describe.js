@@ -8,7 +8,8 @@ const t = (key, values) => i18n.t(`roster:${key}`, values);
 const GAVE_UP = ['going', 'pending_payment', 'waitlist'];
 
 /** A called-off date lists people as they had been. */
-export const statusOf = (entry) => (entry.declinedAt ? 'declined' : (entry.endedFrom ?? entry.status));
+export const statusOf = (entry) =>
+  entry.declinedAt ? 'declined' : (entry.endedFrom ?? entry.status);
 
 /** What an organizer should know of a person at a glance. */
 export function describeEntry(event, entry, now) {

@@ -11,9 +11,7 @@ export function Band({ icon: Icon, text, action, quiet, style }) {
   const ink = quiet ? 'muted' : 'onBright';
   return (
     <View role="status" style={[styles.band, quiet && styles.quiet, style]}>
-      <HiddenWhenNarrow>
-        {Icon && <Icon size={size.icon} color={colors[ink]} />}
-      </HiddenWhenNarrow>
+      <HiddenWhenNarrow>{Icon && <Icon size={size.icon} color={colors[ink]} />}</HiddenWhenNarrow>
       <Writing variant="small" color={ink} style={cramped ? layout.wholeLine : layout.fill}>
         {text}
       </Writing>

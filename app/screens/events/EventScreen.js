@@ -1,13 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropOutButton } from '../../components/demo/DropOutButton';
 import { ClashLink, clashOf } from '../../components/events/ClashLink';
 import { Deadlines } from '../../components/events/Deadlines';
-import { DeleteEventSheet } from '../../components/events/DeleteEventSheet';
 import { windowAt } from '../../components/events/describe';
 import { EventIntro } from '../../components/events/EventIntro';
 import { EventMessages } from '../../components/events/EventMessages';
@@ -21,6 +19,7 @@ import { VenueSection } from '../../components/events/VenueSection';
 import { ItemCover } from '../../components/items/ItemIntro';
 import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
 import { MyReceipts } from '../../components/market/MyReceipts';
+import { OrganizerPanel } from '../../components/organizing/OrganizerPanel';
 import { AfterFirstDraw, Band, Card, LinkRow, Screen } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
@@ -47,7 +46,6 @@ function EventPage({ event, navigation, onRefresh }) {
   const now = useEventClock(event);
   const rsvp = useRsvp(event);
   const [plusOnes, setPlusOnes] = useState(0);
-  const [isDeleting, setDeleting] = useState(false);
   const { id: eventId, groupId, seriesId } = event;
   const isScheduled = event.status === 'scheduled';
   const canChange = event.isOrganizer && isScheduled;
@@ -68,6 +66,7 @@ function EventPage({ event, navigation, onRefresh }) {
         {clash ? <ClashLink clash={clash} /> : null}
       </EventIntro>
       <AfterFirstDraw>
+        <OrganizerPanel event={event} now={now} />
         {isScheduled && <DropOutButton event={event} />}
         {event.status !== 'cancelled' && <Spots event={event} now={now} />}
         {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
@@ -93,19 +92,9 @@ function EventPage({ event, navigation, onRefresh }) {
                 onPress={() => navigation.navigate('EventHistory', { eventId })}
               />
             )}
-            {canChange && (
-              <LinkRow
-                online
-                icon={Trash2}
-                tone="danger"
-                label={t('delete.action')}
-                onPress={() => setDeleting(true)}
-              />
-            )}
           </Card>
         ) : null}
       </AfterFirstDraw>
-      {isDeleting && <DeleteEventSheet event={event} onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ const declinersOf = (eventId) => sql`
 /** Those who said "Can't go", latest first. A drop-out has the status that they left in `endedFrom`. */
 async function listDeclined({ db }, event, { limit, cursor }) {
   const rows = await db.all(sql`
-    select r.person_id, r.user_id, r.declined_at, r.ended_from, r.paid,
+    select r.id, r.person_id, r.user_id, r.declined_at, r.ended_from, r.paid,
       ${shownName('u')} as display_name, u.photo_url
     from ${declinersOf(event.id)} ${afterCursor(cursor, sql`r.declined_at, r.person_id`, 'desc')}
     order by r.declined_at desc, r.person_id desc limit ${limit + 1}`);
