@@ -19,7 +19,8 @@ test('a new home takes the place of a town that was picked before', async ({ per
   await button(page, /^Home/).click();
   await pickTown(page, 'Bristol');
   await button(page, 'Save').click();
-  await expect(page.getByLabel('Search for a town or city')).toBeHidden();
+  const stored = () => page.evaluate(() => localStorage['server-data']);
+  await expect.poll(stored).toContain('"homeLabel":"Bristol');
   await page.goto('/discover');
   await expect(button(page, 'Location: Bristol')).toBeVisible();
 });
