@@ -13,6 +13,7 @@ import notifications from './en/notifications.json';
 import organizing from './en/organizing.json';
 import playing from './en/playing.json';
 import roster from './en/roster.json';
+import season from './en/season.json';
 
 const [device] = getLocales();
 
@@ -40,6 +41,7 @@ i18n.use(initReactI18next).init({
       notifications,
       organizing,
       roster,
+      season,
       playing,
     },
   },

@@ -45,4 +45,7 @@ export { AddWeeksScreen as AddWeeks } from '../screens/organizing/AddWeeksScreen
 export { CallOffScreen as CallOff } from '../screens/organizing/CallOffScreen';
 export { MessageScreen as MessagePlayers } from '../screens/organizing/MessageScreen';
 export { RegularsScreen as Regulars } from '../screens/organizing/RegularsScreen';
+export { AttendanceScreen as Attendance } from '../screens/season/AttendanceScreen';
+export { DuesScreen as Dues } from '../screens/season/DuesScreen';
+export { OwedScreen as Owed } from '../screens/season/OwedScreen';
 export { TabNavigator as Tabs } from './TabNavigator';

@@ -17,6 +17,8 @@ export const settlement = z.object({
 
 export const ATTENDANCE_COUNTS = ['played', 'noShows', 'lateDrops', 'missedOut'];
 
+export const BACKWARDS_PERIOD = 'The period cannot end before it begins.';
+
 const DAY_MESSAGE = 'Enter a day from 1970 on, such as 2027-03-10.';
 
 const dayOrTime = z

@@ -51,6 +51,9 @@ export const ROUTES = {
   Payments: { path: '/group/:group/payments', write: 'Refund:' },
   Checkout: { path: '/checkout/membership/:plan', write: 'Pay' },
   Receipt: { path: '/receipt/:payment' },
+  Attendance: { path: '/group/:group/attendance', write: 'Export' },
+  Dues: { path: '/group/:group/dues', write: 'Say how to pay' },
+  Owed: { path: '/owed/:group' },
   Receipts: { path: '/receipts' },
 };
 

@@ -1,5 +1,7 @@
+import { isMember, isOrganizer } from '@activity-group-events/core/access.js';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, layout, size } from '../../styles/theme';
@@ -9,6 +11,7 @@ import {
   Card,
   Divider,
   HiddenWhenNarrow,
+  LinkRow,
   Section,
   Tap,
   Text,
@@ -53,6 +56,15 @@ export function GroupAbout({ group }) {
               </Tap>
             </>
           )}
+        </Card>
+      )}
+      {isMember(group.myMembership) && (
+        <Card flush>
+          <LinkRow
+            icon={ClipboardCheck}
+            label={t(`season:attendance.${isOrganizer(group.myMembership) ? 'title' : 'mine'}`)}
+            onPress={() => navigation.navigate('Attendance', { groupId: group.id })}
+          />
         </Card>
       )}
     </Section>

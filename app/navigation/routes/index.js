@@ -4,6 +4,7 @@ import { routes as events } from './events';
 import { routes as groups } from './groups';
 import { routes as market } from './market';
 import { routes as notifications } from './notifications';
+import { routes as season } from './season';
 
 /** Every pushed screen: `{name, path, signedIn?, sheet?}`. laterScreens.js names its component. */
-export const routes = [account, community, events, groups, market, notifications].flat();
+export const routes = [account, community, events, groups, market, notifications, season].flat();

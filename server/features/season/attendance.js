@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { badInput } from '#core/refusal.js';
-import { ATTENDANCE_COUNTS } from '#core/schemas/season.js';
+import { ATTENDANCE_COUNTS, BACKWARDS_PERIOD } from '#core/schemas/season.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { columnList, empty, sql } from '#platform/sql.js';
@@ -24,7 +24,7 @@ async function readPeriod(ctx, groupId, { since = '1970-01-01', until = '2200-01
   const timeZone = await timeZoneOf(ctx, { groupId });
   const instantOf = (value) => toInstant(isDay(value) ? `${value}T00:00` : value, timeZone);
   const period = [since, isDay(until) ? dayAfter(until) : until].map(instantOf);
-  if (period[1] <= period[0]) throw badInput({ until: 'The period must end after it begins.' });
+  if (period[1] <= period[0]) throw badInput({ until: BACKWARDS_PERIOD });
   return period;
 }
 
