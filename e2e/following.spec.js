@@ -1,32 +1,8 @@
 import { rsvp } from '#testing/events.js';
 import { postListing } from '#testing/following.js';
 import { buy, openShop } from '#testing/market.js';
-import { button, checkScreen, expect, test as base } from './support/index.js';
-
-const LONG_NAME = 'Northside and Riverside Early Morning Runners Association';
-
-/** A list's row, whose name starts with its group's. */
-const rowOf = (page, title) => page.getByRole('button', { name: new RegExp(`^[^:]+ ${title} `) });
-const tabOf = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
-const footerOf = (page, name) => page.getByRole('navigation').getByText(name);
-
-const test = base.extend({
-  async sam({ person }, use) {
-    const sam = await person('Sam');
-    // News would only put banners over the list.
-    await sam.api.patch('/me/notification-prefs', { newEvents: false });
-    await use(sam);
-  },
-
-  /** Makes a group nearby, with the `member` in it if one is given. */
-  clubWith: ({ server, account, spot }, use) =>
-    use(async (member, fields) => {
-      const { api: owner } = await account('Olga');
-      const group = await server.group(owner, { name: 'Sunday Five', ...spot.at(1), ...fields });
-      await member?.api.put(`/groups/${group.id}/membership`);
-      return { owner, group, post: (event) => server.event(owner, group, event) };
-    }),
-});
+import { footerOf, LONG_NAME, nextGameOf, rowOf, tabOf, test } from './support/following.js';
+import { button, checkScreen, expect } from './support/index.js';
 
 test('a new event and a new listing appear live in Following, marked new until the next visit', async ({
   server,
@@ -86,7 +62,7 @@ test('Following filters by group and kind, takes an RSVP from the row, and leads
   await expect(rowOf(page, 'Five-a-side')).toContainText('1/10');
   await checkScreen(page, 'following');
   await page.getByRole('button', { name: 'RSVP: Five-a-side' }).click();
-  await expect(rowOf(page, 'Five-a-side')).toContainText('Going');
+  await expect(nextGameOf(page)).toContainText('Going');
 
   await tabOf(page, 'Listings').click();
   await expect(rowOf(page, 'Spring Cup')).toBeVisible();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { isUncertain } from './api';
 import { serializeWithinBudget } from './cacheBudget';
 
@@ -79,6 +79,17 @@ export function patchCached(id, changes) {
     undos.push(() => queryClient.setQueryData(key, (latest) => mapRecords(latest, restore)));
   }
   return () => undos.forEach((undo) => undo());
+}
+
+/** Passes every record that is cached, but not on screen, through `change`. */
+export function patchUnseen(change) {
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ type: 'inactive' })) {
+    // New data would clear the error that hides it.
+    if (isWithdrawn(state.error)) continue;
+    const data = replaceEqualDeep(state.data, mapRecords(state.data, change));
+    if (data === state.data) continue;
+    queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+  }
 }
 
 export async function clearCache() {

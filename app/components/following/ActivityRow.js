@@ -10,6 +10,7 @@ import { formatDeadline } from '../events/describe';
 import { EventRow } from '../events/EventRow';
 import { PurchaseActions, cancelEffect } from '../market/PurchaseActions';
 import { ListRow, Tile } from '../ui';
+import { MoreDates } from './MoreDates';
 
 const TONES = {
   going: 'success',
@@ -63,17 +64,23 @@ function linesOf(activity, t, now) {
   ];
 }
 
-export function ActivityRow({ activity }) {
+export function ActivityRow({ activity, onUnfold }) {
   const { t } = useTranslation('following');
   const now = useNow();
-  const { id, event, itemType, activityType } = activity;
+  const { id, event, itemType, activityType, fold } = activity;
 
-  if (event) return <EventRow event={event} />;
+  if (event) {
+    const moreDates = fold?.count > 0 && (
+      <MoreDates count={fold.count} title={event.title} onPress={() => onUnfold(fold.key)} />
+    );
+    return <EventRow event={event} extraAction={moreDates} />;
+  }
   const effect = cancelEffect(activity, now);
   return (
     <ListRow
       overline={activity.groupName}
       title={activity.title}
+      struck={activity.calledOff}
       lines={linesOf(activity, t, now)}
       tags={tagsOf(activity, t, now)}
       tile={

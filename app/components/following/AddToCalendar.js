@@ -5,13 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { serverUrl } from '../../config';
-import { useAction, useApi } from '../../hooks/useApi';
-import { api } from '../../services/api';
+import { useMyCalendar } from '../../hooks/following/useMyCalendar';
 import { copyText } from '../../services/share';
 import { confirm, toast } from '../../stores/overlays';
 import { Button, Card, Loaded, Note, Sheet, Text } from '../ui';
-
-const MY_CALENDAR = '/me/calendar';
 
 function Address({ url, about }) {
   const { t } = useTranslation('following');
@@ -44,11 +41,7 @@ function Address({ url, about }) {
 
 function MyAddress() {
   const { t } = useTranslation('following');
-  // A secret, and one that another device may have revoked: never shown from the cache.
-  const calendar = useApi(MY_CALENDAR, { gcTime: 0, meta: { persist: false } });
-  const revoke = useAction(() => api.delete(MY_CALENDAR).then(calendar.refetch), {
-    onSuccess: () => toast(t('calendar.revoked')),
-  });
+  const { calendar, revoke } = useMyCalendar(() => toast(t('calendar.revoked')));
 
   async function askToRevoke() {
     const question = t('calendar.revokeQuestion', { returnObjects: true });

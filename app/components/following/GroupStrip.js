@@ -1,4 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,17 +9,17 @@ import { goTo } from '../../services/navigation';
 import { colors, layout, radius, space } from '../../styles/theme';
 import { IconDisc, List, Picture, Tap, Text, useTextScale } from '../ui';
 
-const FACE = 52;
-const ABOVE_CAPTION = 78;
-const CAPTION = { width: 84, height: 30 };
+const FACE = 40;
+const ABOVE_CAPTION = 58;
+const CAPTION = { width: 72, height: 30 };
 
-function Bubble({ caption, selected, dimmed, children, ...props }) {
+function Bubble({ caption, ring = colors.hairline, dimmed, children, ...props }) {
   const scale = useTextScale();
   // A sideways FlashList does not grow with what is in it.
   const room = { width: CAPTION.width * scale, minHeight: ABOVE_CAPTION + CAPTION.height * scale };
   return (
     <Tap style={[styles.bubble, room]} {...props}>
-      <View style={[styles.ring, selected && styles.chosen]}>{children}</View>
+      <View style={[styles.ring, { borderColor: ring }]}>{children}</View>
       <Text
         variant="caption"
         color={dimmed ? 'muted' : 'text'}
@@ -34,10 +35,11 @@ function Bubble({ caption, selected, dimmed, children, ...props }) {
 
 function GroupBubble({ group, hasNews, chosenId, onChoose }) {
   const { t } = useTranslation('following');
-  const { id, name, coverUrl, activityTypes, myMembership } = group;
+  const { id, name, coverUrl, activityTypes, myMembership, unread } = group;
   const { icon, color } = activityOf(activityTypes[0]);
   const selected = id === chosenId;
-  const muted = myMembership?.muted;
+  const marks = { unread: unread?.chat || unread?.board, hasNews, muted: myMembership?.muted };
+  const spoken = Object.keys(marks).flatMap((mark) => (marks[mark] ? t(`feed.marks.${mark}`) : []));
 
   function choose() {
     haptics.tap();
@@ -48,11 +50,9 @@ function GroupBubble({ group, hasNews, chosenId, onChoose }) {
     <Bubble
       role="checkbox"
       aria-checked={selected}
-      label={
-        hasNews || muted ? t(hasNews ? 'feed.groupWithNews' : 'feed.groupMuted', { name }) : name
-      }
+      label={[name, ...spoken].join(', ')}
       caption={name}
-      selected={selected}
+      ring={selected ? colors.magenta : undefined}
       dimmed={chosenId && !selected}
       onPress={choose}
     >
@@ -61,10 +61,15 @@ function GroupBubble({ group, hasNews, chosenId, onChoose }) {
       ) : (
         <IconDisc icon={icon} color={color} size={FACE} />
       )}
-      {hasNews && <View style={styles.dot} />}
-      {muted && (
-        <View style={styles.muted}>
-          <BellOff size={12} color={colors.muted} />
+      {marks.unread && (
+        <View style={[styles.badge, styles.unread]}>
+          <MessageCircle size={10} color={colors.text} fill={colors.text} />
+        </View>
+      )}
+      {hasNews && <View style={[styles.badge, styles.news]} />}
+      {marks.muted && (
+        <View style={[styles.badge, styles.muted]}>
+          <BellOff size={10} color={colors.muted} />
         </View>
       )}
     </Bubble>
@@ -103,38 +108,17 @@ export function GroupStrip({ groups, news, chosenId, onChoose }) {
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.xs },
-  bubble: {
-    alignItems: 'center',
-    gap: space.xxs,
-    paddingTop: space.sm,
-    paddingHorizontal: space.xxs,
-  },
-  ring: {
-    ...layout.center,
-    padding: 2,
-    borderWidth: 2,
-    borderColor: colors.hairline,
-    borderRadius: radius.pill,
-  },
-  chosen: { borderColor: colors.magenta },
+  bubble: { alignItems: 'center', paddingTop: space.xs, paddingHorizontal: 2 },
+  ring: { ...layout.center, padding: 2, borderWidth: 2, borderRadius: radius.pill },
   photo: { width: FACE, height: FACE, borderRadius: radius.pill },
-  dot: {
+  badge: {
     position: 'absolute',
-    borderRadius: radius.pill,
-    borderColor: colors.page,
-    top: -2,
-    right: -2,
-    width: 18,
-    height: 18,
-    borderWidth: 3,
-    backgroundColor: colors.warning,
-  },
-  muted: {
-    position: 'absolute',
-    borderRadius: radius.pill,
-    bottom: -2,
-    right: -2,
     padding: space.xxs,
-    backgroundColor: colors.page,
+    borderWidth: 2,
+    borderColor: colors.page,
+    borderRadius: radius.pill,
   },
+  unread: { top: -6, right: -8, backgroundColor: colors.magenta },
+  news: { top: -2, left: -2, padding: 5, backgroundColor: colors.warning },
+  muted: { bottom: -2, right: -6, padding: 2, backgroundColor: colors.page },
 });

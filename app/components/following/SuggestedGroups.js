@@ -3,22 +3,19 @@ import Compass from 'lucide-react-native/icons/compass';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useApi } from '../../hooks/useApi';
+import { useMatchedGroups } from '../../hooks/discovery/useNearby';
 import { useMe } from '../../hooks/useSession';
 import { goTo } from '../../services/navigation';
 import { layout } from '../../styles/theme';
 import { GroupRow } from '../groups/GroupRow';
 import { Button, Empty, ListHeading } from '../ui';
 
-const MOST_SUGGESTED = 8;
-
 /** Following, for someone who is in no group yet. */
 export function SuggestedGroups() {
   const { t } = useTranslation('following');
   const navigation = useNavigation();
   const { homeLat: lat, homeLng: lng, radiusKm } = useMe() ?? {};
-  const params = { lat, lng, radiusKm, limit: MOST_SUGGESTED };
-  const matched = useApi('/groups/matched', { params, enabled: lat != null }).data?.items ?? [];
+  const matched = useMatchedGroups({ lat, lng, radiusKm }, lat != null).data?.items ?? [];
 
   return (
     <ScrollView contentContainerStyle={matched.length === 0 && layout.grow}>

@@ -61,7 +61,7 @@ export function GroupMarket({ group }) {
   return (
     <>
       <OnSale group={group} kind="listings" style={styles.fullWidth}>
-        {(listing) => <ListingRow key={listing.id} listing={listing} />}
+        {(listing) => <ListingRow key={listing.id} listing={{ ...listing, groupName: null }} />}
       </OnSale>
       <OnSale group={group} kind="experiences" style={styles.fullWidth}>
         {(experience) => <ExperienceRow key={experience.id} experience={experience} />}

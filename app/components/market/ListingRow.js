@@ -9,8 +9,8 @@ import { placeLine } from '../items/placeLine';
 import { ListRow, Tile } from '../ui';
 import { ITEM_ICONS, listingState, listingWhen, priceOf } from './describe';
 
-/** A listing in any list. `tags` come before its own. */
-export function ListingRow({ listing, tags = [] }) {
+/** A listing in any list. `brief` keeps its facts to one line, and `tags` come after its own. */
+export function ListingRow({ listing, brief, tags = [] }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const now = useNow();
@@ -18,21 +18,17 @@ export function ListingRow({ listing, tags = [] }) {
   const day = formatDay(registrationDeadline, deadlineUtcOffsetMinutes, now);
   const state = listingState(listing, now);
   const terms = [{ label: priceOf(listing), tone: 'success' }, spotsLeft && fullness(listing)];
+  const when = { icon: CalendarDays, text: listingWhen(listing, now) };
+  const where = placeLine(listing.venueLabel, listing.distanceKm);
+  const closesEarly = !state && (planId || registrationDeadline !== listing.startsAt);
+  const closes = closesEarly && { icon: Hourglass, text: t('listing.closesOn', { time: day }) };
 
   return (
     <ListRow
       overline={listing.groupName}
       title={listing.title}
-      lines={[
-        { icon: CalendarDays, text: listingWhen(listing, now) },
-        placeLine(listing.venueLabel, listing.distanceKm),
-        !state &&
-          (planId || registrationDeadline !== listing.startsAt) && {
-            icon: Hourglass,
-            text: t('listing.closes', { time: day }),
-          },
-      ]}
-      tags={[...tags, ...(state ? [state] : terms)]}
+      lines={brief ? [[when, closes || where]] : [when, where, closes]}
+      tags={[...(state ? [state] : terms), ...tags]}
       tile={
         <Tile
           activityType={listing.activityTypes[0]}

@@ -16,11 +16,15 @@ function ListEnd({ query }) {
   return query.isFetchNextPageError && <Failed error={query.error} onRetry={query.fetchNextPage} />;
 }
 
-/** The rows of a `usePaged` query, fetching the next page as the end comes near. */
+/**
+ * The rows of a `usePaged` query, fetching the next page as the end comes near. `headerKey` is set
+ * while the header has a part that comes and goes, and so moves the rows.
+ */
 export function PagedList({
   query,
   items = query.items,
   header,
+  headerKey,
   empty,
   onRefresh,
   renderItem,
@@ -39,7 +43,7 @@ export function PagedList({
   }
 
   const rows = hasData(query) ? items : NO_ITEMS;
-  const moving = useRowsMoving(rows.map(keyExtractor));
+  const moving = useRowsMoving([headerKey ?? [], rows.map(keyExtractor)].flat());
 
   return (
     <List

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../styles/theme';
 import { useIsNarrow } from './Narrow';
 import { CountPill } from './Tag';
@@ -6,50 +6,46 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { UnreadMark } from './UnreadMark';
 
-/** Tabs share the width, and scroll sideways where their labels would not fit. */
+/** Tabs share the width, and go on to a second line where their labels would not fit. */
 export function Tabs({ tabs, value, onChange }) {
   const cramped = useIsNarrow();
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={layout.grow}
-      >
-        <View role="tablist" style={styles.list}>
-          {tabs.map((tab) => {
-            const selected = tab.value === value;
-            return (
-              <Tap
-                key={tab.value}
-                role="tab"
-                aria-selected={selected}
-                onPress={() => onChange(tab.value)}
-                style={[styles.tab, cramped && styles.apart, selected && styles.selected]}
-              >
-                <Text variant="label" color={selected ? 'text' : 'muted'}>
-                  {tab.label}
-                </Text>
-                {tab.count > 0 && <CountPill count={tab.count} quiet={!selected} />}
-                {tab.unread && <UnreadMark />}
-              </Tap>
-            );
-          })}
-        </View>
-      </ScrollView>
+    <View role="tablist" style={styles.bar}>
+      {tabs.map((tab) => {
+        const selected = tab.value === value;
+        return (
+          <Tap
+            key={tab.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, cramped && styles.apart, selected && styles.selected]}
+          >
+            <Text variant="label" color={selected ? 'text' : 'muted'} style={layout.shrink}>
+              {tab.label}
+            </Text>
+            {tab.count > 0 && <CountPill count={tab.count} quiet={!selected} />}
+            {tab.unread && <UnreadMark />}
+          </Tap>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  list: { flexGrow: 1, flexDirection: 'row' },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   tab: {
     ...layout.row,
     flexGrow: 1,
     justifyContent: 'center',
     gap: 6,
-    minHeight: 48,
+    maxWidth: '100%',
     paddingHorizontal: space.xs - 2,
     borderBottomWidth: 2,
     borderBottomColor: colors.clear,

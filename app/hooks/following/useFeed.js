@@ -2,13 +2,21 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { api } from '../../services/api';
+import { refresh } from '../../services/cache';
 import { logger } from '../../services/logger';
 import { usePaged } from '../useApi';
 
 const FEED = '/me/feed';
 
-/** A full page, since what is new is also counted from it. */
-export const ONLY_NEW = { isNew: true, limit: 100 };
+// What is also counted comes in full pages.
+export const FILTERS = {
+  all: {},
+  new: { isNew: true, limit: 100 },
+  event: { itemType: 'event' },
+  listing: { itemType: 'listing', limit: 100 },
+};
+
+export const refreshFeed = () => refresh(FEED, '/me/groups', '/me/activities');
 
 /**
  * A visit lasts while the app is in front and Following is the chosen tab, also beneath an item's
@@ -40,16 +48,19 @@ function useFeedPages(visit, params, subscribed) {
 }
 
 /**
- * The `feed` for the given filters, and the `news` of all my groups. Looking is reported at once, so
- * that closing the app loses nothing; the marks stay, since the visit keeps asking with its own time.
+ * The `feed` for one of the FILTERS and perhaps one group, and the `news` and `listings` of all my
+ * groups. Looking is reported at once, so that closing the app loses nothing; the marks stay, since
+ * the visit keeps asking with its own time.
  */
-export function useFeed(params) {
+export function useFeed(filter, groupId) {
   const visit = useVisit();
   const focused = useIsFocused();
+  const params = { ...FILTERS[filter], groupId };
   const feed = useFeedPages(visit, params, focused);
-  const news = useFeedPages(visit, ONLY_NEW, focused);
+  const news = useFeedPages(visit, FILTERS.new, focused);
+  const listings = useFeedPages(visit, FILTERS.listing, focused);
 
-  const showsAllNews = !params.groupId && !params.itemType;
+  const showsAllNews = !groupId && !params.itemType;
   const settled = feed.fetchStatus === 'idle' && news.fetchStatus === 'idle';
   const seenUntil = showsAllNews && news.items.length > 0 && news.data.pages[0].asOf;
   useEffect(() => {
@@ -58,5 +69,5 @@ export function useFeed(params) {
     api.post(`${FEED}/seen`, { until: seenUntil }).catch(logger.warn);
   }, [focused, settled, seenUntil, visit]);
 
-  return { feed, news };
+  return { feed, news: news.items, listings: listings.items };
 }

@@ -7,8 +7,8 @@ import { AddToCalendar } from '../../components/following/AddToCalendar';
 import { Empty, IconButton, PagedList, Screen, Tabs, TopHeader } from '../../components/ui';
 import { useMyActivities } from '../../hooks/following/useMyActivities';
 import { goTo } from '../../services/navigation';
+import { withDatesFolded } from '../../utils/foldedDates';
 
-const renderRow = ({ item }) => <ActivityRow activity={item} />;
 const rowType = ({ event }) => (event ? 'event' : 'other');
 
 export function ActivitiesScreen() {
@@ -20,7 +20,10 @@ export function ActivitiesScreen() {
     upcoming: useMyActivities('upcoming', options),
     past: useMyActivities('past', options),
   };
-  const count = lists.upcoming.hasNextPage ? 0 : lists.upcoming.items.length;
+  const [openFolds, setOpenFolds] = useState([]);
+  const unfold = (key) => setOpenFolds((keys) => [...keys, key]);
+  const upcoming = withDatesFolded(lists.upcoming.items, openFolds);
+  const count = lists.upcoming.hasNextPage ? 0 : upcoming.length;
   const find = { label: t('activities.find'), onPress: () => goTo('/discover') };
 
   const header = (
@@ -42,7 +45,8 @@ export function ActivitiesScreen() {
       <PagedList
         key={when}
         query={lists[when]}
-        renderItem={renderRow}
+        items={when === 'upcoming' ? upcoming : lists.past.items}
+        renderItem={({ item }) => <ActivityRow activity={item} onUnfold={unfold} />}
         getItemType={rowType}
         empty={
           <Empty

@@ -1,39 +1,42 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FeedFilters, FILTERS } from '../../components/following/FeedFilters';
-import { FeedRow, withDayHeadings } from '../../components/following/FeedRow';
+import { FeedFilters } from '../../components/following/FeedFilters';
+import { FeedRow } from '../../components/following/FeedRow';
+import { GroupLinks } from '../../components/following/GroupLinks';
 import { GroupStrip } from '../../components/following/GroupStrip';
+import { NextGame } from '../../components/following/NextGame';
 import { SuggestedGroups } from '../../components/following/SuggestedGroups';
 import { Empty, PagedList, Screen, TopHeader } from '../../components/ui';
-import { useFeed } from '../../hooks/following/useFeed';
+import { refreshFeed, useFeed } from '../../hooks/following/useFeed';
 import { useLiveRows } from '../../hooks/following/useLiveRows';
-import { usePaged } from '../../hooks/useApi';
-import { useNow } from '../../hooks/useNow';
-import { refresh } from '../../services/cache';
+import { useMyGroups } from '../../hooks/following/useMyGroups';
+import { useNextGame } from '../../hooks/following/useNextGame';
 import { goTo } from '../../services/navigation';
+import { withListingsRaised } from '../../utils/feedOrder';
 
 const rowType = ({ itemType }) => itemType;
 const renderRow = ({ item }) => <FeedRow item={item} />;
 
-function NothingOn({ filter, onShowAll }) {
+function NothingOn({ reason, onShowAll }) {
   const { t } = useTranslation('following');
   const action = onShowAll
     ? { label: t('feed.showAll'), onPress: onShowAll }
     : { label: t('feed.findGroups'), onPress: () => goTo('/discover') };
-  const words = t(`feed.empty.${filter}`, { returnObjects: true });
+  const words = t(`feed.empty.${reason}`, { returnObjects: true });
   return <Empty icon={CalendarDays} action={action} {...words} />;
 }
 
-function Feed({ groups }) {
+function Feed({ groups, nextGame }) {
   const [filter, setFilter] = useState('all');
   const [chosenId, setChosenId] = useState();
   // A group that I have left no longer narrows the list.
   const group = groups.items.find(({ id }) => id === chosenId);
-  const { feed, news } = useFeed({ ...FILTERS[filter], groupId: group?.id });
-  const now = useNow();
-  const rows = useMemo(() => withDayHeadings(feed.items, now), [feed.items, now]);
-  const newCount = news.items.filter(({ groupId }) => !group || groupId === group.id).length;
+  const { feed, news, listings } = useFeed(filter, group?.id);
+  const inGroup = ({ groupId }) => !group || groupId === group.id;
+  const isNarrowed = Boolean(group) || filter !== 'all';
+  const items = isNarrowed ? feed.items : feed.items.filter(({ id }) => id !== nextGame?.id);
+  const counts = { new: news.filter(inGroup).length, listing: listings.filter(inGroup).length };
 
   function showAll() {
     setFilter('all');
@@ -43,33 +46,38 @@ function Feed({ groups }) {
   return (
     <PagedList
       query={feed}
-      items={rows}
+      items={filter === 'all' ? withListingsRaised(items, listings.filter(inGroup)) : items}
       getItemType={rowType}
       renderItem={renderRow}
-      onRefresh={() => refresh('/me/feed', '/me/groups')}
+      onRefresh={refreshFeed}
       header={
         <>
-          <GroupStrip
-            groups={groups}
-            news={news.items}
-            chosenId={group?.id}
-            onChoose={setChosenId}
-          />
-          <FeedFilters group={group} filter={filter} newCount={newCount} onChange={setFilter} />
+          {nextGame && <NextGame event={nextGame} />}
+          <GroupStrip groups={groups} news={news} chosenId={group?.id} onChoose={setChosenId} />
+          {group && <GroupLinks group={group} />}
+          <FeedFilters filter={filter} counts={counts} onChange={setFilter} />
         </>
       }
-      empty={<NothingOn filter={filter} onShowAll={(group || filter !== 'all') && showAll} />}
+      headerKey={nextGame && 'nextGame'}
+      empty={
+        <NothingOn
+          reason={nextGame && !isNarrowed ? 'else' : filter}
+          onShowAll={isNarrowed && showAll}
+        />
+      }
       {...useLiveRows()}
     />
   );
 }
 
 export function FollowingScreen() {
-  const groups = usePaged('/me/groups');
+  const groups = useMyGroups();
+  const nextGame = useNextGame();
   const hasNone = groups.data && groups.items.length === 0;
   return (
     <Screen tab scroll={false} header={<TopHeader />}>
-      {hasNone ? <SuggestedGroups /> : <Feed groups={groups} />}
+      {hasNone && nextGame && <NextGame event={nextGame} />}
+      {hasNone ? <SuggestedGroups /> : <Feed groups={groups} nextGame={nextGame} />}
     </Screen>
   );
 }

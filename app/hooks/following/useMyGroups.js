@@ -1,0 +1,3 @@
+import { usePaged } from '../useApi';
+
+export const useMyGroups = () => usePaged('/me/groups');
