@@ -55,6 +55,7 @@ export function EventRow({ event, isMember, brief, tags = [], extraAction }) {
       overline={event.groupName}
       title={event.title}
       struck={event.status === 'cancelled'}
+      brief={brief}
       lines={brief ? [[when, where]] : [when, where]}
       tags={[...tagsOf(event, isMember, now, t), ...tags]}
       tile={<EventTile event={event} now={now} low={Boolean(no)} />}

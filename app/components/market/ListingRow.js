@@ -27,6 +27,7 @@ export function ListingRow({ listing, brief, tags = [] }) {
     <ListRow
       overline={listing.groupName}
       title={listing.title}
+      brief={brief}
       lines={brief ? [[when, closes || where]] : [when, where, closes]}
       tags={[...(state ? [state] : terms), ...tags]}
       tile={

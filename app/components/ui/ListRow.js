@@ -59,10 +59,10 @@ function Facts({ line, lines }) {
   if (!Array.isArray(line)) return <InfoLine lines={lines} {...line} />;
   const [first, second] = line;
   return (
-    <View style={[layout.row, lines > 1 && layout.wrap]}>
+    <View style={styles.facts}>
       <InfoLine {...first} />
       {second ? (
-        <View style={layout.shrink}>
+        <View style={styles.secondFact}>
           <InfoLine lines={lines} {...second} />
         </View>
       ) : null}
@@ -77,6 +77,7 @@ function Facts({ line, lines }) {
 export function ListRow({
   title,
   struck,
+  brief,
   overline,
   lines = [],
   tag,
@@ -98,7 +99,7 @@ export function ListRow({
   return (
     <View style={[styles.row, mine && styles.mine]}>
       <View>
-        <Tap onPress={() => onPress()} style={styles.main}>
+        <Tap onPress={() => onPress()} style={[styles.main, brief && styles.brief]}>
           <View style={[styles.text, hasSide && { marginRight: sideWidth }]}>
             {overline ? (
               <Text variant="small" color="accent" numberOfLines={cramped ? 2 : 1}>
@@ -153,7 +154,11 @@ const styles = StyleSheet.create({
   heading: { marginTop: space.md, marginBottom: space.xs, marginHorizontal: INSET },
   mine: { backgroundColor: colors.card },
   accent: { ...StyleSheet.absoluteFill, width: 3, backgroundColor: colors.magenta },
+  facts: { ...layout.wrap, rowGap: 2 },
+  // With less room than this it would be a stub, and so takes a line of its own.
+  secondFact: { ...layout.shrink, flexGrow: 1, flexBasis: 88 },
   main: { ...layout.between, minHeight: 119, paddingHorizontal: INSET, paddingVertical: space.sm },
+  brief: { minHeight: 107, paddingVertical: space.xs },
   text: { flex: 1, gap: 2 },
   struck: { textDecorationLine: 'line-through' },
   line: { ...layout.row, gap: 6, maxWidth: '100%' },

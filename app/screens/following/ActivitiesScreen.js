@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityRow } from '../../components/following/ActivityRow';
 import { AddToCalendar } from '../../components/following/AddToCalendar';
+import { YouOwe } from '../../components/season/YouOwe';
 import { Empty, IconButton, PagedList, Screen, Tabs, TopHeader } from '../../components/ui';
 import { useMyActivities } from '../../hooks/following/useMyActivities';
 import { goTo } from '../../services/navigation';
@@ -47,6 +48,7 @@ export function ActivitiesScreen() {
         query={lists[when]}
         items={when === 'upcoming' ? upcoming : lists.past.items}
         renderItem={({ item }) => <ActivityRow activity={item} onUnfold={unfold} />}
+        header={<YouOwe />}
         getItemType={rowType}
         empty={
           <Empty

@@ -7,6 +7,7 @@ import { GroupLinks } from '../../components/following/GroupLinks';
 import { GroupStrip } from '../../components/following/GroupStrip';
 import { NextGame } from '../../components/following/NextGame';
 import { SuggestedGroups } from '../../components/following/SuggestedGroups';
+import { OrganizingNext } from '../../components/organizing/OrganizingNext';
 import { Empty, PagedList, Screen, TopHeader } from '../../components/ui';
 import { refreshFeed, useFeed } from '../../hooks/following/useFeed';
 import { useLiveRows } from '../../hooks/following/useLiveRows';
@@ -52,6 +53,7 @@ function Feed({ groups, nextGame }) {
       onRefresh={refreshFeed}
       header={
         <>
+          <OrganizingNext />
           {nextGame && <NextGame event={nextGame} />}
           <GroupStrip groups={groups} news={news} chosenId={group?.id} onChoose={setChosenId} />
           {group && <GroupLinks group={group} />}
