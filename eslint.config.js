@@ -24,7 +24,7 @@ const FLOORS = [
   ['notices', 'groups', 'ledger'],
   ['events', 'market', 'community'],
   ['payments', 'lifecycle', 'season'],
-  ['discovery', 'following', 'organizing', 'calendars', 'sharing', 'notifications'],
+  ['discovery', 'following', 'organizing', 'calendars', 'sharing', 'notifications', 'answering'],
 ];
 
 const floorRules = FLOORS.flat().map((feature, index, features) => {

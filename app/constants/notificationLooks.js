@@ -58,6 +58,8 @@ const LOOKS = {
   new_event: [CalendarPlus, 'accent'],
   new_listing: [Trophy, 'accent'],
   rsvp_opened: [CalendarClock, 'accent'],
+  ask_now: [CalendarClock, 'accent'],
+  nudge: [Bell, 'warning'],
   dues_reminder: [Receipt, 'warning'],
   chat: [MessageCircle, 'accent'],
   board: [Pin, 'accent'],

@@ -22,6 +22,8 @@ const kept = (path) => caches.match(path, { ignoreVary: true });
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
+  // A mail's answer page is not the app, whose page would only say that there is no such screen.
+  if (pathname.startsWith('/answer/')) return;
   if (request.destination === 'document') {
     // The server's page comes first, so that an update arrives with the next reload.
     if (request.method === 'GET') event.respondWith(fetch(request).catch(() => kept(PAGE)));

@@ -4,6 +4,8 @@ import { nextStep } from './admission.js';
 import { arrive, ask, demandOpen, demandPartyAllowed } from './arrival.js';
 import { freeSpots, isOn } from './spots.js';
 
+export const PAID_BY_CARD = 'You paid for this spot by card, so give it up in the app.';
+
 /** Why a cancellation now is refunded at once, or nothing if it has to be asked for. */
 export function refundGround({ refundUntil, movedAt }, paidAt, now) {
   if (now < refundUntil) return 'cancelled';
@@ -125,8 +127,10 @@ export const PLAYER_COMMANDS = {
   cancel,
 
   /** "Can't go", which also cancels. Someone who is no member needs to have been on the date. */
-  decline(queue, { userId }) {
+  decline(queue, { userId, byLink }) {
     const rsvp = queue.rsvpOf(userId);
+    // Whoever holds a mail's link moves no money.
+    if (byLink && rsvp.paymentId) throw conflict('paid_by_card', PAID_BY_CARD);
     if (isOn(rsvp)) return cancel(queue, { userId });
     if (!queue.rsvps.has(userId) && !queue.person(userId).isMember) {
       throw membersOnly(queue.event);

@@ -1,4 +1,5 @@
 import { accounts } from './accounts/index.js';
+import { answering } from './answering/index.js';
 import { calendars } from './calendars/index.js';
 import { community } from './community/index.js';
 import { discovery } from './discovery/index.js';
@@ -33,4 +34,5 @@ export const FEATURES = [
   calendars,
   sharing,
   notifications,
+  answering,
 ];

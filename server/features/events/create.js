@@ -11,6 +11,7 @@ import { insertSeries } from './series/store.js';
 import { insertDates, newDate } from './dates.js';
 import { checkSettings } from './fields.js';
 import { startInWeek } from './pattern.js';
+import { promptIfReached } from './prompts.js';
 import { DEFAULT_DISTANCES, distancesIn, instantsIn } from './schedule.js';
 
 /** Makes an event with this id, and with `repeatWeeks` the rest of its series. */
@@ -59,5 +60,10 @@ export function createEvent(ctx, { id, groupId, userId, fields }) {
       facts: seriesId && { seriesId },
       except: [userId],
     });
+    await promptIfReached(
+      tx,
+      dates.map((after) => ({ after })),
+      userId,
+    );
   });
 }

@@ -9,7 +9,6 @@ import { updateSeries } from './series/store.js';
 import { syncQueues } from './turns/sync.js';
 import { tellAttendees, tellOtherMembers } from './attendees.js';
 import { EDITABLE_COLUMNS } from './fields.js';
-import { announceOpening } from './milestones.js';
 import { planRevision } from './revise.js';
 import { TIME_FIELDS } from './schedule.js';
 import { lockInScope } from './scope.js';
@@ -96,12 +95,6 @@ export function editEvent(ctx, request) {
     const edits = all.filter(isOn);
     await syncQueues(tx, edits, actorId);
     await tellOfMoves(tx, edits, { note: changes.note, actorId });
-    const now = tx.clock.now();
-    const opened = edits.find(
-      ({ before, after }) =>
-        rsvpWindow(before, now) === 'not_open' && rsvpWindow(after, now) === 'open',
-    );
-    if (opened) await announceOpening(tx, opened.after, actorId);
     tx.publish('groupItems', chosen.groupId);
     return { differing };
   });

@@ -13,6 +13,7 @@ import { handoverRoute } from './handover.js';
 import { streamEvents } from './live.js';
 import { messageRoutes } from './messages.js';
 import { milestonesJob } from './milestones.js';
+import { nudgeRoute } from './nudge.js';
 import { queueRoutes } from './queue/routes.js';
 import { turnsRoutes } from './turns/routes.js';
 import { eventDetail, getEvent, listGroupEvents, listVenues } from './read.js';
@@ -50,6 +51,7 @@ export function events(app, ctx) {
   turnsRoutes(app, ctx);
   handoverRoute(app, ctx);
   messageRoutes(app, ctx);
+  nudgeRoute(app, ctx);
   seriesRoutes(app, ctx);
 
   app.post('/groups/:id/events', {

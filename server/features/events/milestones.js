@@ -1,17 +1,10 @@
-import { rsvpWindow } from '#core/queue/spots.js';
 import { reminderTime } from '#core/reminders.js';
 import { asRows, sql } from '#platform/sql.js';
 import { aboutEvent } from '../notices/about.js';
-import { announce, notifySelected } from '../notices/notify.js';
+import { notifySelected } from '../notices/notify.js';
 import { watchMinimum } from './minimum.js';
+import { promptIfReached } from './prompts.js';
 import { nextMilestone } from './schedule.js';
-
-export const announceOpening = (tx, event, actorId = event.authorId) =>
-  announce(tx, {
-    ...aboutEvent(event),
-    kind: 'rsvp_opened',
-    except: [actorId],
-  });
 
 const remind = (tx, event) =>
   notifySelected(
@@ -25,14 +18,13 @@ async function pass(tx, event, now) {
   const { id, handledUntil } = event;
   if (event.endsAt <= now) return { id, status: 'finished', dueAt: null };
   const reached = (time) => time > handledUntil && time <= now && now < event.startsAt;
-  if (reached(event.rsvpOpensAt) && rsvpWindow(event, now) === 'open')
-    await announceOpening(tx, event);
+  await promptIfReached(tx, [{ before: event, after: event }]);
   if (reached(reminderTime(event)) && event.rsvpCount > 0) await remind(tx, event);
   await watchMinimum(tx, event);
   return { id, status: 'scheduled', dueAt: nextMilestone(event, now) };
 }
 
-/** Announces that RSVPs have opened, sends reminders, and marks events as finished. */
+/** Sends prompts and reminders, and marks events as finished. */
 export const milestonesJob = {
   name: 'event milestones',
   rows: sql`select id, due_at from events`,
@@ -42,7 +34,7 @@ export const milestonesJob = {
       const now = tx.clock.now();
       const events = await tx.db.all(sql`
         select * from events where id = any (${ids}::uuid[]) and due_at <= ${now}
-        order by due_at for no key update skip locked`);
+        order by due_at, starts_at for no key update skip locked`);
       if (events.length === 0) return 0;
       const states = [];
       for (const event of events) states.push(await pass(tx, event, now));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { demand, isMember, isOrganizer } from '#core/access.js';
+import { nextNudgeTime } from '#core/queue/prompts.js';
 import { notFound } from '#core/refusal.js';
 import { EVENT_SETTINGS, SETTING_NAMES } from '#core/schemas/events.js';
 import { addMinutes } from '#core/time.js';
@@ -13,6 +14,7 @@ import { shownName } from '../accounts/shownName.js';
 import { hasPaidTime } from './queue/people.js';
 import { STANDING_COLUMNS, standingJoin, standingOf } from './access.js';
 import { eventCard, eventCardColumns, toEventCard } from './card.js';
+import { nextNudgeAt } from './nudge.js';
 
 const RECENT_EVENTS = 200;
 const MAX_VENUES = 8;
@@ -40,6 +42,7 @@ export const eventDetail = eventCard.extend({
     .string()
     .nullable()
     .describe('With a fee at the venue, for those who have or had a spot'),
+  nextNudgeAt,
   groupCoverUrl: z.string().nullable(),
   hostName: z.string(),
   hostPhotoUrl: z.string().nullable(),
@@ -61,7 +64,7 @@ export async function getEvent(ctx, eventId, viewerId) {
   const event = await ctx.db.one(sql`
     select ${eventCardColumns(viewerId)}, ${STANDING_COLUMNS}, ${OTHER_COLUMNS}, e.note,
       e.end_utc_offset_minutes, e.refund_until, e.moved_at, e.earlier, e.version, e.revision,
-      e.message_count, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
+      e.message_count, e.nudged_at, g.cover_url as group_cover_url, ${shownName('host')} as host_name,
       host.photo_url as host_photo_url, coalesce(${hasPaidTime(ctx.clock.now())}, false) as is_paid_member,
       coalesce(player.regular, false) as is_regular, coalesce(player.every_week, false) as every_week,
       ${paymentInstructionsFor(viewerId)} as payment_instructions
@@ -77,6 +80,7 @@ export async function getEvent(ctx, eventId, viewerId) {
   event.isMember = isMember(standing);
   event.isPaidMember &&= event.isMember;
   event.isOrganizer = isOrganizer(standing);
+  event.nextNudgeAt = event.isOrganizer ? nextNudgeTime(event, ctx.clock.now()) : null;
   const messages =
     event.messageCount > 0 ? await readMessages(ctx, eventId, viewerId, standing) : [];
   event.newestMessage = messages[0] ?? null;

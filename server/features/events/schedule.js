@@ -1,4 +1,5 @@
 import { shortFrom } from '#core/queue/minimum.js';
+import { askTime } from '#core/queue/prompts.js';
 import { badInput } from '#core/refusal.js';
 import { reminderTime } from '#core/reminders.js';
 import { addMinutes, DAY, HOUR, minutesBetween } from '#core/time.js';
@@ -53,9 +54,9 @@ function checkTimes({ startsAt, endsAt, rsvpOpensAt, rsvpClosesAt, refundUntil }
   if (Object.keys(faults).length > 0) throw badInput(faults);
 }
 
-/** When there is next something to do: the opening, the reminder, counting players, or the end. */
+/** When there is next something to do: a prompt, the reminder, counting players, or the end. */
 export const nextMilestone = (event, after) =>
-  [event.rsvpOpensAt, reminderTime(event), shortFrom(event)]
+  [askTime(event), event.rsvpOpensAt, reminderTime(event), shortFrom(event)]
     .filter((time) => time > after)
     .sort()[0] ?? event.endsAt;
 

@@ -32,7 +32,7 @@ async function store(ctx, notices, rows) {
         actor_id, source_id, facts, created_at, digest_at)
       select user_id, kind, link, group_id, event_id, item_id, payment_id,
         actor_id, source_id, facts, ${now}, ${digestTime(sql`kind`, now)}
-      from given returning id, user_id, kind),
+      from given returning id, user_id, kind, facts),
     planned as (${planMail(now)})
     select coalesce(json_agg(user_id), '[]') as user_ids from stored`);
   ctx.publish('inbox', userIds);

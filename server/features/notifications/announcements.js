@@ -5,6 +5,7 @@ import { readUpTo } from '../notices/chatEntry.js';
 import { kindOf } from '../notices/kinds/index.js';
 import { ANNOUNCEMENTS_JOB } from '../notices/notify.js';
 import { isWanted } from '../notices/wanted.js';
+import { promptRules } from './prompts.js';
 
 const MEMBERS_PER_BATCH = 5000;
 
@@ -31,9 +32,11 @@ async function chatReaders({ db }, { id, groupId, sourceId, facts }) {
 
 async function tellNextMembers(tx, announcement) {
   const { id, groupId, exceptIds, kind, createdAt } = announcement;
+  const prompt = kindOf(announcement).isPrompt ? await promptRules(tx, announcement) : null;
   return tx.db.one(sql`
     with batch as (
-      select user_id, status, muted, joined_at from memberships m
+      select user_id, status, muted, joined_at, ${prompt?.isMeant ?? sql`true`} as is_meant
+      from memberships m
       where group_id = ${groupId} and user_id > ${announcement.lastUserId}
         ${kind === 'chat' ? await chatReaders(tx, announcement) : empty}
       order by user_id limit ${MEMBERS_PER_BATCH}),
@@ -44,10 +47,11 @@ async function tellNextMembers(tx, announcement) {
         actor_id, source_id, facts, created_at, ${digestTime(sql`kind`, createdAt)}
       from batch m, (select * from announcements where id = ${id}) news
       where m.status in ${AS_MEMBER} ${kindOf(announcement).mutable ? sql`and not m.muted` : empty}
-        and joined_at <= ${createdAt} and user_id not in (select unnest(${exceptIds}::uuid[]))
+        and is_meant and joined_at <= ${createdAt} and user_id not in (select unnest(${exceptIds}::uuid[]))
         and ${isWanted(sql`m.user_id`, sql`${kind}::text`)}
       ${kind === 'chat' ? REPLACE_UNREAD_CHAT : empty}
-      returning id, user_id, kind),
+      returning id, user_id, kind, facts),
+    ${prompt?.readEarlier ?? empty}
     planned as (${planMail(createdAt)})
     select (select coalesce(json_agg(user_id), '[]') from stored) as user_ids,
       (select user_id from batch order by user_id offset ${MEMBERS_PER_BATCH - 1}) as more_after`);

@@ -18,17 +18,26 @@ export const claimDailyMail = async (ctx, { id, userId, kind, link, actorId }) =
 export const releaseDailyMail = ({ db }, { id, userId }) =>
   db.run(sql`delete from daily_mail where user_id = ${userId} and notification_id = ${id}`);
 
-/** Whether the group had used up the kind's `allowance` for this person in the day before it. */
+/**
+ * Whether the group had used up the kind's `allowance` for this person in the day before it. Mail
+ * that is still under way counts, so that several at once cannot pass it together.
+ */
 export async function isPastAllowance({ db }, row) {
   const { allowance } = kindOf(row);
   if (!allowance) return false;
   const { count } = await db.one(sql`
-    select count(*) from notifications
+    select count(*) from notifications n
     where user_id = ${row.userId} and created_at > ${addMinutes(row.createdAt, -DAY)}
       and seq < ${row.seq} and group_id = ${row.groupId}
-      and kind = any (${kindsWhere((kind) => kind.allowance === allowance)}::text[])`);
+      and kind = any (${kindsWhere((kind) => kind.allowance === allowance)}::text[])
+      and (was_mailed or exists (select from notification_mail where id = n.id offset 0))`);
   return count >= allowance.perDay;
 }
+
+export const spendAllowance = ({ db }, { userId, createdAt, seq }) =>
+  db.run(sql`
+    update notifications set was_mailed = true
+    where user_id = ${userId} and created_at = ${createdAt} and seq = ${seq}`);
 
 export const clearDailyMail = {
   name: 'daily mail',

@@ -5,8 +5,8 @@ import { MAILS_AT_ONCE, trySending } from '#platform/mail/send.js';
 import { sql } from '#platform/sql.js';
 import { NEWS_LIST, unsubscribeUrls } from '../notices/mailingLists.js';
 import { IS_WELCOME } from '../notices/wanted.js';
-import { linkedSection } from './mail.js';
 import { isWorthMailing, present } from './present.js';
+import { appLink, mailParts } from './sections.js';
 import { WITH_SUBJECTS } from './subjects.js';
 
 // Longer than a mail server may take to answer.
@@ -48,16 +48,16 @@ const finish = (ctx, userId, retryAt, { wasSent }) =>
     await db.run(sql`${postponed(userId, null)} and digest_at = ${retryAt}`);
   });
 
-function toDigest(ctx, news) {
-  const sections = news
-    .slice(0, MAX_SECTIONS)
-    .map((item) => linkedSection(ctx, item, `${item.title}\n${item.body}`));
+async function toDigest(ctx, userId, news) {
+  const textOf = ({ notification: { title, body } }) => `${title}\n${body}`;
+  const parts = await mailParts(ctx, userId, news.slice(0, MAX_SECTIONS), textOf);
   if (news.length > MAX_SECTIONS) {
-    const rest = `And ${news.length - MAX_SECTIONS} more in your inbox.`;
-    sections.push(linkedSection(ctx, { link: '/inbox' }, rest));
+    const text = `And ${news.length - MAX_SECTIONS} more in your inbox.`;
+    parts.sections.push({ text, link: appLink(ctx, '/inbox') });
   }
-  const subject = news.length === 1 ? news[0].title : `${news.length} updates from your groups`;
-  return { subject, sections };
+  const subject =
+    news.length === 1 ? news[0].notification.title : `${news.length} updates from your groups`;
+  return { subject, ...parts };
 }
 
 async function sendDigest(ctx, userId) {
@@ -67,11 +67,14 @@ async function sendDigest(ctx, userId) {
   const news = rows
     .filter(({ isWanted }) => isWanted)
     .map((row) => present(row, ctx.clock.now()))
-    .filter((notice) => isMember(notice.subjects.standing) && isWorthMailing(notice))
-    .map(({ notification }) => notification);
+    .filter((notice) => isMember(notice.subjects.standing) && isWorthMailing(notice));
   if (news.length > 0) {
     const unsubscribeUrl = (await unsubscribeUrls(ctx, NEWS_LIST))(userId);
-    const mail = composeMail({ to: rows[0].email, ...toDigest(ctx, news), unsubscribeUrl });
+    const mail = composeMail({
+      to: rows[0].email,
+      ...(await toDigest(ctx, userId, news)),
+      unsubscribeUrl,
+    });
     if ((await trySending(ctx, mail)) === 'retry') return;
   }
   await finish(ctx, userId, retryAt, { wasSent: news.length > 0 });

@@ -5,6 +5,7 @@ import { afterCursor, cursorInstant, pageOf, pageQuery, toPage } from '#platform
 import { instant } from '#platform/http/schemas.js';
 import { empty, sql } from '#platform/sql.js';
 import { present } from './present.js';
+import { isUnread } from './prompts.js';
 import { WITH_SUBJECTS } from './subjects.js';
 
 const KEPT_FOR = 90 * DAY;
@@ -37,22 +38,27 @@ export const readSelection = z
   })
   .partial();
 
-export const countUnread = ({ db }, userId) =>
+export const countUnread = ({ db, clock }, userId) =>
   db.one(sql`
-    select count(*) as unread_count from notifications where user_id = ${userId} and read_at is null`);
+    select count(*) as unread_count from notifications n
+    where user_id = ${userId} and ${isUnread(clock.now())}`);
 
 export async function listInbox(ctx, userId, { limit, cursor }) {
+  const now = ctx.clock.now();
   const [rows, unread] = await Promise.all([
     ctx.db.all(sql`
-      select ${WITH_SUBJECTS} from notifications n
+      select ${WITH_SUBJECTS}, ${isUnread(now)} as is_unread from notifications n
       where user_id = ${userId}
         ${afterCursor(cursor, sql`created_at, seq`, 'desc')}
       order by created_at desc, seq desc limit ${limit + 1}`),
     countUnread(ctx, userId),
   ]);
   const page = toPage(rows, limit, ({ createdAt, seq }) => [createdAt, seq]);
-  const now = ctx.clock.now();
-  return { ...page, items: page.items.map((row) => present(row, now).notification), ...unread };
+  const items = page.items.map((row) => ({
+    ...present(row, now).notification,
+    readAt: row.isUnread ? null : (row.readAt ?? row.createdAt),
+  }));
+  return { ...page, items, ...unread };
 }
 
 /** Marks the person's notifications that match the selection as read; all, for an empty one. */

@@ -69,7 +69,7 @@ describe('mail about my own spot', () => {
     const { owner, path, sam } = await promoteSomeone();
     await owner.patch(path, { venueLabel: 'Sample Hall' });
     const mail = (await mailAfter(2, sam)).find(({ subject }) => subject.startsWith('You’re in'));
-    assert.match(mail.text, /Where: Sample Hall/);
+    assert.match(mail.text, / at Sample Hall\./);
   });
 
   test('waits for a mail server that is down, and is checked again at each try', async () => {

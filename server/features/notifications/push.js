@@ -1,16 +1,17 @@
 import { oneAtATime } from '#core/oneAtATime.js';
 import { sql } from '#platform/sql.js';
 import { present } from './present.js';
+import { isUnread } from './prompts.js';
 import { WITH_SUBJECTS } from './subjects.js';
 
 const PEOPLE_PER_ROUND = 500;
 const MAX_CATCH_UP = 50;
 
-async function unreadSeqsOf({ db }, userIds) {
+async function unreadSeqsOf({ db, clock }, userIds) {
   const rows = await db.all(sql`
     select user_id, (
       select coalesce(json_agg(seq order by seq), '[]') from notifications n
-      where n.user_id = person.user_id and read_at is null) as seqs
+      where n.user_id = person.user_id and ${isUnread(clock.now())}) as seqs
     from unnest(${userIds}::uuid[]) person (user_id)`);
   return new Map(rows.map(({ userId, seqs }) => [userId, seqs]));
 }

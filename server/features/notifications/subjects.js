@@ -29,13 +29,13 @@ const ITEM = sql`
     'endsAt', iso(ends_at), 'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng,
     'venueLink', venue_link, 'isCancelled', status = 'cancelled', 'opensAt', iso(rsvp_opens_at),
     'closesAt', iso(rsvp_closes_at), 'waitlistCount', waitlist_count,
-    'rsvpCount', rsvp_count, 'minimum', minimum,
+    'capacity', capacity, 'admission', admission, 'rsvpCount', rsvp_count, 'minimum', minimum,
     'datesLeft', case when n.facts ? 'seriesId' then (
       select count(*) from events where series_id = e.series_id and starts_at >= e.starts_at
         and status <> 'cancelled') end,
     'spot', (
       select json_build_object('size', plus_ones + 1, 'holdExpiresAt', iso(hold_expires_at),
-        'status', status, 'confirmed', confirmed, 'clashesWith', case
+        'status', status, 'confirmed', confirmed, 'isDeclined', declined_at is not null, 'clashesWith', case
           when n.kind in ('promoted', 'offer', 'turn_result') then ${clashOf(sql`n.user_id`)} end)
       from rsvps where event_id = e.id and person_id = n.user_id))
   from events e where e.id = ${ITEM_ID}

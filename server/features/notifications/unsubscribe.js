@@ -25,7 +25,7 @@ const params = z.object({
 async function checkLink(ctx, { userId, list, signature }) {
   const expected = (await loadSigner(ctx))(userId, list);
   if (!timingSafeEqual(Buffer.from(signature), Buffer.from(expected))) throw notFound('link');
-  if (list === NEWS_LIST) return 'the summary of new events in your groups';
+  if (list === NEWS_LIST) return 'mail about new events and RSVPs opening in your groups';
   const { name } = await ctx.db.one(sql`select name from groups where id = ${list}`);
   return `mail from the organizers of ${name}`;
 }

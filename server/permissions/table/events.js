@@ -65,6 +65,7 @@ export const events = {
   'DELETE /events/{id}/rsvp': row(signedInViewers, of('event')),
   'PUT /events/{id}/decline': row(members, ofNew('event')),
   'POST /events/{id}/confirm': row(participants, ofNew('event'), { alsoFine: 409 }),
+  'POST /events/{id}/nudge': row(organizers, ofNew('event')),
   'GET /events/{id}/rsvp-counts': row(organizers, of('event')),
   'POST /events/{id}/rsvps/several': row(
     organizers,

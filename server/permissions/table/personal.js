@@ -22,6 +22,7 @@ const unsubscribing = guessed(({ cast }) => ({
   list: 'news',
   signature: GUESS,
 }));
+const answering = guessed(() => ({ token: 'x'.repeat(64), answer: 'yes' }));
 
 export const personal = {
   'POST /auth/email-code': row(anyone, newAddress),
@@ -44,6 +45,9 @@ export const personal = {
   'POST /me/notifications/read': row(signedIn, () => ({ body: {} })),
   'GET /me/notification-prefs': row(signedIn),
   'PATCH /me/notification-prefs': row(signedIn, () => ({ body: { chat: true } })),
+  'GET /answer/{token}': answering,
+  'GET /answer/{token}/{answer}': answering,
+  'POST /answer/{token}/{answer}': answering,
   'GET /unsubscribe/{userId}/{list}/{signature}': unsubscribing,
   'POST /unsubscribe/{userId}/{list}/{signature}': unsubscribing,
 

@@ -1,5 +1,6 @@
 import { addMinutes, DAY, HOUR } from '#core/time.js';
 import { sql } from '#platform/sql.js';
+import { answerUrls } from '../../features/notices/answerLinks.js';
 import { NEWS_LIST, unsubscribeUrls } from '../../features/notices/mailingLists.js';
 import { LONDON } from '../client.js';
 import { uploadPicture } from '../pictures.js';
@@ -92,6 +93,7 @@ export async function createWorld(server) {
     name: lastPart(picture),
     list: NEWS_LIST,
     signature: lastPart((await unsubscribeUrls(server.ctx, NEWS_LIST))(member.id)),
+    token: (await answerUrls(server.ctx, member.id))(event.id, 'yes').split('/').at(-2),
     clientSecret,
     secret: lastPart((await member.get('/me/calendar')).url).replace('.ics', ''),
   };
@@ -99,8 +101,8 @@ export async function createWorld(server) {
   const before = addMinutes(startsAt, -DAY);
   // prettier-ignore
   const fields = {
-    token: await mailedToken(server, stranger.email),
-    ...LONDON, ...params, homeLat: LONDON.lat, homeLng: LONDON.lng, radiusKm: 25, limit: 1, q: 'Sample',
+    ...params, token: await mailedToken(server, stranger.email),
+    ...LONDON, homeLat: LONDON.lat, homeLng: LONDON.lng, radiusKm: 25, limit: 1, q: 'Sample',
     email: stranger.email, to: member.email, code: '000000', number: '4242', name: 'Sample name',
     activityType: 'soccer', activityTypes: ['soccer'], interests: ['soccer'],
     photoUrl: picture, coverUrl: picture, currency: 'GBP', timeZone: 'Europe/London',
@@ -124,7 +126,7 @@ export async function createWorld(server) {
       Object.fromEntries(
         [...path.matchAll(/([\w-]*)\/\{(.+?)\}/g)].map(([, things, name]) => [
           name,
-          name === 'id' ? items[things]?.id : params[name],
+          name === 'id' ? items[things]?.id : { answer: 'yes', ...params }[name],
         ]),
       ),
   };

@@ -78,6 +78,13 @@ async function commit(tx, outcome) {
     ),
   ]);
   if (writes.length > 0) tx.publish('events', event.id);
+  // An answer takes the date's prompt out of the unread count.
+  if (event.rsvpOpensAt || event.nudgedAt) {
+    tx.publish(
+      'inbox',
+      changed.flatMap(({ userId }) => userId ?? []),
+    );
+  }
   await watchMinimum(tx, event);
   if (money.length > 0 || event.priceCents > 0) {
     await settleEventMoney(tx, event, money);

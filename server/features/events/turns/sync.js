@@ -3,6 +3,7 @@ import { sql } from '#platform/sql.js';
 import { shortenPayments } from '../../ledger/ledger.js';
 import { notify } from '../../notices/notify.js';
 import { followFees } from '../duesFee.js';
+import { promptIfReached } from '../prompts.js';
 import { applyToQueue } from '../queue/entry.js';
 import { bySoonest } from '../scope.js';
 import { everyWeekNotices, readEveryWeekPlayers } from './players.js';
@@ -42,7 +43,7 @@ async function syncQueue(tx, { before, after }, { actorId, personIds }) {
 }
 
 /**
- * Brings the queues of one series' dates, or of one event, in line with what was just stored. Each
+ * Brings the queues and prompts of one series' dates, or of one event, in line with what was just stored. Each
  * of `dates` is `{ before, after }`, without `before` if it was added. The caller has locked the
  * series.
  */
@@ -57,4 +58,5 @@ export async function syncQueues(tx, dates, actorId) {
   const made = [];
   for (const date of inOrder) made.push(await syncQueue(tx, date, { actorId, personIds }));
   await notify(tx, everyWeekNotices(made.flat()));
+  await promptIfReached(tx, inOrder, actorId);
 }

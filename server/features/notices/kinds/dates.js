@@ -32,6 +32,7 @@ export const dateKinds = {
   },
   event_restored: {
     ...MY_SPOT,
+    isAnswerable: true,
     replaces: ['event_restored'],
     outdated: (s) => ifNotUpcoming(s) || (s.spot.status === 'cancelled' && ifSpotGone(s)),
     words: ({ item, spot }) => ({

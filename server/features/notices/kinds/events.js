@@ -36,6 +36,7 @@ const spotsOf = ({ size }) => (size > 1 ? `${size} spots` : 'A spot');
 export const eventKinds = {
   promoted: {
     ...MY_SPOT,
+    isAnswerable: true,
     replaces: ['rsvp_added'],
     outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifOver(s),
     words: ({ item, spot }) => ({
@@ -51,6 +52,7 @@ export const eventKinds = {
   },
   offer: {
     ...MY_SPOT,
+    isAnswerable: true,
     replaces: ['rsvp_added'],
     outdated: (s) =>
       ifCancelled(s) ||
@@ -85,6 +87,7 @@ export const eventKinds = {
   },
   rsvp_added: {
     ...MY_SPOT,
+    isAnswerable: true,
     replaces: ['rsvp_added', 'rsvp_removed'],
     outdated: (s) =>
       ifCancelled(s) ||
@@ -106,6 +109,7 @@ export const eventKinds = {
   },
   event_changed: {
     ...MY_SPOT,
+    isAnswerable: true,
     outdated: (s) => ifCancelled(s) || ifSpotGone(s) || ifUndone(s),
     words: ({ item, facts }) => ({
       title: `Changed: ${item.title}`,
@@ -127,6 +131,7 @@ export const eventKinds = {
     about: 'item',
     mail: 'own',
     toggle: 'reminders',
+    isAnswerable: true,
     outdated: (s) => ifCancelled(s) || unlessSpotIs(s, 'going') || ifNotUpcoming(s),
     words: ({ item }) => ({
       title: `Coming up: ${item.title}`,
@@ -143,17 +148,6 @@ export const eventKinds = {
       title: `New in ${group.name}: ${item.title}`,
       body: `${whenAndWhere(item)}${item.datesLeft > 1 ? `, and weekly for ${item.datesLeft} weeks` : ''}.`,
       link: `/event/${item.id}`,
-    }),
-  },
-  rsvp_opened: {
-    ...NEWS,
-    outdated: (s) =>
-      ifNotUpcoming(s) ||
-      (s.item.closesAt <= s.now && 'RSVPs have closed.') ||
-      (s.item.opensAt > s.now && 'RSVPs open later.'),
-    words: ({ item }) => ({
-      title: `RSVPs are open: ${item.title}`,
-      body: `${whenAndWhere(item)}.`,
     }),
   },
   date_skipped: {

@@ -2,6 +2,7 @@ import { dateKinds } from './dates.js';
 import { eventKinds } from './events.js';
 import { groupKinds } from './groups.js';
 import { marketKinds } from './market.js';
+import { promptKinds } from './prompts.js';
 import { turnKinds } from './turns.js';
 
 /**
@@ -14,13 +15,22 @@ import { turnKinds } from './turns.js';
  * - `replaces`: the kinds whose unread notices with the same link it takes the place of.
  * - `allowance`: `{ perDay }`, the most that one group mails one person. Kinds may share one object.
  * - `groupMail`: whether its mail obeys, and offers, unsubscribing from the group's organizers.
+ * - `isPrompt`: whether it asks members for an answer. Its mail obeys the `digest` toggle.
+ * - `isAnswerable`: whether its mail carries the links that answer its date.
  * - `onceADay`: whether a repeat within a day, with the same link and actor, goes unmailed.
  * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
  * - `words(subjects)`: its `{ title, body }` while it is true, and a `link` if that has moved.
  *
  * notifications/subjects.js says what the subjects hold.
  */
-export const KINDS = { ...eventKinds, ...turnKinds, ...dateKinds, ...marketKinds, ...groupKinds };
+export const KINDS = {
+  ...eventKinds,
+  ...promptKinds,
+  ...turnKinds,
+  ...dateKinds,
+  ...marketKinds,
+  ...groupKinds,
+};
 
 export function kindOf({ kind }) {
   if (!Object.hasOwn(KINDS, kind)) throw new Error(`Unknown kind of notification: ${kind}`);

@@ -22,6 +22,7 @@ const ITEM = {
   hostName: 'Olga',
   isCancelled: false,
   isOver: false,
+  capacity: 10,
   minimum: 8,
   rsvpCount: 6,
   heldCount: 0,
@@ -50,6 +51,7 @@ const FACTS = {
 const STATES = {
   item: [
     ITEM,
+    { ...ITEM, admission: 'turns', opensAt: inDays(1) },
     { ...ITEM, isCancelled: true },
     { ...ITEM, startsAt: inDays(-1), isOver: true },
     null,

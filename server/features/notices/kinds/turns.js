@@ -40,6 +40,7 @@ const RESULTS = {
 export const turnKinds = {
   turn_result: {
     ...MY_SPOT,
+    isAnswerable: true,
     outdated: (s) => ifCancelled(s) || unlessSpotIs(s, s.facts.status) || ifOver(s),
     words(subjects) {
       const { item, facts } = subjects;
