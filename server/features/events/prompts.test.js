@@ -145,7 +145,7 @@ test('an organizer prompts those with no answer once a day, and is told when tha
   const path = `/events/${dates[0].id}`;
   await rsvp(going, dates[0]);
   await decline(decliner, dates[0]);
-  await blocker.put(`/blocks/${owner.id}`);
+  await blocker.put(`/me/blocks/${owner.id}`);
   assert.equal((await owner.get(path)).nextNudgeAt, null);
 
   const answers = await Promise.all([nudge(owner, dates[0]), nudge(owner, dates[0])]);
