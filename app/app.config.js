@@ -24,6 +24,9 @@ const withoutRemotePush = (config) =>
     return entitled;
   });
 
+// The App Store wants a purpose for every such API that a library links, called or not.
+const neverAsked = (what) => `${PRODUCT_NAME} does not use ${what}, and never asks for this.`;
+
 module.exports = {
   name: PRODUCT_NAME,
   slug: 'activity-group-events',
@@ -37,7 +40,9 @@ module.exports = {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // Even an empty list is an entitlement, which a free Apple ID cannot sign.
+    associatedDomains:
+      linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -52,6 +57,7 @@ module.exports = {
     allowBackup: false,
     // Libraries ask for these. The system's photo picker needs no access to storage.
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -76,21 +82,28 @@ module.exports = {
         locationWhenInUsePermission: 'Your location is used to show groups and events near you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: neverAsked('motion data'),
       },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: 'Photos that you choose become your picture, a cover or a chat message.',
-        cameraPermission: false,
+        cameraPermission: neverAsked('the camera'),
         microphonePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/logo.png', color: '#9333EA' }],
     'expo-background-task',
-    ['expo-build-properties', { android: { usesCleartextTraffic: server?.protocol === 'http:' } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: server?.protocol === 'http:' },
+        // An app built with Xcode 27 stops at launch without it.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
   ],
 };

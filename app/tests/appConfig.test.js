@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 const APP = dirname(require.resolve('../package.json'));
@@ -13,14 +13,40 @@ function nativeSettings(serverUrl) {
     .modResults;
 }
 
+const LIBRARIES = Object.keys(require('../package.json').dependencies).map((name) =>
+  join(APP, '../node_modules', name),
+);
+
 /** Gradle adds these to the app's own. */
 function permissionsOfLibraries() {
-  return Object.keys(require('../package.json').dependencies).flatMap((name) => {
-    const path = join(APP, '../node_modules', name, 'android/src/main/AndroidManifest.xml');
+  return LIBRARIES.flatMap((library) => {
+    const path = join(library, 'android/src/main/AndroidManifest.xml');
     if (!existsSync(path)) return [];
     const uses = readFileSync(path, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g);
     return [...uses].map(([, permission]) => permission);
   });
+}
+
+const PURPOSE_OF_API = {
+  AVCaptureDevice: 'NSCameraUsageDescription',
+  CLLocationManager: 'NSLocationWhenInUseUsageDescription',
+  CMMotionActivityManager: 'NSMotionUsageDescription',
+  PHPhotoLibrary: 'NSPhotoLibraryUsageDescription',
+  AVAudioRecorder: 'NSMicrophoneUsageDescription',
+  CBCentralManager: 'NSBluetoothAlwaysUsageDescription',
+  CNContactStore: 'NSContactsUsageDescription',
+  EKEventStore: 'NSCalendarsUsageDescription',
+};
+
+/** The App Store refuses an upload that links one of those APIs and gives no purpose for it. */
+function purposesOfLibraries() {
+  const code = LIBRARIES.map((library) => join(library, 'ios'))
+    .filter(existsSync)
+    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
+    .filter((file) => /\.(swift|mm?)$/.test(file))
+    .map((file) => readFileSync(file, 'utf8'))
+    .join('\n');
+  return Object.entries(PURPOSE_OF_API).flatMap(([api, key]) => (code.includes(api) ? key : []));
 }
 
 const { android, ios } = nativeSettings('https://club.example.org');
@@ -52,8 +78,29 @@ const tests = {
   },
 
   ios() {
+    const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    test('every sensitive API that a library links has its purpose', () => {
+      expect([...asked].sort()).toEqual(purposesOfLibraries().sort());
+    });
+
+    test('the app has a scene, without which a build by Xcode 27 stops at launch', () => {
+      const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+      expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+        { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+      ]);
+    });
+
+    test('the system may run the background poll', () => {
+      expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
+      expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
+    });
+
+    test('a build without an HTTPS server has no entitlement', () => {
+      expect(nativeSettings('http://127.0.0.1:3000').ios.entitlements).toEqual({});
+    });
+
     test('the permissions are those for which the manual gives a reason', () => {
-      const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
       expect(asked.sort()).toEqual(withReasons(/NS\w+UsageDescription/g));
     });
 

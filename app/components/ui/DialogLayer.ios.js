@@ -8,8 +8,9 @@ export function DialogLayer({ label, onClose, children }) {
     AccessibilityInfo.announceForAccessibility(label);
   }, [label]);
 
+  // React Native's View does not pass `aria-modal` on to iOS.
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

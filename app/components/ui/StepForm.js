@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBackStep } from '../../hooks/useBackStep';
 import { growth, layout, space } from '../../styles/theme';
 import { Button } from './Button';
 import { FormError } from './Field';
@@ -37,6 +38,8 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const isLast = index === steps.length - 1;
   const next = () =>
     isLast ? form.submit() : form.check(fields, foresee?.(form.values)) && setWanted(index + 1);
+  const previous = () => form.busy || setWanted(index - 1);
+  useBackStep(index > 0 ? previous : null);
 
   const place = t('step', { step: index + 1, steps: steps.length });
   const header = (
@@ -55,12 +58,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
       <FormError message={form.error} />
       <View style={layout.buttons}>
         {index > 0 && (
-          <Button
-            kind="ghost"
-            label={t('back')}
-            disabled={form.busy}
-            onPress={() => setWanted(index - 1)}
-          />
+          <Button kind="ghost" label={t('back')} disabled={form.busy} onPress={previous} />
         )}
         <Button
           kind="gradient"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NameField } from '../../components/account/NameField';
 import { Button, confirm, FormError, Header, Loaded, Question, Screen } from '../../components/ui';
 import { useProfileForm } from '../../hooks/account/useProfile';
+import { useBackStep } from '../../hooks/useBackStep';
 import { useMeQuery } from '../../hooks/useSession';
 import { continueEntry } from '../../services/links';
 import { signOut } from '../../services/session';
@@ -30,6 +31,7 @@ export function OnboardingScreen() {
   async function giveUp() {
     if (await confirm(t('onboarding.giveUp', { returnObjects: true }))) signOut();
   }
+  useBackStep(giveUp);
 
   return (
     <Screen header={<Header close title={t('onboarding.title')} onBack={giveUp} />}>

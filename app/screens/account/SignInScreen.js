@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
 import { Landing } from '../../components/account/Landing';
+import { useBackStep } from '../../hooks/useBackStep';
 import { keepAwaitedAddress, readAwaitedAddress } from '../../services/destination';
 import { continueEntry, forgetDestination } from '../../services/links';
 import { adoptStoredSession } from '../../services/session';
@@ -40,15 +41,18 @@ export function SignInScreen({ navigation }) {
     go('email', claim?.email);
   }
 
+  const stepBack = { code: changeAddress, email: () => go('landing') }[step];
+  useBackStep(stepBack);
+
   if (step === 'code')
-    return <CodeStep email={email} ticket={unproved?.ticket} onBack={changeAddress} />;
+    return <CodeStep email={email} ticket={unproved?.ticket} onBack={stepBack} />;
   if (step === 'email') {
     return (
       <EmailStep
         email={readableEmail(email)}
         reason={unproved?.message}
         onSent={(address) => go('code', address)}
-        onBack={() => go('landing')}
+        onBack={stepBack}
       />
     );
   }
