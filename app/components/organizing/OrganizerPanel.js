@@ -1,18 +1,30 @@
-import { playersNeeded } from '@activity-group-events/core/queue/minimum.js';
+import { isShort, playersNeeded } from '@activity-group-events/core/queue/minimum.js';
 import { useTranslation } from 'react-i18next';
+import { useNudge } from '../../hooks/events/useEventWrites';
 import { Band } from '../ui';
 import { ActionTiles } from './ActionTiles';
 import { useDateActions } from './useDateActions';
 
-function Panel({ event, now }) {
+function ShortOfPlayers({ event, now }) {
   const { t } = useTranslation('organizing');
-  const { roster, message, callOff, restore, prompt, regulars, addWeeks, copy } = useDateActions(
+  const { button, againAt } = useNudge(event, now);
+  const needed = t('short', { count: playersNeeded(event) });
+  return (
+    <Band
+      text={againAt ? `${needed} ${t('promptedBefore')}` : needed}
+      action={button && { ...button, label: t('action.prompt') }}
+    />
+  );
+}
+
+function Panel({ event, now }) {
+  const { roster, message, callOff, restore, regulars, addWeeks, copy } = useDateActions(
     event,
     now,
   );
   return (
     <>
-      {prompt && <Band text={t('short', { count: playersNeeded(event) })} action={prompt} />}
+      {isShort(event, new Date(now).toISOString()) && <ShortOfPlayers event={event} now={now} />}
       <ActionTiles actions={[roster, message, callOff ?? restore, regulars, addWeeks, copy]} />
     </>
   );

@@ -1,7 +1,5 @@
-import { isShort } from '@activity-group-events/core/queue/minimum.js';
 import { DAY_MS } from '@activity-group-events/core/time.js';
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -10,7 +8,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useNudge, useRestore } from '../../hooks/events/useEventWrites';
+import { useRestore } from '../../hooks/events/useEventWrites';
 import { isDeletedOutright } from './describe';
 
 /** What an organizer can do to the date now, by name: a button's props, or nothing. */
@@ -18,7 +16,6 @@ export function useDateActions(event, now) {
   const { t } = useTranslation('organizing');
   const navigation = useNavigation();
   const restore = useRestore(event);
-  const nudge = useNudge(event);
   const { id: eventId, groupId, seriesId, status } = event;
   const [start, end] = [event.startsAt, event.endsAt].map(Date.parse);
 
@@ -43,13 +40,6 @@ export function useDateActions(event, now) {
       tone: 'success',
       disabled: restore.busy,
     }),
-    prompt: action(
-      isShort(event, new Date(now).toISOString()),
-      'prompt',
-      BellRing,
-      () => nudge.mutate(),
-      { disabled: nudge.isPending },
-    ),
     regulars: action(seriesId, 'regulars', Star, opens('Regulars')),
     addWeeks: action(seriesId, 'addWeeks', CalendarPlus, opens('AddWeeks')),
     copy: action(true, 'copy', Copy, opens('CreateEvent', { groupId, copy: eventId })),

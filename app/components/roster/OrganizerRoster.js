@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNudge } from '../../hooks/events/useEventWrites';
 import { useRosterCounts, useRosterList } from '../../hooks/events/useRoster';
-import { titleWithDay, windowAt } from '../events/describe';
+import { formatDeadline, titleWithDay, windowAt } from '../events/describe';
 import { useDateActions } from '../organizing/useDateActions';
 import { Button, Header, IconButton, Note, Screen, Text } from '../ui';
 import { AddPeopleSheet } from './AddPeopleSheet';
@@ -18,10 +18,10 @@ import { TickAll, ticksForAll } from './TickAll';
 import { WhoseSpotSheet } from './WhoseSpot';
 
 /** The list's one main action, pinned where the thumb is. */
-function useFooter({ event, now, list, query, counts }) {
+function useFooter({ event, now, list, query }) {
   const { t } = useTranslation('roster');
   const { restore } = useDateActions(event, now);
-  const nudge = useNudge(event);
+  const nudge = useNudge(event, now);
   if (event.status === 'cancelled')
     return (
       restore && (
@@ -29,9 +29,11 @@ function useFooter({ event, now, list, query, counts }) {
       )
     );
   if (query.items.length === 0) return null;
-  if (list === 'unanswered' && counts && ['open', 'not_open'].includes(windowAt(event, now))) {
-    const label = t('prompt', { count: counts.noAnswer });
-    return <Button online label={label} busy={nudge.isPending} onPress={nudge.mutate} />;
+  if (list === 'unanswered' && nudge.againAt) {
+    return <Note center>{t('promptAgain', { time: formatDeadline(nudge.againAt, now) })}</Note>;
+  }
+  if (list === 'unanswered' && nudge.button) {
+    return <Button label={t('prompt')} {...nudge.button} />;
   }
   const fields = list === 'going' ? ticksForAll(event, now) : [];
   return fields.length > 0 && <TickAll fields={fields} event={event} going={query} />;
@@ -58,7 +60,7 @@ export function OrganizerRoster({ event, now }) {
   const [sheet, setSheet] = useState(null);
   const query = useRosterList(event.id, list);
   const counts = useRosterCounts(event.id);
-  const footer = useFooter({ event, now, list, query, counts });
+  const footer = useFooter({ event, now, list, query });
   const opens = (Sheet, entry) => () => setSheet({ Sheet, entry });
   const canAdd =
     isAtPitch(event, new Date(now).toISOString()) ||

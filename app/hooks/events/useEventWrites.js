@@ -1,7 +1,8 @@
+import { promptRefusal } from '@activity-group-events/core/queue/prompts.js';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { refresh, setCached } from '../../services/cache';
+import { patchCached, refresh, setCached } from '../../services/cache';
 import { confirm, toast } from '../../stores/overlays';
 import { useAction, useApi } from '../useApi';
 import { eventViews } from './useEvent';
@@ -54,10 +55,21 @@ export function useRestore(event) {
   return { ask, busy: restore.isPending };
 }
 
-/** Prompts the members who have not answered. */
-export function useNudge(event) {
+/**
+ * Prompts the members who have not answered. `button` is its props while that is possible, and
+ * `againAt` the time when it next is, within a day of the last prompt. Needs the event's detail.
+ */
+export function useNudge(event, now) {
   const { t } = useTranslation('organizing');
-  return useAction(() => api.post(`/events/${event.id}/nudge`), {
-    onSuccess: ({ count }) => toast(t('prompted', { count })),
+  const path = `/events/${event.id}`;
+  const nudge = useAction(() => api.post(`${path}/nudge`), {
+    refreshes: [path],
+    onSuccess({ count, nextNudgeAt }) {
+      patchCached(event.id, { nextNudgeAt });
+      toast(t('prompted', { count }));
+    },
   });
+  if (promptRefusal(event, new Date(now).toISOString())) return {};
+  if (Date.parse(event.nextNudgeAt) > now) return { againAt: event.nextNudgeAt };
+  return { button: { online: true, disabled: nudge.isPending, onPress: () => nudge.mutate() } };
 }

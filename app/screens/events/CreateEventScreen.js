@@ -26,7 +26,11 @@ function NewEventForm({ group, copied, navigation }) {
     guard: true,
     schema: newEvent,
     initial: copied ? copiedValues(copied) : blankValues(group),
-    toInput: (values) => toEventInput(values, group.currency),
+    toInput: (values) => ({
+      ...toEventInput(values, group.currency),
+      // The copied times are in the original's zone, which may not be its pin's.
+      timeZone: copied && copied.lat === values.lat ? copied.timeZone : undefined,
+    }),
     async onSubmit(body) {
       const event = await post(group.id, body);
       haptics.success();
