@@ -1,11 +1,9 @@
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { trimLink } from '#core/links.js';
-import { PRODUCT_NAME } from '#core/product.js';
 import { createContext } from '#platform/context.js';
 import { applyConventions, sendError } from '#platform/http/conventions.js';
+import { describeApi } from '#platform/http/openApi.js';
 import { webApp } from '#platform/http/webApp.js';
 import { outboxJob } from '#platform/mail/outbox.js';
 import { authenticateRequests } from './features/accounts/authenticate.js';
@@ -48,13 +46,7 @@ export async function buildApp({ engine, config, mode, fastifyOptions }) {
   ctx.dueWork.add(outboxJob);
 
   applyConventions(app, ctx);
-  await app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      info: { title: PRODUCT_NAME, version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-  });
+  await describeApi(app, ctx.config);
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
     errorHandler: dropSocket,
