@@ -50,6 +50,11 @@ test('it serves the web app, with every script, font and picture that the page n
   }
 });
 
+test('it carries every file that putting it live needs', async () => {
+  const installed = join(folder, 'node_modules/activity-group-events/deploy');
+  assert.deepEqual(await readdir(installed), await readdir(new URL('../deploy', import.meta.url)));
+});
+
 test('it carries no tests, and brings in nothing that only builds the app', async () => {
   const files = await readdir(join(folder, 'node_modules/activity-group-events'), {
     recursive: true,

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { SetupError } from '#platform/setupError.js';
+import { rerunWithSettingsFile } from './live/settingsFile.js';
 
 const USAGE = `Usage: activity-group-events <command>
 
@@ -7,7 +8,9 @@ const USAGE = `Usage: activity-group-events <command>
                           try it out, with sample groups and stand-ins for mail and cards
   serve                   run it live, on PostgreSQL and SMTP, set by environment variables
 
-With the environment of serve:
+With the environment of serve, or else with /etc/activity-group-events.env:
+  check                   try the database, the mail server and PUBLIC_URL, and name each fault
+  backup FOLDER           dump the database into the folder, and keep the newest 10 dumps
   remove-group ID         delete a group, and cancel and refund what it has upcoming
   suspend ID | EMAIL      sign a person out and keep them out
   unsuspend ID | EMAIL    let them sign in again`;
@@ -16,6 +19,8 @@ With the environment of serve:
 const COMMANDS = {
   demo: './demo/command.js',
   serve: './live/serve.js',
+  check: './live/check/index.js',
+  backup: './live/backup.js',
   'remove-group': './live/operator.js',
   suspend: './live/operator.js',
   unsuspend: './live/operator.js',
@@ -41,6 +46,7 @@ function explain(error) {
 }
 
 try {
+  if (name !== 'demo' && name !== 'serve') rerunWithSettingsFile();
   const { run } = await import(COMMANDS[name]);
   await run(args, name);
 } catch (error) {

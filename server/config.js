@@ -2,6 +2,7 @@ import addressparser from 'nodemailer/lib/addressparser';
 import * as z from 'zod';
 import { email } from '#core/schemas/accounts.js';
 import { SetupError } from '#platform/setupError.js';
+import { encodeLogin } from './live/logins.js';
 
 const LOOPBACK = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
@@ -11,6 +12,7 @@ const ANDROID = ['ANDROID_PACKAGE', 'ANDROID_FINGERPRINTS'];
 
 const text = z.string();
 const address = (isFit) => text.refine((value) => URL.canParse(value) && isFit(new URL(value)));
+const withLogin = (schema) => text.transform(encodeLogin).pipe(schema);
 const isSecure = ({ protocol, hostname }) =>
   protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname));
 const secureAddress = address(isSecure);
@@ -22,7 +24,12 @@ const networks = z.enum(['loopback', 'linklocal', 'uniquelocal']);
 /** Each environment variable of a live server, and what it must be. */
 export const SETTINGS = {
   DATABASE_URL: [
-    text.regex(/^postgres(ql)?:\/\//),
+    // The address of a Unix socket has a user and no host, which URL refuses.
+    withLogin(
+      text
+        .regex(/^postgres(ql)?:\/\//)
+        .refine((value) => URL.canParse(value.replace('@/', '@host/'))),
+    ),
     'a PostgreSQL address, such as postgres://user:password@127.0.0.1/clubs',
   ],
   PUBLIC_URL: [
@@ -30,7 +37,7 @@ export const SETTINGS = {
     'the https address that people open, without a path, such as https://clubs.example.com',
   ],
   SMTP_URL: [
-    address(({ protocol, hostname }) => /^smtps?:$/.test(protocol) && hostname),
+    withLogin(address(({ protocol, hostname }) => /^smtps?:$/.test(protocol) && hostname)),
     'an SMTP address, such as smtps://user:password@mail.example.com',
   ],
   MAIL_FROM: [

@@ -3,9 +3,12 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { parseConnectionUrl } from 'nodemailer/lib/shared';
+import pg from 'pg';
 import { liveEnvironment } from '#testing/live.js';
 import { runProgram } from '#testing/process.js';
 import { readConfig, SETTINGS } from './config.js';
+import { parseSettings } from './live/settingsFile.js';
 
 const env = liveEnvironment('postgres://127.0.0.1/clubs', { url: 'smtp://127.0.0.1' });
 
@@ -32,6 +35,7 @@ test('every missing setting is named at once', () => {
 test('a wrong value is refused without being repeated', () => {
   for (const [name, value] of [
     ['DATABASE_URL', 'mysql://root:hunter2@127.0.0.1/clubs'],
+    ['DATABASE_URL', 'postgres://root:hunter2@127.0.0.1:port/clubs'],
     ['SMTP_URL', 'me:hunter2@mail.example.com'],
     ['PUBLIC_URL', 'http://town.example.com'],
     ['PUBLIC_URL', 'https://example.com/town'],
@@ -67,6 +71,62 @@ test('values are taken as people paste them, and the defaults are the safe ones'
   assert.equal(config.host, '127.0.0.1');
   assert.deepEqual(config.trustProxy, ['loopback']);
   assert.equal(config.fixedCode, undefined);
+});
+
+test('a password works as it was pasted, and also percent-encoded', () => {
+  const passwords = ['a#b', '123#b', '12/b', 'p@ss:w/?#', '100%', '5%ab', 'sp ace+ü€', `\\$'"&=`];
+  for (const password of passwords) {
+    for (const written of [password, encodeURIComponent(password)]) {
+      const { databaseUrl, smtp } = readConfig({
+        ...env,
+        DATABASE_URL: `postgres://clubs:${written}@127.0.0.1:5433/town?application_name=a`,
+        SMTP_URL: `smtp://me@example.com:${written}@127.0.0.1:587?requireTLS=true`,
+      });
+      const client = new pg.Client(databaseUrl);
+      assert.deepEqual([client.password, client.port, client.database], [password, 5433, 'town']);
+      assert.deepEqual(parseConnectionUrl(smtp.url), {
+        host: '127.0.0.1',
+        port: 587,
+        secure: false,
+        requireTLS: true,
+        auth: { user: 'me@example.com', pass: password },
+      });
+    }
+  }
+});
+
+test('a database address with a socket, or an @ in its query, is left as it is', () => {
+  for (const DATABASE_URL of [
+    'postgres://clubs@/clubs?host=/var/run/postgresql',
+    'postgres:///clubs?host=/var/run/postgresql',
+    'postgresql://127.0.0.1:5432/clubs?user=me@town&password=x',
+  ]) {
+    assert.equal(readConfig({ ...env, DATABASE_URL }).databaseUrl, DATABASE_URL);
+  }
+});
+
+test('the settings file is read as systemd reads it', () => {
+  const lines = [
+    '# A=0',
+    'B=a#b$c',
+    ` C = 'x\\y "z"' `,
+    'D="Town \\"A\\" <a@b>"',
+    'E=a\\\\b',
+    "F=''",
+  ];
+  assert.deepEqual(parseSettings(lines.join('\r\n')), {
+    B: 'a#b$c',
+    C: 'x\\y "z"',
+    D: 'Town "A" <a@b>',
+    E: 'a\\b',
+    F: '',
+  });
+});
+
+test('the shipped settings lack only what concerns mail', async () => {
+  const file = new URL('../deploy/activity-group-events.env', import.meta.url);
+  const shipped = parseSettings(await readFile(file, 'utf8'));
+  assert.deepEqual(namesAtFault(shipped), ['SMTP_URL', 'MAIL_FROM', 'OPERATOR_EMAIL']);
 });
 
 test('the manual lists every setting', async () => {

@@ -2,6 +2,7 @@ import { connectPostgres } from '#platform/database/postgres.js';
 import { createSmtpMailer } from '#platform/mail/smtp.js';
 import { SetupError } from '#platform/setupError.js';
 import { buildApp } from '../app.js';
+import { explainDatabaseFault } from './databaseFaults.js';
 import { drainOnClose } from './drain.js';
 import { limitRequests, limitSockets } from './limits.js';
 import { loggingOptions } from './logging.js';
@@ -16,8 +17,9 @@ async function openDatabase(url) {
   try {
     await engine.query('select 1');
   } catch (error) {
+    const { cause, remedy } = explainDatabaseFault(error);
     throw new SetupError(
-      `The database at DATABASE_URL cannot be opened: ${error.message || error.code}`,
+      `The database at DATABASE_URL cannot be opened: ${error.message || error.code}\n${cause} ${remedy}`,
     );
   }
   return engine;

@@ -17,7 +17,7 @@ const FAULTS = [
   [
     ({ code }) => code === 'EAUTH' || code === 'ENOAUTH',
     'The mail server refused the user name or password.',
-    'Correct them in SMTP_URL, with characters such as @ and # percent-encoded.',
+    'Correct them in SMTP_URL. If the password holds a %, write that as %25.',
   ],
   [
     ({ responseCode }) => responseCode === 530,
