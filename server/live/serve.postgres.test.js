@@ -146,7 +146,10 @@ test('while the database is away requests get a 503, and then all is as before',
       }
       const { code, output } = await runProgram(['serve'], env);
       assert.equal(code, 1);
-      assert.match(output, /^The database at DATABASE_URL cannot be opened: .*\n$/);
+      assert.match(
+        output,
+        /^The database at DATABASE_URL cannot be opened: .*\nNothing listens.*\n$/,
+      );
     },
   });
   await eventually(() => person.get('/me'));
