@@ -25,10 +25,10 @@ test('an organizer sets up a game that takes turns, and its weeks fill themselve
   await page.getByRole('radio', { name: 'Members', exact: true }).click();
   await field(page, 'Players needed (optional)').fill('5');
   await button(page, 'Post event').click();
-  await expect(page.getByText('Taking turns needs a limit on spots.')).toBeInViewport();
+  await expect(page.getByText('Not saved. Taking turns needs a limit on spots.')).toBeInViewport();
   await field(page, 'Spots').fill('3');
   await button(page, 'Post event').click();
-  await expect(page.getByText('cannot be more than the 3 spots')).toBeInViewport();
+  await expect(page.getByText('Not saved. The minimum cannot be more than the 3')).toBeInViewport();
   await checkScreen(page, 'new-event-minimum');
   await field(page, 'Players needed (optional)').fill('3');
   await page.getByRole('radio', { name: /^Take turns/ }).scrollIntoViewIfNeeded();

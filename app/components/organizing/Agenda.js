@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { space } from '../../styles/theme';
 import { Card, Divider, Loaded } from '../ui';
 import { Decisions } from './Decisions';
 import { NextDateCard, NextDateLine } from './NextDate';
@@ -14,7 +16,9 @@ function NextDates({ dates: [first, ...later], now }) {
           {later.map((date, index) => (
             <Fragment key={date.id}>
               {index > 0 && <Divider />}
-              <NextDateLine date={date} now={now} />
+              <View style={styles.line}>
+                <NextDateLine date={date} now={now} />
+              </View>
             </Fragment>
           ))}
         </Card>
@@ -37,3 +41,5 @@ export function Agenda({ groupId, query }) {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ line: { paddingVertical: space.xs } });

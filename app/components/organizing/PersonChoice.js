@@ -1,13 +1,11 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../services/haptics';
-import { colors, layout, size, space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import { Avatar, HiddenWhenNarrow, Note, Tap, Text } from '../ui';
+import { TickBox } from './TickBox';
 
 /** One person of a list from which several are chosen. The whole row is the checkbox. */
 export function PersonChoice({ person, hint, value, onChange, ...props }) {
-  const Box = value ? SquareCheck : Square;
   function toggle() {
     haptics.tap();
     onChange(!value);
@@ -28,7 +26,7 @@ export function PersonChoice({ person, hint, value, onChange, ...props }) {
         <Text variant="strong">{person.displayName}</Text>
         <Note variant="small">{hint}</Note>
       </View>
-      <Box size={size.icon} color={colors[value ? 'success' : 'muted']} />
+      <TickBox ticked={value} />
     </Tap>
   );
 }

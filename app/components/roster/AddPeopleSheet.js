@@ -68,7 +68,7 @@ export function AddPeopleSheet({ event, now, onClose }) {
       {people.length === 1 && event.maxPlusOnes > 0 && (
         <Stepper label={t('add.plusOnes')} max={event.maxPlusOnes} {...form.field('plusOnes')} />
       )}
-      <FormError message={form.error} />
+      {!form.errors.people && <FormError message={form.error} />}
       <Button
         online
         label={t('add.confirm', { count: people.length })}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, growth, layout, space } from '../../styles/theme';
 import { Tap, Text, useIsNarrow } from '../ui';
 
-/** The roster's four lists. Each count stands above its name, so that all fit a small phone. */
-export function ListTabs({ counts, value, onChange }) {
+/** The roster's lists. Each count stands above its name, so that all fit a small phone. */
+export function ListTabs({ lists, counts, value, onChange }) {
   const { t } = useTranslation('roster');
   const cramped = useIsNarrow();
   const sizes = {
@@ -15,7 +15,8 @@ export function ListTabs({ counts, value, onChange }) {
   };
   return (
     <View role="tablist" style={styles.bar}>
-      {Object.entries(sizes).map(([list, size]) => {
+      {lists.map((list) => {
+        const size = sizes[list];
         const name = t(`list.${list === 'waiting' && counts?.asked > 0 ? 'asked' : list}`);
         const selected = list === value;
         const text = { color: selected ? 'text' : 'muted', maxFontSizeMultiplier: growth.inBars };

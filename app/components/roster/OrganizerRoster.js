@@ -56,7 +56,15 @@ function Tally({ event, counts }) {
 
 export function OrganizerRoster({ event, now }) {
   const { t } = useTranslation('roster');
-  const [list, setList] = useState('going');
+  const [chosen, setChosen] = useState('going');
+  // A date that is called off waits for no answers.
+  const lists = [
+    'going',
+    'waiting',
+    'declined',
+    ...(event.status === 'cancelled' ? [] : ['unanswered']),
+  ];
+  const list = lists.includes(chosen) ? chosen : 'going';
   const [sheet, setSheet] = useState(null);
   const query = useRosterList(event.id, list);
   const counts = useRosterCounts(event.id);
@@ -79,7 +87,7 @@ export function OrganizerRoster({ event, now }) {
         )}
         <IconButton icon={Ellipsis} label={t('more.title')} onPress={opens(MoreSheet)} />
       </Header>
-      <ListTabs counts={counts} value={list} onChange={setList} />
+      <ListTabs lists={lists} counts={counts} value={list} onChange={setChosen} />
     </>
   );
   const renderEntry = (entry) => (

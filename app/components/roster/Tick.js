@@ -1,13 +1,11 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../services/haptics';
-import { colors, layout, size, space } from '../../styles/theme';
+import { layout, size, space } from '../../styles/theme';
+import { TickBox } from '../organizing/TickBox';
 import { Tap, Text } from '../ui';
 
 /** A captioned checkbox, narrow enough for two to sit beside a person's name. */
 export function Tick({ caption, name, value, onChange }) {
-  const Box = value ? SquareCheck : Square;
   const tone = value ? 'success' : 'muted';
   function toggle() {
     haptics.tap();
@@ -22,7 +20,7 @@ export function Tick({ caption, name, value, onChange }) {
       onPress={toggle}
       style={styles.tick}
     >
-      <Box size={size.icon} color={colors[tone]} />
+      <TickBox ticked={value} />
       <Text variant="small" color={tone}>
         {caption}
       </Text>

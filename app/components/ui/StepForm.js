@@ -23,7 +23,8 @@ export const Question = ({ title, hint }) => (
 
 /**
  * A `useForm` form, asked one question at a time. A step's `content` may be `(next) => node`, and
- * its `foresee(values)` gives the faults that the server would find only after the last step.
+ * its `foresee(values)` gives the faults that the server would find only after the last step. One
+ * that `isLong` repeats a fault by its button, as the field may be out of sight.
  */
 export function StepForm({ title, form, steps, submitLabel, onClose }) {
   const { t } = useTranslation();
@@ -34,13 +35,14 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   if (faulty >= 0 && faulty < wanted) setWanted(faulty);
 
   const index = Math.min(wanted, steps.length - 1);
-  const { title: question, hint, fields = [], foresee, content } = steps[index];
+  const { title: question, hint, fields = [], foresee, isLong, content } = steps[index];
   const isLast = index === steps.length - 1;
   const next = () =>
     isLast ? form.submit() : form.check(fields, foresee?.(form.values)) && setWanted(index + 1);
   const previous = () => form.busy || setWanted(index - 1);
   useBackStep(index > 0 ? previous : null);
 
+  const fault = isLong && fields.map((name) => form.errors[name]).find(Boolean);
   const place = t('step', { step: index + 1, steps: steps.length });
   const header = (
     <>
@@ -55,7 +57,7 @@ export function StepForm({ title, form, steps, submitLabel, onClose }) {
   );
   const footer = (
     <>
-      <FormError message={form.error} />
+      <FormError message={form.error ?? (fault && t('notSaved', { fault }))} />
       <View style={layout.buttons}>
         {index > 0 && (
           <Button kind="ghost" label={t('back')} disabled={form.busy} onPress={previous} />

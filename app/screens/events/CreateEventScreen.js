@@ -69,7 +69,7 @@ function NewEventForm({ group, copied, navigation }) {
   const others = Object.keys(newEvent.shape).filter(
     (name) => !steps.some(({ fields }) => fields.includes(name)),
   );
-  steps.push(step('spots', others, <SpotFields form={form} group={group} />));
+  steps.push({ ...step('spots', others, <SpotFields form={form} group={group} />), isLong: true });
   return (
     <StepForm title={t('form.newTitle')} form={form} steps={steps} submitLabel={t('form.post')} />
   );

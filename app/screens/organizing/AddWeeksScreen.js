@@ -8,20 +8,21 @@ import { ItemGate } from '../../components/items/ItemScreen';
 import { NoForm, OrganizedSeries } from '../../components/organizing/OrganizedEvent';
 import { Stepper, Text, toast } from '../../components/ui';
 import { addWeeks, useSeries } from '../../hooks/organizing/useSeries';
+import { useClose } from '../../hooks/useClose';
 import { useForm } from '../../hooks/useForm';
-import { goBack } from '../../services/navigation';
 import { serverNow } from '../../stores/clock';
 import { formatDay } from '../../utils/dates';
 
 function AddWeeksForm({ event, series }) {
   const { t } = useTranslation('organizing');
+  const close = useClose();
   const form = useForm({
     schema: addedWeeks,
     initial: { weeks: Math.min(SUGGESTED_WEEKS, series.maxWeeks) },
     async onSubmit(body) {
       await addWeeks(event, body);
       toast(t('addWeeks.done', { count: body.weeks }));
-      goBack();
+      close();
     },
   });
   const { weeks: count } = form.values;

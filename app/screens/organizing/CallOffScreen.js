@@ -8,6 +8,7 @@ import { isDeletedOutright } from '../../components/organizing/describe';
 import { NoForm, OrganizedEvent } from '../../components/organizing/OrganizedEvent';
 import { Text, TextField, toast } from '../../components/ui';
 import { useEventWrites } from '../../hooks/events/useEventWrites';
+import { useClose } from '../../hooks/useClose';
 import { useForm } from '../../hooks/useForm';
 import { useNow } from '../../hooks/useNow';
 import { goBack } from '../../services/navigation';
@@ -27,6 +28,7 @@ function CallOffForm({ event, now, navigation }) {
   const { callOff } = useEventWrites();
   const isDeleted = isDeletedOutright(event);
   const words = isDeleted ? 'delete' : 'callOff';
+  const close = useClose();
   const form = useForm({
     guard: true,
     schema: cancellation,
@@ -35,9 +37,8 @@ function CallOffForm({ event, now, navigation }) {
       const beneath = navigation.getState().routes.at(-2);
       await callOff(event, body, form.values.scope);
       toast(t(`${words}.done`, { title: event.title }));
-      if (navigation.isFocused()) goBack();
-      // That screen has nothing left to show.
-      if (isDeleted && beneath?.params?.eventId === event.id) goBack();
+      // A deleted event's own screen has nothing left to show.
+      if (close() && isDeleted && beneath?.params?.eventId === event.id) goBack();
     },
   });
   const effects = effectsOf(event, form.values.scope === 'following', now);

@@ -5,14 +5,15 @@ import { EditForm } from '../../components/fields/EditForm';
 import { OrganizedEvent } from '../../components/organizing/OrganizedEvent';
 import { ChipGroup, Note, TextField, toast } from '../../components/ui';
 import { useEventWrites } from '../../hooks/events/useEventWrites';
+import { useClose } from '../../hooks/useClose';
 import { useForm } from '../../hooks/useForm';
-import { goBack } from '../../services/navigation';
 import { serverNow } from '../../stores/clock';
 
 function MessageForm({ event }) {
   const { t } = useTranslation('organizing');
   const { message } = useEventWrites();
   const { rsvpCount, waitlistCount, askedCount = 0 } = event;
+  const close = useClose();
   const form = useForm({
     guard: true,
     schema: eventMessage,
@@ -20,7 +21,7 @@ function MessageForm({ event }) {
     async onSubmit(body) {
       await message(event, body);
       toast(t('message.sent'));
-      goBack();
+      close();
     },
   });
   const counts = { going: rsvpCount, waiting: waitlistCount + askedCount, all: undefined };
