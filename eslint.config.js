@@ -94,7 +94,6 @@ export default [
   },
   {
     files: ['app/{screens,components,navigation}/**/*.js'],
-    ignores: ['app/{screens,components}/following/**'],
     rules: forbidPatterns(NOT_IN_THE_APP, {
       regex: '/services/api$|/hooks/useApi$|^@tanstack/react-query$',
       message: 'Call the hook of the resource, in app/hooks, which knows its paths.',

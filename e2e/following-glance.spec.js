@@ -117,6 +117,25 @@ test('tonight’s game stays until it ends, and a called-off one stays struck th
   await expect(nextGameOf(page)).toBeHidden();
 });
 
+test('my next game follows the waitlist, and gives way when I drop out elsewhere', async ({
+  server,
+  sam,
+  clubWith,
+}) => {
+  const { page } = sam;
+  const { owner, post } = await clubWith(sam);
+  const [full, kim] = [await post({ capacity: 1 }), await server.person('Kim')];
+  for (const player of [owner, kim, sam.api]) await rsvp(player, full);
+  await rsvp(sam.api, await post({ title: 'Later game', startsAt: await server.inHours(24 * 9) }));
+  await page.goto('/following');
+  await expect(nextGameOf(page)).toContainText('2nd on the waitlist');
+  await cancelRsvp(kim, full);
+  await expect(nextGameOf(page)).toContainText('1st on the waitlist');
+  await cancelRsvp(sam.api, full);
+  await expect(nextGameOf(page)).toContainText('Later game');
+  await expect(rowOf(page, 'Five-a-side')).not.toContainText('on the waitlist');
+});
+
 test('an every-week player’s asks take two rows of My activities, until they ask for the rest', async ({
   server,
   sam,

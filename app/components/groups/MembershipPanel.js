@@ -13,12 +13,14 @@ import { useJoin, useLeave, useMute } from '../../hooks/groups/useMembership';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { colors, layout, radius, size, space, tint } from '../../styles/theme';
 import { formatDate } from '../../utils/dates';
-import { Band, Button, IconButton, Text } from '../ui';
+import { Band, Button, HiddenWhenNarrow, IconButton, Text } from '../ui';
 
 function Status({ icon: Icon, tone, text }) {
   return (
     <View role="status" style={[styles.status, { backgroundColor: tint(colors[tone], 0.1) }]}>
-      <Icon size={size.icon} color={colors[tone]} />
+      <HiddenWhenNarrow>
+        <Icon size={size.icon} color={colors[tone]} />
+      </HiddenWhenNarrow>
       <Text variant="strong" color={tone} style={layout.shrink}>
         {text}
       </Text>

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useNow } from '../useNow';
+import { useWatch } from '../useSocket';
 import { useMyActivities } from './useMyActivities';
 
 /** The soonest event that I am on. One that I am going to counts until it ends. */
@@ -6,5 +8,9 @@ export function useNextGame() {
   const now = useNow();
   const isAhead = ({ myRsvp, startsAt, endsAt }) =>
     myRsvp && now < Date.parse(myRsvp.status === 'going' ? endsAt : startsAt);
-  return useMyActivities('upcoming').items.find(({ event }) => event && isAhead(event))?.event;
+  const focused = useIsFocused();
+  const { items } = useMyActivities('upcoming', { subscribed: focused });
+  const game = items.find(({ event }) => event && isAhead(event))?.event;
+  useWatch(focused && game ? `event:${game.id}` : null);
+  return game;
 }
