@@ -57,6 +57,24 @@ test('each kind of link shows its summary before any script, and the app keeps i
   }
 });
 
+test('an event’s venue and group stay in place when the app takes over', async ({
+  page,
+  account,
+  server,
+  spot,
+}) => {
+  const { event } = await newClub({ account, server, spot });
+  const startApp = await openWithoutApp(page, `/event/${event.id}`);
+  async function corner(text) {
+    const { x, y } = await page.getByText(text, { exact: true }).first().boundingBox();
+    return [x, y];
+  }
+  const corners = () => Promise.all(['Sample Park', 'Sunday Five'].map(corner));
+  const before = await corners();
+  await startApp();
+  expect(await corners()).toEqual(before);
+});
+
 test('a tap on RSVP before the script has come is kept', async ({
   person,
   account,

@@ -21,7 +21,7 @@ function tagsOf(event, isMember, now, t) {
   return [
     mine,
     underWay(event, now) ?? (!mine && window !== 'not_open' && shutState(event, now)),
-    headcount(event, now),
+    (event.capacity !== null || event.rsvpCount > 0) && headcount(event, now),
     shortfall(event, now),
     showsTerms && priceCents > 0 && { label: money(priceCents, currency), tone: 'success' },
     showsTerms && isLimited && { label: t(`audience.${audience}`), tone: 'muted' },

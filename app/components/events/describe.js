@@ -96,7 +96,7 @@ export function headcount(event, now) {
   if (windowAt(event, now) === 'not_open' && askedCount > 0 && event.admission === 'turns') {
     return { label: playing('count.asked', { count: askedCount }), tone: 'accent' };
   }
-  if (capacity === null) return rsvpCount > 0 ? fullness(event) : null;
+  if (capacity === null) return fullness(event);
   const label = playing('count.of', { taken: rsvpCount, capacity });
   return { label, tone: spotsLeft > 0 ? 'accent' : 'muted' };
 }

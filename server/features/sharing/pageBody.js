@@ -27,7 +27,7 @@ const STYLE = `<style>
   color: #DD74F1; font: 11px/15px Montserrat-Bold, system-ui; letter-spacing: 0.5px; text-transform: uppercase }
 #summary .host { display: flex; gap: 12px }
 #summary .host::before { content: ''; flex: none; width: 44px; height: 44px; border-radius: 50%; background: #DD74F126 }
-#summary .host p { padding-top: 3.5px }
+#summary .host p { margin-top: 3.5px }
 #summary svg { flex: none; width: 40px; height: 40px; padding: 10px; border-radius: 50%; background: #DD74F126;
   fill: none; stroke: #DD74F1; stroke-width: 2; stroke-linecap: round }
 #summary footer { padding: 12px 20px; border-top: 1px solid #B954EC38 }
