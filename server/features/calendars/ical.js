@@ -3,7 +3,7 @@ import { PRODUCT_NAME } from '#core/product.js';
 import { addressOf, hasPlacedPin } from '#core/venues.js';
 import { escapeText, fold, toDateTime } from './lines.js';
 
-const TEXTS_AT_A_TIME = 100;
+const ENTRIES_AT_A_TIME = 200;
 
 // SEQUENCE must rise with every change. Within one revision, a status moves on in this order.
 const STATUSES = ['TENTATIVE', 'CONFIRMED', 'CANCELLED'];
@@ -37,35 +37,38 @@ function sharedLines(text) {
   ];
 }
 
-const ownLines = ({ itemId, link, startsAt, endsAt, revision, status }, publicUrl, stamp) => [
-  ` ${fold(escapeText(publicUrl + link))}`,
-  fold(`URL:${publicUrl}${link}`),
-  `UID:${itemId}@activity-group-events`,
-  `SEQUENCE:${revision * STATUSES.length + STATUSES.indexOf(status)}`,
-  `DTSTAMP:${stamp}`,
-  `DTSTART:${toDateTime(startsAt)}`,
-  endsAt && `DTEND:${toDateTime(endsAt)}`,
-  `STATUS:${status}`,
-  'END:VEVENT',
-];
+/** A date's `link` is one of our paths, which needs no escaping. */
+function ownLines(date, { publicUrl, escapedUrl, stamp }) {
+  const [start, itemId, link, revision, status, end] = date.split(' ');
+  return [
+    ` ${fold(escapedUrl + link)}`,
+    fold(`URL:${publicUrl}${link}`),
+    `UID:${itemId}@activity-group-events`,
+    `SEQUENCE:${revision * STATUSES.length + STATUSES.indexOf(status)}`,
+    `DTSTAMP:${stamp}`,
+    `DTSTART:${start}`,
+    end && `DTEND:${end}`,
+    `STATUS:${status}`,
+    'END:VEVENT',
+  ];
+}
 
 /**
  * Each of `texts` is a title, description and venue, with the `dates` that have them. Times are in
  * UTC, which calendar programs show in their reader's zone.
  */
-export async function writeCalendar({ config, clock }, name, texts) {
-  const stamp = toDateTime(clock.now());
+export async function writeCalendar({ config: { publicUrl }, clock }, name, texts) {
+  const common = { publicUrl, escapedUrl: escapeText(publicUrl), stamp: toDateTime(clock.now()) };
   const entries = [];
-  for (const [n, text] of texts.entries()) {
-    // Other people's requests get their turn in between.
-    if (n % TEXTS_AT_A_TIME === 0) await setImmediate();
+  for (const text of texts) {
     const shared = toBytes(sharedLines(text));
-    for (const date of text.dates) {
-      const own = toBytes(ownLines(date, config.publicUrl, stamp));
-      entries.push({ order: date.startsAt + date.itemId, parts: [shared, own] });
+    for (const date of text.dates.split(',')) {
+      // Other people's requests get their turn in between.
+      if (entries.length % ENTRIES_AT_A_TIME === 0) await setImmediate();
+      entries.push({ date, parts: [shared, toBytes(ownLines(date, common))] });
     }
   }
-  entries.sort((a, b) => (a.order < b.order ? -1 : 1));
+  entries.sort((a, b) => (a.date < b.date ? -1 : 1));
   const head = [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
