@@ -54,8 +54,9 @@ test('with a tile server, the map shows its tiles and its credit', async ({ pers
   const config = await api.get('/config');
   const tiles = { tileUrl: `${server.url}/tiles/{z}/{x}/{y}.svg`, tileCredit: '© Test tiles' };
   await page.route('**/config', (route) => route.fulfill({ json: { ...config, ...tiles } }));
-  const asked = [];
+  const [asked, referrers] = [[], new Set()];
   await page.route('**/tiles/**', (route) => {
+    referrers.add(route.request().headers().referer);
     asked.push(/tiles\/(.*)\.svg/.exec(route.request().url())[1]);
     return route.fulfill({ contentType: 'image/svg+xml', body: PIXEL });
   });
@@ -65,6 +66,8 @@ test('with a tile server, the map shows its tiles and its credit', async ({ pers
   await expect(page.getByText('© Test tiles')).toBeVisible();
   // The tile of 60° N, 90° E at zoom 15.
   await expect.poll(() => asked).toContain('15/24576/9515');
+  // OpenStreetMap refuses a request that names no site, and a path may hold an invite's code.
+  expect([...referrers]).toEqual([`${server.url}/`]);
 });
 
 test('a tap and a drag move a venue’s pin, and the map stays still', async ({ person, server }) => {

@@ -17,11 +17,20 @@ import season from './en/season.json';
 
 const [device] = getLocales();
 
-/** How this person writes numbers. The device's own tag may be one that Intl rejects. */
-export const locale = [device.languageCode ?? 'en', device.regionCode].filter(Boolean).join('-');
+/** Null for what a device may report and Intl rejects, such as the language "C" or "en_US". */
+function localeOf(language, region) {
+  try {
+    return Intl.getCanonicalLocales(region ? `${language ?? 'en'}-${region}` : language)[0];
+  } catch {
+    return null;
+  }
+}
+
+/** How this person writes numbers. */
+export const locale = localeOf(device.languageCode, device.regionCode) ?? 'en';
 
 /** English day and month names, in the order and with the clock of the person's region. */
-export const dateLocale = `en-${device.regionCode ?? 'GB'}`;
+export const dateLocale = localeOf('en', device.regionCode || 'GB') ?? 'en-GB';
 
 export const i18n = createInstance();
 

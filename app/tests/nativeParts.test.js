@@ -85,6 +85,42 @@ test('the card page opens without the session, and the app learns of the payment
   await phone.see('You’re registered');
 });
 
+async function phoneOnCardPage() {
+  const listing = await (await market.openShop(server)).listing();
+  const phone = await phoneOf(await server.person('Sam'), `/checkout/listing/${listing.id}`);
+  await phone.tap(/^Pay /);
+  await viewOf(phone, 'RNCWebView');
+  return phone;
+}
+
+test('Back on the card page returns to the order, from which the payment goes on', async () => {
+  const phone = await phoneOnCardPage();
+  if (phone.device.platform === 'android') phone.pressBack();
+  else await phone.tap('Back');
+
+  await phone.tap(/^Pay /);
+  await viewOf(phone, 'RNCWebView');
+});
+
+test('the card page opens a bank’s app that the system will not say it has', async () => {
+  const phone = await phoneOnCardPage();
+  const { Linking, NativeModules } = require('react-native');
+  const loads = (NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier = jest.fn());
+  Linking.canOpenURL = async () => false;
+  Linking.openURL = jest.fn(async (url) => {
+    if (!url.startsWith('mybank:')) throw new Error(`Unable to open URL: ${url}`);
+  });
+  const page = await viewOf(phone, 'RNCWebView');
+  const urls = ['https://bank.example/3ds', 'about:srcdoc', 'mybank://confirm', 'other://confirm'];
+  for (const url of urls) {
+    phone.fire(page, 'onShouldStartLoadWithRequest', { nativeEvent: { url, lockIdentifier: 1 } });
+  }
+
+  expect(loads.mock.calls.map(([isLoaded]) => isLoaded)).toEqual([true, true, false, false]);
+  expect(Linking.openURL.mock.calls.flat()).toEqual(urls.slice(2));
+  await phone.see(/That app isn’t on this phone/);
+});
+
 test('the provider’s answer comes back through the app’s scheme, and signs the person in', async () => {
   const phone = createPhone();
   phone.device.inBrowser = async (url) => {

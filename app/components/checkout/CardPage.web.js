@@ -1,28 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStable } from '../../hooks/useStable';
+import { fenceFrameHistory } from './frameHistory';
 
 const FILL = { flex: 1, width: '100%', border: 0 };
 
-/** How far the frame has gone from its first page. A processor's own site does not tell. */
-const stepsOf = (frame) =>
-  frame.contentDocument && frame.contentWindow.navigation?.currentEntry?.index;
-
-export function CardPage({ url }) {
+/** `onBack` is called when the browser's Back leaves the frame's first page. */
+export function CardPage({ url, onBack }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
-  const frame = useRef(null);
+  const stepBack = useStable(onBack);
 
-  // A frame's steps stay in the browser's history when it goes, where Back would stick on them.
-  useLayoutEffect(() => {
-    const element = frame.current;
+  useEffect(() => {
+    let fence;
+    // By then the navigator has put the payment into the address.
+    const timer = setTimeout(() => navigation.isFocused() && (fence = fenceFrameHistory(stepBack)));
     return () => {
-      const steps = stepsOf(element);
-      if (steps > 0 && navigation.isFocused()) queueMicrotask(() => globalThis.history.go(-steps));
+      clearTimeout(timer);
+      fence?.release();
+      if (navigation.isFocused()) fence?.rewind();
     };
-  }, [navigation]);
+  }, [navigation, stepBack]);
 
-  return (
-    <iframe ref={frame} title={t('checkout.cardPage')} src={url} allow="payment" style={FILL} />
-  );
+  return <iframe title={t('checkout.cardPage')} src={url} allow="payment" style={FILL} />;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../config';
 import { usePaymentUnderWay } from '../../hooks/market/usePayments';
+import { useBackStep } from '../../hooks/useBackStep';
 import { useOnline } from '../../hooks/useOnline';
 import { layout, space } from '../../styles/theme';
 import { Empty, FormError, Header, Loaded, Screen } from '../ui';
@@ -13,7 +14,7 @@ import { Confirmation } from './Confirmation';
 import { HoldTimer } from './HoldTimer';
 
 /** Offline, paying would end on a browser's error page. Hidden, the page keeps what was typed. */
-function ConnectedCardPage({ url }) {
+function ConnectedCardPage(props) {
   const { t } = useTranslation('market');
   const online = useOnline();
   const [hasOpened, setOpened] = useState(online);
@@ -22,7 +23,7 @@ function ConnectedCardPage({ url }) {
     <>
       {!online && <Empty icon={CloudOff} {...t('checkout.offline', { returnObjects: true })} />}
       <View style={online ? layout.fill : styles.hidden}>
-        {hasOpened && <CardPage url={url} />}
+        {hasOpened && <CardPage {...props} />}
       </View>
     </>
   );
@@ -35,8 +36,11 @@ function ConnectedCardPage({ url }) {
 export function PaymentStep({ paymentId, instead, onBack }) {
   const { t } = useTranslation('market');
   const query = usePaymentUnderWay(paymentId);
-  if (query.data?.status === 'succeeded') return <Confirmation payment={query.data} />;
-  if (instead && query.data?.isOpen === false && !query.data.paidAt) return instead;
+  const isPaid = query.data?.status === 'succeeded';
+  const isNeedless = instead && query.data?.isOpen === false && !query.data.paidAt;
+  useBackStep(isPaid || isNeedless ? null : onBack);
+  if (isPaid) return <Confirmation payment={query.data} />;
+  if (isNeedless) return instead;
 
   function body({ isOpen, status, itemType, holdExpiresAt, pageUrl }) {
     if (!isOpen) {
@@ -52,7 +56,7 @@ export function PaymentStep({ paymentId, instead, onBack }) {
           <HoldTimer until={holdExpiresAt} itemType={itemType} />
           <FormError message={status === 'failed' && t('checkout.declined')} />
         </View>
-        <ConnectedCardPage url={serverUrl(pageUrl)} />
+        <ConnectedCardPage url={serverUrl(pageUrl)} onBack={onBack} />
       </>
     );
   }

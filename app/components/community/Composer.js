@@ -1,11 +1,13 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useGrowingField } from '../../hooks/useGrowingField';
 import { colors, growth, layout, radius, size, space, typography } from '../../styles/theme';
 import { FormError, IconButton } from '../ui';
 
 /** A growing field for a form's `body`, with a send button. Its children go left of the field. */
 export function Composer({ form, label, sendLabel, online, onKeyPress, children }) {
   const { value, onChange, error } = form.field('body');
+  const growing = useGrowingField(value);
 
   return (
     <>
@@ -14,6 +16,7 @@ export function Composer({ form, label, sendLabel, online, onKeyPress, children 
         {children}
         <TextInput
           multiline
+          {...growing}
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={label}
@@ -48,8 +51,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.target,
     maxHeight: 3 * size.target,
-    // Browsers grow the field with this, as phones do by themselves.
-    fieldSizing: 'content',
     paddingHorizontal: space.md,
     paddingVertical: 10,
     borderWidth: 1,

@@ -24,7 +24,7 @@ test('opening a link changes nothing, and one press answers for that person and 
   assert.doesNotMatch(page.html, /<script|<b>/);
   assert.deepEqual(page.buttons, ['I’m in', 'Can’t go']);
   assert.deepEqual((await openLink(links['Can’t go'])).buttons, ['Can’t go', 'I’m in']);
-  assert.equal(page.headers.get('referrer-policy'), 'no-referrer');
+  assert.equal(page.headers.get('referrer-policy'), 'strict-origin');
   assert.equal(page.headers.get('cache-control'), 'no-store');
   assert.deepEqual(await states(), [
     [null, null],

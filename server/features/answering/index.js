@@ -45,7 +45,7 @@ export function answering(root, ctx) {
   }
 
   root.register(async (app) => {
-    // Its `Referrer-Policy: no-referrer` keeps the address from whatever the page links to.
+    // Its referrer policy keeps the path from whatever the page links to.
     await securePages(app, { scriptSrc: ["'none'"] });
     await app.register(formbody);
     app.addHook('onRequest', async (request, reply) => {

@@ -24,6 +24,8 @@ export const securePages = (app, directives) =>
   app.register(helmet, {
     // TLS belongs to the proxy, and the demo has none.
     strictTransportSecurity: false,
+    // Tile servers and processors want to know the site. A path may hold a secret.
+    referrerPolicy: { policy: 'strict-origin' },
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, ...directives } },
   });
 

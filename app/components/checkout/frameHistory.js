@@ -1,0 +1,31 @@
+/* global window */
+
+// Every page that a frame goes on to is a step in the browser's history. When the frame is removed,
+// Firefox drops those steps. Chromium and WebKit keep them, and Back would stick on each.
+
+/**
+ * Gives a frame's steps a history entry of their own, and calls `onBack` if the person goes back
+ * past it. `rewind()`, once the frame is gone, returns to the entry before. `release()` comes first.
+ */
+export function fenceFrameHistory(onBack) {
+  const { history, navigation } = window;
+  const state = { ...history.state, isBeforeFrame: false };
+  const key = navigation?.currentEntry.key;
+  history.replaceState({ ...state, isBeforeFrame: true }, '');
+  history.pushState(state, '');
+  const lengthAtStart = history.length;
+
+  const noticeBack = (event) => event.state?.isBeforeFrame && onBack();
+  window.addEventListener('popstate', noticeBack);
+
+  return {
+    release: () => window.removeEventListener('popstate', noticeBack),
+    rewind() {
+      // If the person goes elsewhere meanwhile, the browser calls this off, as it should.
+      if (navigation) return void navigation.traverseTo(key).committed.catch(() => {});
+      // Otherwise they are counted. A new entry cuts off any steps that the person went back over.
+      history.pushState(state, '');
+      history.go(lengthAtStart - history.length - 1);
+    },
+  };
+}
