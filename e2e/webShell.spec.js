@@ -6,7 +6,10 @@ const LATER_FILES = /_expo\/.*\/(laterScreens|libraries)-/;
 
 async function newEvent({ account, server, spot }) {
   const { api } = await account('Olga');
-  return server.event(api, await server.group(api, spot.at(2)), { title: 'Floodlit final' });
+  return server.event(api, await server.group(api, spot.at(2)), {
+    title: 'Floodlit final',
+    ...spot.at(3),
+  });
 }
 
 test('an event shows from the first file alone, and the rest works when it can be fetched', async ({
