@@ -6,8 +6,12 @@ import { advanceTo } from './turns.js';
 export const HOW_TO_PAY = 'Bank transfer to Sample FC, 00-00-00 00000000';
 
 /** A club with members of these names that takes fees at the venue, and shortcuts for its season. */
-export async function setUpSeason(server, names, { paymentInstructions = HOW_TO_PAY } = {}) {
-  const club = await clubOf(server);
+export async function setUpSeason(
+  server,
+  names,
+  { paymentInstructions = HOW_TO_PAY, ...fields } = {},
+) {
+  const club = await clubOf(server, fields);
   const { owner, group, path } = club;
   await owner.patch(path, { paymentInstructions });
   const season = {

@@ -1,5 +1,6 @@
 import { playersNeeded } from '@activity-group-events/core/queue/minimum.js';
 import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -8,11 +9,12 @@ import Users from 'lucide-react-native/icons/users';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../utils/dates';
+import { money } from '../../utils/money';
 import { Card, Divider, LinkRow, Section } from '../ui';
 import { nameDay } from './describe';
 
 /** Each is a line, and the screen where it is decided. */
-function decisionsOf({ short, ending, requestCount, reportCount, refundCount }, now, t) {
+function decisionsOf({ short, ending, requestCount, reportCount, refundCount, dues }, now, t) {
   const counted = (count, key, line) => count > 0 && { label: t(key, { count }), ...line };
   return [
     ...short.map((date) => ({
@@ -29,6 +31,16 @@ function decisionsOf({ short, ending, requestCount, reportCount, refundCount }, 
     }),
     counted(reportCount, 'groups:dashboard.openReports', { icon: Flag, screen: 'Reports' }),
     counted(refundCount, 'market:selling.requests', { icon: Undo2, screen: 'Payments' }),
+    dues.owesCents > 0 && {
+      icon: Banknote,
+      label: t('season:dues.line', { amount: money(dues.owesCents, dues.currency) }),
+      screen: 'Dues',
+    },
+    counted(dues.unplayedCount, 'season:dues.unplayedLine', {
+      icon: Banknote,
+      screen: 'Dues',
+      params: { list: 'unplayed' },
+    }),
     ...ending.map(({ id, title, startsAt, utcOffsetMinutes }) => ({
       icon: CalendarPlus,
       label: t('dashboard.ending', { title }),
@@ -48,7 +60,7 @@ export function Decisions({ groupId, dashboard, now }) {
     <Section title={t('dashboard.decisions')}>
       <Card flush>
         {decisions.map(({ screen, params, eventId, ...line }, index) => (
-          <Fragment key={screen + eventId}>
+          <Fragment key={line.label + eventId}>
             {index > 0 && <Divider />}
             <LinkRow
               tone="warning"

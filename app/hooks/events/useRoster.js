@@ -1,12 +1,10 @@
 import { MAX_AT_ONCE } from '@activity-group-events/core/schemas/events.js';
 import { api } from '../../services/api';
 import { patchCached, refresh } from '../../services/cache';
-import { saveCsv } from '../../services/saveFile';
+import { exportCsv } from '../../services/exportCsv';
 import { dayKey } from '../../utils/dates';
 import { useAction, useApi, usePaged } from '../useApi';
 import { eventViews, useEvent } from './useEvent';
-
-const BYTE_ORDER_MARK = '\uFEFF';
 
 const LISTS = {
   going: { list: 'going' },
@@ -32,14 +30,12 @@ export const useRosterCounts = (eventId) => useApi(countsPath(eventId)).data;
 export const refreshRoster = (event) => refresh(`/events/${event.id}`);
 
 export const useRosterExport = (event) =>
-  useAction(async () => {
-    // Reading the answer as text may drop the mark that Excel needs.
-    const csv = (await api.get(`${rosterPath(event.id)}.csv`)).replace(BYTE_ORDER_MARK, '');
-    await saveCsv(
+  useAction(() =>
+    exportCsv(
       `roster-${dayKey(event.startsAt, event.utcOffsetMinutes)}.csv`,
-      BYTE_ORDER_MARK + csv,
-    );
-  });
+      `${rosterPath(event.id)}.csv`,
+    ),
+  );
 
 /** The group's members whose name matches, to add some of them. */
 export const useMembersToAdd = (event, q) =>

@@ -18,6 +18,7 @@ export function useDashboard(groupId) {
   useLiveView('members', groupId, [path]);
   useLiveView('reports', groupId, [path]);
   useLiveView('payments', groupId, [path]);
+  useLiveView('dues', groupId, [path]);
   return query;
 }
 

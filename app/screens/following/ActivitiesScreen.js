@@ -7,6 +7,7 @@ import { AddToCalendar } from '../../components/following/AddToCalendar';
 import { YouOwe } from '../../components/season/YouOwe';
 import { Empty, IconButton, PagedList, Screen, Tabs, TopHeader } from '../../components/ui';
 import { useMyActivities } from '../../hooks/following/useMyActivities';
+import { refreshMyDues } from '../../hooks/season/useDues';
 import { goTo } from '../../services/navigation';
 import { withDatesFolded } from '../../utils/foldedDates';
 
@@ -49,6 +50,7 @@ export function ActivitiesScreen() {
         items={when === 'upcoming' ? upcoming : lists.past.items}
         renderItem={({ item }) => <ActivityRow activity={item} onUnfold={unfold} />}
         header={<YouOwe />}
+        onRefresh={() => Promise.all([lists[when].refetch(), refreshMyDues()])}
         getItemType={rowType}
         empty={
           <Empty

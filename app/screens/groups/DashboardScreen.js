@@ -1,5 +1,7 @@
 import { isOwner } from '@activity-group-events/core/access.js';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
@@ -86,6 +88,20 @@ function Dashboard({ group, agenda, navigation, onRefresh }) {
             label={t('dashboard.events')}
             hint={t('dashboard.eventsHint')}
             onPress={opens('EventDates')}
+          />
+          <Divider />
+          <LinkRow
+            icon={ClipboardCheck}
+            label={t('season:attendance.title')}
+            hint={t('season:attendance.linkHint')}
+            onPress={opens('Attendance')}
+          />
+          <Divider />
+          <LinkRow
+            icon={Banknote}
+            label={t('season:dues.title')}
+            hint={t('season:dues.linkHint')}
+            onPress={opens('Dues')}
           />
           <Divider />
           <LinkRow icon={Mail} label={t('dashboard.email')} onPress={opens('EmailMembers')} />

@@ -16,9 +16,9 @@ const AS_ROW = {
   unplayed: (entry) => ({ ...entry, key: `${entry.eventId} ${entry.personId}` }),
 };
 
-function Lists({ group, summary }) {
+function Lists({ group, summary, firstList }) {
   const { t } = useTranslation('season');
-  const [list, setList] = useState('players');
+  const [list, setList] = useState(Object.keys(AS_ROW).includes(firstList) ? firstList : 'players');
   const [openKey, setOpenKey] = useState(null);
   const query = useDuesList(group.id, list);
   const rows = query.items.map(AS_ROW[list]);
@@ -66,12 +66,14 @@ function Lists({ group, summary }) {
   );
 }
 
-function Dues({ group }) {
+function Dues({ group, firstList }) {
   const { t } = useTranslation('season');
   const query = useDuesSummary(group.id);
   return (
     <Screen scroll={false} header={<Header title={t('dues.title')} subtitle={group.name} />}>
-      <Loaded query={query}>{(summary) => <Lists group={group} summary={summary} />}</Loaded>
+      <Loaded query={query}>
+        {(summary) => <Lists group={group} summary={summary} firstList={firstList} />}
+      </Loaded>
     </Screen>
   );
 }
@@ -80,7 +82,7 @@ export function DuesScreen({ route }) {
   const { t } = useTranslation('season');
   return (
     <OrganizerGate groupId={route.params.groupId} title={t('dues.title')}>
-      {(group) => <Dues group={group} />}
+      {(group) => <Dues group={group} firstList={route.params.list} />}
     </OrganizerGate>
   );
 }

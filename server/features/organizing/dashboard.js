@@ -5,6 +5,7 @@ import { addMinutes } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { DATES_LEFT } from '../events/series/ending.js';
 import { waitingForOrganizer } from '../groups/read.js';
+import { duesSummary, summarizeDues } from '../season/balances.js';
 import { endsAfter, nextDatesOf, organizedDate } from './dates.js';
 
 const MOST_LISTED = 10;
@@ -25,6 +26,7 @@ export const dashboardReply = z.object({
     .array(namedDate.extend({ minimum: z.int(), rsvpCount: z.int() }))
     .describe('Dates within a day that lack players'),
   ending: z.array(namedDate).describe('The last date of each series that is running out'),
+  dues: duesSummary.pick({ owesCents: true, currency: true, unplayedCount: true }),
 });
 
 const countWaiting = ({ db }, groupId, userId) =>
@@ -53,11 +55,12 @@ const readEnding = ({ db, clock }, groupId) =>
     where status = 'scheduled' order by starts_at, id limit ${MOST_LISTED}`);
 
 export async function getDashboard(ctx, groupId, userId) {
-  const [dates, counts, short, ending] = await Promise.all([
+  const [dates, counts, short, ending, dues] = await Promise.all([
     nextDatesOf(ctx, groupId),
     countWaiting(ctx, groupId, userId),
     readShort(ctx, groupId),
     readEnding(ctx, groupId),
+    summarizeDues(ctx, groupId),
   ]);
-  return { dates, ...counts, short, ending };
+  return { dates, ...counts, short, ending, dues };
 }
