@@ -1,7 +1,7 @@
 import { refreshSoon } from '../../services/refreshSoon';
 import { useLiveView } from '../groups/useLiveView';
 import { useApi } from '../useApi';
-import { useFrame } from '../useSocket';
+import { useFrame, useMissedFrames } from '../useSocket';
 
 /** Refetches `path` when a date is posted or changed, or one of `dates` has a newer roster. */
 function useFollowDates(path, dates = []) {
@@ -28,6 +28,6 @@ export function useMyNextDates() {
   // A date comes within two days without any frame to say so.
   const dates = useApi(path, { refetchInterval: 60 * 60 * 1000 }).data?.items;
   useFollowDates(path, dates);
-  useFrame('ready', () => refreshSoon(path));
+  useMissedFrames(() => refreshSoon(path));
   return dates ?? [];
 }
