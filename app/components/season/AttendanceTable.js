@@ -43,8 +43,10 @@ export function AttendanceHead({ sort, onSort }) {
   );
   return (
     <View style={[styles.row, styles.head]}>
-      {column('name', layout.fill)}
-      {ATTENDANCE_COUNTS.map((name) => column(name, styles.cell))}
+      {column('name', styles.name)}
+      <View style={styles.counts}>
+        {ATTENDANCE_COUNTS.map((name) => column(name, styles.cell))}
+      </View>
     </View>
   );
 }
@@ -59,12 +61,14 @@ export function AttendanceRow({ record }) {
       aria-label={[record.displayName, ...counts].join(', ')}
       style={styles.row}
     >
-      <Text variant="label" numberOfLines={3} style={layout.fill}>
+      <Text variant="label" numberOfLines={3} style={styles.name}>
         {record.displayName}
       </Text>
-      {ATTENDANCE_COUNTS.map((name) => (
-        <Count key={name} record={record} name={name} variant="strong" style={styles.cell} />
-      ))}
+      <View style={styles.counts}>
+        {ATTENDANCE_COUNTS.map((name) => (
+          <Count key={name} record={record} name={name} variant="strong" style={styles.cell} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -88,9 +92,18 @@ export function AttendanceMeanings({ record }) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.listRow, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  row: {
+    ...layout.listRow,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: space.xs,
+  },
   head: { alignItems: 'stretch', paddingVertical: 0 },
-  cell: { width: 50 },
+  cell: { width: 46 },
+  // With little room, the counts go beneath the name.
+  name: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
+  counts: { flexDirection: 'row', marginLeft: 'auto' },
   column: { justifyContent: 'center', borderBottomWidth: 2, borderBottomColor: colors.clear },
   sorted: { borderBottomColor: colors.orchid },
 });
