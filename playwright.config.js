@@ -12,6 +12,12 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  // A run empties its projects' folders, and Chromium's runs beside that of the other two.
+  projects: [
+    { name: 'chromium', testIgnore: 'engines/playing.spec.js', outputDir: 'test-results/chromium' },
+    { name: 'webkit', testDir: 'e2e/engines', outputDir: 'test-results/webkit' },
+    { name: 'firefox', testDir: 'e2e/engines', outputDir: 'test-results/firefox' },
+  ],
   use: {
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 30_000,

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { availableParallelism, totalmem } from 'node:os';
 import { join } from 'node:path';
 import { startCluster } from '#testing/postgresCluster.js';
-import { findChromium, findPostgres } from '#testing/programs.js';
+import { findChromium, findFirefox, findPostgres, hasWebKit } from '#testing/programs.js';
 import { expo, installed, node, ROOT } from './programs.js';
 import { jest, nodeTests, playwright } from './runners.js';
 
@@ -18,6 +18,8 @@ const MOST_CORES = Math.ceil(CORES * 0.75);
 export const CORE_BUDGET = CORES + 1;
 
 const CHROMIUM = { name: 'Chromium', isFound: findChromium };
+const FIREFOX = { name: 'Firefox', isFound: findFirefox };
+const WEBKIT = { name: 'WebKitWebDriver, Xvfb or the en_GB locale', isFound: hasWebKit };
 const POSTGRES = { name: 'PostgreSQL', isFound: findPostgres };
 
 const testsIn = (folder) =>
@@ -56,6 +58,13 @@ function bundleForPhones(output) {
   return check(expo(['export', ...flags], { env: { CI: '1' }, stdio: [input, 'ignore', errors] }));
 }
 
+const inEngine = (project, name, needs) => ({
+  about: `the main job and payments in ${name}`,
+  needs,
+  usesWebApp: true,
+  run: (output) => playwright([`--project=${project}`, '--workers=1'], output),
+});
+
 /**
  * The longest first, which is the order of starting. `cores` is how many a suite keeps busy, if more
  * than one. `run({ stdio })` resolves to `{ passed, flaky, failed, skipped }`, or to some of them.
@@ -66,7 +75,7 @@ export const SUITES = {
     needs: CHROMIUM,
     usesWebApp: true,
     cores: MOST_CORES,
-    run: (output) => playwright([`--workers=${MOST_CORES}`], output),
+    run: (output) => playwright(['--project=chromium', `--workers=${MOST_CORES}`], output),
   },
   pglite: { about: 'the server on PGlite', cores: MOST_CORES, run: testOnPglite },
   postgres: { about: 'the server on PostgreSQL', needs: POSTGRES, cores: 2, run: testOnPostgres },
@@ -80,6 +89,8 @@ export const SUITES = {
     needs: POSTGRES,
     run: (output) => check(node(['drill/index.js', '--faults', '6'], output)),
   },
+  webkit: inEngine('webkit', 'WebKit', WEBKIT),
+  firefox: inEngine('firefox', 'Firefox', FIREFOX),
   package: {
     about: 'the installed tarball',
     usesWebApp: true,

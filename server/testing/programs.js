@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
@@ -27,3 +28,14 @@ export function findPostgres() {
 /** Debian keeps it off the PATH of all but root. */
 export const findExim = () =>
   ['/usr/sbin/exim4', '/usr/sbin/exim'].find((path) => existsSync(path));
+
+export const findFirefox = () => findOnPath('firefox-esr', 'firefox');
+
+export const findWebKitDriver = () => findOnPath('WebKitWebDriver');
+
+export const findXvfb = () => findOnPath('Xvfb');
+
+/** WebKit needs a display, and takes its language from a locale of the system. */
+export const hasWebKit = () =>
+  Boolean(findWebKitDriver() && findXvfb()) &&
+  execFileSync('locale', ['-a']).includes('en_GB.utf8');
