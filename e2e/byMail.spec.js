@@ -68,9 +68,10 @@ test('a player gets through a week by mail alone, never signed in', async ({ ser
   expect(await mailsOf(server, sam)).toEqual(before);
 });
 
-test('the installed web app leaves an answer link to the server', async ({ server, page }) => {
+test('the installed web app leaves an answer link to the server', async ({ server, person }) => {
+  const { page } = await person('Sam', {}, { serviceWorkers: 'allow' });
   await page.goto('/discover');
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   const response = await page.goto(`${server.url}/answer/cut-short/yes`);
   expect(response.fromServiceWorker()).toBe(false);
   await expect(page.getByRole('heading', { name: 'This link does not work' })).toBeVisible();

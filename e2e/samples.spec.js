@@ -55,3 +55,26 @@ test('a visitor who presses "Someone drops out" first is signed in, queued and p
   await onboard(page);
   await expect(myState(page, 'Going')).toBeVisible();
 });
+
+test('one person alone asks on the sample series, has its spots given out, and reads why', async ({
+  person,
+  server,
+  spot,
+}) => {
+  await server.api.post('/demo/samples', spot.at(0));
+  const { page } = await person('Sam');
+  await page.goto('/discover');
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page
+    .getByRole('button', { name: /Four-a-side in the cage/ })
+    .first()
+    .click();
+  await expect(page.getByText('12 have asked for 8 spots')).toBeVisible();
+  await checkScreen(page, 'samples-turns');
+
+  await button(page, 'Give out the spots').click();
+  await expect(myState(page, 'Going')).toBeVisible();
+  await expect(page.getByText('Your turn was 7th of 13')).toBeVisible();
+  await expect(button(page, 'Give out the spots')).toHaveCount(0);
+  await checkScreen(page, 'samples-turn-result');
+});

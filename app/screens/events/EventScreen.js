@@ -4,6 +4,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropOutButton } from '../../components/demo/DropOutButton';
+import { GiveOutButton } from '../../components/demo/GiveOutButton';
 import { ClashLink, clashOf } from '../../components/events/ClashLink';
 import { Deadlines } from '../../components/events/Deadlines';
 import { windowAt } from '../../components/events/describe';
@@ -68,6 +69,7 @@ function EventPage({ event, navigation, onRefresh }) {
       <AfterFirstDraw>
         <OrganizerPanel event={event} now={now} />
         {isScheduled && <DropOutButton event={event} />}
+        {awaitsTurns(event, now) && <GiveOutButton event={event} />}
         {event.status !== 'cancelled' && <Spots event={event} now={now} />}
         {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
         <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />

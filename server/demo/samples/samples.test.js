@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { startTestServer } from '#testing/server.js';
+import { setUpSeries } from '#testing/turns.js';
 import { CLUBS } from './clubs.js';
 import { plantStarterSamples } from './index.js';
 
@@ -104,6 +105,37 @@ test('when a sample person drops out, the one who waits is promoted and told', a
   assert.equal(roster.filter(({ displayName }) => displayName.startsWith('Player')).length, 2);
 });
 
+const turnsAt = async (place) =>
+  (await near('events', place)).find(({ admission }) => admission === 'turns');
+const giveOut = (event) => visitor.try.post(`/demo/events/${event.id}/give-out`);
+
+test('a sample series takes turns, and its past decides where a newcomer stands', async () => {
+  await plant(LISBON);
+  const date = await turnsAt(LISBON);
+  assert.equal((await giveOut(date)).body.code, 'nobody_asking');
+  const sam = await server.person();
+  await sam.put(`/groups/${date.groupId}/membership`);
+  await sam.put(`/events/${date.id}/rsvp`);
+  assert.equal((await giveOut(date)).status, 204);
+  const { myRsvp, waitlistCount } = await sam.get(`/events/${date.id}`);
+  // Behind two regulars and the four who missed out last week.
+  assert.deepEqual([myRsvp.status, myRsvp.turn.rank, waitlistCount], ['going', 7, 5]);
+  assert.equal((await giveOut(date)).body.code, 'no_sample_turns');
+
+  const past = await server.db.all(sql`
+    select count(*) filter (where r.status = 'going') as going, count(*) filter (where here) as here,
+      count(*) filter (where r.status = 'waitlist') as waiting
+    from events e join rsvps r on r.event_id = e.id
+    where e.series_id = ${date.seriesId} and e.ends_at < ${await server.now()} group by e.id`);
+  assert.deepEqual(past, Array(2).fill({ going: 8, here: 7, waiting: 4 }));
+});
+
+test('the spots of real organizers’ dates are not given out', async () => {
+  const { dates, players } = await setUpSeries(server, { members: 1 });
+  await players[0].put(`/events/${dates[0].id}/rsvp`);
+  assert.equal((await giveOut(dates[0])).body.code, 'no_sample_turns');
+});
+
 test('nobody drops out of a game of real people', async () => {
   const [olga, ana, ben] = await server.people(3);
   const game = await server.event(olga, await server.group(olga), { capacity: 1 });
@@ -126,6 +158,7 @@ test('a start months later finds a full game again, and has mailed no sample per
   for (const city of cities) await fullGameAt(city);
   assert.notEqual((await fullGameAt(KYOTO)).id, first.id);
   assert.equal((await near('groups', KYOTO)).length, CLUBS.length);
+  assert.equal((await turnsAt(KYOTO)).askedCount, 12);
 
   await server.advance(3 * DAY);
   await fullGameAt(KYOTO);

@@ -133,6 +133,7 @@ test('a prompt leaves the unread count once it is answered, called off or past',
   socket.close();
   await decline(players[1], dates[0]);
   await other.owner.delete(`/events/${other.dates[0].id}`);
+  await server.advance(0);
   assert.deepEqual(await prompted(), [false, false, true, false]);
   await advanceTo(server, dates[0].startsAt);
   assert.deepEqual(await prompted(), [false, false, false, false]);

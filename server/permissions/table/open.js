@@ -25,8 +25,10 @@ export const open = {
   'GET /demo/samples': row(anyone),
   'POST /demo/samples': row(anyone, () => ({ body: { lat: 48.86, lng: 2.35 } })),
   'GET /demo/events/{id}/drop-out': row(anyone, of('event')),
-  // It only ever cancels for sample people.
+  // These two only ever act for sample people.
   'POST /demo/events/{id}/drop-out': row(nobody, of('event'), { refusal: 409 }),
+  'GET /demo/events/{id}/give-out': row(anyone, of('event')),
+  'POST /demo/events/{id}/give-out': row(nobody, of('event'), { refusal: 409 }),
   'GET /demo/provider': row(anyone, () => ({ query: { state: 'sample' } })),
   'POST /demo/card': row(
     nobody,

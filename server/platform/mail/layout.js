@@ -5,7 +5,8 @@ const BUTTON =
   'display:inline-block;margin:0 8px 8px 0;padding:12px 24px;border:1px solid;border-radius:24px;color:#fff;font-weight:700;text-decoration:none';
 
 const HTML = `<!doctype html>
-<html lang="en"><body style="margin:0;padding:20px;background:#201925;color:#fff;font:16px/1.5 system-ui,sans-serif">
+<html lang="en"><head><meta name="viewport" content="width=device-width, initial-scale=1"><title>{{subject}}</title></head>
+<body style="margin:0;padding:20px;background:#201925;color:#fff;font:16px/1.5 system-ui,sans-serif">
 <div style="max-width:520px;margin:auto;padding:24px;border-radius:20px;background:#2A1E30">
 <p style="margin:0;color:#D453EC;font-weight:700">{{product}}</p>
 <h1 style="font-size:20px">{{subject}}</h1>
