@@ -134,6 +134,8 @@ test('my next game follows the waitlist, and gives way when I drop out elsewhere
   await cancelRsvp(sam.api, full);
   await expect(nextGameOf(page)).toContainText('Later game');
   await expect(rowOf(page, 'Five-a-side')).not.toContainText('on the waitlist');
+  await cancelRsvp(owner, full);
+  await expect(rowOf(page, 'Five-a-side')).toContainText('0/1');
 });
 
 test('an every-week player’s asks take two rows of My activities, until they ask for the rest', async ({

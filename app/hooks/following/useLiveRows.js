@@ -8,28 +8,34 @@ import { useFrame } from '../useSocket';
 // Rows that are only scrolled past are not worth a subscription.
 const viewabilityConfig = { minimumViewTime: 500 };
 
-/** Props for a list, which keep the spots of the events in view current. */
-export function useLiveRows() {
+/** Props for a list of `rows`, which keep the spots of the events in view current. */
+export function useLiveRows(rows) {
   const focused = useIsFocused();
-  const [inView, setInView] = useState([]);
+  // Places, since the list says nothing when another row takes a place that is in view.
+  const [places, setPlaces] = useState([]);
+  const topics = places
+    .map((place) => rows[place])
+    .filter((row) => focused && row?.itemType === 'event')
+    .map(({ itemId }) => `event:${itemId}`)
+    .join();
   const stops = useRef([]);
 
   useEffect(() => {
     const earlier = stops.current;
     // The new ones first, so that a row that stays in view stays watched.
-    stops.current = focused ? inView.map((id) => socket.watch(`event:${id}`)) : [];
+    stops.current = topics ? topics.split(',').map(socket.watch) : [];
     earlier.forEach((stop) => stop());
-  }, [focused, inView]);
+  }, [topics]);
   useEffect(() => () => stops.current.splice(0).forEach((stop) => stop()), []);
 
   useFrame('event', (frame) => {
-    if (!focused || !inView.includes(frame.id)) return;
+    if (!focused) return;
     patchCached(frame.id, ({ version }) => (version > frame.version ? {} : liveFields(frame)));
   });
 
-  const onViewableItemsChanged = useCallback(({ viewableItems }) => {
-    const events = viewableItems.filter(({ item }) => item?.itemType === 'event');
-    setInView(events.map(({ item }) => item.itemId));
-  }, []);
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }) => setPlaces(viewableItems.map(({ index }) => index)),
+    [],
+  );
   return { viewabilityConfig, onViewableItemsChanged };
 }

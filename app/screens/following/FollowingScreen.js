@@ -37,6 +37,7 @@ function Feed({ groups, nextGame }) {
   const inGroup = ({ groupId }) => !group || groupId === group.id;
   const isNarrowed = Boolean(group) || filter !== 'all';
   const items = isNarrowed ? feed.items : feed.items.filter(({ id }) => id !== nextGame?.id);
+  const rows = filter === 'all' ? withListingsRaised(items, listings.filter(inGroup)) : items;
   const counts = { new: news.filter(inGroup).length, listing: listings.filter(inGroup).length };
 
   function showAll() {
@@ -47,7 +48,7 @@ function Feed({ groups, nextGame }) {
   return (
     <PagedList
       query={feed}
-      items={filter === 'all' ? withListingsRaised(items, listings.filter(inGroup)) : items}
+      items={rows}
       getItemType={rowType}
       renderItem={renderRow}
       onRefresh={refreshFeed}
@@ -67,7 +68,7 @@ function Feed({ groups, nextGame }) {
           onShowAll={isNarrowed && showAll}
         />
       }
-      {...useLiveRows()}
+      {...useLiveRows(rows)}
     />
   );
 }
