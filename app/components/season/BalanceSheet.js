@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useDuesActions } from '../../hooks/season/useDues';
 import { useNow } from '../../hooks/useNow';
-import { formatAgo } from '../../utils/dates';
 import { money } from '../../utils/money';
 import { Button, confirm, Note, Sheet, toast } from '../ui';
+import { remindedOn } from './DuesRows';
 import { dayOf, OwedDate } from './OwedDate';
 
 /** One balance with its dates, to settle, waive or remind. A named guest has no `userId`. */
@@ -18,6 +18,8 @@ export function BalanceSheet({ group: { id, currency }, balance, onClose }) {
     toast(t(`${action}.done`, { name }));
   });
 
+  const settling = t('settle', { returnObjects: true, name, amount: money(owesCents, currency) });
+
   async function askToWaive(date) {
     const values = { name, date: dayOf(date, now), amount: money(date.owesCents, currency) };
     if (await confirm(t('waive', { returnObjects: true, ...values }))) waive.mutate(date.eventId);
@@ -28,23 +30,18 @@ export function BalanceSheet({ group: { id, currency }, balance, onClose }) {
       <Button
         online
         icon={Check}
-        label={t('settle.label', { amount: money(owesCents, currency) })}
+        label={settling.label}
         busy={settle.isPending}
-        onPress={() => settle.mutate(owesCents)}
+        onPress={async () => (await confirm(settling)) && settle.mutate(owesCents)}
       />
-      {remindedAt && (
-        <Note center variant="small">
-          {t('dues.remindAgain', { date: formatAgo(remindedAt, now) })}
-        </Note>
-      )}
-      {userId && !remindedAt && (
+      {userId && (
         <Button
           online
           kind="quiet"
           icon={Bell}
-          label={t('remind.label')}
+          label={remindedAt ? remindedOn(remindedAt) : t('remind.label')}
           busy={remind.isPending}
-          disabled={remind.isSuccess}
+          disabled={remindedAt !== null || remind.isSuccess}
           onPress={remind.mutate}
         />
       )}
@@ -65,7 +62,7 @@ export function BalanceSheet({ group: { id, currency }, balance, onClose }) {
           />
         </OwedDate>
       ))}
-      <Note variant="small">{t('settle.hint')}</Note>
+      <Note variant="small">{remindedAt && t('remind.hint')}</Note>
     </Sheet>
   );
 }

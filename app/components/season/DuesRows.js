@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDuesActions } from '../../hooks/season/useDues';
 import { useNow } from '../../hooks/useNow';
+import { i18n } from '../../locales/i18n';
 import { colors, layout, size } from '../../styles/theme';
-import { formatAgo } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { money } from '../../utils/money';
 import { Avatar, Button, confirm, HiddenWhenNarrow, Note, Tap, Text, toast } from '../ui';
 import { dayOf, titleAndParty } from './OwedDate';
+
+export const remindedOn = (time) =>
+  i18n.t('season:dues.reminded', {
+    date: formatDate(time, null, { day: 'numeric', month: 'short' }),
+  });
 
 function Person({ person, lines }) {
   return (
@@ -34,7 +40,7 @@ export function BalanceRow({ balance, currency, onPress }) {
   const { dates, remindedAt } = balance;
   const lines = [
     dates.length === 1 ? dayOf(dates[0], now) : t('dates', { count: dates.length }),
-    remindedAt && t('dues.reminded', { date: formatAgo(remindedAt, now) }),
+    remindedAt && remindedOn(remindedAt),
   ];
   return (
     <Tap style={styles.row} onPress={onPress}>
