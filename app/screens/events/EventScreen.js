@@ -21,6 +21,7 @@ import { ItemCover } from '../../components/items/ItemIntro';
 import { ItemAbout, ItemGate, ItemHeader } from '../../components/items/ItemScreen';
 import { MyReceipts } from '../../components/market/MyReceipts';
 import { OrganizerPanel } from '../../components/organizing/OrganizerPanel';
+import { HowToPay } from '../../components/season/HowToPay';
 import { AfterFirstDraw, Band, Card, LinkRow, Screen } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useEventClock } from '../../hooks/events/useEventClock';
@@ -73,6 +74,7 @@ function EventPage({ event, navigation, onRefresh }) {
         {event.status !== 'cancelled' && <Spots event={event} now={now} />}
         {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
         <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
+        <HowToPay instructions={event.paymentInstructions} />
         {isScheduled && <Deadlines event={event} now={now} />}
         {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
         <ItemCover url={event.groupCoverUrl} activityType={event.activityType} />
