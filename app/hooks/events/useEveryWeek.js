@@ -27,7 +27,12 @@ export function useEveryWeek(event) {
       count > 0 &&
       (await confirm({
         title: t('everyWeek.cancel.title', { count }),
-        body: t('everyWeek.cancel.body', { count }),
+        body: [
+          t('everyWeek.cancel.body', { count }),
+          event.priceCents > 0 && t('everyWeek.cancel.paid'),
+        ]
+          .filter(Boolean)
+          .join(' '),
         confirmLabel: t('everyWeek.cancel.yes', { count }),
         cancelLabel: t('everyWeek.cancel.no', { count }),
         icon: Repeat,
