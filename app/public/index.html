@@ -25,6 +25,7 @@
         background: #201925;
         color: #b8a5c4;
         color-scheme: dark;
+        scrollbar-color: #ffffff59 transparent;
       }
       #root {
         display: flex;

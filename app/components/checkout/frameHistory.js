@@ -8,7 +8,7 @@
  * past it. `rewind()`, once the frame is gone, returns to the entry before. `release()` comes first.
  */
 export function fenceFrameHistory(onBack) {
-  const { history, navigation } = window;
+  const { history, navigation, navigator } = window;
   const state = { ...history.state, isBeforeFrame: false };
   const key = navigation?.currentEntry.key;
   history.replaceState({ ...state, isBeforeFrame: true }, '');
@@ -23,7 +23,9 @@ export function fenceFrameHistory(onBack) {
     rewind() {
       // If the person goes elsewhere meanwhile, the browser calls this off, as it should.
       if (navigation) return void navigation.traverseTo(key).committed.catch(() => {});
-      // Otherwise they are counted. A new entry cuts off any steps that the person went back over.
+      // Its `history.length` goes on counting the dropped steps for a while.
+      if (navigator.userAgent.includes('Firefox/')) return history.back();
+      // Older WebKit's are counted. A new entry cuts off any that the person went back over.
       history.pushState(state, '');
       history.go(lengthAtStart - history.length - 1);
     },
