@@ -19,6 +19,9 @@ test('opening a link changes nothing, and one press answers for that person and 
   const links = await lastLinks(players[0], /Want a spot/);
   const states = () => Promise.all(players.map((one) => statesOf(one, dates.slice(0, 2))));
 
+  const mailbox = await openLink(`${server.url}/demo/mail?to=${players[0].email}`);
+  assert.match(mailbox.html, /<a href="[^"]+yes">I’m in</);
+
   const page = await openLink(links['I’m in']);
   assert.match(page.html, /Answering as Player 1.*You have not answered/s);
   assert.doesNotMatch(page.html, /<script|<b>/);
