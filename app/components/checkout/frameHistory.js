@@ -5,7 +5,7 @@
 
 /**
  * Gives a frame's steps a history entry of their own, and calls `onBack` if the person goes back
- * past it. `rewind()`, once the frame is gone, returns to the entry before. `release()` comes first.
+ * past it. `release()` stops that. `rewind()`, once the frame is gone, returns to the entry before.
  */
 export function fenceFrameHistory(onBack) {
   const { history, navigation, navigator } = window;
@@ -14,18 +14,24 @@ export function fenceFrameHistory(onBack) {
   history.replaceState({ ...state, isBeforeFrame: true }, '');
   history.pushState(state, '');
   const lengthAtStart = history.length;
+  let hasGoneBack = false;
 
-  const noticeBack = (event) => event.state?.isBeforeFrame && onBack();
+  function noticeBack(event) {
+    if (!event.state?.isBeforeFrame) return;
+    hasGoneBack = true;
+    onBack();
+  }
   window.addEventListener('popstate', noticeBack);
 
   return {
     release: () => window.removeEventListener('popstate', noticeBack),
     rewind() {
+      if (hasGoneBack) return;
       // If the person goes elsewhere meanwhile, the browser calls this off, as it should.
       if (navigation) return void navigation.traverseTo(key).committed.catch(() => {});
-      // Its `history.length` goes on counting the dropped steps for a while.
+      // Older Firefox's `history.length` goes on counting the dropped steps for a while.
       if (navigator.userAgent.includes('Firefox/')) return history.back();
-      // Older WebKit's are counted. A new entry cuts off any that the person went back over.
+      // Older WebKit's steps are counted. A new entry cuts off any that the person went back over.
       history.pushState(state, '');
       history.go(lengthAtStart - history.length - 1);
     },
