@@ -56,6 +56,19 @@ test('the whole party owes the fee that stood at the start, in the same currency
   assert.deepEqual(await refusalOf(change), [409, 'currency_fixed']);
 });
 
+test('someone who was added owes only once they answer or are ticked Here', async () => {
+  const club = await setUpSeason(server, ['Silent', 'Answered', 'Came']);
+  const [, answered, came] = club.players;
+  const event = await club.game([]);
+  const everyone = { userIds: club.players.map(({ id }) => id), guestNames: ['Absent guest'] };
+  await club.owner.post(`/events/${event.id}/rsvps/several`, everyone);
+  await answered.post(`/events/${event.id}/confirm`);
+  await club.start(event);
+  await club.tick(event, came, { here: true });
+  assert.deepEqual(await club.balances(), { Answered: 600, Came: 600 });
+  assert.deepEqual(await club.owner.all(`${club.path}/dues/guests`), []);
+});
+
 test('a card payment is never a debt, even if the date then gets a fee and loses its tick', async () => {
   const club = await setUpSeason(server, ['Ada']);
   const event = await club.game([], { venueFeeCents: null, priceCents: 500 });
