@@ -22,7 +22,7 @@ where digest_at is not null and kind = 'new_listing';
 update announcements set item_id = substring(link from '^/listing/(.{36})')::uuid
 where kind = 'new_listing';
 update notifications set actor_id = source_id
-where source_id is not null and kind = 'join_request' and read_at is null;
+where source_id is not null and kind = 'join_request';
 
 alter table notification_mail add is_urgent boolean not null default false;
 create index on notification_mail (is_urgent desc, due_at);

@@ -1,10 +1,18 @@
 import { addMinutes, DAY } from '#core/time.js';
-import { kindOf } from '../notices/kinds/index.js';
+import { KINDS, kindOf } from '../notices/kinds/index.js';
 import { whenAndWhere } from '../notices/kinds/phrases.js';
+import { never } from '../notices/kinds/truths.js';
 import { subjectsOf } from './subjects.js';
 
 const MAILED_WITHIN = 3 * DAY;
 const OUT_OF_REACH = 'This is no longer available to you.';
+
+/** For a kind that a newer release stored while this one still runs. Only that one can mail it. */
+const NEWER_KIND = {
+  about: 'group',
+  outdated: never,
+  words: ({ group }) => ({ title: group.name, body: 'There is something new. Have a look.' }),
+};
 
 /** What stands in the inbox for a notice that has stopped being true. */
 function outdatedWords({ item, payment, group }, reason, link) {
@@ -15,10 +23,16 @@ function outdatedWords({ item, payment, group }, reason, link) {
   };
 }
 
+function whyOutdated({ about, outdated }, subjects, hasOwnWords) {
+  if (!subjects[about]) return !hasOwnWords && OUT_OF_REACH;
+  // A deleted group's items and payments have notices of their own, which still hold.
+  const isGone = ['group', 'writing'].includes(about) && subjects.group?.isDeleted;
+  return isGone ? 'The group has been deleted.' : outdated(subjects);
+}
+
 function wordsOf(row, kind, subjects) {
-  const hasSubject = Boolean(subjects[kind.about]);
   const hasOwnWords = row.title !== null;
-  const reason = hasSubject ? kind.outdated(subjects) : !hasOwnWords && OUT_OF_REACH;
+  const reason = whyOutdated(kind, subjects, hasOwnWords);
   if (reason) return { ...outdatedWords(subjects, reason, row.link), isOutdated: true };
   const { title, body, link = row.link } = hasOwnWords ? row : kind.words(subjects);
   return { title, body, link, isOutdated: false };
@@ -26,7 +40,7 @@ function wordsOf(row, kind, subjects) {
 
 /** A row of `WITH_SUBJECTS` as `{ notification, subjects }`, in words that are true at this moment. */
 export function present(row, now) {
-  const kind = kindOf(row);
+  const kind = KINDS[row.kind] ?? NEWER_KIND;
   const subjects = subjectsOf(row, now);
   const { id, groupId, eventId, readAt, createdAt } = row;
   const words = wordsOf(row, kind, subjects);

@@ -2,6 +2,7 @@ import { can, isMember, isOrganizer } from '#core/access.js';
 import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
+import { IS_GIVEN_UP } from '../ledger/refundFailures.js';
 import { clashOf } from '../notices/clash.js';
 import { KEPT_AFTER_START } from '../market/kept.js';
 import { balanceOf } from '../season/debts.js';
@@ -56,7 +57,8 @@ const ITEM = sql`
   limit 1`;
 
 const GROUP = sql`
-  select json_build_object('name', name, 'visibility', visibility, 'standing', (
+  select json_build_object('name', name, 'visibility', visibility,
+    'isDeleted', deleted_at is not null, 'standing', (
     select json_build_object('role', role, 'status', status)
     from memberships where group_id = g.id and user_id = n.user_id))
   from groups g where id = n.group_id`;
@@ -66,6 +68,7 @@ const PAYMENT = sql`
     'quantity', quantity, 'totalCents', total_cents, 'currency', currency, 'status', status,
     'periodDays', period_days, 'refundRequest', refund_request, 'refundReason', refund_reason,
     'refundAnswer', refund_answer,
+    'isRefundGivenUp', (select ${IS_GIVEN_UP} from refunds r where id = n.payment_id),
     'isRefundSent', (select due_at is null and provider_ref is not null from refunds where id = n.payment_id))
   from payments where id = n.payment_id`;
 

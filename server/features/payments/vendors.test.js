@@ -67,6 +67,7 @@ for (const [name, createVendor] of [
       for (const person of [sam, shop.owner]) {
         assert.match((await told(server, person, 'refund_failed'))[0], /£40\.00.*another way/);
       }
+      assert.doesNotMatch((await told(server, sam, 'refund_decided'))[0], /on its way/);
     });
 
     test('may report a refund’s failure before it has answered the request for it', async () => {

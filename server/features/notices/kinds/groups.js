@@ -1,6 +1,6 @@
 import { isMember, isOrganizer } from '#core/access.js';
 import { formatMoney } from '#core/money.js';
-import { never } from './truths.js';
+import { never, unlessOrganizer } from './truths.js';
 
 // Anyone can start a group or ask to join one, and so repeat these at will.
 const GROUP_MATTER = { about: 'group', mail: 'own', onceADay: true };
@@ -80,7 +80,7 @@ export const groupKinds = {
   },
   report: {
     ...GROUP_MATTER,
-    outdated: ({ standing }) => !isOrganizer(standing) && 'You are no longer an organizer.',
+    outdated: unlessOrganizer,
     words: ({ group, facts }) => ({
       title: `A ${facts.targetType} was reported in ${group.name}`,
       body: 'Have a look, and decide what to do about it.',

@@ -68,10 +68,11 @@ const STATES = {
   payment: [
     { ...PAYMENT, refundRequest: 'open' },
     { ...PAYMENT, status: 'refunded', isRefundSent: true },
+    { ...PAYMENT, status: 'refunded', isRefundGivenUp: true },
     null,
   ],
   dues: [{ owesCents: 1200, currency: 'GBP', paymentInstructions: null }, null],
-  facts: [FACTS, { ...FACTS, isDeclined: true }],
+  facts: [FACTS, { ...FACTS, isDeclined: true }, { ...FACTS, isRefund: true }],
 };
 
 const SITUATIONS = Object.entries(STATES).reduce(

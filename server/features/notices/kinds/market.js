@@ -1,9 +1,8 @@
-import { isOrganizer } from '#core/access.js';
 import { formatMoney } from '#core/money.js';
 import { describeTime } from '#platform/timeZones.js';
 import { NEWS } from './events.js';
 import { sentences, startOf } from './phrases.js';
-import { ifCancelled, ifSpotGone, never, unlessSpotIs } from './truths.js';
+import { ifCancelled, ifSpotGone, unlessOrganizer, unlessSpotIs } from './truths.js';
 
 const LOSSES = {
   removed: 'The organizers removed you from the group.',
@@ -30,6 +29,9 @@ const refundWords = (s) => ({
   title: `Refunded: ${s.payment.title}`,
   body: sentences(newsOfRefund(s.payment), `${sumOf(s)} is on its way back to your card.`),
 });
+
+const ifRefundGivenUp = ({ facts, payment }) =>
+  facts.isRefund && payment.isRefundGivenUp && 'The refund could not be sent to your card.';
 
 function describeFailedRefund(s) {
   if (s.facts.toPay) {
@@ -70,7 +72,9 @@ export const marketKinds = {
     about: 'item',
     mail: 'own',
     outdated: (s) =>
-      ifCancelled(s) || (s.payment?.status !== 'succeeded' && 'The booking no longer stands.'),
+      ifCancelled(s) ||
+      unlessOrganizer(s) ||
+      (s.payment?.status !== 'succeeded' && 'The booking no longer stands.'),
     words: ({ item, payment, actor }) => ({
       title: `Booked: ${item.title}`,
       body: `${actor.name} booked ${payment.quantity === 1 ? 'a spot' : `${payment.quantity} spots`} on ${startOf(item)}.`,
@@ -80,7 +84,7 @@ export const marketKinds = {
     about: 'payment',
     mail: 'none',
     toggle: 'receipts',
-    outdated: never,
+    outdated: ifRefundGivenUp,
     words: (s) =>
       s.facts.isRefund
         ? refundWords(s)
@@ -89,8 +93,9 @@ export const marketKinds = {
   refund_decided: {
     about: 'payment',
     mail: 'own',
-    outdated: ({ facts, payment }) =>
-      facts.isDeclined && payment.status === 'refunded' && 'It was refunded after all.',
+    outdated: (s) =>
+      ifRefundGivenUp(s) ||
+      (s.facts.isDeclined && s.payment.status === 'refunded' && 'It was refunded after all.'),
     words: (s) =>
       s.facts.isDeclined
         ? {
@@ -157,7 +162,7 @@ export const marketKinds = {
   made_host: {
     about: 'group',
     mail: 'own',
-    outdated: ({ standing }) => !isOrganizer(standing) && 'You are no longer an organizer.',
+    outdated: unlessOrganizer,
     words: ({ facts, group }) => ({
       title: `You were made the host of ${facts.title}`,
       body: `It was passed to you in ${group.name}. Check its slots and bookings.`,

@@ -1,3 +1,4 @@
+import { isOrganizer } from '#core/access.js';
 import { describeMove } from './phrases.js';
 
 // Parts of `outdated` rules. Each gives the reason that a notice is no longer true, or false.
@@ -18,6 +19,9 @@ export const ifNotUpcoming = (subjects) =>
 
 export const ifUndone = ({ facts, item }) =>
   facts.was && !describeMove(facts.was, item) && 'The change was undone.';
+
+export const unlessOrganizer = ({ standing }) =>
+  !isOrganizer(standing) && 'You are no longer an organizer.';
 
 const SPOT_NOW = {
   going: 'You are going.',
