@@ -26,17 +26,24 @@ async function groundFor(picture) {
   return light > LIGHT_FROM * cover ? GROUNDS.dark : GROUNDS.light;
 }
 
+async function encode(job) {
+  const { data, info } = await (
+    await open(job)
+  )
+    .resize(LARGE)
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const picture = sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } });
+  const background = await groundFor(picture);
+  const large = await picture.flatten({ background }).jpeg({ quality: 82 }).toBuffer();
+  const small = await sharp(large).resize(SMALL).jpeg({ quality: 80 }).toBuffer();
+  return { large, small };
+}
+
 sharp.cache(false);
-const { data, info } = await (
-  await open(JSON.parse(process.argv[2]))
-)
-  .resize(LARGE)
-  .toColourspace('srgb')
-  .ensureAlpha()
-  .raw()
-  .toBuffer({ resolveWithObject: true });
-const picture = sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } });
-const background = await groundFor(picture);
-const large = await picture.flatten({ background }).jpeg({ quality: 82 }).toBuffer();
-const small = await sharp(large).resize(SMALL).jpeg({ quality: 80 }).toBuffer();
-process.send({ large, small }, () => process.exit());
+const result = await encode(JSON.parse(process.argv[2])).catch(({ message }) => ({
+  fault: message,
+}));
+process.send(result, () => process.exit());

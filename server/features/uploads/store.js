@@ -7,8 +7,8 @@ import { IS_COVER, IS_PHOTO, IS_UNUSED, newPictureUrl } from './uses.js';
 // A chat message that was written offline may be sent days after its picture was uploaded.
 const KEEP_UNUSED = 7 * DAY;
 
-export async function storePicture({ db, clock }, userId, path) {
-  const { large, small } = await encodePicture(path);
+export async function storePicture({ db, clock, log }, userId, path) {
+  const { large, small } = await encodePicture({ log }, path);
   return db.one(sql`
     insert into uploads (url, user_id, large, small, created_at)
     values (${newPictureUrl()}, ${userId}, ${large}, ${small}, ${clock.now()})

@@ -100,6 +100,18 @@ test('a picture comes in a few widths, each made once and deleted with it', asyn
   assert.equal(await statusOf(`${url}?width=800`), 404);
 });
 
+test('a decoder that crashes is logged, and the picture is not called damaged', async (t) => {
+  const failures = t.mock.method(server.ctx.log, 'error', () => {});
+  const crash = "--import=data:text/javascript,process.kill(process.pid,'SIGKILL')";
+  const { env } = process;
+  process.env = { ...env, NODE_OPTIONS: crash };
+  t.after(() => (process.env = env));
+  const jpeg = await plainPicture().jpeg().toBuffer();
+  const { status, body } = await sam.try.post('/uploads', asForm(jpeg));
+  assert.deepEqual([status, body.code], [400, 'unreadable_picture']);
+  assert.equal(failures.mock.calls[0].arguments[0].signal, 'SIGKILL');
+});
+
 test('what is no usable picture is refused with the cause', async () => {
   const jpeg = await plainPicture(800, 800).jpeg().toBuffer();
   const progressive = await plainPicture().jpeg({ progressive: true }).toBuffer();
