@@ -6,9 +6,7 @@ import { changesOf } from '../../utils/changes';
 import { useForm } from '../useForm';
 import { MARKET_VIEWS } from './views';
 
-// Times are wall-clock at the venue, so they are read anew when it moves.
-const WITH_POSITION = ['lat', 'lng', 'startsAt', 'registrationDeadline'];
-const SENT_WITH = { lat: WITH_POSITION, lng: WITH_POSITION };
+const SENT_WITH = { lat: ['lng'], lng: ['lat'] };
 
 /**
  * A form that adds one of `kind` ("listings") under the path `parent`, or edits `item`. `schemas`

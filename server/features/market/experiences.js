@@ -5,7 +5,7 @@ import { afterCursor, toPage } from '#platform/http/paging.js';
 import { asRows, insert, sql, update } from '#platform/sql.js';
 import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize, getStanding } from '../groups/access.js';
-import { timeZoneOf } from '../groups/timeZone.js';
+import { followingPin, timeZoneOf } from '../groups/timeZone.js';
 import { demandSelling } from '../ledger/selling.js';
 import { cancelSlot } from './cancel.js';
 import { BOOKINGS } from './claims.js';
@@ -96,23 +96,34 @@ const lockUpcomingSlots = ({ db, clock }, experienceId) =>
     where experience_id = ${experienceId} and cancelled_at is null and starts_at > ${clock.now()}
     order by id for no key update`);
 
+/** Brings the upcoming slots in line with an edited experience, and resolves to their ids. */
+async function reviseSlots(tx, before, after) {
+  const slots = (await lockUpcomingSlots(tx, before.id)).map((slot) => {
+    const startsAt = followingPin(slot.startsAt, before, after);
+    if (startsAt !== slot.startsAt && slot.bookedCount > 0) {
+      const lat =
+        'This place is in another time zone, so booked times would move. Cancel those slots first.';
+      throw conflict('booked', lat, { fields: { lat } });
+    }
+    return { id: slot.id, startsAt, utcOffsetMinutes: utcOffsetMinutes(startsAt, after.timeZone) };
+  });
+  await tx.db.run(sql`
+    update slots
+    set starts_at = edited.starts_at, utc_offset_minutes = edited.utc_offset_minutes,
+      revision = slots.revision + 1
+    from ${asRows('slots', slots, ['id', 'startsAt', 'utcOffsetMinutes'])} edited
+    where slots.id = edited.id`);
+  return slots.map(({ id }) => id);
+}
+
 export const editExperience = (ctx, target, changes) =>
   manageItem(ctx, 'experiences', target, async (tx, before, standing) => {
     if (before.endedAt) throw conflict('cancelled', 'This experience has ended.');
     const after = await checked(tx, standing, before, changes);
     await tx.db.run(sql`${update('experiences', EDITABLE, after)} where id = ${before.id}`);
 
-    const slots = (await lockUpcomingSlots(tx, before.id)).map(({ id, startsAt }) => ({
-      id,
-      utcOffsetMinutes: utcOffsetMinutes(startsAt, after.timeZone),
-    }));
-    await tx.db.run(sql`
-      update slots
-      set utc_offset_minutes = edited.utc_offset_minutes, revision = slots.revision + 1
-      from ${asRows('slots', slots, ['id', 'utcOffsetMinutes'])} edited where slots.id = edited.id`);
+    const slotIds = await reviseSlots(tx, before, after);
     await demandHostFree(tx, before, after);
-
-    const slotIds = slots.map(({ id }) => id);
     if (after.priceCents === 0) await confirmHoldersFree(tx, slotSeller, slotIds);
     await tellOfMove(tx, BOOKINGS, slotIds, { before, after, link: `/experience/${before.id}` });
     if (after.hostId !== before.hostId) await tellOfNewHost(tx, after, target.userId);

@@ -6,7 +6,7 @@ import { insert, sql, update } from '#platform/sql.js';
 import { toInstant, utcOffsetMinutes } from '#platform/timeZones.js';
 import { authorize } from '../groups/access.js';
 import { ORGANIZERS } from '../groups/sections.js';
-import { timeZoneOf } from '../groups/timeZone.js';
+import { followingPin, timeZoneOf } from '../groups/timeZone.js';
 import { announce } from '../notices/notify.js';
 import { shortenPayments } from '../ledger/ledger.js';
 import { demandSelling } from '../ledger/selling.js';
@@ -71,10 +71,14 @@ export async function listGroupListings(ctx, { groupId, userId }, query) {
 async function timesAfter(tx, before, changes) {
   const timeZone = await timeZoneOf(tx, { ...before, ...changes });
   const read = (field) => changes[field] && toInstant(changes[field], timeZone);
-  const startsAt = read('startsAt') ?? before.startsAt;
+  const kept = (field) =>
+    before[field] > tx.clock.now()
+      ? followingPin(before[field], before, { ...before, ...changes, timeZone })
+      : before[field];
+  const startsAt = read('startsAt') ?? kept('startsAt');
   const registrationDeadline =
     read('registrationDeadline') ??
-    (before.registrationDeadline === before.startsAt ? startsAt : before.registrationDeadline);
+    (before.registrationDeadline === before.startsAt ? startsAt : kept('registrationDeadline'));
 
   for (const [field, time] of Object.entries({ startsAt, registrationDeadline })) {
     if (time !== before[field]) demandFuture(field, time, tx.clock.now());
