@@ -47,13 +47,16 @@ test('a notification’s banner covers neither the tabs nor the footer', async (
   await checkScreen(page, 'banner-above-footer');
 });
 
-test('a form says at its second step that the time cannot be', async ({ person, server, spot }) => {
+test('a form says at its second step that the time cannot be', async ({ person, server }) => {
   const { page, api } = await person('Olga');
-  const group = await server.group(api, spot.at(2));
+  // It is about 18:00 in Tokyo, so 17:00 has passed there, but not on the device's clock.
+  const group = await server.group(api, { lat: 35.68, lng: 139.69 });
+  const today = (await server.now()).slice(0, 10);
   await page.goto(`/group/${group.id}/new-event`);
   await field(page, 'Title').fill('Thursday five-a-side');
   await button(page, 'Next').click();
-  await page.getByLabel('Starts: date').fill('2020-03-05');
+  await page.getByLabel('Starts: date').fill(today);
+  await page.getByLabel('Starts: time').fill('17:00');
   await page.getByLabel('Ends: time').fill('07:00');
   await button(page, 'Next').click();
   await expect(page.getByText('Choose a time that is still to come.')).toBeVisible();

@@ -14,5 +14,11 @@ export const daysAhead = (days) => shiftWallClock(`${dayKey(serverNow())}T19:00`
 
 const WESTMOST_OFFSET = -12 * 60;
 
-/** The venue's zone is not known before its step, so this faults a time that has passed in all. */
-export const passedFault = (time) => pastFault(time, wallClock(serverNow(), WESTMOST_OFFSET));
+/**
+ * The fault of a form's time that has passed. Only the server knows the zone of a pin that has left
+ * the group's position, so then the time must have passed in every zone.
+ */
+export function passedFault(time, { lat, lng }, group) {
+  const offset = lat === group.lat && lng === group.lng ? group.utcOffsetMinutes : undefined;
+  return pastFault(time, wallClock(serverNow(), offset ?? WESTMOST_OFFSET));
+}

@@ -82,12 +82,12 @@ function TimeFields({ form }) {
   );
 }
 
-const timeFaults = ({ kind, startsAt, registrationDeadline: deadline }) => ({
-  startsAt: passedFault(startsAt),
+const timeFaults = ({ kind, startsAt, registrationDeadline: deadline, ...pin }, group) => ({
+  startsAt: passedFault(startsAt, pin, group),
   registrationDeadline:
     kind !== 'membership' &&
     deadline &&
-    (passedFault(deadline) ?? deadlineFault(deadline, startsAt)),
+    (passedFault(deadline, pin, group) ?? deadlineFault(deadline, startsAt)),
 });
 
 function SpotFields({ form, group }) {
@@ -151,7 +151,7 @@ export const listingForm = {
     {
       name: props.form.values.kind === 'membership' ? 'until' : 'when',
       fields: ['startsAt', 'registrationDeadline'],
-      foresee: timeFaults,
+      foresee: (values) => timeFaults(values, props.group),
       content: <TimeFields {...props} />,
     },
     { name: 'spots', fields: ['capacity', 'priceCents'], content: <SpotFields {...props} /> },

@@ -13,9 +13,9 @@ import { useForm } from '../../hooks/useForm';
 import { haptics } from '../../services/haptics';
 import { passedFault, wallClockGap } from '../../utils/wallClock';
 
-const timeFaults = ({ startsAt, endsAt, repeatWeeks }) => ({
+const timeFaults = ({ startsAt, endsAt, repeatWeeks, ...pin }, group) => ({
   // A series may begin in the past, and then starts with its first date that is still to come.
-  startsAt: repeatWeeks ? undefined : passedFault(startsAt),
+  startsAt: repeatWeeks ? undefined : passedFault(startsAt, pin, group),
   endsAt: lengthFault(wallClockGap(startsAt, endsAt)),
 });
 
@@ -58,7 +58,7 @@ function NewEventForm({ group, copied, navigation }) {
         <WhenFields form={form} />
         <RepeatFields form={form} />
       </>,
-      timeFaults,
+      (values) => timeFaults(values, group),
     ),
     step(
       'where',

@@ -3,6 +3,7 @@ import { isMember, isOrganizer } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
 import { afterCursor, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
+import { utcOffsetMinutes } from '#platform/timeZones.js';
 import { AS_MEMBER } from './access.js';
 import { isOpenFor } from './audience.js';
 import {
@@ -14,6 +15,7 @@ import {
 } from './card.js';
 import { hasAmounts } from './currency.js';
 import { MEMBERS, ORGANIZERS, REQUESTS } from './sections.js';
+import { timeZoneOf } from './timeZone.js';
 import { getUnread, UNREAD, unreadReply } from './unread.js';
 
 const FIRST_MEMBERS_COUNT = 4;
@@ -31,6 +33,7 @@ export const groupDetail = myGroupCard
     requestCount: z.int().describe('People asking to join; for organizers'),
     reportCount: z.int().describe('Open reports; for organizers'),
     currencyFixed: z.boolean().describe('For organizers'),
+    utcOffsetMinutes: z.int().describe('At its position, at present; for organizers'),
   })
   .partial()
   .extend(groupOutline.shape);
@@ -46,13 +49,14 @@ export const waitingForOrganizer = (viewerId) => sql`
   (select count(*) from memberships where group_id = g.id and ${REQUESTS}) as request_count,
   (select count(*) from reports r where r.group_id = g.id and ${isOpenFor(viewerId)}) as report_count`;
 
-async function organizerFacts(ctx, groupId, viewerId) {
-  const [facts, currencyFixed] = await Promise.all([
+async function organizerFacts(ctx, { id: groupId, lat, lng }, viewerId) {
+  const [facts, currencyFixed, timeZone] = await Promise.all([
     ctx.db.one(sql`
       select payout_account_id, payment_instructions, ${waitingForOrganizer(viewerId)} from groups g where id = ${groupId}`),
     hasAmounts(ctx, groupId),
+    timeZoneOf(ctx, { groupId, lat, lng }),
   ]);
-  return { ...facts, currencyFixed };
+  return { ...facts, currencyFixed, utcOffsetMinutes: utcOffsetMinutes(ctx.clock.now(), timeZone) };
 }
 
 /** As much of the group as the viewer may see. */
@@ -69,7 +73,7 @@ export async function getGroup(ctx, groupId, viewerId) {
   }
   const [faces, facts, unread] = await Promise.all([
     firstMembersOf(ctx, groupId),
-    isOrganizer(group.myMembership) && organizerFacts(ctx, groupId, viewerId),
+    isOrganizer(group.myMembership) && organizerFacts(ctx, group, viewerId),
     getUnread(ctx, groupId, viewerId),
   ]);
   return { ...group, faces, unread, ...facts };
