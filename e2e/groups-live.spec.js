@@ -13,13 +13,26 @@ test('requests arrive on open screens, and a double tap answers only one of them
   const { api, page } = await person('Olga');
   const group = await privateClub(server, { api });
   const pending = () => api.all(`/groups/${group.id}/members?status=pending`);
-  const ask = async (name) => (await account(name)).api.put(`/groups/${group.id}/membership`);
+  async function ask(name) {
+    const asker = await account(name);
+    await asker.api.put(`/groups/${group.id}/membership`);
+    return asker;
+  }
+  // A request's notification refreshes the screen by itself. An answer made elsewhere has none.
+  async function showsUntilDeclined(name, shown) {
+    const { id } = await ask(name);
+    await expect(shown).toBeVisible();
+    await api.patch(`/groups/${group.id}/members/${id}`, { status: 'declined' });
+    await expect(shown).toBeHidden();
+  }
   await page.goto(`/group/${group.id}/dashboard`);
   await expect(page.getByText('All events')).toBeVisible();
+  await showsUntilDeclined('Cy', page.getByText('1 person is asking to join'));
   await ask('Ann');
   await expect(page.getByText('1 person is asking to join')).toBeVisible();
   await button(page, '1 person is asking to join').click();
   await expect(page.getByText('Ann', { exact: true })).toBeVisible();
+  await showsUntilDeclined('Dee', page.getByText('Dee', { exact: true }));
   await ask('Ben');
   await expect(page.getByText('Ben', { exact: true })).toBeVisible();
 
@@ -62,8 +75,10 @@ test('Chat and Board are marked until they are read, and an open board follows o
 
   await tab(page, 'Board Unread').click();
   await expect(page.getByRole('button', { name: /^Options for/ })).toHaveCount(1);
-  await post('Gate code is 1234');
+  const { id } = await post('Gate code is 1234');
   await expect(page.getByRole('button', { name: /^Options for/ })).toHaveCount(2);
+  await olga.api.delete(`/posts/${id}`);
+  await expect(page.getByRole('button', { name: /^Options for/ })).toHaveCount(1);
   await button(page, 'Back').click();
   await expect(tab(page, 'Board')).toBeVisible();
   await tab(page, 'Chat Unread').click();

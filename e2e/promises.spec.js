@@ -161,6 +161,8 @@ test('an organizer’s Payments follow others’ changes, and past listings and 
   await page.goto(`/group/${shop.group.id}/payments`);
   await expect(page.getByText('No payments yet')).toBeVisible();
   await buy(sam.api, 'listing', listing);
+  // Before the booking, whose notification would refresh the screen by itself.
+  await expect(figure(page, 'Takings £40.00')).toBeVisible();
   await buy(sam.api, 'experience', slot);
   await expect(figure(page, 'Takings £65.00')).toBeVisible();
   await expect(button(page, 'Refund: Sam')).toHaveCount(2);

@@ -101,6 +101,20 @@ test('someone waiting sees their place move, sets a cut-off, and reads their his
   await expect(page.getByText('Ben cancelled')).toHaveCount(0);
 });
 
+test('the history gives a party’s new size when it shrinks', async ({
+  server,
+  account,
+  person,
+  spot,
+}) => {
+  const { link, api: path } = await setUp({ server, account, spot }, { maxPlusOnes: 2 });
+  const { page, api } = await person('Ana');
+  for (const plusOnes of [2, 1]) await api.put(`${path}/rsvp`, { plusOnes });
+  await page.goto(link);
+  await button(page, 'My RSVP history').click();
+  await expect(page.getByText('Ana now has one plus-one')).toBeVisible();
+});
+
 test('a link to a private group’s event shows an outsider only the group', async ({
   server,
   account,
