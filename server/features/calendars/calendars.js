@@ -21,10 +21,14 @@ export async function getCalendarAddress({ db, config }, userId) {
 export const revokeCalendarAddress = ({ db }, userId) =>
   db.run(sql`delete from calendar_secrets where user_id = ${userId}`);
 
-/** Of too many entries, the soonest that are still to come are kept, and then the latest. */
+/**
+ * Of too many entries, the soonest that are still to come are kept, and then the latest. The first
+ * key decides most comparisons, which spares the sort from unpacking these wide rows.
+ */
 const nearestInTime = (entries, now) => sql`
   select * from (${entries}) entries
-  order by coalesce(ends_at, starts_at) < ${now}, abs(date_part('epoch', starts_at - ${now})), item_id
+  order by case when coalesce(ends_at, starts_at) >= ${now} then starts_at end nulls last,
+    starts_at desc, item_id
   limit ${MAX_ENTRIES}`;
 
 /**

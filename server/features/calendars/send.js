@@ -4,7 +4,7 @@ import { sql } from '#platform/sql.js';
 import { writeCalendar } from './ical.js';
 
 // Many readers at once would otherwise take all of the database's connections, and the memory.
-const turns = new PQueue({ concurrency: 1 });
+const oneByOne = new PQueue({ concurrency: 1 });
 
 // The database sums the entries up, so a calendar that the reader has already is never fetched.
 const DIGEST = sql`sum(hash_record_extended(entry, 0))::text as digest`;
@@ -41,7 +41,7 @@ async function read(ctx, { name, entries }, knownTags) {
 
 export async function sendCalendar(ctx, reply, calendar) {
   const knownTags = reply.request.headers['if-none-match'];
-  const { tag, body } = await turns.add(() => read(ctx, calendar, knownTags));
+  const { tag, body } = await oneByOne.add(() => read(ctx, calendar, knownTags));
   // The tag is weak, since each copy has its own DTSTAMP.
   reply.headers({ etag: `W/"${tag}"`, 'cache-control': 'private, no-cache' });
   return body ? reply.type('text/calendar; charset=utf-8').send(body) : reply.code(304).send();
