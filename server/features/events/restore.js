@@ -1,4 +1,4 @@
-import { conflict, notFound } from '#core/refusal.js';
+import { conflict } from '#core/refusal.js';
 import { MAX_WEEKS } from '#core/schemas/events.js';
 import { sql } from '#platform/sql.js';
 import { demandSelling } from '../ledger/selling.js';
@@ -14,7 +14,6 @@ export function restoreEvent(ctx, { eventId, userId }) {
   return ctx.transaction(async (tx) => {
     const { standing, series, chosen: before } = await lockInScope(tx, { eventId, userId });
     const now = tx.clock.now();
-    if (before.deletedAt) throw notFound('event');
     if (before.status !== 'cancelled') return;
     if (before.startsAt <= now) {
       throw conflict('event_started', 'Its start has passed, so it cannot be put back on.');

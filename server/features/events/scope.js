@@ -1,3 +1,4 @@
+import { notFound } from '#core/refusal.js';
 import { sql } from '#platform/sql.js';
 import { authorizeLocked } from '../groups/access.js';
 import { lockSeries } from './series/store.js';
@@ -17,10 +18,13 @@ export async function lockInScope(tx, { eventId, userId, scope, evenDeleted }) {
       and starts_at > (select starts_at from events where id = ${eventId})
       and starts_at > ${tx.clock.now()})
     order by id for no key update`);
+  const chosen = events.find(({ id }) => id === eventId);
+  // It may have been deleted while this waited for its lock.
+  if (chosen.deletedAt && !evenDeleted) throw notFound('event');
   return {
     standing,
     series,
-    chosen: events.find(({ id }) => id === eventId),
+    chosen,
     later: events.filter(({ id }) => id !== eventId).sort(bySoonest),
   };
 }
