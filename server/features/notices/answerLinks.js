@@ -1,5 +1,5 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-import { sql } from '#platform/sql.js';
+import { timingSafeEqual } from 'node:crypto';
+import { loadSigner } from './signer.js';
 
 // A link's token is the ids of a date and a person, and this server's signature of the two.
 
@@ -7,21 +7,16 @@ const TOKEN = /^[\w-]{64}$/;
 const IDS_BYTES = 32;
 const SIGNATURE_BYTES = 16;
 
-async function loadSigner({ db }) {
-  const { secret } = await db.one(sql`select secret from installation`);
-  return (ids) =>
-    createHmac('sha256', secret)
-      .update('answer ')
-      .update(ids)
-      .digest()
-      .subarray(0, SIGNATURE_BYTES);
+async function loadAnswerSigner(ctx) {
+  const sign = await loadSigner(ctx, 'answer');
+  return (ids) => sign(ids).subarray(0, SIGNATURE_BYTES);
 }
 
 const toId = (bytes) => bytes.toString('hex').replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 
 /** Resolves to `urlFor(eventId, answer)`: the page on which the person says 'yes' or 'no' to a date. */
 export async function answerUrls(ctx, userId) {
-  const sign = await loadSigner(ctx);
+  const sign = await loadAnswerSigner(ctx);
   return (eventId, answer) => {
     const ids = Buffer.from(`${eventId}${userId}`.replaceAll('-', ''), 'hex');
     const token = Buffer.concat([ids, sign(ids)]).toString('base64url');
@@ -34,7 +29,7 @@ export async function readAnswerToken(ctx, token) {
   if (!TOKEN.test(token)) return null;
   const bytes = Buffer.from(token, 'base64url');
   const ids = bytes.subarray(0, IDS_BYTES);
-  if (!timingSafeEqual(bytes.subarray(IDS_BYTES), (await loadSigner(ctx))(ids))) return null;
+  if (!timingSafeEqual(bytes.subarray(IDS_BYTES), (await loadAnswerSigner(ctx))(ids))) return null;
   return { eventId: toId(ids.subarray(0, 16)), userId: toId(ids.subarray(16)) };
 }
 

@@ -1,18 +1,17 @@
-import { createHmac } from 'node:crypto';
 import { sql } from '#platform/sql.js';
+import { loadSigner } from './signer.js';
 
 /** The list of the news digest. Any other list is a group's id: the mail of its organizers. */
 export const NEWS_LIST = 'news';
 
-export async function loadSigner({ db }) {
-  const { secret } = await db.one(sql`select secret from installation`);
-  return (userId, list) =>
-    createHmac('sha256', secret).update(`unsubscribe ${userId} ${list}`).digest('base64url');
+export async function loadListSigner(ctx) {
+  const sign = await loadSigner(ctx, 'unsubscribe');
+  return (userId, list) => sign(`${userId} ${list}`).toString('base64url');
 }
 
 /** Resolves to `urlFor(userId)`: the address that takes the person off the list, without sign-in. */
 export async function unsubscribeUrls(ctx, list) {
-  const sign = await loadSigner(ctx);
+  const sign = await loadListSigner(ctx);
   return (userId) => `${ctx.config.publicUrl}/unsubscribe/${userId}/${list}/${sign(userId, list)}`;
 }
 

@@ -5,7 +5,7 @@ import { notFound } from '#core/refusal.js';
 import { id } from '#core/schemas/fields.js';
 import { securePages, sendPage } from '#platform/http/pages.js';
 import { sql } from '#platform/sql.js';
-import { loadSigner, NEWS_LIST } from '../notices/mailingLists.js';
+import { loadListSigner, NEWS_LIST } from '../notices/mailingLists.js';
 import { setToggles } from './prefs.js';
 
 const PAGE = `<p>{{text}}</p>
@@ -23,7 +23,7 @@ const params = z.object({
 
 /** What the link's list is called. Throws unless this server signed the link. */
 async function checkLink(ctx, { userId, list, signature }) {
-  const expected = (await loadSigner(ctx))(userId, list);
+  const expected = (await loadListSigner(ctx))(userId, list);
   if (!timingSafeEqual(Buffer.from(signature), Buffer.from(expected))) throw notFound('link');
   if (list === NEWS_LIST) return 'mail about new events and RSVPs opening in your groups';
   const { name } = await ctx.db.one(sql`select name from groups where id = ${list}`);
