@@ -3,6 +3,7 @@
 // In minutes, unless the name says otherwise.
 export const HOUR = 60;
 export const DAY = 24 * HOUR;
+export const WEEK = 7 * DAY;
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = HOUR * MINUTE_MS;

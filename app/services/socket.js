@@ -1,5 +1,4 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { create } from 'zustand';
 import { serverUrl } from '../config';
 import { markRefused } from '../stores/session';
 import { recheckConnectivity } from './connectivity';
@@ -8,17 +7,15 @@ import { keepConnected } from './reconnectingSocket';
 const TOKEN_REFUSED = 4401;
 const OUTAGE_PAUSE_MS = 2000;
 
-export const useSocketStore = create(() => ({ ready: false }));
-
 const handlers = new Map();
 const watchers = new Map();
 let connection = null;
+let isReady = false;
 let outagePause = null;
 
 function send(frame) {
-  const { ready } = useSocketStore.getState();
-  if (ready) connection.send(JSON.stringify(frame));
-  return ready;
+  if (isReady) connection.send(JSON.stringify(frame));
+  return isReady;
 }
 
 function on(type, handler) {
@@ -57,7 +54,7 @@ function receive(data) {
     return;
   }
   if (frame.type === 'ready') {
-    useSocketStore.setState({ ready: true });
+    isReady = true;
     resend();
   }
   emit(frame);
@@ -70,7 +67,7 @@ function connect(token) {
     onOpen: () => link.send(JSON.stringify({ type: 'auth', token })),
     onMessage: receive,
     onClose(code) {
-      useSocketStore.setState({ ready: false });
+      isReady = false;
       if (code === TOKEN_REFUSED) markRefused(token);
       else recheckConnectivity();
     },
@@ -84,7 +81,7 @@ function connect(token) {
   return () => {
     stops.forEach((stop) => stop());
     link.stop();
-    useSocketStore.setState({ ready: false });
+    isReady = false;
   };
 }
 

@@ -1,5 +1,5 @@
 import { MAX_WEEKS } from '@activity-group-events/core/schemas/events.js';
-import { DAY } from '@activity-group-events/core/time.js';
+import { WEEK } from '@activity-group-events/core/time.js';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +88,7 @@ export function RepeatFields({ form }) {
         <Stepper
           label={t('form.weeks')}
           hint={t('form.lastDate', {
-            date: day(shiftWallClock(startsAt, (repeatWeeks - 1) * 7 * DAY)),
+            date: day(shiftWallClock(startsAt, (repeatWeeks - 1) * WEEK)),
           })}
           min={2}
           max={MAX_WEEKS}

@@ -1,5 +1,5 @@
 import { MAX_PLUS_ONES } from '@activity-group-events/core/queue/spots.js';
-import { DAY, HOUR } from '@activity-group-events/core/time.js';
+import { DAY, HOUR, WEEK } from '@activity-group-events/core/time.js';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,7 +85,7 @@ function RareFields({ form, group }) {
       {cost === 'card' && (
         <BeforeStartField
           label={t('form.refundUntil')}
-          presets={[0, 6 * HOUR, DAY, 2 * DAY, 7 * DAY]}
+          presets={[0, 6 * HOUR, DAY, 2 * DAY, WEEK]}
           {...form.field('refundUntil')}
         />
       )}

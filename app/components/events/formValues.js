@@ -1,5 +1,5 @@
 import { settingsOf } from '@activity-group-events/core/schemas/events.js';
-import { DAY, HOUR, minutesBetween } from '@activity-group-events/core/time.js';
+import { DAY, HOUR, minutesBetween, WEEK } from '@activity-group-events/core/time.js';
 import { serverNow } from '../../stores/clock';
 import { changesOf } from '../../utils/changes';
 import { wallClock } from '../../utils/dates';
@@ -9,7 +9,6 @@ import { daysAhead, shiftWallClock, wallClockGap } from '../../utils/wallClock';
 
 // In the form, times are wall-clock at the venue, and closing and refunds are minutes before the start.
 
-const WEEK = 7 * DAY;
 const OPENS_AHEAD = [6 * DAY, 2 * DAY, DAY, HOUR];
 
 /** The settings that are typed as a number, and may be left empty. */

@@ -11,7 +11,7 @@ const SIDEWAYS = [-10, 10];
  */
 export function useMapGestures({ view, changeView, pin, onMovePin, inPage }) {
   const { Gesture } = gestureHandler();
-  const holdingPin = useRef(false);
+  const draggingPin = useRef(false);
 
   function movePin(point) {
     if (!isInView(view, point)) return;
@@ -24,10 +24,10 @@ export function useMapGestures({ view, changeView, pin, onMovePin, inPage }) {
     .runOnJS(true)
     .onBegin(({ x, y }) => {
       const point = onMovePin && pin && toScreen(view, pin);
-      holdingPin.current = point && Math.hypot(point.x - x, point.y - y) < size.target * 0.75;
+      draggingPin.current = point && Math.hypot(point.x - x, point.y - y) < size.target * 0.75;
     })
     .onChange((drag) => {
-      if (holdingPin.current) movePin(drag);
+      if (draggingPin.current) movePin(drag);
       else changeView((current) => panned(current, drag.changeX, drag.changeY));
     });
   if (inPage) pan.activeOffsetX(SIDEWAYS).failOffsetY(SIDEWAYS);

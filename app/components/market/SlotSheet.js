@@ -1,4 +1,4 @@
-import { DAY } from '@activity-group-events/core/time.js';
+import { WEEK } from '@activity-group-events/core/time.js';
 import { useTranslation } from 'react-i18next';
 import { useCancelSlot, useSlotForm } from '../../hooks/market/useExperiences';
 import { wallClock } from '../../utils/dates';
@@ -15,7 +15,7 @@ const startOf = (slot) => wallClock(slot.startsAt, slot.utcOffsetMinutes);
 export function SlotSheet({ experience, slot, onClose }) {
   const { t } = useTranslation('market');
   const last = experience.slots.at(-1);
-  const suggested = last ? shiftWallClock(startOf(last), 7 * DAY) : daysAhead(7);
+  const suggested = last ? shiftWallClock(startOf(last), WEEK) : daysAhead(7);
   const isGroup = experience.format === 'group';
   const form = useSlotForm(experience, {
     item: slot,

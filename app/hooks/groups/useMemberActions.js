@@ -37,7 +37,7 @@ export function useMemberActions(groupId) {
   const navigation = useNavigation();
   const wording = (key, values) => t(`people.${key}`, { ...values, returnObjects: true });
 
-  async function offerRefund({ displayName: name, expiresAt }) {
+  async function suggestRefund({ displayName: name, expiresAt }) {
     const question = wording('refund', { name, date: formatDate(expiresAt) });
     if (await confirm({ ...question, icon: Receipt })) navigation.navigate('Payments', { groupId });
   }
@@ -53,7 +53,7 @@ export function useMemberActions(groupId) {
       onSuccess(after, { action }) {
         const name = after.displayName;
         toast(t(`people.${action}.done`, { name }));
-        if (action === 'remove' && after.tier === 'paid') offerRefund(after);
+        if (action === 'remove' && after.tier === 'paid') suggestRefund(after);
       },
     },
   );

@@ -84,7 +84,7 @@ export function useLeave(group) {
     onSuccess: (_answer, wasMember) => wasMember && toast(t('join.left', { name })),
   });
 
-  async function offerHandover() {
+  async function suggestNewOwner() {
     if (await confirm({ ...t('join.ownerLeave', { returnObjects: true }), icon: Crown })) {
       navigation.navigate('Members', { groupId: group.id });
     }
@@ -92,7 +92,7 @@ export function useLeave(group) {
 
   return async function askToLeave() {
     if (!isMember(myMembership)) return leave.mutate(false);
-    if (isOwner(myMembership)) return offerHandover();
+    if (isOwner(myMembership)) return suggestNewOwner();
     const lines = [
       t(`join.leaveBody.${visibility}`),
       ...(visibility === 'private' ? await losses() : []),

@@ -1,5 +1,5 @@
 import { addedWeeks, MAX_WEEKS } from '@activity-group-events/core/schemas/events.js';
-import { addMinutes, DAY } from '@activity-group-events/core/time.js';
+import { addMinutes, WEEK } from '@activity-group-events/core/time.js';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { SUGGESTED_WEEKS } from '../../components/events/EventFields';
@@ -28,7 +28,7 @@ function AddWeeksForm({ event, series }) {
   const { weeks: count } = form.values;
   const dayOf = (week) =>
     formatDay(
-      addMinutes(series.nextStartsAt, week * 7 * DAY),
+      addMinutes(series.nextStartsAt, week * WEEK),
       series.nextUtcOffsetMinutes,
       serverNow(),
     );

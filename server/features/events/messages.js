@@ -11,6 +11,7 @@ import { shownName } from '../accounts/shownName.js';
 import { aboutEvent } from '../notices/about.js';
 import { notifySelected } from '../notices/notify.js';
 import { authorizeEvent } from './access.js';
+import { LISTED_STATUS } from './queue/callOff.js';
 import { lockInScope } from './scope.js';
 
 export const messageReply = z.object({
@@ -25,7 +26,7 @@ export const messageReply = z.object({
 
 /** SQL: whether the message `message` is meant for the RSVP `r` as it stands, or stood at a call-off. */
 const IS_MEANT = sql`
-  case case when r.end_reason = 'event_cancelled' then r.ended_from else r.status end
+  case ${LISTED_STATUS}
     when 'going' then message.sent_to <> 'waiting'
     when 'pending_payment' then message.sent_to <> 'waiting'
     when 'cancelled' then false

@@ -1,12 +1,10 @@
 import { settingsOf } from '#core/schemas/events.js';
-import { addMinutes, DAY } from '#core/time.js';
+import { addMinutes, WEEK } from '#core/time.js';
 import { fromWallClock, toWallClock } from '#platform/timeZones.js';
 import { distancesIn } from './schedule.js';
 
 // A pattern is an event in a form that any week can share: its settings, its `timeZone`, its other
 // times as distances, and as `startsAt` the wall-clock start that it would have in week 0.
-
-const WEEK = 7 * DAY;
 
 /** Fields that mean nothing apart, so they pass to other dates, or stay a date's own, as one. */
 const TOGETHER = [

@@ -3,7 +3,7 @@ import { sql } from '#platform/sql.js';
 import { viewChanged } from '../groups/liveViews.js';
 import { extendPaidTime, revokePaidTime } from '../groups/paidTime.js';
 import { notify } from '../notices/notify.js';
-import { declinedNotice, receiptNotice, refundNotice, tellOrganizers } from './notices.js';
+import { declinedNotice, receiptNotice, refundNotice, tellOfPayment } from './notices.js';
 import { queueRefunds } from './refundJob.js';
 
 // What happens to payments' own rows. The caller holds the item's lock, and sees to the spots.
@@ -100,7 +100,7 @@ export async function requestRefund(tx, paymentId, note = null) {
   if (!payment) return;
   if (payment.totalCents === 0) return refundPayments(tx, [paymentId], 'cancelled');
 
-  await tellOrganizers(tx, payment, { kind: 'refund_requested' });
+  await tellOfPayment(tx, payment, { kind: 'refund_requested' });
   showOrganizers(tx, [payment]);
 }
 
@@ -110,7 +110,7 @@ export async function leaveUncoveredToOrganizers(tx, eventId) {
     update payments set is_uncovered = true
     where item_id = ${eventId} and refund_request = 'open' and not is_uncovered returning *`);
   for (const payment of uncovered) {
-    await tellOrganizers(tx, payment, { kind: 'refund_requested', facts: { isUncovered: true } });
+    await tellOfPayment(tx, payment, { kind: 'refund_requested', facts: { isUncovered: true } });
   }
   showOrganizers(tx, uncovered);
 }

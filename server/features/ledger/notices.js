@@ -1,7 +1,6 @@
-import { organizersOf } from '../groups/organizers.js';
+import { tellOrganizers } from '../groups/organizers.js';
 import { aboutPayment } from '../notices/about.js';
 import { newsOfRefund } from '../notices/kinds/market.js';
-import { notifySelected } from '../notices/notify.js';
 
 export const receiptNotice = (payment) => ({ ...aboutPayment(payment), kind: 'receipt' });
 
@@ -24,13 +23,14 @@ export const revokedNotice = (payment) => ({
 });
 
 /** Tells the group's organizers of a payment, with a link to their list of them. */
-export function tellOrganizers(tx, payment, notice) {
+export function tellOfPayment(tx, payment, notice) {
   const { groupId, userId } = payment;
-  return notifySelected(
-    tx,
-    { ...aboutPayment(payment), actorId: userId, link: `/group/${groupId}/payments`, ...notice },
-    organizersOf(groupId),
-  );
+  return tellOrganizers(tx, {
+    ...aboutPayment(payment),
+    actorId: userId,
+    link: `/group/${groupId}/payments`,
+    ...notice,
+  });
 }
 
 export const lapsedNotice = (payment) => ({

@@ -3,7 +3,7 @@ import { sql } from '#platform/sql.js';
 import { viewChanged } from '../groups/liveViews.js';
 import { aboutPayment } from '../notices/about.js';
 import { notify } from '../notices/notify.js';
-import { tellOrganizers } from './notices.js';
+import { tellOfPayment } from './notices.js';
 
 const MAX_FAILURES = 3;
 const RETRY_AFTER = DAY;
@@ -30,7 +30,7 @@ export const noteRefundFailure = (ctx, { paymentId, refundRef }) =>
     const notice = { kind: 'refund_failed', facts: { isGivenUp: payment.isGivenUp } };
     await notify(tx, [{ ...aboutPayment(payment), ...notice }]);
     if (payment.isGivenUp) {
-      await tellOrganizers(tx, payment, { ...notice, facts: { isGivenUp: true, toPay: true } });
+      await tellOfPayment(tx, payment, { ...notice, facts: { isGivenUp: true, toPay: true } });
     }
     viewChanged(tx, 'payments', payment.groupId);
   });

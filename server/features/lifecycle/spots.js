@@ -1,4 +1,5 @@
 import { sql } from '#platform/sql.js';
+import { LIVE } from '../market/claims.js';
 import { releasePurchases } from '../market/release.js';
 import { releaseRsvps } from '../events/queue/release.js';
 
@@ -12,7 +13,7 @@ export const upcomingSpots = (now) => sql`(
   union all
   select x.group_id, b.user_id
   from bookings b join slots s on s.id = b.slot_id join experiences x on x.id = s.experience_id
-  where b.status in ('pending_payment', 'confirmed') and s.starts_at > ${now})`;
+  where b.status in ${LIVE} and s.starts_at > ${now})`;
 
 /** Cancels and refunds `{ groupId, userIds, reason, actorId }`'s spots. Under `lockGroup`. */
 export async function releaseSpots(tx, loss) {

@@ -1,8 +1,8 @@
 import { firstIndex, loadCities, loadIndexes, textAt, toPlace } from './cities.js';
 import { placeKey, spellings } from './names.js';
 
-// A town ranks by its population times how well it matches, so that "Par" offers Paris first,
-// and "York" offers York before New York.
+// A town ranks by its population times how well it matches, so that "Par" lists Paris first,
+// and "York" lists York before New York.
 const WEIGHTS = { wholeName: 100, firstWords: 20, firstLetters: 1, laterWord: 0.2 };
 // Other names count for less, and a few letters would match thousands of them.
 const OTHER_NAME = { whole: 20, firstLetters: 0.05, fewestLetters: 4 };
@@ -28,11 +28,11 @@ function* readings(words) {
   }
 }
 
-/** Keeps the `limit` best cities of those offered, each at its best rank. */
+/** Keeps the `limit` best cities of those added, each at its best rank. */
 function createShortlist(limit) {
   let best = [];
   return {
-    offer(city, rank) {
+    add(city, rank) {
       if (best.length === limit && rank <= best.at(-1).rank) return;
       if (best.some((other) => other.city === city && other.rank >= rank)) return;
       best = [...best.filter((other) => other.city !== city), { city, rank }]
@@ -50,8 +50,8 @@ export async function searchPlaces({ q, limit }) {
   // A label that is typed back may say what its town is near.
   const words = placeKey(q.replace(/\(near .*\)/, '')).match(/\S+/g) ?? [];
 
-  /** Offers the towns of the sorted `texts` that are the reading's name, or with `asPrefix` begin so. */
-  function offerMatches(texts, weigh, { name, regionWords }, asPrefix) {
+  /** Shortlists the towns of the sorted `texts` that are the reading's name, or with `asPrefix` begin so. */
+  function addMatches(texts, weigh, { name, regionWords }, asPrefix) {
     const from = (text) => firstIndex(texts.city.length, (at) => textAt(texts, at) >= text);
     const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
     const end = from(name + (asPrefix ? '\uffff' : '\0'));
@@ -60,13 +60,13 @@ export async function searchPlaces({ q, limit }) {
       const region = cities.regions[cities.region[city]];
       if (!regionWords.every((word) => region.words.includes(word))) continue;
       const size = cities.population[city] + SMALLEST_TOWN;
-      shortlist.offer(city, size * weigh(texts, index, name) * confidence);
+      shortlist.add(city, size * weigh(texts, index, name) * confidence);
     }
   }
 
   for (const reading of readings(words)) {
-    offerMatches(endings, weighEnding, reading, true);
-    offerMatches(
+    addMatches(endings, weighEnding, reading, true);
+    addMatches(
       otherNames,
       weighOtherName,
       reading,

@@ -1,5 +1,5 @@
 import { conflict, tooMany } from '#core/refusal.js';
-import { addMinutes, DAY } from '#core/time.js';
+import { addMinutes, WEEK } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { authorize } from '../groups/access.js';
 import { viewChanged } from '../groups/liveViews.js';
@@ -7,7 +7,7 @@ import { lockThenRead } from '../groups/locks.js';
 import { notify } from '../notices/notify.js';
 import { balanceOf } from './debts.js';
 
-const weekBefore = (now) => addMinutes(now, -7 * DAY);
+const weekBefore = (now) => addMinutes(now, -WEEK);
 
 /** SQL for when the person was reminded, or null if they may be again. */
 export const remindedWithinWeek = (groupId, userId, now) => sql`(

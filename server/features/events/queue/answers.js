@@ -4,6 +4,7 @@ import { afterCursor, cursorInstant, toPage } from '#platform/http/paging.js';
 import { empty, sql } from '#platform/sql.js';
 import { shownName } from '../../accounts/shownName.js';
 import { MEMBERS, ORGANIZERS } from '../../groups/sections.js';
+import { LISTED_STATUS } from './callOff.js';
 import { hasPaidTime } from './people.js';
 
 /** SQL over `rsvps r`: the person is on the date, or has said "Can't go". */
@@ -14,7 +15,7 @@ export const mayAnswer = ({ groupId, audience }, now) => sql`m.group_id = ${grou
   ${audience === 'paid_members' ? sql`and (${ORGANIZERS} or ${hasPaidTime(now)})` : empty}`;
 
 /** SQL over `memberships m`. A scalar look-up, so that a page never reads the whole list first. */
-export const hasNoAnswer = (eventId) => sql`(
+const hasNoAnswer = (eventId) => sql`(
   select ${HAS_ANSWERED} from rsvps r where r.event_id = ${eventId} and r.person_id = m.user_id
 ) is not true`;
 
@@ -69,7 +70,5 @@ export function countRoster({ db, clock }, event) {
       (select count(*) from ${declinersOf(event.id)}) as declined,
       (${invited}) - count(*) filter (where ${HAS_ANSWERED} and (
         select true from memberships m where m.user_id = r.user_id and ${mayAnswerNow})) as no_answer
-    from (
-      select *, case when end_reason = 'event_cancelled' then ended_from else status end as listed
-      from rsvps where event_id = ${event.id}) r`);
+    from (select *, ${LISTED_STATUS} as listed from rsvps r where event_id = ${event.id}) r`);
 }

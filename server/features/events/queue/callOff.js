@@ -1,6 +1,10 @@
 import { sql } from '#platform/sql.js';
 import { refundItem, voidPayments } from '../../ledger/ledger.js';
 
+/** SQL over `rsvps r`: its status or, on a called-off date, the one that it had until then. */
+export const LISTED_STATUS = sql`
+  case when r.end_reason = 'event_cancelled' then r.ended_from else r.status end`;
+
 /**
  * Ends every RSVP of a locked event that has been cancelled, and refunds everyone. Each keeps its
  * place, its former status and an organizer's ticks, for the roster and for putting it back on.
