@@ -84,7 +84,7 @@ export function patchCached(id, changes) {
 /** Passes every record that is cached, but not on screen, through `change`. */
 export function patchUnseen(change) {
   for (const { queryKey, state } of queryClient.getQueryCache().findAll({ type: 'inactive' })) {
-    // New data would clear the error that hides it.
+    // Writing data clears a query's error, which would show a record again that the server withdrew.
     if (isWithdrawn(state.error)) continue;
     const data = replaceEqualDeep(state.data, mapRecords(state.data, change));
     if (data === state.data) continue;

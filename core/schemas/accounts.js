@@ -24,7 +24,7 @@ export function readableEmail(address) {
   try {
     return withDomain(punycode.toUnicode)(address);
   } catch {
-    // The domain only looks like an encoded one.
+    // The domain starts with xn-- but is not valid Punycode, so it stays as it was typed.
     return address;
   }
 }

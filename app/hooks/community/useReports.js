@@ -9,7 +9,7 @@ export const sendReport = (report) => api.post('/reports', report);
 export function useReports(groupId) {
   const path = `${groupPath(groupId)}/reports`;
   useLiveView('reports', groupId, [path]);
-  // A report says whether its person has been removed.
+  // Each report shows whether the person reported has been removed, so it follows the members too.
   useLiveView('members', groupId, [path]);
   return {
     reports: usePaged(path),

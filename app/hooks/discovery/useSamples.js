@@ -9,7 +9,7 @@ export const useSampleCities = () => useApi('/demo/samples').data?.items ?? [];
 export const usePlantSamples = ({ lat, lng, radiusKm }) =>
   useAction(() => api.post('/demo/samples', { lat, lng }), {
     refreshes: ['/groups', '/events', '/listings', '/experiences'],
-    // They are spread over the town, and a narrow search could miss them.
+    // The samples are spread over the town, and a narrow search could miss them.
     onSuccess: () =>
       radiusKm < DEFAULT_RADIUS_KM && changeDiscover({ radiusKm: DEFAULT_RADIUS_KM }),
   });

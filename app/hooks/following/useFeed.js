@@ -8,7 +8,7 @@ import { usePaged } from '../useApi';
 
 const FEED = '/me/feed';
 
-// What is also counted comes in full pages.
+// The screen counts the news and the listings, so those two ask for the largest page.
 export const FILTERS = {
   all: {},
   new: { isNew: true, limit: 100 },

@@ -11,10 +11,10 @@ const viewabilityConfig = { minimumViewTime: 500 };
 /** Props for a list of `rows`, which keep the spots of the events in view current. */
 export function useLiveRows(rows) {
   const focused = useIsFocused();
-  // Places, since the list says nothing when another row takes a place that is in view.
-  const [places, setPlaces] = useState([]);
-  const topics = places
-    .map((place) => rows[place])
+  // Indexes are kept, not rows: the list reports nothing when a new row moves to an index in view.
+  const [indexes, setIndexes] = useState([]);
+  const topics = indexes
+    .map((index) => rows[index])
     .filter((row) => focused && row?.itemType === 'event')
     .map(({ itemId }) => `event:${itemId}`)
     .join();
@@ -34,7 +34,7 @@ export function useLiveRows(rows) {
   });
 
   const onViewableItemsChanged = useCallback(
-    ({ viewableItems }) => setPlaces(viewableItems.map(({ index }) => index)),
+    ({ viewableItems }) => setIndexes(viewableItems.map(({ index }) => index)),
     [],
   );
   return { viewabilityConfig, onViewableItemsChanged };

@@ -42,7 +42,7 @@ export function useOrder(item, onStarted) {
       setCached(`/payments/${started.id}`, started);
       onStarted(started);
     },
-    // The screen shows it above the button.
+    // No toast: the screen shows the refusal above the button.
     onError: null,
   });
 

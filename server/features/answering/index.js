@@ -25,7 +25,7 @@ export function answering(root, ctx) {
     const invitation = await readInvitation(ctx, params.token);
     if (invitation.fault) return sendFault(reply, invitation.fault);
     const view = describeInvitation(invitation, { intended: params.answer, given });
-    // A refusal's reason may be the page's own note by now.
+    // The page's note may already give the refusal's reason, which is then not said twice.
     const isExplained = view.note?.includes(refusal?.message);
     reply.code(refusal?.status ?? 200);
     return sendInvitation(reply, { ...view, refusal: !isExplained && refusal?.message });
@@ -45,7 +45,7 @@ export function answering(root, ctx) {
   }
 
   root.register(async (app) => {
-    // Its referrer policy keeps the path from whatever the page links to.
+    // The path holds the token. This sets a referrer policy that keeps it from other sites.
     await securePages(app, { scriptSrc: ["'none'"] });
     await app.register(formbody);
     app.addHook('onRequest', async (request, reply) => {

@@ -47,13 +47,14 @@ const asTheyAreToday = (userId) => sql`
   where p.user_id = ${userId} and p.period_ends_at is not null
     and (p.status = 'refunded' or ${IS_LATEST_PERIOD})`;
 
-// An RSVP records why it ended. For the rest, their payment does, even one of nothing.
+// An RSVP stores why it ended. For anything else the reason is on its payment, which a free one has too.
 const END_REASON = sql`case when ${STANDS} then null when c.item_type = 'event' then c.end_reason
   when p.refund_request is null or p.refund_reason = 'item_cancelled' then p.refund_reason end`;
 
 const KEPT = { isKept: sql`c.status = 'confirmed'`, startsAt: sql`c.starts_at` };
 
-// Access is lost with every upcoming RSVP, so whoever was on a game saw it as it was at its start.
+// Losing access cancels upcoming RSVPs, so whoever is still on a past game had access at its start.
+// They may go on seeing it, unless it was edited after that.
 const isAsPlayed = (now) => sql`${STANDS} and c.edited_at <= c.starts_at and c.ends_at <= ${now}`;
 
 const orElse = (today, asPaidFor = sql`null`) =>

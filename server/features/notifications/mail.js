@@ -78,7 +78,7 @@ export const notificationMailJobs = [
     parallel: MAILS_AT_ONCE.notifications,
     order: sql`is_urgent desc, due_at`,
   }),
-  // Places that other mail cannot fill. It takes the newest, since the job above takes the oldest:
+  // Capacity kept for urgent mail. This job takes the newest and the one above the oldest,
   // so one promotion does not wait for the cancellation of a huge event either.
   leasedJob({
     ...JOB,

@@ -44,7 +44,7 @@ function beforeTheApp() {
     // A page's first date is slow to format, and there is nothing else to do while the app comes.
     new Intl.DateTimeFormat().format();
   }
-  // Once the summary is on screen.
+  // A timer set in the next frame runs after the summary has been painted.
   window.requestAnimationFrame(() => setTimeout(prepare));
 }
 

@@ -15,7 +15,7 @@ export const ofGroup = (rest) => async (world) => ({
   ...(typeof rest === 'function' ? await rest(world) : rest),
 });
 
-/** A request about the world's standing event, listing or the like, which it leaves in place. */
+/** A request about the world's shared event, listing or the like, which it leaves in place. */
 export const of = (thing, rest) => (world) => ({ id: world[thing].id, ...rest });
 
 /** A request that uses a thing up, so that each attempt needs a new one. */

@@ -24,7 +24,7 @@ const params = ids('id');
 const rosterQuery = pageQuery().extend({
   answer: z.enum(Object.keys(ANSWER_LISTS), 'Choose "no" or "none".').optional(),
   list: z.enum(Object.keys(ROSTER_LISTS), 'Choose "going" or "waiting".').optional(),
-  // Each list has a key of its own.
+  // Checked once the list is known, since each list has its own kind of cursor.
   cursor: z.string().optional(),
 });
 
