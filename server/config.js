@@ -1,8 +1,8 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import * as z from 'zod';
 import { email } from '#core/schemas/accounts.js';
+import { encodeLogin } from '#platform/logins.js';
 import { SetupError } from '#platform/setupError.js';
-import { encodeLogin } from './live/logins.js';
 
 const LOOPBACK = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];

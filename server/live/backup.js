@@ -2,9 +2,9 @@ import { execFile } from 'node:child_process';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
+import { splitPassword } from '#platform/logins.js';
 import { SetupError } from '#platform/setupError.js';
 import { readConfig } from '../config.js';
-import { splitPassword } from './logins.js';
 
 const KEPT = 10;
 const DUMP = /^clubs-\d{8}T\d{6}Z\.dump$/;
