@@ -81,6 +81,8 @@ test('someone who left can open and follow what they keep, and only that, until 
     [slot.id],
   );
   assert.equal((await sam.all('/me/activities')).at(-1).venueLabel, 'New Hall');
+  await club.owner.patch(paths[0], { title: 'Renamed cup' });
+  assert.match(JSON.stringify(await sam.get('/me/notifications')), /Renamed cup/);
   assert.equal((await sam.try.get(`/listings/${(await club.listing()).id}`)).status, 403);
 
   await server.advance(12 * DAY);

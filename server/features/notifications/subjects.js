@@ -3,8 +3,9 @@ import { addMinutes, DAY } from '#core/time.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
 import { IS_GIVEN_UP } from '../ledger/refundFailures.js';
+import { LIVE } from '../market/claims.js';
+import { keptUntil } from '../market/kept.js';
 import { clashOf } from '../notices/clash.js';
-import { KEPT_AFTER_START } from '../market/kept.js';
 import { balanceOf } from '../season/debts.js';
 
 // What a notification `n` is about, as it is now. Each part is one look-up by key, made only if the
@@ -19,11 +20,15 @@ const ITEM_ID = sql`coalesce(
       and status <> 'cancelled' and starts_at > n.created_at order by starts_at limit 1) end,
   n.event_id, n.item_id)`;
 
-const claimOn = (claims) => sql`(
+const READER_STATUS = sql`(
+  select m.status from memberships m where m.group_id = n.group_id and m.user_id = n.user_id)`;
+
+const claimOn = (claims, startsAt) => sql`(
   select json_build_object('size', quantity, 'holdExpiresAt', iso(hold_expires_at), 'status',
-    case status when 'confirmed' then 'going' when 'refunded' then 'cancelled' else status end)
+    case status when 'confirmed' then 'going' when 'refunded' then 'cancelled' else status end,
+    'keptUntil', iso(${keptUntil({ isKept: sql`status = 'confirmed'`, startsAt }, READER_STATUS)}))
   from ${claims} and user_id = n.user_id
-  order by status in ('pending_payment', 'confirmed') desc limit 1)`;
+  order by status in ${LIVE} desc limit 1)`;
 
 const ITEM = sql`
   select json_build_object('type', 'event', 'id', e.id, 'title', title, 'startsAt', iso(starts_at),
@@ -45,14 +50,14 @@ const ITEM = sql`
     'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng, 'venueLink', venue_link,
     'isCancelled', status = 'cancelled', 'isClosed', status = 'closed',
     'closesAt', iso(registration_deadline),
-    'spot', ${claimOn(sql`registrations where listing_id = l.id`)})
+    'spot', ${claimOn(sql`registrations where listing_id = l.id`, sql`l.starts_at`)})
   from listings l where l.id = n.item_id
   union all
   select json_build_object('type', 'slot', 'id', s.id, 'title', title, 'startsAt', iso(starts_at),
     'endsAt', iso(starts_at + make_interval(mins => duration_min)), 'timeZone', time_zone,
     'venueLabel', venue_label, 'lat', lat, 'lng', lng, 'isCancelled', cancelled_at is not null,
     'venueLink', venue_link, 'hostName', (select display_name from users where id = x.host_id),
-    'spot', ${claimOn(sql`bookings where slot_id = s.id`)})
+    'spot', ${claimOn(sql`bookings where slot_id = s.id`, sql`s.starts_at`)})
   from slots s join experiences x on x.id = s.experience_id where s.id = n.item_id
   limit 1`;
 
@@ -109,13 +114,6 @@ const NO_SPOT = { status: 'cancelled' };
 // A listing has no end, and may well last the day.
 const endOf = ({ startsAt, endsAt }) => endsAt ?? addMinutes(startsAt, DAY);
 
-/** The same rule as `seesItem`: whoever left may follow a registration or booking that they keep. */
-const keeps = (item, spot, standing, now) =>
-  spot.status === 'going' &&
-  item.type !== 'event' &&
-  standing.status !== 'removed' &&
-  now < addMinutes(item.startsAt, KEPT_AFTER_START);
-
 /**
  * The subjects of a row, without those that its reader may no longer see:
  *
@@ -129,7 +127,7 @@ const keeps = (item, spot, standing, now) =>
 export function subjectsOf({ userId, group, item, payment, actor, writing, dues, facts }, now) {
   const standing = { visibility: group?.visibility, ...group?.standing };
   const spot = item?.spot ?? NO_SPOT;
-  const shown = can('view', standing) || keeps(item, spot, standing, now) ? item : facts?.seen;
+  const shown = can('view', standing) || now < spot.keptUntil ? item : facts?.seen;
   return {
     now,
     group,
