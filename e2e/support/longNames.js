@@ -4,7 +4,7 @@ import { shopAt } from './market.js';
 
 /** Text of the given length with nowhere to break, or with spaces. */
 export const unbroken = (length) => 'Wolfeschlegelsteinhausen'.padEnd(length, 'bergerdorff');
-export const wordy = (length) => 'The'.padEnd(length - 1, ' Wednesday Wanderers') + 's';
+const wordy = (length) => 'The'.padEnd(length - 1, ' Wednesday Wanderers') + 's';
 
 /** A club of `owner`'s with one of everything, all named at the greatest length allowed. */
 export async function clubWithLongNames(server, spot, owner) {

@@ -12,7 +12,7 @@ export const ifBackOn = ({ item }) => item.isCancelled === false && 'It is back 
 
 export const ifOver = ({ item }) => item.isOver && 'It is over.';
 
-export const ifStarted = ({ item, now }) => item.startsAt <= now && 'It has started.';
+const ifStarted = ({ item, now }) => item.startsAt <= now && 'It has started.';
 
 export const ifNotUpcoming = (subjects) =>
   ifCancelled(subjects) || ifOver(subjects) || ifStarted(subjects);
