@@ -8,9 +8,10 @@ import { pageOf } from '#platform/http/paging.js';
 import { ids, instant } from '#platform/http/schemas.js';
 import { sql } from '#platform/sql.js';
 import { shownName } from '../accounts/shownName.js';
+import { AS_MEMBER } from '../groups/access.js';
 import { aboutEvent } from '../notices/about.js';
 import { notifySelected } from '../notices/notify.js';
-import { authorizeEvent } from './access.js';
+import { authorizeEvent, standingJoin } from './access.js';
 import { LISTED_STATUS } from './queue/callOff.js';
 import { lockInScope } from './scope.js';
 
@@ -24,13 +25,20 @@ export const messageReply = z.object({
   createdAt: instant,
 });
 
-/** SQL: whether the message `message` is meant for the RSVP `r` as it stands, or stood at a call-off. */
+/**
+ * SQL: whether the message `message` is meant for the RSVP `r` as it stands, or stood at a call-off.
+ * A date that has started or is called off still lists those who may no longer take part.
+ */
 const IS_MEANT = sql`
   case ${LISTED_STATUS}
     when 'going' then message.sent_to <> 'waiting'
     when 'pending_payment' then message.sent_to <> 'waiting'
     when 'cancelled' then false
     else message.sent_to <> 'going' end
+  and (
+    select case g.visibility when 'private' then m.status in ${AS_MEMBER}
+      else m.status is distinct from 'removed' end
+    from groups g ${standingJoin(sql`r.user_id`)} where g.id = r.group_id)
   and not exists (
     select from blocks where blocker_id = r.user_id and blocked_id = message.author_id)`;
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { cancelRsvp, rsvp, setUpGame } from '#testing/events.js';
 import { noticesOf } from '#testing/inbox.js';
 import { startTestServer } from '#testing/server.js';
+import { advanceTo } from '#testing/turns.js';
 
 const server = await startTestServer();
 
@@ -70,4 +71,21 @@ test('a group mails a person ten messages a day, and the rest reach only the inb
   const mails = await server.mail(players[0].email);
   assert.equal(mails.filter(({ subject }) => subject.startsWith('From Olga')).length, 10);
   assert.deepEqual(await told('event_message'), [12]);
+});
+
+test('someone removed from the group gets no message of a date that they are still listed on', async () => {
+  const { owner, group, path, players, told } = await setUpGame(server, {}, 2);
+  await owner.delete(path);
+  await owner.patch(`/groups/${group.id}/members/${players[0].id}`, { status: 'removed' });
+  await owner.post(`${path}/messages`, { body: 'We meet at my house instead', to: 'all' });
+  assert.deepEqual(await told('event_message'), [0, 1]);
+  assert.deepEqual(await players[0].all(`${path}/messages`), []);
+});
+
+test('a message after the final whistle is mailed too', async () => {
+  const { owner, event, path, players } = await setUpGame(server, {}, 1);
+  await advanceTo(server, event.endsAt);
+  await owner.post(`${path}/messages`, { body: 'Whose boots are these?', to: 'going' });
+  await server.advance(2);
+  assert.ok((await server.mail(players[0].email)).some(({ text }) => text.includes('Whose boots')));
 });

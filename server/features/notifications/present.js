@@ -55,4 +55,4 @@ export function present(row, now) {
 export const isWorthMailing = ({ notification, subjects: { item, now } }) =>
   !notification.isOutdated &&
   notification.createdAt > addMinutes(now, -MAILED_WITHIN) &&
-  !(kindOf(notification).about === 'item' && item?.isOver);
+  !(kindOf(notification).about === 'item' && item?.isOver && !kindOf(notification).outlastsItem);

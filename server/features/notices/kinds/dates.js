@@ -24,6 +24,7 @@ export const dateKinds = {
   event_message: {
     ...MY_SPOT,
     allowance: { perDay: 10 },
+    outlastsItem: true,
     outdated: never,
     words: ({ item, actor, facts }) => ({
       title: `From ${actor.name}: ${item.title}`,
@@ -81,7 +82,7 @@ export const dateKinds = {
       (playersNeeded(s.item) === 0 && 'It has enough players.'),
     words: ({ item }) => ({
       title: `${playersNeeded(item)} more needed: ${item.title}`,
-      body: `${startOf(item)} has ${item.rsvpCount} of the ${item.minimum} players that it needs. You can prompt those who have not answered, or call it off.`,
+      body: `${startOf(item)} has ${item.minimum - playersNeeded(item)} of the ${item.minimum} players that it needs. You can prompt those who have not answered, or call it off.`,
     }),
   },
   series_ending: {

@@ -17,6 +17,7 @@ import { turnKinds } from './turns.js';
  * - `groupMail`: whether its mail obeys, and offers, unsubscribing from the group's organizers.
  * - `isPrompt`: whether it asks members for an answer. Its mail obeys the `digest` toggle.
  * - `isAnswerable`: whether its mail carries the links that answer its date.
+ * - `outlastsItem`: whether it is mailed also once its item is over.
  * - `onceADay`: whether a repeat within a day, with the same link and actor, goes unmailed.
  * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
  * - `words(subjects)`: its `{ title, body }` while it is true, and a `link` if that has moved.
