@@ -1,12 +1,14 @@
 import { audienceRefusal, takesAsk } from './admission.js';
 import { arrive, ask } from './arrival.js';
 import { remove } from './organizerCommands.js';
-import { isOn, rsvpWindow } from './spots.js';
+import { isCalledOff, isOn, rsvpWindow } from './spots.js';
 
 // The person let it go, or an organizer took them off: every week does not put them back.
 const SETTLED = ['lapsed', 'organizer', 'refunded'];
 
 const MADE = { everyWeek: true, reason: 'every_week' };
+
+const isAsk = (rsvp) => (isCalledOff(rsvp) ? rsvp.endedFrom : rsvp.status) === 'asked';
 
 const unanswered = (queue, personIds) =>
   personIds.filter((personId) => {
@@ -40,14 +42,14 @@ export const EVERY_WEEK_COMMANDS = {
 
   /** Ends the ask that it made and, with `cancelRsvps`, any RSVP. That is no "Can't go". */
   stopEveryWeek(queue, { userId, cancelRsvps }) {
-    const { everyWeek, status } = queue.rsvpOf(userId);
-    if (!everyWeek || queue.started || (status !== 'asked' && !cancelRsvps)) return;
+    const rsvp = queue.rsvpOf(userId);
+    if (!rsvp.everyWeek || queue.started || !(isAsk(rsvp) || cancelRsvps)) return;
     remove(queue, { personIds: [userId], actorId: userId, reason: 'every_week_off' });
   },
 
   /** For people who may no longer ask. A spot or a place in line stays. */
   endAsks(queue, { personIds, ...cause }) {
-    const asking = personIds.filter((personId) => queue.rsvpOf(personId).status === 'asked');
+    const asking = personIds.filter((personId) => isAsk(queue.rsvpOf(personId)));
     remove(queue, { personIds: asking, ...cause });
   },
 };

@@ -5,17 +5,19 @@ import { arrive, demandOpen } from './arrival.js';
 import { letIn } from './letIn.js';
 import { refundGround } from './playerCommands.js';
 import { OWN_CHOICE } from './rsvp.js';
-import { isOn } from './spots.js';
+import { isCalledOff, isOn } from './spots.js';
 
 // Removal from the group has a notification of its own.
 const TOLD_HERE = ['organizer', 'private', 'refunded'];
 
+/** Takes people off a date. On one that is called off, that keeps them from returning with it. */
 export function remove(queue, { personIds, actorId, reason }) {
-  for (const rsvp of personIds.map((personId) => queue.rsvps.get(personId)).filter(isOn)) {
-    const refund = OWN_CHOICE.includes(reason)
-      ? refundGround(queue.event, rsvp.updatedAt, queue.now)
-      : 'removed';
-    queue.end(rsvp, reason, { refund });
+  const refundOf = ({ updatedAt }) =>
+    OWN_CHOICE.includes(reason) ? refundGround(queue.event, updatedAt, queue.now) : 'removed';
+  for (const rsvp of personIds.map((personId) => queue.rsvps.get(personId))) {
+    if (isCalledOff(rsvp)) queue.set(rsvp, { endReason: reason });
+    else if (isOn(rsvp)) queue.end(rsvp, reason, { refund: refundOf(rsvp) });
+    else continue;
     queue.record('removed', rsvp, { actorId, reason });
     if (TOLD_HERE.includes(reason)) queue.tell('rsvp_removed', rsvp, reason);
   }
@@ -110,9 +112,7 @@ export const ORGANIZER_COMMANDS = {
 
   /** Those who came off with the call-off return to their old places, if they still may. */
   restoreEvent(queue, { actorId }) {
-    const calledOff = [...queue.rsvps.values()].filter(
-      ({ endReason }) => endReason === 'event_cancelled',
-    );
+    const calledOff = [...queue.rsvps.values()].filter(isCalledOff);
     // From the back, since whoever cannot be offered a spot just now goes to the front of the line.
     for (const rsvp of calledOff.sort((a, b) => b.place - a.place)) {
       const returns = mayReturn(queue, rsvp);
@@ -120,5 +120,7 @@ export const ORGANIZER_COMMANDS = {
       else queue.set(rsvp, { endReason: 'audience' });
       queue.record(returns ? 'restored' : 'removed', rsvp, { actorId, reason: rsvp.endReason });
     }
+    // A cut-off may have passed meanwhile.
+    queue.expire();
   },
 };

@@ -10,6 +10,9 @@ export const partySize = (rsvp) => 1 + rsvp.plusOnes;
 /** Going, held, waiting or asking. */
 export const isOn = (rsvp) => rsvp !== undefined && rsvp.status !== 'cancelled';
 
+/** It came off with its date's call-off, and returns if that is put back on. */
+export const isCalledOff = (rsvp) => rsvp?.endReason === 'event_cancelled';
+
 export const takesSpots = (rsvp) => rsvp.status === 'going' || rsvp.status === 'pending_payment';
 
 /** Negative when the capacity was lowered below those already in. */

@@ -35,7 +35,8 @@ const ITEM = sql`
     'endsAt', iso(ends_at), 'timeZone', time_zone, 'venueLabel', venue_label, 'lat', lat, 'lng', lng,
     'venueLink', venue_link, 'isCancelled', status = 'cancelled', 'opensAt', iso(rsvp_opens_at),
     'closesAt', iso(rsvp_closes_at), 'waitlistCount', waitlist_count,
-    'capacity', capacity, 'admission', admission, 'rsvpCount', rsvp_count, 'minimum', minimum,
+    'capacity', capacity, 'admission', admission, 'rsvpCount', rsvp_count, 'askedCount', asked_count,
+    'minimum', minimum,
     'datesLeft', case when n.facts ? 'seriesId' then (
       select count(*) from events where series_id = e.series_id and starts_at >= e.starts_at
         and status <> 'cancelled') end,

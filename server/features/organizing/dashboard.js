@@ -23,7 +23,7 @@ export const dashboardReply = z.object({
   reportCount: z.int().describe('Open reports'),
   refundCount: z.int().describe('Open requests for a refund'),
   short: z
-    .array(namedDate.extend({ minimum: z.int(), rsvpCount: z.int() }))
+    .array(namedDate.extend({ minimum: z.int(), rsvpCount: z.int(), askedCount: z.int() }))
     .describe('Dates within a day that lack players'),
   ending: z.array(namedDate).describe('The last date of each series that is running out'),
   dues: duesSummary.pick({ owesCents: true, currency: true, unplayedCount: true }),
@@ -38,7 +38,8 @@ const countWaiting = ({ db }, groupId, userId) =>
 async function readShort({ db, clock }, groupId) {
   const now = clock.now();
   const dates = await db.all(sql`
-    select id, title, status, starts_at, utc_offset_minutes, minimum, rsvp_count from events
+    select id, title, status, starts_at, utc_offset_minutes, minimum, rsvp_count, asked_count
+    from events
     where group_id = ${groupId} and starts_at > ${now} and starts_at <= ${addMinutes(now, LATE)}
       and minimum is not null
     order by starts_at, id`);

@@ -1,5 +1,6 @@
 import { sql } from '#platform/sql.js';
 import { applyToQueue } from './entry.js';
+import { LISTED_STATUS } from './callOff.js';
 
 async function release(tx, type, which, { groupId, userIds, reason, actorId }) {
   await tx.db.run(sql`
@@ -22,7 +23,8 @@ async function release(tx, type, which, { groupId, userIds, reason, actorId }) {
 export const releaseRsvps = (tx, loss) => release(tx, 'remove', sql`r.status <> 'cancelled'`, loss);
 
 /** For leaving a public group, where spots stay, but only members can ask. */
-export const releaseAsks = (tx, loss) => release(tx, 'endAsks', sql`r.status = 'asked'`, loss);
+export const releaseAsks = (tx, loss) =>
+  release(tx, 'endAsks', sql`${LISTED_STATUS} = 'asked'`, loss);
 
 /** Makes the offers that had to wait while the group could not sell. */
 export async function moveGroupQueues(tx, groupId) {

@@ -4,7 +4,13 @@ import { aboutEvent } from '../../notices/about.js';
 import { notify } from '../../notices/notify.js';
 import { applyToQueue } from '../queue/entry.js';
 import { asPerson, readStandings } from '../queue/people.js';
-import { enterEveryWeek, everyWeekNotices, lockUpcoming, withSeriesLocked } from './players.js';
+import {
+  enterEveryWeek,
+  everyWeekNotices,
+  lockUpcoming,
+  readDatesOf,
+  withSeriesLocked,
+} from './players.js';
 
 /** Whether I am in every week or a regular, and how many upcoming RSVPs every week has made. */
 export const getEveryWeek = ({ db, clock }, seriesId, userId) =>
@@ -28,18 +34,18 @@ export const turnOn = (ctx, seriesId, userId) =>
     await notify(tx, everyWeekNotices(await enterEveryWeek(tx, dates, userId)));
   });
 
-async function stop(tx, { seriesId, dates }, userId, cancelRsvps) {
+async function stop(tx, seriesId, userId, cancelRsvps) {
   await tx.db.run(sql`
     update series_players set every_week = false, lapsed_offers = 0, due_at = null
     where series_id = ${seriesId} and user_id = ${userId}`);
-  for (const { id } of dates) {
+  for (const { id } of await readDatesOf(tx, seriesId, userId)) {
     await applyToQueue(tx, id, [{ type: 'stopEveryWeek', userId, cancelRsvps }]);
   }
 }
 
 export const turnOff = (ctx, seriesId, userId, { cancelRsvps }) =>
-  withSeriesLocked(ctx, 'member', { seriesId, actorId: userId }, (tx, series) =>
-    stop(tx, series, userId, cancelRsvps),
+  withSeriesLocked(ctx, 'member', { seriesId, actorId: userId }, (tx) =>
+    stop(tx, seriesId, userId, cancelRsvps),
   );
 
 /** Ends every week for those who let too many offers lapse (see queue/lapsedOffers.js). */
@@ -53,7 +59,7 @@ export const lapsedPlayersJob = {
       if (!series) return 0;
       const dates = await lockUpcoming(tx, series, []);
       const players = await tx.db.all(sql`select user_id from ${lapsed} for update`);
-      for (const { userId } of players) await stop(tx, { seriesId, dates }, userId);
+      for (const { userId } of players) await stop(tx, seriesId, userId);
       if (dates.length > 0) {
         const notice = { ...aboutEvent(dates[0]), kind: 'every_week_ended' };
         await notify(

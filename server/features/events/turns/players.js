@@ -1,23 +1,40 @@
+import { wouldJumpLine } from '#core/queue/admission.js';
 import { sql } from '#platform/sql.js';
 import { authorize } from '../../groups/access.js';
 import { lockThenRead } from '../../groups/locks.js';
 import { aboutEvent } from '../../notices/about.js';
+import { notify } from '../../notices/notify.js';
 import { applyToQueue } from '../queue/entry.js';
+import { LISTED_STATUS } from '../queue/callOff.js';
 import { bySoonest } from '../scope.js';
 import { authorizeSeries, lockSeries } from '../series/store.js';
 
 // What being a regular and being in a series every week have in common.
 
+export const NO_REGULAR = { isRegular: false };
+
 export const upcomingIn = (seriesId, now) =>
   sql`events where series_id = ${seriesId} and status = 'scheduled' and starts_at > ${now}`;
 
-/** Locks the people's standing, the series and its upcoming dates. Resolves to those, soonest first. */
+/**
+ * Locks the people's standing, the series and its upcoming dates. Resolves to those that are not
+ * called off, soonest first.
+ */
 export async function lockUpcoming(tx, { seriesId, groupId }, people) {
   await lockThenRead(tx, { groups: [groupId], people }, () => lockSeries(tx, seriesId));
   const dates = await tx.db.all(sql`
-    select * from ${upcomingIn(seriesId, tx.clock.now())} order by id for no key update`);
-  return dates.sort(bySoonest);
+    select * from events where series_id = ${seriesId} and starts_at > ${tx.clock.now()}
+    order by id for no key update`);
+  return dates.filter(({ status }) => status === 'scheduled').sort(bySoonest);
 }
+
+/** The upcoming dates that the person is on, or would return to if they were put back on. */
+export const readDatesOf = ({ db, clock }, seriesId, userId) =>
+  db.all(sql`
+    select e.* from events e join rsvps r on r.event_id = e.id and r.person_id = ${userId}
+    where e.series_id = ${seriesId} and e.starts_at > ${clock.now()}
+      and ${LISTED_STATUS} <> 'cancelled'
+    order by e.starts_at`);
 
 /** Runs `work(tx, series)` on a locked series, if `actorId` has the level. It has `dates`. */
 export async function withSeriesLocked(ctx, level, { seriesId, actorId, userId = actorId }, work) {
@@ -27,6 +44,23 @@ export async function withSeriesLocked(ctx, level, { seriesId, actorId, userId =
     await authorize(tx, level, groupId, actorId);
     return work(tx, { seriesId, groupId, dates });
   });
+}
+
+/** Ends every week for all but the regulars, if it could not ask for the dates that were `added`. */
+export async function endIfFirstCome(tx, added) {
+  if (!wouldJumpLine(added, NO_REGULAR, tx.clock.now())) return;
+  const players = await tx.db.all(sql`
+    delete from series_players where series_id = ${added[0].seriesId} and every_week and not regular
+    returning user_id`);
+  const notice = {
+    ...aboutEvent(added[0]),
+    kind: 'every_week_ended',
+    facts: { isFirstCome: true },
+  };
+  await notify(
+    tx,
+    players.map(({ userId }) => ({ ...notice, userId })),
+  );
 }
 
 /** Regulars first, and the rest by lot, which is the order in which they RSVP to an open date. */

@@ -9,9 +9,14 @@ import { getStanding } from '../../groups/access.js';
 import { aboutEvent } from '../../notices/about.js';
 import { notify } from '../../notices/notify.js';
 import { applyToQueue } from '../queue/entry.js';
-import { enterEveryWeek, tally, upcomingIn, withSeriesLocked } from './players.js';
-
-const NO_REGULAR = { isRegular: false };
+import {
+  enterEveryWeek,
+  NO_REGULAR,
+  readDatesOf,
+  tally,
+  upcomingIn,
+  withSeriesLocked,
+} from './players.js';
 
 const regularsOf = (seriesId) => sql`
   select p.user_id, p.every_week, p.created_at, ${shownName('u')} as display_name, u.photo_url
@@ -75,9 +80,8 @@ export const unmarkRegular = (ctx, change) =>
     // Deleted, not turned off, which would stand as the player's own choice.
     if (losesEveryWeek) await tx.db.run(sql`delete from series_players where ${theirs}`);
     const endAsks = { type: 'endAsks', personIds: [userId], reason: 'not_regular', actorId };
-    for (const date of dates) {
-      if (date.askedCount > 0 && !takesAsk(date, NO_REGULAR))
-        await applyToQueue(tx, date.id, [endAsks]);
+    for (const date of await readDatesOf(tx, seriesId, userId)) {
+      if (!takesAsk(date, NO_REGULAR)) await applyToQueue(tx, date.id, [endAsks]);
     }
     await tell(tx, dates, change, 'regular_removed', {
       everyWeek: was.everyWeek && !losesEveryWeek,

@@ -6,9 +6,12 @@ import { followFees } from '../duesFee.js';
 import { promptIfReached } from '../prompts.js';
 import { applyToQueue } from '../queue/entry.js';
 import { bySoonest } from '../scope.js';
-import { everyWeekNotices, readEveryWeekPlayers } from './players.js';
+import { endIfFirstCome, everyWeekNotices, readEveryWeekPlayers } from './players.js';
 
-/** RSVPs follow their date: a cut-off keeps its distance from the start, and no hold outlasts it. */
+/**
+ * RSVPs follow their date: a cut-off keeps its distance from the start, and no hold outlasts it.
+ * Here is kept through a delay, but says nothing of a game that is put off beyond its old end.
+ */
 async function followMove(tx, { id, startsAt, endsAt }) {
   const shift = sql`extract(epoch from ${startsAt}::timestamptz - starts_at) * interval '1 second'`;
   const cutOff = sql`promote_until + ${shift}`;
@@ -16,11 +19,15 @@ async function followMove(tx, { id, startsAt, endsAt }) {
     then least(hold_expires_at, ${startsAt}::timestamptz) end`;
   await tx.db.run(sql`
     update rsvps set starts_at = ${startsAt}, ends_at = ${endsAt}, promote_until = ${cutOff},
-      hold_expires_at = ${holdEnd},
+      hold_expires_at = ${holdEnd}, here = here and ends_at > ${startsAt},
       due_at = case when status = 'waitlist' then ${cutOff} else ${holdEnd} end
     where event_id = ${id} and (status <> 'cancelled' or end_reason = 'event_cancelled')`);
   await shortenPayments(tx, id, startsAt);
 }
+
+const isWidened = (before, after) =>
+  (before.priceCents > 0 && after.priceCents === 0) ||
+  (before.audience === 'paid_members' && after.audience !== 'paid_members');
 
 /** Resolves to the RSVPs that every week made. */
 async function syncQueue(tx, { before, after }, { actorId, personIds }) {
@@ -37,7 +44,8 @@ async function syncQueue(tx, { before, after }, { actorId, personIds }) {
   ].filter(Boolean);
   // The asks that these bring are ordered together with those already made.
   if (commands.length > 0) await applyToQueue(tx, after.id, commands, { asksWait: true });
-  const rsvps = isNew && hasPlayers ? [{ type: 'rsvpEveryWeek', personIds }] : [];
+  const mayTakeMore = isNew || (was === 'open' && isWidened(before, after));
+  const rsvps = mayTakeMore && hasPlayers ? [{ type: 'rsvpEveryWeek', personIds }] : [];
   const [made] = await applyToQueue(tx, after.id, rsvps);
   return made?.rsvps ?? [];
 }
@@ -53,8 +61,12 @@ export async function syncQueues(tx, dates, actorId) {
     tx,
     dates.map(({ after }) => after),
   );
-  const personIds = await readEveryWeekPlayers(tx, dates[0].after.seriesId);
   const inOrder = dates.toSorted((a, b) => bySoonest(a.after, b.after));
+  await endIfFirstCome(
+    tx,
+    inOrder.flatMap(({ before, after }) => (before ? [] : after)),
+  );
+  const personIds = await readEveryWeekPlayers(tx, dates[0].after.seriesId);
   const made = [];
   for (const date of inOrder) made.push(await syncQueue(tx, date, { actorId, personIds }));
   await notify(tx, everyWeekNotices(made.flat()));

@@ -1,6 +1,6 @@
 import { describeTime } from '#platform/timeZones.js';
 import { MY_SPOT } from './events.js';
-import { andClash, sentences, whenAndWhere } from './phrases.js';
+import { andClash, sentences, startOf, whenAndWhere } from './phrases.js';
 import { ifCancelled, ifOver, never, unlessSpotIs } from './truths.js';
 
 const ABOUT_MY_SERIES = { about: 'item', mail: 'own', outdated: never };
@@ -41,6 +41,8 @@ export const turnKinds = {
   turn_result: {
     ...MY_SPOT,
     isAnswerable: true,
+    // One edit can open a year of dates.
+    allowance: { perDay: 10 },
     outdated: (s) => ifCancelled(s) || unlessSpotIs(s, s.facts.status) || ifOver(s),
     words(subjects) {
       const { item, facts } = subjects;
@@ -57,9 +59,11 @@ export const turnKinds = {
   },
   every_week_ended: {
     ...ABOUT_MY_SERIES,
-    words: ({ item }) => ({
+    words: ({ item, facts }) => ({
       title: `You’re no longer in every week: ${item.title}`,
-      body: 'Two offers running were not paid for in time. You can turn it on again from any date.',
+      body: facts.isFirstCome
+        ? `From ${startOf(item)} its spots go to whoever comes first when RSVPs open, so answer each date that you want to play.`
+        : 'Two offers running were not paid for in time. You can turn it on again from any date.',
     }),
   },
   regular_added: {
