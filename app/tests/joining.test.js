@@ -4,7 +4,9 @@ import { createPhone, server, signIn } from './support';
 async function answerFirstQuestions(phone) {
   await signIn(phone, `${randomUUID()}@example.com`);
   await phone.type('Your name', 'Sam');
-  await phone.tap('Next');
+  await phone.tap('Continue');
+  await phone.until(() => expect(phone.route().name).not.toBe('Onboarding'));
+  if (phone.route().name === 'Profile') await phone.tap('Discover');
   await phone.tap('Soccer', 'checkbox');
   await phone.tap('Next');
   await phone.tap('Use my location');
@@ -24,7 +26,6 @@ test('a new person finds a group, joins it, follows its events, and stays signed
   await answerFirstQuestions(phone);
   await phone.see(/^Lisbon/);
   await phone.tap('Let’s go');
-  await phone.tap('Discover');
   await phone.tap(new RegExp(name));
   await phone.tap(/^Join/);
   await phone.until(async () =>
