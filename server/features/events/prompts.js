@@ -24,6 +24,10 @@ export const prompt = (tx, event, kind, actorId) =>
     facts: kind === 'rsvp_opened' && event.capacity !== null ? { isPressing: true } : null,
   });
 
+/** The asks took every spot, so its opening has nothing to offer those who did not ask. */
+const isFilledByAsks = ({ admission, capacity, rsvpCount, askedCount }) =>
+  admission === 'turns' && rsvpCount + askedCount >= capacity;
+
 /**
  * Prompts for the soonest of a series' dates that has reached a prompt. Each is `{ before, after }`,
  * without `before` if it is new. A date that is posted open is news, and no prompt.
@@ -33,6 +37,7 @@ export async function promptIfReached(tx, dates, actorId = null) {
   const reached = dates.find(({ before, after }) => {
     const kind = promptAt(after, now);
     const earlier = before ? promptAt(before, before.handledUntil) : 'rsvp_opened';
+    if (kind === 'rsvp_opened' && isFilledByAsks(after)) return false;
     return kind && kind !== earlier && !promptRefusal(after, now);
   });
   if (reached) await prompt(tx, reached.after, promptAt(reached.after, now), actorId);

@@ -80,6 +80,20 @@ test('a date for paid members prompts nobody else', async () => {
   assert.deepEqual(await told(club.players, 'rsvp_opened'), [1, 0]);
 });
 
+test('a date that the asks have filled prompts nobody again, and its notices lapse with it', async () => {
+  const { players, dates } = await setUpSeries(server, { members: 2, capacity: 1, weeks: 2 });
+  await rsvp(players[0], dates[0]);
+  await advanceTo(server, dates[0].rsvpOpensAt, -HOUR);
+  await advanceTo(server, dates[0].rsvpOpensAt);
+  assert.deepEqual(await told(players, 'ask_now'), [0, 1]);
+  assert.deepEqual(await told(players, 'rsvp_opened'), [0, 0]);
+
+  await advanceTo(server, dates[0].startsAt);
+  assert.deepEqual(await unreadKinds(players[0]), ['reminder', 'turn_result', 'new_event']);
+  await advanceTo(server, dates[0].endsAt);
+  assert.deepEqual(await unreadKinds(players[0]), ['new_event']);
+});
+
 test('posting, editing or restoring a date inside those 48 hours prompts then, and once', async () => {
   const soon = { members: 1, opensDays: 11 };
   const posted = await setUpSeries(server, soon);

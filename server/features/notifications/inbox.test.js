@@ -24,7 +24,7 @@ const notice = (person, title, fields) => ({
   facts: { seen: { title, startsAt: '2090-01-01T10:00:00.000Z', timeZone: 'Europe/London' } },
   ...fields,
 });
-const nameOf = ({ title }) => title.replace('Cancelled: ', '');
+const nameOf = ({ title }) => title.replace('Called off: ', '');
 const titles = (notifications) => notifications.map(nameOf);
 const tell = (...notices) => server.ctx.transaction((tx) => notify(tx, notices));
 const kindsFor = async (person) => (await inboxOf(server, person)).map(({ kind }) => kind);

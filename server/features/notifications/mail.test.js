@@ -62,7 +62,7 @@ describe('mail about my own spot', () => {
     await calledOff.owner.delete(calledOff.path);
     assert.deepEqual(await mailAfter(2, gaveUp.sam), []);
     const subjects = (await mailAfter(0, calledOff.sam)).map(({ subject }) => subject);
-    assert.deepEqual(subjects, ['Cancelled: Five-a-side']);
+    assert.deepEqual(subjects, ['Called off: Five-a-side']);
   });
 
   test('says where the event is now, when it has moved since', async () => {
@@ -165,7 +165,7 @@ describe('the news digest', () => {
     const [, ...later] = await mailAfter(13 * HOUR, sam);
     assert.deepEqual(
       later.map(({ subject }) => subject),
-      ['Cancelled: Five-a-side'],
+      ['Called off: Five-a-side'],
     );
     assert.equal((await inboxOf(server, sam)).length, 3);
   });

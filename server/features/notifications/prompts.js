@@ -3,20 +3,26 @@ import { raw, sql } from '#platform/sql.js';
 import { isPrompted, NEEDS_NO_PROMPT } from '../events/prompts.js';
 import { kindsWhere } from '../notices/kinds/index.js';
 
-const IS_PROMPT = raw(`n.kind in ('${kindsWhere(({ isPrompt }) => isPrompt).join("', '")}')`);
+const kindHas = (flag) => raw(`n.kind in ('${kindsWhere((kind) => kind[flag]).join("', '")}')`);
+
+const IS_PROMPT = kindHas('isPrompt');
+const IS_ANSWERABLE = kindHas('isAnswerable');
 
 /** Prompts that lie no further apart than this come at once. */
 const AT_ONCE = HOUR;
 
 /**
- * SQL over the notification `n`. A prompt stops counting once it is answered or past. That is looked
- * up rather than stored, so that no answer, start or call-off has to find its prompts.
+ * SQL over the notification `n`. A prompt stops counting once it is answered or past, and whatever
+ * else could be answered once its date has ended. That is looked up rather than stored, so that no
+ * answer, start or call-off has to find its prompts.
  */
-export const isUnread = (now) => sql`n.read_at is null and (not ${IS_PROMPT} or (
+export const isUnread = (now) => sql`n.read_at is null and case when ${IS_PROMPT} then (
   select e.status = 'scheduled' and e.rsvp_closes_at > ${now} and (
     select ${NEEDS_NO_PROMPT} from rsvps r where r.event_id = e.id and r.person_id = n.user_id
   ) is not true
-  from events e where e.id = n.event_id))`;
+  from events e where e.id = n.event_id)
+  when ${IS_ANSWERABLE} then (select ends_at > ${now} from events where id = n.event_id) is not false
+  else true end`;
 
 /**
  * For announcing a prompt, so that a person has one for a series at a time: `isMeant`, over

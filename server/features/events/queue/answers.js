@@ -10,13 +10,16 @@ import { hasPaidTime } from './people.js';
 /** SQL over `rsvps r`: the person is on the date, or has said "Can't go". */
 export const HAS_ANSWERED = sql`(r.status <> 'cancelled' or r.declined_at is not null)`;
 
+/** SQL over `rsvps r`. A no-show whose spot was given away is on no list, but was not silent. */
+const WAS_HEARD_FROM = sql`(${HAS_ANSWERED} or r.end_reason = 'no_show')`;
+
 /** SQL over `memberships m`: the members whom the date's audience takes in. */
 export const mayAnswer = ({ groupId, audience }, now) => sql`m.group_id = ${groupId} and ${MEMBERS}
   ${audience === 'paid_members' ? sql`and (${ORGANIZERS} or ${hasPaidTime(now)})` : empty}`;
 
 /** SQL over `memberships m`. A scalar look-up, so that a page never reads the whole list first. */
 const hasNoAnswer = (eventId) => sql`(
-  select ${HAS_ANSWERED} from rsvps r where r.event_id = ${eventId} and r.person_id = m.user_id
+  select ${WAS_HEARD_FROM} from rsvps r where r.event_id = ${eventId} and r.person_id = m.user_id
 ) is not true`;
 
 const declinersOf = (eventId) => sql`
@@ -68,7 +71,7 @@ export function countRoster({ db, clock }, event) {
       count(*) filter (where listed = 'waitlist') as waiting,
       count(*) filter (where listed = 'asked') as asked,
       (select count(*) from ${declinersOf(event.id)}) as declined,
-      (${invited}) - count(*) filter (where ${HAS_ANSWERED} and (
+      (${invited}) - count(*) filter (where ${WAS_HEARD_FROM} and (
         select true from memberships m where m.user_id = r.user_id and ${mayAnswerNow})) as no_answer
     from (select *, ${LISTED_STATUS} as listed from rsvps r where event_id = ${event.id}) r`);
 }

@@ -22,9 +22,12 @@ test('at the pitch someone waiting is let in, on a full game in place of one who
   assert.equal(refusalOf(await admit(players[2])), '409 not_going');
   assert.equal(refusalOf(await owner.try.post(`${path}/rsvps`, { guestName: 'Bo' })), '409 full');
 
+  await absent.put(`/groups/${event.groupId}/membership`);
   for (const { body } of [await admit(absent), await admit(absent)]) assert.equal(body.here, true);
   assert.deepEqual(await states(), ['going', null, 1, 'going']);
   assert.match((await noticesOf(absent, 'rsvp_removed'))[0].body, /gave your spot/);
+  const silent = (await owner.all(`${path}/rsvps?answer=none`)).map(({ userId }) => userId);
+  assert.deepEqual([silent, (await owner.get(`${path}/rsvp-counts`)).noAnswer], [[owner.id], 1]);
   const lines = (await owner.all(`${path}/history`)).slice(0, 2);
   assert.deepEqual(
     lines.map(({ action, reason }) => [action, reason]),

@@ -8,14 +8,16 @@ export const DATES_LEFT = 2;
 
 /**
  * After a locked series' dates have changed: plans the notice for when two are left. If the change
- * itself left so few, it is due at once, unless it was sent before.
+ * itself left so few, it is due at once, unless it was sent before or comes before the next date
+ * anyway: a date that is rained off may yet be put back on.
  */
 export async function planEndingNotice(tx, seriesId) {
   const dates = await readDatesLeft(tx, seriesId);
   await tx.db.run(sql`
     update series set due_at = coalesce(
       ${dates[DATES_LEFT]?.endsAt ?? null}::timestamptz,
-      case when due_at is not null then ${tx.clock.now()}::timestamptz end)
+      case when due_at < ${dates.at(-1)?.startsAt ?? null}::timestamptz then due_at
+        when due_at is not null then ${tx.clock.now()}::timestamptz end)
     where id = ${seriesId}`);
 }
 

@@ -122,6 +122,17 @@ test('added weeks continue the series, not its last date, once and up to 52', as
   assert.equal((await noticesOf(member, 'dates_added')).length, 1);
 });
 
+test('calling off the third date from the end, and putting it back, tells of the end once', async () => {
+  const { owner, dates } = await seriesOf({ repeatWeeks: 3, timeZone: 'UTC' });
+  const told = async () => (await noticesOf(owner, 'series_ending')).length;
+  await owner.delete(`/events/${dates[0].id}`);
+  await server.advance(1);
+  await owner.post(`/events/${dates[0].id}/restore`);
+  assert.equal(await told(), 0);
+  await server.advance(3 * DAY + 3 * HOUR);
+  assert.equal(await told(), 1);
+});
+
 test('organizers are told once when two dates are left, and can go on after a break', async () => {
   const { owner, member, dates, series } = await seriesOf({ repeatWeeks: 3, timeZone: 'UTC' });
   const told = async (person) => (await noticesOf(person, 'series_ending')).length;

@@ -120,7 +120,7 @@ export const eventKinds = {
     ...MY_SPOT,
     outdated: ifBackOn,
     words: ({ item, facts }) => ({
-      title: `Cancelled: ${item.title}`,
+      title: `Called off: ${item.title}`,
       body: withNote(
         sentences(`${whenAndWhere(item)} is off.`, andOtherDates(facts), andRefund(facts.hasPaid)),
         facts.note,
