@@ -32,7 +32,7 @@ test('acceptance check 8: a message appears for another member who has the chat 
   await (await choosing).setFiles({ name: 'pitch.png', mimeType: 'image/png', buffer });
   await expect(ben.page.getByRole('img', { name: 'The picture to send' })).toBeVisible();
   await sendMessage(ben.page, 'Pitch 3');
-  await expect(bubble(olga.page, 'Pitch 3').getByRole('img')).toHaveJSProperty('naturalWidth', 400);
+  await expect(bubble(olga.page, 'Pitch 3').getByRole('img')).toHaveJSProperty('naturalWidth', 200);
 
   const [first, last] = await Promise.all(
     ['Who has', 'Pitch 3'].map((words) => bubble(olga.page, words).boundingBox()),

@@ -142,7 +142,7 @@ test('a full membership listing says so and gives its length, and cancelling it 
   await checkScreen(page, 'listing-membership');
   await button(page, 'Cancel listing').click();
   await button(page, 'Stop the sale').click();
-  await expect(status(page, 'Called off')).toBeVisible();
+  await expect(status(page, 'Cancelled')).toBeVisible();
   expect(await shop.summary()).toMatchObject({ netCents: 1500 });
 });
 

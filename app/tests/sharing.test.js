@@ -25,10 +25,12 @@ test('a roster goes to the share sheet as a file that Excel reads, and as it is 
   const [olga, zoe] = [await server.person('Olga'), await server.person('Zoë')];
   const event = await server.event(olga, await server.group(olga));
   const phone = await phoneOf(olga, `/event/${event.id}/roster`);
+  await phone.tap('More');
   await phone.tap('Export as CSV');
   await expectShared(phone, 1);
 
   await zoe.put(`/events/${event.id}/rsvp`);
+  await phone.tap('More');
   await phone.tap('Export as CSV');
   await expectShared(phone, 2);
   const [empty, latest] = phone.device.shared;
