@@ -42,3 +42,6 @@ export function update(table, fields, changes) {
 
 /** A LIKE pattern that finds the text anywhere, with `%` and `_` as plain characters. */
 export const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** For `in`: the code's own words, never a user's, written out so that a generic plan knows them. */
+export const literals = (words) => raw(`('${words.join("', '")}')`);

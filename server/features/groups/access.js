@@ -1,10 +1,10 @@
 import { demand, MEMBER_STATUSES } from '#core/access.js';
 import { notFound } from '#core/refusal.js';
-import { raw, sql } from '#platform/sql.js';
+import { literals, sql } from '#platform/sql.js';
 import { lockGroup, lockPerson, lockThenRead } from './locks.js';
 
-/** For `status in ${AS_MEMBER}`. Literals, so that a generic plan can use their statistics. */
-export const AS_MEMBER = raw(`('${MEMBER_STATUSES.join("', '")}')`);
+/** For `status in ${AS_MEMBER}`. */
+export const AS_MEMBER = literals(MEMBER_STATUSES);
 
 /**
  * SQL for these people's memberships of a group. LIMIT keeps it one look-up each, where a plan

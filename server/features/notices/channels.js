@@ -1,12 +1,11 @@
 import { addMinutes } from '#core/time.js';
-import { raw, sql } from '#platform/sql.js';
+import { literals, sql } from '#platform/sql.js';
 import { kindsWhere } from './kinds/index.js';
 
 const MAIL_AFTER_MINUTES = 1;
 const DIGEST_AFTER_MINUTES = 15;
 
-const mailedAs = (...ways) =>
-  raw(`('${kindsWhere(({ mail }) => ways.includes(mail)).join("', '")}')`);
+const mailedAs = (...ways) => literals(kindsWhere(({ mail }) => ways.includes(mail)));
 
 // News with `facts.isPressing` cannot wait for a digest, and is mailed at that moment.
 const IS_PRESSING = sql`coalesce(facts ? 'isPressing', false)`;

@@ -1,5 +1,5 @@
 import { join } from 'sql-template-tag';
-import { raw, sql } from '#platform/sql.js';
+import { literals, raw, sql } from '#platform/sql.js';
 import { KINDS, kindsWhere } from './kinds/index.js';
 
 const toggleForKind = join(
@@ -9,7 +9,7 @@ const toggleForKind = join(
   ' ',
 );
 
-const MUTABLE = raw(`('${kindsWhere(({ mutable }) => mutable).join("', '")}')`);
+const MUTABLE = literals(kindsWhere(({ mutable }) => mutable));
 
 /** SQL: whether the person's toggles let a notification of the kind through. */
 export const isWanted = (userId, kind) => sql`

@@ -1,9 +1,9 @@
 import { addMinutes, HOUR } from '#core/time.js';
-import { raw, sql } from '#platform/sql.js';
+import { literals, sql } from '#platform/sql.js';
 import { isPrompted, NEEDS_NO_PROMPT } from '../events/prompts.js';
 import { kindsWhere } from '../notices/kinds/index.js';
 
-const kindHas = (flag) => raw(`n.kind in ('${kindsWhere((kind) => kind[flag]).join("', '")}')`);
+const kindHas = (flag) => sql`n.kind in ${literals(kindsWhere((kind) => kind[flag]))}`;
 
 const IS_PROMPT = kindHas('isPrompt');
 const IS_ANSWERABLE = kindHas('isAnswerable');
