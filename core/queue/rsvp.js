@@ -16,11 +16,11 @@ export const FRESH = {
   endReason: null,
 };
 
-/** The record of someone who has had nothing to do with the event. */
-export const blankRsvp = (personId, now) => ({
+// It has every field, since a copy that gains fields takes many times as long to make.
+const BLANK = {
   ...FRESH,
-  personId,
-  userId: personId,
+  personId: null,
+  userId: null,
   guestName: null,
   status: 'cancelled',
   place: 0,
@@ -32,6 +32,15 @@ export const blankRsvp = (personId, now) => ({
   spotAt: null,
   droppedAt: null,
   passedOn: false,
+  createdAt: null,
+  updatedAt: null,
+};
+
+/** The record of someone who has had nothing to do with the event. */
+export const blankRsvp = (personId, now) => ({
+  ...BLANK,
+  personId,
+  userId: personId,
   createdAt: now,
   updatedAt: now,
 });
