@@ -22,9 +22,9 @@ const toJson = (records, fields) => {
 
 export const jsonb = (value) => sql`${JSON.stringify(value)}::jsonb`;
 
-/** Records as rows of the table's type, for a FROM clause. */
+/** Records as rows of the table's type, for a FROM clause. Read once, `json` is quicker than `jsonb`. */
 export const asRows = (table, records, fields) =>
-  sql`jsonb_populate_recordset(null::${raw(table)}, ${jsonb(toJson(records, fields))})`;
+  sql`json_populate_recordset(null::${raw(table)}, ${JSON.stringify(toJson(records, fields))}::json)`;
 
 /** An INSERT of one record or many. A field that a record lacks is null, not the default. */
 export function insert(table, fields, records) {
