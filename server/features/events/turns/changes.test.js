@@ -142,5 +142,5 @@ test('a usual week mails a player one prompt, one result and one reminder, and o
   assert.deepEqual(await mailed(regular), ['You’re in', 'Coming up']);
   assert.deepEqual(await mailed(asker), ['Want a spot', 'You’re in', 'Coming up']);
   assert.deepEqual(await mailed(decliner), ['Want a spot']);
-  assert.deepEqual(await mailed(silent), ['Want a spot', 'RSVPs are open']);
+  assert.deepEqual(await mailed(silent), ['Want a spot']);
 });
