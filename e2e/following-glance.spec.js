@@ -2,7 +2,7 @@ import { say } from '#testing/community.js';
 import { cancelRsvp, rsvp } from '#testing/events.js';
 import { postListing } from '#testing/following.js';
 import { buy } from '#testing/market.js';
-import { setUpSeries } from '#testing/turns.js';
+import { setUpSeries, statesOf } from '#testing/turns.js';
 import { footerOf, nextGameOf, rowOf, tabOf, test } from './support/following.js';
 import { button, checkScreen, expect } from './support/index.js';
 
@@ -115,6 +115,28 @@ test('tonight’s game stays until it ends, and a called-off one stays struck th
   await page.goto('/following');
   await expect(page.getByText('Nothing coming up')).toBeVisible();
   await expect(nextGameOf(page)).toBeHidden();
+});
+
+test('my next game takes its own answers, and a double tap leaves the week after alone', async ({
+  server,
+  sam,
+  clubWith,
+}) => {
+  const { page, api } = sam;
+  const { owner, group, post } = await clubWith(sam);
+  await post({ capacity: 1, repeatWeeks: 3, startsAt: await server.inHours(9) });
+  const dates = await owner.all(`/groups/${group.id}/events`);
+  await rsvp(owner, dates[0]);
+  for (const date of dates) await rsvp(api, date);
+  await cancelRsvp(owner, dates[0]);
+  await page.goto('/following');
+  await checkScreen(page, 'next-game-unconfirmed');
+  await button(page, 'I’m coming: Your next game').click();
+  await expect(nextGameOf(page)).toContainText('Going');
+
+  await button(page, 'Can’t go: Your next game').dblclick({ delay: 100 });
+  await expect(rowOf(page, 'Five-a-side').first()).toContainText('You can’t go');
+  expect(await statesOf(api, dates)).toEqual(['no', 'going', 'going']);
 });
 
 test('my next game follows the waitlist, and gives way when I drop out elsewhere', async ({

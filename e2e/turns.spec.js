@@ -51,7 +51,7 @@ test('a player asks, misses out and is told why, and goes first the week after',
   await expect(status(page, /^Going$/)).toBeVisible();
   await button(page, 'My RSVP history').click();
   await expect(
-    page.getByText(/^1st of 2 in the order\. You had missed out once since your last spot\./),
+    page.getByText(/^1st of 2 in the order\. You had missed out once\. You had no spot/),
   ).toBeVisible();
   await checkScreen(page, 'history-turn');
   await button(page, 'Back').click();

@@ -33,7 +33,8 @@ function EventTile({ event, now, low }) {
   if (windowAt(event, now) !== 'not_open')
     return <Tile activityType={event.activityType} low={low} />;
   const [countdown] = formatCountdown(Date.parse(event.rsvpOpensAt) - now).split(' ');
-  return <Tile value={countdown} caption={t('toOpen')} low={low} />;
+  const caption = t(event.admission === 'turns' ? 'toResult' : 'toOpen');
+  return <Tile value={countdown} caption={caption} low={low} />;
 }
 
 /**

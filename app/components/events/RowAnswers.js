@@ -9,7 +9,7 @@ import { answerLabel } from './choices';
 import { myState } from './describe';
 import { joinAction } from './JoinSuggestion';
 
-function RowButton({ answer, event, ...props }) {
+function RowButton({ answer, event, title = event.title, ...props }) {
   const { t } = useTranslation('playing');
   const label = t(`answer.short.${answer}`, { defaultValue: answerLabel(answer, event) });
   return (
@@ -17,27 +17,28 @@ function RowButton({ answer, event, ...props }) {
       small
       online
       label={label}
-      aria-label={t('answer.of', { answer: label, title: event.title })}
+      aria-label={t('answer.of', { answer: label, title })}
       style={styles.button}
       {...props}
     />
   );
 }
 
-export function RowYes({ answer, event, now }) {
+export function RowYes({ event, now, ...button }) {
   const { save, confirm, pay, busy } = useRsvp(event, async (myRsvp) => {
     const group = await fetchGroup(event.groupId).catch(() => null);
     const { label, tone } = myState({ ...event, myRsvp }, now);
     toast(`${event.title}: ${label}`, { tone, action: group && joinAction(group) });
   });
+  const { answer } = button;
   const act = { pay, confirm }[answer] ?? (() => requireSignIn(() => save({})));
   const kind = answer === 'wait' || event.myAnswer === 'no' ? 'quiet' : 'main';
-  return <RowButton answer={answer} event={event} kind={kind} busy={busy} onPress={act} />;
+  return <RowButton {...button} event={event} kind={kind} busy={busy} onPress={act} />;
 }
 
-export function RowNo({ answer, event }) {
+export function RowNo({ event, ...button }) {
   const { decline, busy } = useDecline(event);
-  return <RowButton answer={answer} event={event} kind="quiet" busy={busy} onPress={decline} />;
+  return <RowButton {...button} event={event} kind="outline" busy={busy} onPress={decline} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.xxs } });

@@ -9,9 +9,11 @@ export const placeInTurns = ({ rank, of }) => t('place', { place: ordinal(rank),
 
 /** Why an ask stood where it did, in the order of the rule's lines. `who` is 'you' or 'they'. */
 export function reasonsForTurn({ regular, missedOut, recentSpots, byLot }, event, who) {
+  // Without a recent spot, there may never have been a last one to count from.
+  const missed = recentSpots > 0 ? 'missedOutSince' : 'missedOut';
   return [
     regular && t(`${who}.regular`),
-    missedOut > 0 && t(`${who}.missedOut`, { count: missedOut }),
+    missedOut > 0 && t(`${who}.${missed}`, { count: missedOut }),
     event.seriesId && t(`${who}.recentSpots`, { count: recentSpots, dates: RECENT_DATES }),
     byLot && t('byLot'),
   ]

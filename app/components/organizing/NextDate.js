@@ -64,6 +64,6 @@ export function NextDateLine({ date, now }) {
 }
 
 const styles = StyleSheet.create({
-  line: { ...layout.row, paddingVertical: space.xxs, paddingHorizontal: space.md },
+  line: { ...layout.row, paddingVertical: space.xs, paddingHorizontal: space.md },
   text: { justifyContent: 'center', gap: 2 },
 });

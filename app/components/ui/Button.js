@@ -15,6 +15,7 @@ const KINDS = {
   main: { ink: 'text', face: { backgroundColor: colors.primary, boxShadow: glow.button } },
   gradient: { ink: 'text', face: { backgroundColor: colors.primary, borderWidth: 0 } },
   quiet: { ink: 'text', face: { backgroundColor: colors.fill, borderColor: colors.hairline } },
+  outline: { ink: 'text', face: { borderColor: colors.hairline } },
   ghost: { ink: 'accent' },
   success: tinted('success'),
   warning: tinted('warning'),

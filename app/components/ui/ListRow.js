@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 const INSET = 18;
 const SIDE = 92;
+// With less room than this a second fact would be a stub, and so takes a line of its own.
+const SECOND_FACT = 88;
 
 /** Stands above rows, in line with their text. */
 export const ListHeading = (props) => (
@@ -56,13 +58,14 @@ export function Tile({ activityType, icon, value, caption, low }) {
 
 /** One fact, or several side by side, of which the last gives way. */
 function Facts({ line, lines }) {
+  const least = SECOND_FACT * useTextScale();
   if (!Array.isArray(line)) return <InfoLine lines={lines} {...line} />;
   const [first, second] = line;
   return (
     <View style={styles.facts}>
       <InfoLine {...first} />
       {second ? (
-        <View style={styles.secondFact}>
+        <View style={[styles.secondFact, lines === 1 && { flexBasis: least }]}>
           <InfoLine lines={lines} {...second} />
         </View>
       ) : null}
@@ -155,8 +158,7 @@ const styles = StyleSheet.create({
   mine: { backgroundColor: colors.card },
   accent: { ...StyleSheet.absoluteFill, width: 3, backgroundColor: colors.magenta },
   facts: { ...layout.wrap, rowGap: 2 },
-  // With less room than this it would be a stub, and so takes a line of its own.
-  secondFact: { ...layout.shrink, flexGrow: 1, flexBasis: 88 },
+  secondFact: { ...layout.shrink, flexGrow: 1 },
   main: { ...layout.between, minHeight: 119, paddingHorizontal: INSET, paddingVertical: space.sm },
   brief: { minHeight: 107, paddingVertical: space.xs },
   text: { flex: 1, gap: 2 },

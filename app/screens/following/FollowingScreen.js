@@ -36,7 +36,7 @@ function Feed({ groups, nextGame }) {
   const { feed, news, listings } = useFeed(filter, group?.id);
   const inGroup = ({ groupId }) => !group || groupId === group.id;
   const isNarrowed = Boolean(group) || filter !== 'all';
-  const items = isNarrowed ? feed.items : feed.items.filter(({ id }) => id !== nextGame?.id);
+  const items = isNarrowed ? feed.items : feed.items.filter(({ id }) => id !== nextGame?.event.id);
   const rows = filter === 'all' ? withListingsRaised(items, listings.filter(inGroup)) : items;
   const counts = { new: news.filter(inGroup).length, listing: listings.filter(inGroup).length };
 
@@ -55,7 +55,7 @@ function Feed({ groups, nextGame }) {
       header={
         <>
           <OrganizingNext />
-          {nextGame && <NextGame event={nextGame} />}
+          {nextGame && <NextGame {...nextGame} />}
           <GroupStrip groups={groups} news={news} chosenId={group?.id} onChoose={setChosenId} />
           {group && <GroupLinks group={group} />}
           <FeedFilters filter={filter} counts={counts} onChange={setFilter} />
@@ -79,7 +79,7 @@ export function FollowingScreen() {
   const hasNone = groups.data && groups.items.length === 0;
   return (
     <Screen tab scroll={false} header={<TopHeader />}>
-      {hasNone && nextGame && <NextGame event={nextGame} />}
+      {hasNone && nextGame && <NextGame {...nextGame} />}
       {hasNone ? <SuggestedGroups /> : <Feed groups={groups} nextGame={nextGame} />}
     </Screen>
   );
