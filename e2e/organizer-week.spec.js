@@ -51,7 +51,7 @@ test('an organizer sets up a game that takes turns, and its weeks fill themselve
   for (const name of ['Cat', 'Dee'])
     await members[name].api.put(`/series/${first.seriesId}/every-week`);
   await button(page, 'Roster').click();
-  await tab(page, 'Asked 4').click();
+  await expect(tab(page, 'Asked 4')).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByRole('heading', { name: /^Asked for a spot · given out/ })).toBeVisible();
   await checkScreen(page, 'roster-asked');
   await tab(page, 'No answer 3').click();

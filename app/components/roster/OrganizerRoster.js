@@ -56,7 +56,9 @@ function Tally({ event, counts }) {
 
 export function OrganizerRoster({ event, now }) {
   const { t } = useTranslation('roster');
-  const [chosen, setChosen] = useState('going');
+  // Until the spots are given out, those who have asked are the list.
+  const isAsking = windowAt(event, now) === 'not_open' && event.askedCount > event.rsvpCount;
+  const [chosen, setChosen] = useState(isAsking ? 'waiting' : 'going');
   // A date that is called off waits for no answers.
   const lists = [
     'going',

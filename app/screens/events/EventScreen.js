@@ -74,10 +74,12 @@ function EventPage({ event, navigation, onRefresh }) {
         {event.status !== 'cancelled' && <Spots event={event} now={now} />}
         {event.myRsvp && !event.isMember ? <JoinSuggestion groupId={groupId} /> : null}
         <MyRsvpCard {...mine} onChangePlusOnes={setPlusOnes} />
-        <HowToPay instructions={event.paymentInstructions} />
+        {event.status !== 'cancelled' && <HowToPay instructions={event.paymentInstructions} />}
         {isScheduled && <Deadlines event={event} now={now} />}
         {event.priceCents > 0 && <MyReceipts itemId={eventId} />}
-        <ItemCover url={event.groupCoverUrl} activityType={event.activityType} />
+        {event.groupCoverUrl ? (
+          <ItemCover url={event.groupCoverUrl} activityType={event.activityType} />
+        ) : null}
         <ItemAbout item={event} />
         <VenueSection item={event} />
         {signedIn || seriesId ? (

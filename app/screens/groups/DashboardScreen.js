@@ -73,7 +73,6 @@ function Dashboard({ group, agenda, navigation, onRefresh }) {
       <Agenda groupId={groupId} query={agenda} />
       <CreateActions groupId={groupId} />
       <InviteLinks group={group} />
-      <DashboardSelling group={group} />
       <Section title={t('dashboard.manage')}>
         <Card flush>
           <LinkRow
@@ -109,6 +108,7 @@ function Dashboard({ group, agenda, navigation, onRefresh }) {
           <LinkRow icon={Flag} label={t('dashboard.reports')} onPress={opens('Reports')} />
         </Card>
       </Section>
+      <DashboardSelling group={group} />
       {isOwner(group.myMembership) && <DeleteGroup group={group} />}
     </Screen>
   );
