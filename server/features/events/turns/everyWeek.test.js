@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { mailsOf } from '#testing/answers.js';
 import { rsvp } from '#testing/events.js';
 import { noticesOf } from '#testing/inbox.js';
 import { buy, refusalOf } from '#testing/market.js';
@@ -97,6 +98,15 @@ test('only the player can turn every week on again', async () => {
   assert.deepEqual(await statesOf(ana, dates), [null, null]);
   await ana.put(`${series}/every-week`);
   assert.deepEqual(await statesOf(ana, dates), ['asked', 'asked']);
+});
+
+test('marking and unmarking a regular over and over mails them once of each', async () => {
+  const { owner, players, series } = await setUpSeries(server, { members: 1, weeks: 2 });
+  for (const method of ['put', 'delete', 'put', 'delete']) {
+    await owner[method](`${series}/regulars/${players[0].id}`);
+    await server.advance(2);
+  }
+  assert.equal((await mailsOf(server, players[0], /a regular/)).length, 2);
 });
 
 test('being a regular and every week end with the membership', async () => {

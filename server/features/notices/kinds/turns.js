@@ -69,6 +69,7 @@ export const turnKinds = {
   regular_added: {
     ...ABOUT_MY_SERIES,
     replaces: ['regular_added', 'regular_removed'],
+    onceADay: true,
     words: ({ item, facts }) => ({
       title: `You’re a regular: ${item.title}`,
       body: sentences(
@@ -83,6 +84,7 @@ export const turnKinds = {
   regular_removed: {
     ...ABOUT_MY_SERIES,
     replaces: ['regular_added', 'regular_removed'],
+    onceADay: true,
     words: ({ item, facts }) => ({
       title: `You’re no longer a regular: ${item.title}`,
       body: sentences(
