@@ -50,6 +50,26 @@ test('from a link, a new person is on an event in four taps, a reload notwithsta
   await expect(page).toHaveURL('/discover');
 });
 
+test('a name is not asked for again when a reload came before the device had stored it', async ({
+  page,
+}) => {
+  const stored = () => page.evaluate(() => localStorage.getItem('server-data'));
+  await page.goto('/profile');
+  await button(page, 'Sign in').click();
+  await signIn(page);
+  await expect(field(page, 'Your name')).toBeVisible();
+  await expect.poll(stored).toContain('"/me"');
+  const nameless = await stored();
+  await onboard(page, { name: 'Samira' });
+  await expect(page).toHaveURL('/profile');
+
+  await page.addInitScript((data) => localStorage.setItem('server-data', data), nameless);
+  await page.reload();
+  await expect(page.getByText('Samira')).toBeVisible();
+  await page.goto('/welcome');
+  await expect(page.getByText('What do you like to do?')).toBeVisible();
+});
+
 test('the mail’s link, in a new tab, waits for a press and then does what was tapped', async ({
   page,
   context,

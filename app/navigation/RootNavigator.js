@@ -3,10 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { useMe } from '../hooks/useSession';
+import { useLacksName } from '../hooks/useSession';
 import { HomeScreen } from '../screens/HomeScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
-import { enterAndReturn, isOnboarded, resumePendingLink } from '../services/links';
+import { enterAndReturn, resumePendingLink } from '../services/links';
 import { navigationRef } from '../services/navigation';
 import { endRefusedSession } from '../services/session';
 import { useSessionStore } from '../stores/session';
@@ -26,8 +26,7 @@ const signedInOnly = ({ children }) => <SignedInGate>{children}</SignedInGate>;
 /** Leads to sign-in when the token is refused, and to onboarding when that was left unfinished. */
 function useEntryWatch() {
   const refused = useSessionStore((session) => session.refused);
-  const me = useMe();
-  const unfinished = me !== null && !isOnboarded(me);
+  const unfinished = useLacksName();
 
   useEffect(() => void resumePendingLink(), []);
   useEffect(() => {

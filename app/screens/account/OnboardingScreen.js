@@ -4,7 +4,7 @@ import { NameField } from '../../components/account/NameField';
 import { Button, confirm, FormError, Header, Loaded, Question, Screen } from '../../components/ui';
 import { useProfileForm } from '../../hooks/account/useProfile';
 import { useBackStep } from '../../hooks/useBackStep';
-import { useMeQuery } from '../../hooks/useSession';
+import { useMeQuery, useSignedIn } from '../../hooks/useSession';
 import { continueEntry } from '../../services/links';
 import { signOut } from '../../services/session';
 
@@ -25,8 +25,9 @@ function NameForm({ me }) {
 export function OnboardingScreen() {
   const { t } = useTranslation('account');
   const query = useMeQuery();
-  // A visitor who opens this address signs in first, and a finished person is passed on.
-  useEffect(() => void continueEntry(), []);
+  const hasName = useSignedIn();
+  // A visitor who opens this address signs in first, and whoever proves to have a name is passed on.
+  useEffect(() => void continueEntry(), [hasName]);
 
   async function giveUp() {
     if (await confirm(t('onboarding.giveUp', { returnObjects: true }))) signOut();
