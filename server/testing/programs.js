@@ -11,7 +11,9 @@ const findOnPath = (...names) =>
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find((path) => existsSync(path));
 
-export const findChromium = () => findOnPath('chromium', 'chromium-browser', 'google-chrome');
+/** The headless shell comes first: it draws no window around each page, which takes far less CPU. */
+export const findChromium = () =>
+  findOnPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
 
 /** The folder that holds initdb, postgres and pg_dump, or undefined. */
 export function findPostgres() {
