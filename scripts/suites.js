@@ -41,7 +41,8 @@ const testServer = (files, databaseUrl, output) =>
 async function testOnPostgres(output) {
   const settings = { fsync: 'off', max_connections: 100 * (MOST_CORES + 1) };
   const cluster = await startCluster({ settings });
-  return testServer(testsIn('server'), cluster.url, output).finally(cluster.stop);
+  const files = testsIn('server').filter((file) => !file.endsWith('.pglite.test.js'));
+  return testServer(files, cluster.url, output).finally(cluster.stop);
 }
 
 function testOnPglite(output) {

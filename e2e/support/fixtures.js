@@ -68,6 +68,8 @@ export const test = base.extend({
       const server = await startDemoProcess(
         ...(database ? ['--database', database.url] : ['--memory']),
       );
+      // The first search for a town indexes them all, which on a busy machine outlasts a request.
+      await server.visitor.get('/places?q=london');
       await use({
         ...server,
         api: server.visitor,

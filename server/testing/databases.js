@@ -11,6 +11,9 @@ import { connectPostgres } from '#platform/database/postgres.js';
 
 const SERVER_URL = process.env.TEST_DATABASE_URL;
 
+// On a busy machine an ordinary test must not meet the time limits, which have tests of their own.
+const PATIENT_LIMITS = { connectMs: 120_000, silenceMs: 120_000, lockMs: 120_000, lineMs: 120_000 };
+
 async function administer(statement) {
   const client = new pg.Client(SERVER_URL);
   await client.connect();
@@ -46,6 +49,6 @@ async function openFromSnapshot() {
 export async function openTestEngine() {
   if (!SERVER_URL) return openFromSnapshot();
   const { url, drop } = await createPostgresDatabase();
-  const engine = connectPostgres(url);
+  const engine = connectPostgres(url, PATIENT_LIMITS);
   return { ...engine, url, close: () => engine.close().then(drop) };
 }
