@@ -20,12 +20,13 @@ function PlanButton({ groupId }) {
   const { t } = useTranslation('playing');
   const navigation = useNavigation();
   const checkOut = useGoToCheckout();
-  const { items: plans, isSuccess } = usePlans(groupId);
+  const { items: plans, isSuccess, isLoading } = usePlans(groupId);
   const isSold = !isSuccess || plans.length > 0;
   const open = () =>
     plans.length === 1
       ? checkOut({ itemType: 'membership', itemId: plans[0].id })
       : navigation.navigate('Group', { groupId });
+  if (isLoading) return <Button busy label={t('audience.buy')} />;
   return <Button online label={t(isSold ? 'audience.buy' : 'audience.seeGroup')} onPress={open} />;
 }
 
