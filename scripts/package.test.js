@@ -40,8 +40,10 @@ test('installed outside the checkout, the program does the main job', async () =
 test('it serves the web app, with every script, font and picture that the page names', async () => {
   const page = await fetch(`${url}/discover`, { headers: { accept: 'text/html' } });
   const named = (text, pattern) => [...text.matchAll(pattern)].map(([, path]) => path);
-  const files = named(await page.text(), /(?:src|href)="(\/.+?)"/g);
-  const code = await (await fetch(url + files.find((path) => path.endsWith('.js')))).text();
+  const html = await page.text();
+  const files = named(html, /(?:src|href)="(\/.+?)"/g);
+  const [script] = named(html, /<script[^>]* src="(.+?)"/g);
+  const code = await (await fetch(url + script)).text();
   const later = named(code, /"(\/(?:assets|_expo)\/[^"]+\.(?:png|js))"/g);
   assert.ok(files.some((path) => path.endsWith('.woff2')));
   assert.ok(later.some((path) => path.endsWith('.js')));

@@ -89,12 +89,12 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
       else assert.equal(new URL(onboardingUrl).protocol, 'https:');
     });
 
-    test('starting a payment twice makes one charge, and another payment another', async (t) => {
+    test('starting a payment twice makes one charge, and another payment another', async () => {
       const charge = await start();
-      if (!charge.providerRef) return t.skip('It gives the reference once paid.');
       const repeat = await call('startPayment', { ...charge, providerRef: null });
       assert.equal(repeat.providerRef, charge.providerRef);
-      assert.notEqual((await start()).providerRef, charge.providerRef);
+      // Some give the reference only once paid.
+      if (charge.providerRef) assert.notEqual((await start()).providerRef, charge.providerRef);
     });
 
     test('the card form keeps an item’s title as text', async () => {
@@ -122,21 +122,23 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
       await assertReports(webhook, 'paid', charge);
     });
 
-    test('a webhook without its signature, or with another’s, is refused', async (t) => {
-      if (driver.forge) return t.skip('It has no signature in a header.');
-      const [one, other] = [await driver.pay(await start()), await driver.pay(await start())];
-      await assert.rejects(async () => processor.readWebhook({ ...one, headers: {} }));
-      await assert.rejects(async () => processor.readWebhook({ ...one, body: other.body }));
-    });
-
-    test('a forged webhook pays for nothing', { skip: !driver.forge }, async () => {
-      const forged = await driver.forge(await start());
-      const events = await call('readWebhook', forged).catch(() => []);
-      assert.deepEqual(
-        events.filter(({ type }) => type === 'paid'),
-        [],
-      );
-    });
+    // A driver brings its own forgery where the signature is not in a header.
+    if (!driver.forge) {
+      test('a webhook without its signature, or with another’s, is refused', async () => {
+        const [one, other] = [await driver.pay(await start()), await driver.pay(await start())];
+        await assert.rejects(async () => processor.readWebhook({ ...one, headers: {} }));
+        await assert.rejects(async () => processor.readWebhook({ ...one, body: other.body }));
+      });
+    } else {
+      test('a forged webhook pays for nothing', async () => {
+        const forged = await driver.forge(await start());
+        const events = await call('readWebhook', forged).catch(() => []);
+        assert.deepEqual(
+          events.filter(({ type }) => type === 'paid'),
+          [],
+        );
+      });
+    }
 
     test('a refund that is asked for again with its key is made once', async () => {
       const charge = await start();
