@@ -92,7 +92,7 @@ for (const [name, driver] of Object.entries(DRIVERS)) {
     test('starting a payment twice makes one charge, and another payment another', async () => {
       const charge = await start();
       const repeat = await call('startPayment', { ...charge, providerRef: null });
-      assert.equal(repeat.providerRef, charge.providerRef);
+      assert.equal(repeat.providerRef ?? null, charge.providerRef);
       // Some give the reference only once paid.
       if (charge.providerRef) assert.notEqual((await start()).providerRef, charge.providerRef);
     });
