@@ -3,7 +3,7 @@ import { PRODUCT_NAME } from '#core/product.js';
 import { addressOf, hasPlacedPin } from '#core/venues.js';
 import { escapeText, fold, toDateTime } from './lines.js';
 
-const ENTRIES_AT_A_TIME = 200;
+const ENTRIES_AT_A_TIME = 25;
 
 // SEQUENCE must rise with every change. Within one revision, a status moves on in this order.
 const STATUSES = ['TENTATIVE', 'CONFIRMED', 'CANCELLED'];
