@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, growth, layout, space } from '../../styles/theme';
-import { Tap, Text, useIsNarrow } from '../ui';
+import { StyleSheet } from 'react-native';
+import { growth, layout, space } from '../../styles/theme';
+import { Tab, TabBar, Text, useIsNarrow } from '../ui';
 
 /** The roster's lists. Each count stands above its name, so that all fit a small phone. */
 export function ListTabs({ lists, counts, value, onChange }) {
@@ -14,20 +14,19 @@ export function ListTabs({ lists, counts, value, onChange }) {
     unanswered: counts?.noAnswer,
   };
   return (
-    <View role="tablist" style={styles.bar}>
+    <TabBar>
       {lists.map((list) => {
         const size = sizes[list];
         const name = t(`list.${list === 'waiting' && counts?.asked > 0 ? 'asked' : list}`);
         const selected = list === value;
         const text = { color: selected ? 'text' : 'muted', maxFontSizeMultiplier: growth.inBars };
         return (
-          <Tap
+          <Tab
             key={list}
-            role="tab"
-            aria-selected={selected}
+            selected={selected}
             label={`${name} ${size ?? ''}`.trim()}
             onPress={() => onChange(list)}
-            style={[styles.tab, cramped && styles.half, selected && styles.selected]}
+            style={[styles.tab, cramped && styles.half]}
           >
             <Text variant="subheading" {...text}>
               {size ?? '–'}
@@ -35,27 +34,14 @@ export function ListTabs({ lists, counts, value, onChange }) {
             <Text variant="small" {...text}>
               {name}
             </Text>
-          </Tap>
+          </Tab>
         );
       })}
-    </View>
+    </TabBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
-  },
-  tab: {
-    ...layout.center,
-    flexGrow: 1,
-    padding: space.xxs,
-    borderBottomWidth: 2,
-    borderBottomColor: colors.clear,
-  },
+  tab: { ...layout.center, padding: space.xxs },
   half: { width: '50%' },
-  selected: { borderBottomColor: colors.orchid },
 });

@@ -6,30 +6,44 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { UnreadMark } from './UnreadMark';
 
+export const TabBar = ({ children }) => (
+  <View role="tablist" style={styles.bar}>
+    {children}
+  </View>
+);
+
+export const Tab = ({ selected, style, ...props }) => (
+  <Tap
+    role="tab"
+    aria-selected={selected}
+    style={[styles.tab, style, selected && styles.selected]}
+    {...props}
+  />
+);
+
 /** Tabs share the width, and go on to a second line where their labels would not fit. */
 export function Tabs({ tabs, value, onChange }) {
   const cramped = useIsNarrow();
   return (
-    <View role="tablist" style={styles.bar}>
+    <TabBar>
       {tabs.map((tab) => {
         const selected = tab.value === value;
         return (
-          <Tap
+          <Tab
             key={tab.value}
-            role="tab"
-            aria-selected={selected}
+            selected={selected}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, cramped && styles.apart, selected && styles.selected]}
+            style={[styles.inLine, cramped && styles.apart]}
           >
             <Text variant="label" color={selected ? 'text' : 'muted'} style={layout.shrink}>
               {tab.label}
             </Text>
             {tab.count > 0 && <CountPill count={tab.count} quiet={!selected} />}
             {tab.unread && <UnreadMark />}
-          </Tap>
+          </Tab>
         );
       })}
-    </View>
+    </TabBar>
   );
 }
 
@@ -40,15 +54,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  tab: {
+  tab: { flexGrow: 1, borderBottomWidth: 2, borderBottomColor: colors.clear },
+  inLine: {
     ...layout.row,
-    flexGrow: 1,
     justifyContent: 'center',
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: space.xs - 2,
-    borderBottomWidth: 2,
-    borderBottomColor: colors.clear,
   },
   apart: { paddingHorizontal: space.sm },
   selected: { borderBottomColor: colors.orchid },

@@ -25,7 +25,7 @@ export { Sheet } from './Sheet';
 export { SignInButton } from './SignInButton';
 export { Empty, Failed, hasData, Loaded, Loading, SignInPrompt } from './States';
 export { Question, StepForm, Success } from './StepForm';
-export { Tabs } from './Tabs';
+export { Tab, TabBar, Tabs } from './Tabs';
 export { IconDisc, ProgressBar, Tag } from './Tag';
 export { Tap } from './Tap';
 export { Note, Text } from './Text';
