@@ -27,7 +27,8 @@ function loaderOf(part) {
 export const loadCities = loaderOf('cities');
 export const loadIndexes = loaderOf('indexes');
 
-export const textAt = ({ joined, starts }, index) => joined.slice(starts[index], starts[index + 1]);
+export const textAt = ({ bytes, starts }, index) =>
+  bytes.toString('utf8', starts[index], starts[index + 1]);
 
 /** The first index below `length` that passes a test which, once passed, stays passed. */
 export function firstIndex(length, passes) {

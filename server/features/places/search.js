@@ -8,16 +8,17 @@ const WEIGHTS = { wholeName: 100, firstWords: 20, firstLetters: 1, laterWord: 0.
 const OTHER_NAME = { whole: 20, firstLetters: 0.05, fewestLetters: 4 };
 const SMALLEST_TOWN = 1000;
 const GUESSED_REGION = 0.5;
+const SPACE = ' '.charCodeAt(0);
 
-function weighEnding({ joined, starts, isWhole }, index, name) {
+function weighEnding({ bytes, starts, isWhole }, index, typedBytes) {
   if (!isWhole[index]) return WEIGHTS.laterWord;
-  const end = starts[index] + name.length;
+  const end = starts[index] + typedBytes;
   if (end === starts[index + 1]) return WEIGHTS.wholeName;
-  return joined[end] === ' ' ? WEIGHTS.firstWords : WEIGHTS.firstLetters;
+  return bytes[end] === SPACE ? WEIGHTS.firstWords : WEIGHTS.firstLetters;
 }
 
-const weighOtherName = ({ starts }, index, name) =>
-  starts[index] + name.length === starts[index + 1] ? OTHER_NAME.whole : OTHER_NAME.firstLetters;
+const weighOtherName = ({ starts }, index, typedBytes) =>
+  starts[index] + typedBytes === starts[index + 1] ? OTHER_NAME.whole : OTHER_NAME.firstLetters;
 
 /** Every way to read the words as a town's name followed by its region or country. */
 function* readings(words) {
@@ -54,13 +55,14 @@ export async function searchPlaces({ q, limit }) {
   function addMatches(texts, weigh, { name, regionWords }, asPrefix) {
     const from = (text) => firstIndex(texts.city.length, (at) => textAt(texts, at) >= text);
     const confidence = regionWords.length > 0 ? GUESSED_REGION : 1;
+    const typedBytes = Buffer.byteLength(name);
     const end = from(name + (asPrefix ? '\uffff' : '\0'));
     for (let index = from(name); index < end; index++) {
       const city = texts.city[index];
       const region = cities.regions[cities.region[city]];
       if (!regionWords.every((word) => region.words.includes(word))) continue;
       const size = cities.population[city] + SMALLEST_TOWN;
-      shortlist.add(city, size * weigh(texts, index, name) * confidence);
+      shortlist.add(city, size * weigh(texts, index, typedBytes) * confidence);
     }
   }
 
