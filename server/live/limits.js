@@ -5,7 +5,8 @@ import { networkOf } from '#platform/http/network.js';
 
 // Visitors, pictures and the web app's files are counted by network, which a whole club may share.
 const PEOPLE_ON_A_NETWORK = 10;
-const CALLERS_REMEMBERED = 100_000;
+// Each is kept until newer callers push it out, so someone who floods is the last to be forgotten.
+const CALLERS_REMEMBERED = 10_000;
 const SOCKETS_FOR_A_PERSON = 20;
 const TRY_AGAIN_LATER = 1013;
 
