@@ -13,18 +13,20 @@ export const columnList = (fields) => raw(fields.map(snake).join(', '));
 export const columnsOf = (table, fields) =>
   raw(fields.map((field) => `${table}.${snake(field)}`).join(', '));
 
-const toJson = (records, fields) => {
+/** Returns `toJson(record)`. One record at a time, so that a long list is never copied whole. */
+function jsonWriter(fields) {
   const columns = fields.map(snake);
-  return records.map((record) =>
-    Object.fromEntries(fields.map((field, index) => [columns[index], record[field]])),
-  );
-};
+  return (record) =>
+    JSON.stringify(Object.fromEntries(fields.map((field, n) => [columns[n], record[field]])));
+}
 
 export const jsonb = (value) => sql`${JSON.stringify(value)}::jsonb`;
 
 /** Records as rows of the table's type, for a FROM clause. Read once, `json` is quicker than `jsonb`. */
-export const asRows = (table, records, fields) =>
-  sql`json_populate_recordset(null::${raw(table)}, ${JSON.stringify(toJson(records, fields))}::json)`;
+export function asRows(table, records, fields) {
+  const json = `[${records.map(jsonWriter(fields)).join()}]`;
+  return sql`json_populate_recordset(null::${raw(table)}, ${json}::json)`;
+}
 
 /** An INSERT of one record or many. A field that a record lacks is null, not the default. */
 export function insert(table, fields, records) {
@@ -37,7 +39,7 @@ export function insert(table, fields, records) {
 export function update(table, fields, changes) {
   const columns = columnList(fields);
   return sql`update ${raw(table)} set (${columns}) = (
-    select ${columns} from jsonb_populate_record(${raw(table)}, ${jsonb(toJson([changes], fields)[0])}))`;
+    select ${columns} from jsonb_populate_record(${raw(table)}, ${jsonWriter(fields)(changes)}::jsonb))`;
 }
 
 /** A LIKE pattern that finds the text anywhere, with `%` and `_` as plain characters. */
