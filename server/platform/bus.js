@@ -1,11 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { oneAtATime } from '#core/oneAtATime.js';
+import { sql } from './sql.js';
 
 const CHANNEL = 'hints';
 const IDS_PER_MESSAGE = 180; // A NOTIFY payload holds 8,000 bytes.
 const GAP_MS = 5;
 const RESYNC_MS = 15_000;
+const MOST_IDS = 5000;
+
+/** An SQL aggregate of ids to publish. A crowd gives null, "everything", and so stays out of memory. */
+export const hintedIds = (column) =>
+  sql`case when count(*) <= ${MOST_IDS} then coalesce(json_agg(${column}), '[]') end`;
+
+function* inMessages(ids) {
+  if (!ids) return yield null;
+  for (let from = 0; from < ids.length; from += IDS_PER_MESSAGE) {
+    yield ids.slice(from, from + IDS_PER_MESSAGE);
+  }
+}
 
 /**
  * Tells every server process that stored rows have changed. A hint is a topic and ids, and may be
@@ -30,19 +43,16 @@ export async function createBus(engine, log, onReconnect) {
   const resync = () => subscribers.forEach((_, topic) => deliver(topic, null));
 
   async function tellOthers(hints) {
-    const payloads = [];
-    for (const [topic, ids] of hints) {
-      for (let from = 0; from < ids.length; from += IDS_PER_MESSAGE) {
-        payloads.push(JSON.stringify([sender, topic, ids.slice(from, from + IDS_PER_MESSAGE)]));
-      }
-    }
+    const payloads = hints.flatMap(([topic, ids]) =>
+      Array.from(inMessages(ids), (some) => JSON.stringify([sender, topic, some])),
+    );
     await engine
       .query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads])
       .catch((error) => log.warn({ err: error }, 'Hints could not be sent'));
   }
 
   const flushes = oneAtATime(async () => {
-    const hints = [...waiting].map(([topic, ids]) => [topic, [...ids]]);
+    const hints = [...waiting].map(([topic, ids]) => [topic, ids.has(null) ? null : [...ids]]);
     waiting = new Map();
     for (const [topic, ids] of hints) deliver(topic, ids);
     if (engine.listen) await tellOthers(hints);
@@ -62,6 +72,7 @@ export async function createBus(engine, log, onReconnect) {
   const timer = setInterval(resync, RESYNC_MS).unref();
 
   return {
+    /** Takes an id, a list of them, or null for everything. */
     publish(topic, ids) {
       if (!waiting.has(topic)) waiting.set(topic, new Set());
       for (const id of [ids].flat()) waiting.get(topic).add(id);

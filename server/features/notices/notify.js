@@ -1,3 +1,4 @@
+import { hintedIds } from '#platform/bus.js';
 import { asRows, empty, jsonb, sql } from '#platform/sql.js';
 import { digestTime, planMail } from './channels.js';
 import { KINDS, kindOf } from './kinds/index.js';
@@ -34,7 +35,7 @@ async function store(ctx, notices, rows) {
         actor_id, source_id, facts, ${now}, ${digestTime(sql`kind`, now)}
       from given returning id, user_id, kind, facts),
     planned as (${planMail(now)})
-    select coalesce(json_agg(user_id), '[]') as user_ids from stored`);
+    select ${hintedIds(sql`user_id`)} as user_ids from stored`);
   ctx.publish('inbox', userIds);
 }
 

@@ -1,3 +1,4 @@
+import { hintedIds } from '#platform/bus.js';
 import { empty, sql } from '#platform/sql.js';
 import { announceEarlierMessage, quoteEarlierMessage } from './chatEntry.js';
 
@@ -14,13 +15,10 @@ export async function retract(ctx, sourceIds, userId) {
   }
   const isMeant = sql`${quotesThem} ${userId ? sql`and user_id = ${userId}` : empty}`;
   await quoteEarlierMessage(ctx, sourceIds, isMeant);
-  const removed = await ctx.db.all(
-    sql`delete from notifications where ${isMeant} returning user_id`,
-  );
-  ctx.publish(
-    'inbox',
-    removed.map((row) => row.userId),
-  );
+  const { userIds } = await ctx.db.one(sql`
+    with removed as (delete from notifications where ${isMeant} returning user_id)
+    select ${hintedIds(sql`user_id`)} as user_ids from removed`);
+  ctx.publish('inbox', userIds);
 }
 
 /** For deleting an account. */
