@@ -73,6 +73,10 @@ test('the list does not wait for Popular, and stays still when it comes', async 
     await server.group(api, { name: 'Prompt Club', ...spot.at(1) }),
   );
   await api.put(`/events/${event.id}/rsvp`, {});
+  // A request that timed out would also release a list that was waiting for it.
+  await page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }),
+  );
   const popular = new Promise((resolve) => page.route('**/events/popular?*', resolve));
   await page.goto('/discover');
   await expectRows(page, /\w+ Club/, ['Prompt Club']);
