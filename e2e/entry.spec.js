@@ -222,8 +222,11 @@ test('a HEIC photo, and one too heavy to send, become my picture, fetched at the
   for (const buffer of [await sampleHeic('red-blue-642x240'), heavy]) {
     const chooser = page.waitForEvent('filechooser');
     const shown = page.waitForResponse(/\/uploads\/.+\?size=small&width=200$/);
+    const uploaded = page.waitForResponse('**/uploads');
     await button(page, 'Add a photo').click();
+    expect(await (await chooser).element().getAttribute('accept')).toContain('.heic');
     await (await chooser).setFiles({ name: 'me', mimeType: 'application/octet-stream', buffer });
+    expect(await (await uploaded).json()).toHaveProperty('url');
     expect((await shown).status()).toBe(200);
     await button(page, 'Remove photo').click();
   }
