@@ -5,6 +5,22 @@ import { button, checkScreen, expect, tab, test } from './support/index.js';
 const privateClub = (server, owner) =>
   server.group(owner.api, { name: 'Sample Sunday Five', visibility: 'private', lat: 70, lng: 0 });
 
+/** Taps a row's button, and names what a second tap would hit at the very moment when the row goes. */
+const secondTapAfter = (rowButton) =>
+  rowButton.evaluate((control) => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const tapped = `[aria-label="${control.ariaLabel}"]`;
+    control.click();
+    return new Promise((resolve) => {
+      const tapOnceMoved = () => {
+        if (document.querySelector(tapped)) return requestAnimationFrame(tapOnceMoved);
+        const hit = document.elementFromPoint(x + width / 2, y + height / 2);
+        resolve(hit.closest('button')?.ariaLabel ?? 'nothing');
+      };
+      tapOnceMoved();
+    });
+  });
+
 test('requests arrive on open screens, and a double tap answers only one of them', async ({
   account,
   person,
@@ -36,26 +52,34 @@ test('requests arrive on open screens, and a double tap answers only one of them
   await ask('Ben');
   await expect(page.getByText('Ben', { exact: true })).toBeVisible();
 
-  // The second tap is made in the page, at the very moment when Ben's row takes Ann's place.
-  const secondTap = page.getByRole('button', { name: /Approve.*Ann/ }).evaluate((approve) => {
-    const { x, y, width, height } = approve.getBoundingClientRect();
-    approve.click();
-    return new Promise((resolve) => {
-      const tapOnceMoved = () => {
-        if (document.querySelector('[aria-label*="Approve"][aria-label*="Ann"]')) {
-          return requestAnimationFrame(tapOnceMoved);
-        }
-        const hit = document.elementFromPoint(x + width / 2, y + height / 2);
-        resolve(hit.closest('button')?.ariaLabel ?? 'nothing');
-      };
-      tapOnceMoved();
-    });
-  });
-  expect(await secondTap).toBe('nothing');
+  expect(await secondTapAfter(button(page, 'Approve: Ann'))).toBe('nothing');
   expect(await pending()).toHaveLength(1);
   await page.getByRole('button', { name: /Approve.*Ben/ }).click();
   await expect.poll(pending).toEqual([]);
 });
+
+for (const [action, status] of [
+  ['Decline', 'pending'],
+  ['Let back', 'removed'],
+]) {
+  test(`a double tap on ${action} does not hit the next row`, async ({
+    account,
+    person,
+    server,
+  }) => {
+    const { api, page } = await person('Olga');
+    const group = await privateClub(server, { api });
+    for (const asker of [await account('Ann'), await account('Ben')]) {
+      await asker.api.put(`/groups/${group.id}/membership`);
+      if (status === 'removed')
+        await api.patch(`/groups/${group.id}/members/${asker.id}`, { status });
+    }
+    await page.goto(`/group/${group.id}/members?status=${status}`);
+    const topRow = button(page, RegExp(`^${action}: `)).first();
+    await topRow.hover();
+    expect(await secondTapAfter(topRow)).toBe('nothing');
+  });
+}
 
 test('Chat and Board are marked until they are read, and an open board follows others', async ({
   account,
