@@ -33,6 +33,25 @@ test('Checkout charges what its button says: after a new price, a typed code and
   await expect(page.getByText(/Spring Cup · .*\s.* · \d+:\d\d/)).toBeVisible();
 });
 
+test('a code for the whole price that is typed but not applied is not used behind “Pay £40.00”', async ({
+  server,
+  spot,
+  person,
+}) => {
+  const shop = await shopAt(server, spot);
+  const listing = await shop.listing();
+  await shop.discount({ code: 'GUEST', percentOff: 100 });
+  const { page, api } = await person('Sam');
+  await page.goto(`/checkout/listing/${listing.id}`);
+  await expect(button(page, 'Pay £40.00')).toBeVisible();
+  await field(page, 'Discount code').fill('guest');
+  await expect(button(page, 'Pay £40.00')).toBeHidden();
+
+  await button(page, 'Apply the code').click();
+  await expect(button(page, 'Confirm')).toBeVisible();
+  expect((await api.get(`/listings/${listing.id}`)).myRegistration).toBeNull();
+});
+
 test('an event that is made free while its card page is open asks for nothing more', async ({
   server,
   spot,
@@ -48,6 +67,35 @@ test('an event that is made free while its card page is open asks for nothing mo
   await button(page, 'See the event').click();
   await expect(status(page, 'Going')).toBeVisible();
   expect(await shop.payments()).toEqual([]);
+});
+
+test('a receipt and a refund request show the date that was paid for', async ({
+  server,
+  spot,
+  person,
+}) => {
+  const [olga, sam] = [await person('Olga'), await person('Sam')];
+  const shop = await shopAt(server, spot, olga);
+  const slot = await shop.slot({ startsAt: '2097-03-20T19:00' });
+  const { id } = await buy(sam.api, 'experience', slot);
+  await sam.api.post(`/payments/${id}/cancel`);
+  await sam.page.goto(`/receipt/${id}`);
+  await olga.page.goto(`/group/${shop.group.id}/payments`);
+  for (const { page } of [sam, olga])
+    await expect.soft(page.getByText(/20 Mar 2097 · 19:00/)).toBeVisible();
+});
+
+test('Checkout promises a late refund only if new payments cover it', async ({
+  server,
+  spot,
+  person,
+}) => {
+  const event = await (await shopAt(server, spot)).event({ capacity: 1 });
+  const { page } = await person('Sam');
+  await page.goto(`/checkout/event/${event.id}`);
+  await expect(page.getByText(/^Cancel for a full refund/)).toContainText(
+    'if the organizers agree, or if the event fills again with payments that cover yours',
+  );
 });
 
 test('a request is a retry just after it failed, and a new one twenty minutes later', async ({

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { HOUR } from '#core/time.js';
+import { HOUR, minutesBetween } from '#core/time.js';
 import { cancelRsvp } from '#testing/events.js';
 import { clubOf } from '#testing/groups.js';
 import { told } from '#testing/inbox.js';
@@ -85,6 +85,12 @@ for (const [itemType, { make, pathOf }] of Object.entries(ITEMS)) {
       assert.equal(payment.startsAt, item.startsAt);
       assert.equal((await club.payments())[0].startsAt, item.startsAt);
       assert.match((await told(server, sam, 'receipt')).join(), /You paid .* for .*\d\d:\d\d/);
+
+      await server.advance(Math.floor(minutesBetween(await server.now(), item.startsAt)) - HOUR);
+      if (itemType === 'event') await cancelRsvp(sam, item);
+      else await sam.post(`/payments/${payment.id}/cancel`);
+      const [request] = await told(server, club.owner, 'refund_requested');
+      assert.match(request, /a refund of .* for .*\d\d:\d\d/);
     });
 
     test('charges nothing to a holder once it is made free', async () => {
@@ -102,6 +108,14 @@ for (const [itemType, { make, pathOf }] of Object.entries(ITEMS)) {
     });
   });
 }
+
+test('someone removed from a free listing is told, and keeps it in their past', async () => {
+  const [club, sam] = [await clubOf(server), await server.person()];
+  const { id } = await buy(sam, 'listing', await club.listing({ priceCents: 0 }));
+  await club.owner.post(`/payments/${id}/refund`);
+  assert.equal((await told(server, sam, 'purchase_revoked')).length, 1);
+  assert.equal((await sam.all('/me/activities?when=past'))[0].removed, true);
+});
 
 test('a hold keeps its code after the code has expired', async () => {
   const [club, sam] = [await clubOf(server), await server.person()];
