@@ -65,6 +65,24 @@ for (const [when, minutes] of [
   });
 }
 
+test('a clash does not name a running game to someone who was removed during it', async () => {
+  const club = await clubOf(server, { visibility: 'private' });
+  const sam = await club.add('Sam');
+  const startsAt = await server.inMinutes(HOUR);
+  const game = await server.event(club.owner, club.group, { startsAt });
+  const next = await server.event(sam, await server.group(sam), {
+    startsAt: addMinutes(startsAt, 30),
+  });
+  const clash = async () => (await sam.get(`/events/${next.id}`)).clashesWith;
+  await rsvp(sam, game);
+  await server.advance(HOUR + 5);
+  assert.equal((await clash()).title, game.title);
+
+  await club.owner.patch(club.of(sam), { status: 'removed' });
+  await club.owner.patch(`/events/${game.id}`, SECRET);
+  assert.equal(await clash(), null);
+});
+
 test('someone who left can open and follow what they keep, and only that, until it is over', async () => {
   const { club, sam, slot, payments, paths } = await setUp();
   await club.owner.post(`${paths[1]}/slots`, {

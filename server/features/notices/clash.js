@@ -1,4 +1,11 @@
-import { sql } from '#platform/sql.js';
+import { MEMBER_STATUSES } from '#core/access.js';
+import { literals, sql } from '#platform/sql.js';
+
+// Someone who loses access during a game stays on its roster.
+const STILL_SEES_IT = sql`(
+  (select visibility from groups where id = mine.group_id) = 'public'
+  or (select status from memberships where group_id = mine.group_id and user_id = mine.user_id)
+    in ${literals(MEMBER_STATUSES)})`;
 
 /**
  * SQL for `{ title, link }` of another date that the person is going to and that overlaps the event
@@ -12,5 +19,5 @@ export const clashOf = (userId) => sql`
       'title', (select title from events where id = mine.event_id))
     from rsvps mine
     where mine.user_id = ${userId} and mine.status = 'going' and mine.event_id <> e.id
-      and mine.ends_at > e.starts_at and mine.starts_at < e.ends_at
+      and mine.ends_at > e.starts_at and mine.starts_at < e.ends_at and ${STILL_SEES_IT}
     order by mine.ends_at limit 1) end`;
