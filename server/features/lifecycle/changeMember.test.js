@@ -26,6 +26,21 @@ test('someone who is let back is told, once', async () => {
   assert.deepEqual(titles, [`You can join ${club.group.name} again`]);
 });
 
+test('each new role is mailed, but the same one only once a day', async () => {
+  const club = await clubOf(server, { name: 'Sunday Five' });
+  const ben = await club.add('Ben');
+  for (const role of ['admin', 'member', 'admin', 'member', 'owner']) {
+    await club.owner.patch(club.of(ben), { role });
+    await server.advance(2);
+  }
+  const subjects = (await server.mail(ben.email)).map(({ subject }) => subject);
+  assert.deepEqual(subjects.reverse(), [
+    'You are now an admin of Sunday Five',
+    'You are no longer an admin of Sunday Five',
+    'You are now the owner of Sunday Five',
+  ]);
+});
+
 const WAYS_OUT = {
   'is removed': (club, admin) => club.owner.patch(club.of(admin), { status: 'removed' }),
   'is demoted': (club, admin) => club.owner.patch(club.of(admin), { role: 'member' }),

@@ -4,11 +4,16 @@ import { kindOf, kindsWhere } from '../notices/kinds/index.js';
 
 const dayBefore = ({ clock }) => addMinutes(clock.now(), -DAY);
 
+function newsIn({ kind, facts }) {
+  const { differsBy } = kindOf({ kind });
+  return differsBy ? `${kind} ${facts?.[differsBy]}` : kind;
+}
+
 /** Resolves to false if a notification like this one has been mailed within the last day. */
-export const claimDailyMail = async (ctx, { id, userId, kind, link, actorId }) =>
+export const claimDailyMail = async (ctx, { id, userId, link, actorId, ...notice }) =>
   (await ctx.db.run(sql`
     insert into daily_mail as last (user_id, kind, link, actor_id, notification_id, sent_at)
-    values (${userId}, ${kind}, ${link}, ${actorId ?? userId}, ${id}, ${ctx.clock.now()})
+    values (${userId}, ${newsIn(notice)}, ${link}, ${actorId ?? userId}, ${id}, ${ctx.clock.now()})
     on conflict (user_id, kind, link, actor_id) do update
     set notification_id = excluded.notification_id, sent_at = excluded.sent_at
     where last.sent_at <= ${dayBefore(ctx)} or last.notification_id = excluded.notification_id`)) >

@@ -89,6 +89,7 @@ export const groupKinds = {
   role_changed: {
     ...GROUP_MATTER,
     replaces: ['role_changed'],
+    differsBy: 'role',
     outdated: (s) =>
       unlessMember(s) ||
       (s.facts.role && s.facts.role !== s.standing.role && 'Your role has changed again.'),

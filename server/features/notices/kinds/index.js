@@ -19,6 +19,7 @@ import { turnKinds } from './turns.js';
  * - `isAnswerable`: whether its mail carries the links that answer its date.
  * - `outlastsItem`: whether it is mailed also once its item is over.
  * - `onceADay`: whether a repeat within a day, with the same link and actor, goes unmailed.
+ * - `differsBy`: the fact that must be the same too, for it to count as such a repeat.
  * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
  * - `words(subjects)`: its `{ title, body }` while it is true, and a `link` if that has moved.
  *
