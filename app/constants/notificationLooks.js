@@ -54,6 +54,7 @@ const LOOKS = {
   role_changed: [UserCheck, 'accent'],
   join_declined: [UserX, 'muted'],
   member_removed: [UserX, 'danger'],
+  group_deleted: [UserX, 'danger'],
   membership_expired: [Hourglass, 'warning'],
   new_event: [CalendarPlus, 'accent'],
   new_listing: [Trophy, 'accent'],

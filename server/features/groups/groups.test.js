@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { spotOf } from '#testing/groups.js';
+import { clubOf, spotOf } from '#testing/groups.js';
 import { kindsInInbox } from '#testing/inbox.js';
 import { buy, openShop, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
@@ -127,6 +127,22 @@ test('deleting a group cancels its events, tells those on them, and can be repea
   assert.deepEqual(await sam.all('/me/groups'), []);
   assert.ok((await kindsInInbox(sam)).includes('event_cancelled'));
   assert.equal(await spotOf(sam, event), null);
+});
+
+test('every other member is told once that their group was deleted, also if they muted it', async () => {
+  const club = await clubOf(server, { name: 'Sunday Five', visibility: 'private' });
+  const [sam, quiet, gone] = [await club.add('Sam'), await club.add('Quin'), await club.add('Gus')];
+  await quiet.patch(club.membership, { muted: true });
+  await gone.delete(club.membership);
+  await club.owner.delete(club.path);
+  await club.owner.delete(club.path);
+  await server.advance(2);
+
+  const mailTo = async ({ email }) => (await server.mail(email)).map(({ subject }) => subject);
+  for (const member of [sam, quiet]) {
+    assert.deepEqual(await mailTo(member), ['Sunday Five has been deleted']);
+  }
+  for (const other of [gone, club.owner]) assert.deepEqual(await kindsInInbox(other), []);
 });
 
 test('my groups come by name, in pages, and can be narrowed to those I organize', async () => {

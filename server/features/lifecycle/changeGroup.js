@@ -8,6 +8,8 @@ import { AS_MEMBER, withGroupLocked } from '../groups/access.js';
 import { EDITABLE } from '../groups/create.js';
 import { checkCurrency, hasAmounts } from '../groups/currency.js';
 import { viewChanged } from '../groups/liveViews.js';
+import { aboutGroup } from '../notices/about.js';
+import { announce } from '../notices/notify.js';
 import { upcomingSpots, releaseSpots } from './spots.js';
 
 const CHANGEABLE = [...EDITABLE, 'paymentInstructions'];
@@ -49,6 +51,8 @@ export async function dissolveGroup(tx, { groupId, actorId }) {
   await cancelGroupEvents(tx, { groupId, actorId });
   await cancelGroupMarket(tx, groupId);
   await tx.db.run(sql`update groups set deleted_at = ${tx.clock.now()} where id = ${groupId}`);
+  const except = actorId ? [actorId] : [];
+  await announce(tx, { ...aboutGroup(groupId), kind: 'group_deleted', except });
   tx.publish('groups', groupId);
   tx.publish('groupItems', groupId);
 }

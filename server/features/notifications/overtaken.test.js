@@ -45,7 +45,9 @@ test('nobody is welcomed to a group that has been deleted', async () => {
   await owner.patch(of(sam), { status: 'active' });
   await owner.delete(path);
   await server.advance(2);
-  assert.deepEqual(await server.mail(sam.email), []);
+  const [{ subject }, ...more] = await server.mail(sam.email);
+  assert.match(subject, /has been deleted$/);
+  assert.deepEqual(more, []);
   assert.deepEqual(await told(server, sam, 'join_approved'), ['The group has been deleted.']);
 });
 

@@ -23,11 +23,11 @@ function outdatedWords({ item, payment, group }, reason, link) {
   };
 }
 
-function whyOutdated({ about, outdated }, subjects, hasOwnWords) {
+function whyOutdated({ about, outdated, outlastsGroup }, subjects, hasOwnWords) {
   if (!subjects[about]) return !hasOwnWords && OUT_OF_REACH;
   // A deleted group's items and payments have notices of their own, which still hold.
   const isGone = ['group', 'writing'].includes(about) && subjects.group?.isDeleted;
-  return isGone ? 'The group has been deleted.' : outdated(subjects);
+  return isGone && !outlastsGroup ? 'The group has been deleted.' : outdated(subjects);
 }
 
 function wordsOf(row, kind, subjects) {

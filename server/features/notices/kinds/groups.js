@@ -98,6 +98,16 @@ export const groupKinds = {
       return { title: `You are ${news} ${group.name}`, body };
     },
   },
+  group_deleted: {
+    about: 'group',
+    mail: 'own',
+    outlastsGroup: true,
+    outdated: never,
+    words: ({ group }) => ({
+      title: `${group.name} has been deleted`,
+      body: 'Anything upcoming there is cancelled, and refunded if you paid by card.',
+    }),
+  },
   membership_expired: {
     ...GROUP_MATTER,
     outdated: (s) =>

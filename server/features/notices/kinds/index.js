@@ -18,6 +18,7 @@ import { turnKinds } from './turns.js';
  * - `isPrompt`: whether it asks members for an answer. Its mail obeys the `digest` toggle.
  * - `isAnswerable`: whether its mail carries the links that answer its date.
  * - `outlastsItem`: whether it is mailed also once its item is over.
+ * - `outlastsGroup`: whether it stays true once its group is deleted.
  * - `onceADay`: whether a repeat within a day, with the same link and actor, goes unmailed.
  * - `differsBy`: the fact that must be the same too, for it to count as such a repeat.
  * - `outdated(subjects)`: once it has stopped being true, a sentence that says why.
