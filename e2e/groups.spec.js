@@ -107,7 +107,11 @@ test('a member mutes a group, hears no news of it, and leaves', async ({
   await expect(button(page, 'Unmute group')).toBeVisible();
   await checkScreen(page, 'group-member');
   await button(page, 'Leave group').click();
-  await expect(shown(page, 'You keep the RSVPs you’ve made.')).toBeVisible();
+  await expect(shown(page, 'You keep your spots and waitlist places')).toBeVisible();
+  await expect(
+    shown(page, 'Any asks for a spot end, as do Every week and being a regular.'),
+  ).toBeVisible();
+  await checkScreen(page, 'group-leaving');
   await inDialog(page, 'Leave').click();
   await expect(button(page, 'Join')).toBeVisible();
   await expect.poll(() => api.all('/me/groups')).toEqual([]);
