@@ -8,6 +8,7 @@ import { limitRequests, limitSockets } from './limits.js';
 import { loggingOptions } from './logging.js';
 import { loadProcessor } from './paymentModule.js';
 import { enforceQuotas } from './quotas.js';
+import { lineUpWrites } from './writeLines.js';
 
 // Long enough for a photo over a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -44,6 +45,8 @@ export async function buildLiveApp(config) {
       await limitRequests(app, config);
       limitSockets(ctx);
       enforceQuotas(app, ctx);
+      // Last, so that counting a quota waits its turn too.
+      lineUpWrites(app);
     },
   });
 }

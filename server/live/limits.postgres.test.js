@@ -84,7 +84,7 @@ test('one network cannot flood a mailbox through its tags, nor keep its owner ou
 test("a quota is one person's, and a form that is refused uses none of it", async () => {
   const [keen, other] = await server.people(2);
   await times(25, () => keen.try.post('/groups', { name: '' }));
-  await times(20, () => server.group(keen));
+  for (let made = 0; made < 20; made++) await server.group(keen);
   await assert.rejects(server.group(keen), /429.*too many new groups/);
   await server.group(other);
 });

@@ -38,23 +38,21 @@ export const QUOTAS = [
   { what: 'reports', routes: ['/reports'], by: person, max: 30, minutes: DAY },
 ];
 
-const counter =
-  ({ db, clock }, { what, by, max, minutes }) =>
-  async (request, reply) => {
-    const now = clock.now();
-    const key = hashSecret(`${what} ${minutes} ${by(request)}`);
-    const { used, resetsAt } = await db.one(sql`
+async function count({ db, clock }, { what, by, max, minutes }, request, reply) {
+  const now = clock.now();
+  const key = hashSecret(`${what} ${minutes} ${by(request)}`);
+  const { used, resetsAt } = await db.one(sql`
     insert into quota_counters as c (key, used, resets_at)
     values (${key}, 1, ${addMinutes(now, minutes)})
     on conflict (key) do update
     set used = case when c.resets_at > ${now} then c.used + 1 else 1 end,
       resets_at = case when c.resets_at > ${now} then c.resets_at else excluded.resets_at end
     returning used, resets_at`);
-    if (used <= max) return;
-    reply.header('retry-after', Math.ceil(minutesBetween(now, resetsAt) * 60));
-    const wait = formatDistanceStrict(resetsAt, now, { roundingMethod: 'ceil' });
-    throw tooMany(`That is too many ${what}. Try again in ${wait}.`);
-  };
+  if (used <= max) return;
+  reply.header('retry-after', Math.ceil(minutesBetween(now, resetsAt) * 60));
+  const wait = formatDistanceStrict(resetsAt, now, { roundingMethod: 'ceil' });
+  throw tooMany(`That is too many ${what}. Try again in ${wait}.`);
+}
 
 /** Counts after validation, so that a mistyped form uses nothing up. */
 export function enforceQuotas(app, ctx) {
@@ -66,6 +64,11 @@ export function enforceQuotas(app, ctx) {
   app.addHook('onRoute', (route) => {
     if (route.method !== 'POST') return;
     const quotas = QUOTAS.filter(({ routes }) => routes.includes(route.url));
-    route.preHandler = [quotas.map((quota) => counter(ctx, quota)), route.preHandler ?? []].flat();
+    if (quotas.length === 0) return;
+    const { handler } = route;
+    route.handler = async (request, reply) => {
+      for (const quota of quotas) await count(ctx, quota, request, reply);
+      return handler(request, reply);
+    };
   });
 }
