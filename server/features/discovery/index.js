@@ -5,7 +5,7 @@ import { areaQuery } from '../places/area.js';
 import { sweepChore } from './entries.js';
 import { EVENT, EXPERIENCE, GROUP, LISTING } from './kinds.js';
 import { listMatched } from './matched.js';
-import { listNearby } from './nearby.js';
+import { createNearbyList } from './nearby.js';
 import { ABOVE_ANY_COUNT, listPopular, recountJob } from './popular.js';
 
 const measure = z.number().min(0);
@@ -43,6 +43,7 @@ export function discovery(app, ctx) {
   ctx.dueWork.addChore(sweepChore);
 
   for (const kind of [GROUP, EVENT, LISTING, EXPERIENCE]) {
+    const listNearby = createNearbyList(ctx, kind);
     app.get(`/${kind.name}s`, {
       config,
       schema: {
@@ -50,7 +51,7 @@ export function discovery(app, ctx) {
         querystring: pagedArea(measure, id).extend(kind === EVENT ? eventFilters : filters),
         response: pageOfCards(kind),
       },
-      handler: ({ userId, query }) => listNearby(ctx, kind, userId, query),
+      handler: ({ userId, query }) => listNearby(userId, query),
     });
   }
 

@@ -4,6 +4,7 @@ import { id } from '#core/schemas/fields.js';
 import { earliest } from '#core/time.js';
 import { cursorInstant, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { instant } from '#platform/http/schemas.js';
+import { readTogether } from '#platform/readTogether.js';
 import { sql } from '#platform/sql.js';
 import { eventCard, eventCardColumns, toEventCard } from '../events/card.js';
 import {
@@ -47,18 +48,8 @@ async function readListings({ db }, keys) {
   return rows.map(toListingCard);
 }
 
-/** Feeds that are read at the same moment share one query for their listings. */
-export const createListingLoader = (ctx) =>
-  new DataLoader((keys) => readListings(ctx, keys), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-
-/** The open listings of the person's groups, and their events that have not ended, soonest first. */
-export async function listFeed(ctx, listingLoader, userId, query) {
-  const asOf = ctx.clock.now();
-  const rows = await ctx.db.all(sql`
-    ${pageKeys(userId, asOf, query)}
+const pageRows = ({ userId, ...query }, now) => sql`
+    ${pageKeys(userId, now, query)}
     select page.item_type, page.item_id, page.starts_at as sorted_at, page.is_new,
       (select since from visit) as new_since, ${eventCardColumns(userId)},
       case when page.ends_series then (
@@ -69,20 +60,37 @@ export async function listFeed(ctx, listingLoader, userId, query) {
     from page
     left join events e on e.ctid = page.event_row
     left join groups g on g.id = e.group_id
-    order by page.starts_at, page.item_id`);
+    order by page.starts_at, page.item_id`;
 
-  const { items, next } = toPage(rows, query.limit, ({ sortedAt, itemId }) => [sortedAt, itemId]);
-  const withListing = async ({ itemType, itemId, isNew, laterDates }) =>
-    Object.assign(await listingLoader.load({ itemId, userId }), {
-      itemType,
-      itemId,
-      isNew,
-      laterDates,
-    });
-  const cards = items.map((row) =>
-    row.itemType === 'event' ? toEventCard(row) : withListing(row),
+/**
+ * Returns `listFeed(userId, query)`: the open listings of the person's groups, and their events
+ * that have not ended, soonest first. Feeds that are read at the same moment share their queries.
+ */
+export function createFeed(ctx) {
+  const readPage = readTogether(ctx.db, { userId: 'uuid' }, (request) =>
+    pageRows(request, ctx.clock.now()),
   );
-  return { items: await Promise.all(cards), next, newSince: rows[0]?.newSince ?? null, asOf };
+  const listingLoader = new DataLoader((keys) => readListings(ctx, keys), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async function listFeed(userId, query) {
+    const asOf = ctx.clock.now();
+    const rows = await readPage({ ...query, userId });
+    const { items, next } = toPage(rows, query.limit, ({ sortedAt, itemId }) => [sortedAt, itemId]);
+    const withListing = async ({ itemType, itemId, isNew, laterDates }) =>
+      Object.assign(await listingLoader.load({ itemId, userId }), {
+        itemType,
+        itemId,
+        isNew,
+        laterDates,
+      });
+    const cards = items.map((row) =>
+      row.itemType === 'event' ? toEventCard(row) : withListing(row),
+    );
+    return { items: await Promise.all(cards), next, newSince: rows[0]?.newSince ?? null, asOf };
+  };
 }
 
 /** What had arrived by `until` is no longer new. A late report from another device moves nothing back. */

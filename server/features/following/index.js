@@ -2,12 +2,12 @@ import * as z from 'zod';
 import { cursorInstant } from '#platform/http/paging.js';
 import { noContent, withNoContent } from '#platform/http/schemas.js';
 import { activitiesQuery, activitiesReply, listActivities } from './activities.js';
-import { createListingLoader, feedQuery, feedReply, listFeed, markFeedSeen } from './feed.js';
+import { createFeed, feedQuery, feedReply, markFeedSeen } from './feed.js';
 import { keepFollowingLive } from './live.js';
 
 export function following(app, ctx) {
   keepFollowingLive(ctx);
-  const listingLoader = createListingLoader(ctx);
+  const listFeed = createFeed(ctx);
 
   app.get('/me/feed', {
     schema: {
@@ -15,7 +15,7 @@ export function following(app, ctx) {
       querystring: feedQuery,
       response: { 200: feedReply },
     },
-    handler: ({ userId, query }) => listFeed(ctx, listingLoader, userId, query),
+    handler: ({ userId, query }) => listFeed(userId, query),
   });
 
   app.post('/me/feed/seen', {
