@@ -46,7 +46,7 @@ export async function buildLiveApp(config) {
       limitSockets(ctx);
       enforceQuotas(app, ctx);
       // Last, so that counting a quota waits its turn too.
-      lineUpWrites(app);
+      lineUpWrites(app, ctx);
     },
   });
 }

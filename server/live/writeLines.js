@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
-import { Refusal } from '#core/refusal.js';
+import { Refusal, unauthorized } from '#core/refusal.js';
 import { UNAVAILABLE } from '#platform/database/outage.js';
+import { findSessions } from '../features/accounts/sessions.js';
 
 const WRITES_AT_ONCE = 2;
 const LONGEST_WAIT_MS = 10_000;
@@ -14,7 +15,7 @@ const isUpload = ({ schema }) => schema?.consumes?.includes('multipart/form-data
  * A person's writes beyond the first few wait in a line of their own, and not in the pool's, where
  * everyone else would stand behind them.
  */
-export function lineUpWrites(app) {
+export function lineUpWrites(app, ctx) {
   const lines = new Map();
 
   function lineOf(userId) {
@@ -28,13 +29,23 @@ export function lineUpWrites(app) {
     return lines.get(userId);
   }
 
-  const inLine = (handler) => (request, reply) => {
-    if (!request.userId) return handler(request, reply);
-    const deadline = performance.now() + LONGEST_WAIT_MS;
-    return lineOf(request.userId).add(async () => {
-      if (performance.now() <= deadline) return handler(request, reply);
+  async function checkAfterWait({ tokenHash }, reply, since) {
+    if (performance.now() - since > LONGEST_WAIT_MS) {
       reply.header('retry-after', 2);
       throw new Refusal(503, UNAVAILABLE.code, UNAVAILABLE.message);
+    }
+    // They may have been suspended meanwhile.
+    const [session] = await findSessions(ctx, [tokenHash]);
+    if (!session) throw unauthorized();
+  }
+
+  const inLine = (handler) => (request, reply) => {
+    if (!request.userId) return handler(request, reply);
+    const line = lineOf(request.userId);
+    const waitingSince = line.pending === WRITES_AT_ONCE && performance.now();
+    return line.add(async () => {
+      if (waitingSince) await checkAfterWait(request, reply, waitingSince);
+      return handler(request, reply);
     });
   };
 

@@ -4,6 +4,7 @@ import { createDatabase } from '#platform/database/index.js';
 import { connectPostgres } from '#platform/database/postgres.js';
 import { sql } from '#platform/sql.js';
 import { createPostgresDatabase } from '#testing/databases.js';
+import { eventually } from '#testing/eventually.js';
 import { startLiveProcess } from '#testing/live.js';
 import { refusalOf } from '#testing/market.js';
 import { startSmtpServer } from '#testing/smtpServer.js';
@@ -18,11 +19,15 @@ after(async () => {
   await Promise.all([smtp.stop(), database.drop()]);
 });
 
+// A post's first step is to count itself.
+const postsBegun = async () => (await db.one(sql`select used from quota_counters`)).used;
+
 async function setUpBoard() {
   const owner = await server.person();
   const path = `/groups/${(await server.group(owner)).id}/posts`;
   const post = (_, n) => owner.try.post(path, { body: `Post ${n}` });
   return {
+    owner,
     postAtOnce: (length) => Promise.all(Array.from({ length }, post)),
     posts: () => owner.all(path),
   };
@@ -42,11 +47,25 @@ test('of a burst that is stuck, few reach the database, and the rest are told to
     return postAtOnce(100);
   });
   assert.deepEqual(new Set(replies.map(refusalOf)), new Set(['503 unavailable']));
-  // A post's first step is to count itself.
-  const { used } = await db.one(sql`select used from quota_counters`);
-  assert.ok(used <= 25, `${used} reached the database`);
+  const begun = await postsBegun();
+  assert.ok(begun <= 25, `${begun} reached the database`);
   assert.ok(replies.every(({ headers }) => headers.get('retry-after') === '2'));
 
   await postAtOnce(1);
   assert.equal((await posts()).length, 1);
+});
+
+test('writes that are waiting when their sender’s session ends are refused', async () => {
+  const { owner, postAtOnce } = await setUpBoard();
+  await db.run(sql`delete from quota_counters`);
+  const { replies, begun } = await db.transaction(async (held) => {
+    await held.run(sql`lock table posts in share mode`);
+    const replies = postAtOnce(30);
+    // A third begins only once the first has given up, long after all have arrived.
+    await eventually(async () => assert.ok((await postsBegun()) > 2));
+    await db.run(sql`delete from sessions where user_id = ${owner.id}`);
+    return { replies, begun: await postsBegun() };
+  });
+  const stored = (await replies).filter(({ status }) => status === 201);
+  assert.ok(stored.length <= begun, `${stored.length} were stored`);
 });
