@@ -4,6 +4,7 @@ import { clubOf, spotOf } from '#testing/groups.js';
 import { kindsInInbox } from '#testing/inbox.js';
 import { buy, openShop, refusalOf } from '#testing/market.js';
 import { startTestServer } from '#testing/server.js';
+import { dissolveGroup } from '../lifecycle/changeGroup.js';
 
 const server = await startTestServer();
 
@@ -143,6 +144,27 @@ test('every other member is told once that their group was deleted, also if they
     assert.deepEqual(await mailTo(member), ['Sunday Five has been deleted']);
   }
   for (const other of [gone, club.owner]) assert.deepEqual(await kindsInInbox(other), []);
+  const [notice] = await sam.all('/me/notifications');
+  assert.equal(notice.link, '/activities', 'the group’s own page is gone');
+});
+
+test('deleting a group mails its name to nobody who blocked the owner', async () => {
+  const club = await clubOf(server);
+  const sam = await club.add('Sam');
+  await sam.put(`/me/blocks/${club.owner.id}`);
+  await club.owner.delete(club.path);
+  await server.advance(2);
+  assert.deepEqual(await server.mail(sam.email), []);
+});
+
+test('the members of a group that the operator removed are told without its name', async () => {
+  const club = await clubOf(server, { name: 'Visit scam.example' });
+  const sam = await club.add('Sam');
+  await server.ctx.transaction((tx) => dissolveGroup(tx, { groupId: club.group.id }));
+  await server.advance(2);
+  const [mail] = await server.mail(sam.email);
+  assert.equal(mail.subject, 'A group you were in has been removed');
+  assert.doesNotMatch(JSON.stringify(mail), /scam/);
 });
 
 test('my groups come by name, in pages, and can be narrowed to those I organize', async () => {

@@ -8,7 +8,6 @@ import { AS_MEMBER, withGroupLocked } from '../groups/access.js';
 import { EDITABLE } from '../groups/create.js';
 import { checkCurrency, hasAmounts } from '../groups/currency.js';
 import { viewChanged } from '../groups/liveViews.js';
-import { aboutGroup } from '../notices/about.js';
 import { announce } from '../notices/notify.js';
 import { upcomingSpots, releaseSpots } from './spots.js';
 
@@ -51,8 +50,8 @@ export async function dissolveGroup(tx, { groupId, actorId }) {
   await cancelGroupEvents(tx, { groupId, actorId });
   await cancelGroupMarket(tx, groupId);
   await tx.db.run(sql`update groups set deleted_at = ${tx.clock.now()} where id = ${groupId}`);
-  const except = actorId ? [actorId] : [];
-  await announce(tx, { ...aboutGroup(groupId), kind: 'group_deleted', except });
+  const cause = actorId ? { actorId, except: [actorId] } : { facts: { byOperator: true } };
+  await announce(tx, { kind: 'group_deleted', groupId, link: '/activities', ...cause });
   tx.publish('groups', groupId);
   tx.publish('groupItems', groupId);
 }

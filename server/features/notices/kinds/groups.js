@@ -103,8 +103,11 @@ export const groupKinds = {
     mail: 'own',
     outlastsGroup: true,
     outdated: never,
-    words: ({ group }) => ({
-      title: `${group.name} has been deleted`,
+    words: ({ group, facts }) => ({
+      // Its name may be why the operator removed it.
+      title: facts.byOperator
+        ? 'A group you were in has been removed'
+        : `${group.name} has been deleted`,
       body: 'Anything upcoming there is cancelled, and refunded if you paid by card.',
     }),
   },
