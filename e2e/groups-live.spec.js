@@ -10,14 +10,16 @@ const secondTapAfter = (rowButton) =>
   rowButton.evaluate((control) => {
     const { x, y, width, height } = control.getBoundingClientRect();
     const tapped = `[aria-label="${control.ariaLabel}"]`;
-    control.click();
     return new Promise((resolve) => {
-      const tapOnceMoved = () => {
-        if (document.querySelector(tapped)) return requestAnimationFrame(tapOnceMoved);
+      const tapOnceMoved = (_changes, observer) => {
+        if (document.querySelector(tapped)) return;
+        observer.disconnect();
         const hit = document.elementFromPoint(x + width / 2, y + height / 2);
         resolve(hit.closest('button')?.ariaLabel ?? 'nothing');
       };
-      tapOnceMoved();
+      const everyChange = { subtree: true, childList: true, attributes: true };
+      new MutationObserver(tapOnceMoved).observe(document.body, everyChange);
+      control.click();
     });
   });
 

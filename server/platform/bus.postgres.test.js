@@ -22,7 +22,9 @@ async function hintFor(count) {
   const heard = buses.map((bus) => {
     const hints = [];
     bus.subscribe(`rows ${count}`, (some) => hints.push(some));
-    return new Promise((resolve) => bus.subscribe(`end ${count}`, () => resolve([...hints])));
+    return new Promise((resolve) =>
+      bus.subscribe(`end ${count}`, (end) => end && resolve([...hints])),
+    );
   });
   buses[0].publish(`rows ${count}`, ids);
   buses[0].publish(`end ${count}`, 'end');
