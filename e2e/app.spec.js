@@ -1,4 +1,14 @@
-import { button, checkScreen, expect, onboard, signIn, status, test } from './support/index.js';
+import { DAY, MINUTE_MS } from '#core/time.js';
+import {
+  button,
+  checkScreen,
+  expect,
+  field,
+  onboard,
+  signIn,
+  status,
+  test,
+} from './support/index.js';
 
 test('a visitor who taps Join has joined once they are through sign-in and onboarding', async ({
   page,
@@ -136,4 +146,26 @@ test('a socket that is cut comes back by itself, and watches what it watched', a
   await expect.poll(() => watching.length).toBe(1);
   await watching[0].close();
   await expect.poll(() => new Set(watching).size).toBe(2);
+});
+
+test('a form drawn from saved data suggests a date by the server’s clock, not by a wrong device’s', async ({
+  person,
+  server,
+  spot,
+}) => {
+  const { page, api } = await person('Olga');
+  const { id } = await server.group(api, spot.at(1));
+  await page.clock.setSystemTime(Date.now() - 60 * DAY * MINUTE_MS);
+  await page.goto(`/group/${id}/new-listing`);
+  await expect
+    .poll(() => page.evaluate(() => localStorage['server-data']))
+    .toContain(`"/groups/${id}"`);
+
+  const isData = (route) => ['xhr', 'fetch'].includes(route.request().resourceType());
+  await page.route('**/*', (route) => isData(route) || route.continue());
+  await page.reload();
+  await field(page, 'Title').fill('Spring Cup');
+  await button(page, 'Next').click();
+  const suggested = await field(page, 'Starts: date').inputValue();
+  expect(Date.parse(suggested)).toBeGreaterThan(Date.parse(await server.now()));
 });

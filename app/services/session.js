@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { eraseQueue, hideQueue } from './chatQueue';
+import { restoreClock } from '../stores/clock';
 import { resetDiscover, restoreDiscover } from '../stores/discover';
 import { hideBanner } from '../stores/inbox';
 import { useSessionStore } from '../stores/session';
@@ -15,7 +16,11 @@ import { planReminders } from './notifications/reminders';
 import { tokenVault } from './tokenVault';
 
 export async function restoreSession() {
-  const [token] = await Promise.all([tokenVault.read().catch(logger.error), restoreDiscover()]);
+  const [token] = await Promise.all([
+    tokenVault.read().catch(logger.error),
+    restoreDiscover(),
+    restoreClock(),
+  ]);
   useSessionStore.setState({ restored: true, token: token ?? null });
   reportEndedSessions();
   onlineManager.subscribe((isOnline) => isOnline && reportEndedSessions());

@@ -1,9 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 const TOLERANCE_MS = 1000;
 
-/** How far the server's clock is ahead of the device's. */
-export const useClockStore = create(() => ({ offsetMs: 0 }));
+/** How far the server's clock is ahead of the device's. Kept, since saved screens come before any reply. */
+export const useClockStore = create(
+  persist(() => ({ offsetMs: 0 }), {
+    name: 'clock',
+    skipHydration: true,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const restoreClock = () => useClockStore.persist.rehydrate();
 
 export const serverNow = () => Date.now() + useClockStore.getState().offsetMs;
 
