@@ -1,4 +1,4 @@
-import { DAY, MINUTE_MS } from '#core/time.js';
+import { DAY_MS } from '#core/time.js';
 import {
   button,
   checkScreen,
@@ -148,24 +148,37 @@ test('a socket that is cut comes back by itself, and watches what it watched', a
   await expect.poll(() => new Set(watching).size).toBe(2);
 });
 
-test('a form drawn from saved data suggests a date by the server’s clock, not by a wrong device’s', async ({
-  person,
-  server,
-  spot,
-}) => {
-  const { page, api } = await person('Olga');
-  const { id } = await server.group(api, spot.at(1));
-  await page.clock.setSystemTime(Date.now() - 60 * DAY * MINUTE_MS);
-  await page.goto(`/group/${id}/new-listing`);
-  await expect
-    .poll(() => page.evaluate(() => localStorage['server-data']))
-    .toContain(`"/groups/${id}"`);
+// Less than the 14 days for which saved data is kept.
+const DEVICE_CLOCKS = {
+  'is slow': { daysOff: -10, daysOffAtRestart: -10 },
+  'was slow, and has been put right': { daysOff: -10, daysOffAtRestart: 0 },
+  'was fast, and has been put right': { daysOff: 10, daysOffAtRestart: 0 },
+};
 
-  const isData = (route) => ['xhr', 'fetch'].includes(route.request().resourceType());
-  await page.route('**/*', (route) => isData(route) || route.continue());
-  await page.reload();
-  await field(page, 'Title').fill('Spring Cup');
-  await button(page, 'Next').click();
-  const suggested = await field(page, 'Starts: date').inputValue();
-  expect(Date.parse(suggested)).toBeGreaterThan(Date.parse(await server.now()));
-});
+for (const [state, { daysOff, daysOffAtRestart }] of Object.entries(DEVICE_CLOCKS)) {
+  test(`a form drawn from saved data suggests four weeks ahead when the device’s clock ${state}`, async ({
+    person,
+    server,
+    spot,
+  }) => {
+    const { page, api } = await person('Olga');
+    const { id } = await server.group(api, spot.at(1));
+    const inDays = async (days) => Date.parse(await server.now()) + days * DAY_MS;
+    await page.clock.setSystemTime(await inDays(daysOff));
+    await page.goto(`/group/${id}/new-listing`);
+    await expect
+      .poll(() => page.evaluate(() => localStorage['server-data']))
+      .toContain(`"/groups/${id}"`);
+
+    const isData = (route) => ['xhr', 'fetch'].includes(route.request().resourceType());
+    await page.route('**/*', (route) => isData(route) || route.continue());
+    // The app is opened again the next day.
+    await page.clock.setSystemTime(await inDays(daysOffAtRestart + 1));
+    await page.reload();
+    await field(page, 'Title').fill('Spring Cup');
+    await button(page, 'Next').click();
+    const suggested = Date.parse(await field(page, 'Starts: date').inputValue());
+    // A date has no time of day, so it can be up to a day and a time zone away.
+    expect(Math.abs(suggested - (await inDays(1 + 28)))).toBeLessThan(2 * DAY_MS);
+  });
+}

@@ -4,12 +4,19 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 const TOLERANCE_MS = 1000;
 
+/** A device's clock that has gone back, or has moved on by the whole offset, may have been put right. */
+function stillHolds({ offsetMs, notedAt }) {
+  const movedMs = Date.now() - notedAt;
+  return movedMs >= 0 && movedMs < Math.abs(offsetMs);
+}
+
 /** How far the server's clock is ahead of the device's. Kept, since saved screens come before any reply. */
 export const useClockStore = create(
   persist(() => ({ offsetMs: 0 }), {
     name: 'clock',
     skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
+    merge: (saved, current) => (saved && stillHolds(saved) ? saved : current),
   }),
 );
 
@@ -23,6 +30,6 @@ export function noteServerTime(serverTime, sentAt) {
   const least = serverTime - Date.now();
   const most = serverTime - sentAt;
   if (offsetMs < least - TOLERANCE_MS || offsetMs > most + TOLERANCE_MS) {
-    useClockStore.setState({ offsetMs: least });
+    useClockStore.setState({ offsetMs: least, notedAt: Date.now() });
   }
 }
