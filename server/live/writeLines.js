@@ -42,9 +42,10 @@ export function lineUpWrites(app, ctx) {
   const inLine = (handler) => (request, reply) => {
     if (!request.userId) return handler(request, reply);
     const line = lineOf(request.userId);
-    const waitingSince = line.pending === WRITES_AT_ONCE && performance.now();
+    const mustWait = line.pending === WRITES_AT_ONCE;
+    const cameAt = performance.now();
     return line.add(async () => {
-      if (waitingSince) await checkAfterWait(request, reply, waitingSince);
+      if (mustWait) await checkAfterWait(request, reply, cameAt);
       return handler(request, reply);
     });
   };

@@ -61,11 +61,11 @@ test('writes that are waiting when their sender’s session ends are refused', a
   const { replies, begun } = await db.transaction(async (held) => {
     await held.run(sql`lock table posts in share mode`);
     const replies = postAtOnce(30);
-    // A third begins only once the first has given up, long after all have arrived.
-    await eventually(async () => assert.ok((await postsBegun()) > 2));
+    // The second pair begins only once the first has given up, long after all have arrived.
+    await eventually(async () => assert.ok((await postsBegun()) >= 4));
     await db.run(sql`delete from sessions where user_id = ${owner.id}`);
     return { replies, begun: await postsBegun() };
   });
-  const stored = (await replies).filter(({ status }) => status === 201);
-  assert.ok(stored.length <= begun, `${stored.length} were stored`);
+  const refused = (await replies).filter(({ status }) => status === 401);
+  assert.equal(refused.length, 30 - begun);
 });
