@@ -7,7 +7,8 @@ const MOST_IN_A_QUERY = 8;
 /**
  * Returns `read(request)`, which resolves to the rows of `statementOf(request)`. Requests that come
  * at the same moment, and differ only in the fields of `ownTypes` (`{ userId: 'uuid' }`), share one
- * query. So the statement is given those fields as SQL, and the others as values.
+ * query. So the statement is given those fields as SQL, and the others as values. A query that
+ * fails rejects all who share it, so those fields must be checked beforehand.
  */
 export function readTogether(db, ownTypes, statementOf) {
   const types = Object.entries(ownTypes);
@@ -29,16 +30,17 @@ export function readTogether(db, ownTypes, statementOf) {
   }
 
   return (request) => {
-    const shared = JSON.stringify({ ...request, ...ownTypes });
-    if (!loaders.has(shared)) {
+    // Their types hide the own fields' values, which leaves what must be alike.
+    const batchKey = JSON.stringify({ ...request, ...ownTypes });
+    if (!loaders.has(batchKey)) {
       const options = {
         cache: false,
         maxBatchSize: MOST_IN_A_QUERY,
         batchScheduleFn: setImmediate,
       };
-      loaders.set(shared, new DataLoader(readAll, options));
-      setImmediate(() => loaders.delete(shared));
+      loaders.set(batchKey, new DataLoader(readAll, options));
+      setImmediate(() => loaders.delete(batchKey));
     }
-    return loaders.get(shared).load(request);
+    return loaders.get(batchKey).load(request);
   };
 }

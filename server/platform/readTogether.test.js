@@ -39,7 +39,7 @@ test('a rush is spread over several queries', async () => {
   assert.equal(steps.length, 3);
 });
 
-test('a query that fails leaves other requests, and later ones, alone', async () => {
+test('a query that fails leaves other queries, and later ones, alone', async () => {
   const { countDown } = setUpReader();
   const [failing, other] = [countDown({ from: 1, step: 0 }), countDown({ from: 1, step: 1 })];
   await assert.rejects(failing, /step size/);
